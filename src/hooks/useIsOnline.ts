@@ -1,0 +1,10 @@
+import {onlineManager} from '@tanstack/react-query';
+import {useSyncExternalStore} from 'react';
+
+const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
+const getIsOnline = () => onlineManager.isOnline();
+
+/** Follows `platform.network`, which `createQueryClient` connects to `onlineManager`. */
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribe, getIsOnline);
+}
