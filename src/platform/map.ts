@@ -24,20 +24,29 @@ export type MapCamera =
   | {center: LatLon; zoom: number; bearingDeg?: number; padding?: MapPadding}
   | {bounds: Bounds; padding: MapPadding};
 
-type WithoutSource<Layer> = Layer extends unknown
+export interface MapViewport {
+  bounds: Bounds;
+  zoom: number;
+}
+
+type WithoutSource<Layer> = Layer extends {source: string}
   ? Omit<Layer, 'source'>
   : never;
+
+export type OverlayLayer = WithoutSource<LayerSpecification>;
 
 /** A GeoJSON source with its layers. `data` is sent to the map only when its identity changes. */
 export interface MapOverlay {
   id: string;
   data: GeoJSON;
-  layers: WithoutSource<LayerSpecification>[];
+  layers: OverlayLayer[];
+  /** The style layer that `layers` are inserted below. The default is on top. */
+  beforeLayerId?: string;
 }
 
 export interface MapViewProps {
   mapStyle: StyleSpecification;
-  /** The map moves when this value changes; null leaves it where the user put it. */
+  /** The map moves when this value's identity changes; null leaves it where the user put it. */
   camera: MapCamera | null;
   overlays: MapOverlay[];
   isInteractive: boolean;
@@ -45,7 +54,8 @@ export interface MapViewProps {
   onPress?: (position: LatLon) => void;
   /** Called when a gesture starts to move the map. */
   onUserMove?: () => void;
-  onViewportChange?: (viewport: {bounds: Bounds; zoom: number}) => void;
+  /** Called when the camera comes to rest. */
+  onViewportChange?: (viewport: MapViewport) => void;
   style?: StyleProp<ViewStyle>;
 }
 
