@@ -5,5 +5,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('socket.io-client', () => require('./fakeSocket'));
+
 // The first render of a screen transforms its modules, which exceeds the default of 1 s.
 configure({asyncUtilTimeout: 10_000});

@@ -1,0 +1,9 @@
+export {
+  createFakePlatform,
+  type FakePlatform,
+} from '../fakes/createFakePlatform';
+export {createErrorResponse, type FakeApi} from './fakeApi';
+export {emitServerEvent} from './fakeSocket';
+export {renderApp, renderScreen} from './renderApp';
+export {createTestApp} from './testApp';
+export {createTestUser} from './testUser';
