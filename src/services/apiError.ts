@@ -39,6 +39,8 @@ const SERVER_ERROR_TEXT =
   'Chainring is having trouble right now. Try again in a moment.';
 
 const TEXT_BY_CODE: Record<string, string> = {
+  invalid_code: 'That code is wrong or has expired. Check the latest email.',
+  mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
   network_error: 'Can’t reach Chainring. Check your connection and try again.',
   timeout: 'Chainring took too long to answer. Please try again.',
 };
@@ -70,7 +72,8 @@ export function getErrorText(error: unknown): string {
     return codeText ?? DEFAULT_TEXT;
   }
   if (error.status === 429) {
-    return `Too many attempts. Try again ${formatRetryTime(error.retryAfterS)}.`;
+    const cause = error.code === 'email_locked' ? 'wrong codes' : 'attempts';
+    return `Too many ${cause}. Try again ${formatRetryTime(error.retryAfterS)}.`;
   }
   if (error.status >= 500) {
     return SERVER_ERROR_TEXT;
