@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {radii, sizes, spacing, useTheme} from '../theme';
+import {Icon, type IconName} from './Icon';
+import {Row} from './Layout';
+import {Text} from './Text';
+import {type Tone, TONE_COLORS} from './tones';
+import {Touchable} from './Touchable';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: {label: string; onPress: () => void};
+}
+
+/** An inline notice or error, with at most one action. */
+export function Banner({
+  message,
+  tone = 'neutral',
+  icon,
+  action,
+}: BannerProps): ReactElement {
+  const {colors} = useTheme();
+  const {foreground, background} = TONE_COLORS[tone];
+  const isProblem = tone === 'error' || tone === 'warning';
+  return (
+    <Row
+      gap="sm"
+      style={[styles.banner, {backgroundColor: colors[background]}]}>
+      <Icon
+        name={
+          icon ?? (isProblem ? 'alert-circle-outline' : 'information-outline')
+        }
+        size={20}
+        color={foreground}
+      />
+      <Text
+        role={isProblem ? 'alert' : undefined}
+        variant="captionStrong"
+        color={foreground}
+        style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text
+            variant="bodyStrong"
+            color={foreground}
+            style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {paddingHorizontal: spacing.md, borderRadius: radii.tile},
+  message: {flex: 1, paddingVertical: spacing.md},
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  actionLabel: {textDecorationLine: 'underline'},
+});

@@ -1,0 +1,75 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStyles, radii, spacing} from '../theme';
+import {IconButton} from './Button';
+import {Row} from './Layout';
+import {Text} from './Text';
+
+/** How far the page reaches under the header's rounded corners. */
+export const HEADER_OVERLAP = radii.card;
+
+/** The near-black bar with its rim, for a screen that needs its own header content. */
+export function HeaderBar({children}: {children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.rim}>
+      <View style={[styles.bar, {paddingTop: insets.top}]}>{children}</View>
+    </View>
+  );
+}
+
+interface HeaderProps {
+  title: string;
+  onBack?: () => void;
+  /** `IconButton`s or `Button`s with the `header` variant. */
+  actions?: ReactNode;
+}
+
+export function Header({title, onBack, actions}: HeaderProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <HeaderBar>
+      <Row gap="none" style={styles.row}>
+        {onBack && (
+          <IconButton
+            icon="chevron-left"
+            label="Back"
+            variant="header"
+            onPress={onBack}
+          />
+        )}
+        <Text
+          role="heading"
+          variant="title"
+          color="onHeader"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.title, !onBack && styles.leadingTitle]}>
+          {title}
+        </Text>
+        {actions}
+      </Row>
+    </HeaderBar>
+  );
+}
+
+const bottomCorners = {
+  borderBottomLeftRadius: radii.card,
+  borderBottomRightRadius: radii.card,
+};
+
+const useStyles = createStyles(({colors}) => ({
+  rim: {
+    ...bottomCorners,
+    zIndex: 2,
+    marginBottom: -HEADER_OVERLAP,
+    paddingBottom: 3,
+    backgroundColor: colors.headerRim,
+  },
+  bar: {...bottomCorners, backgroundColor: colors.header},
+  row: {minHeight: 52, paddingHorizontal: spacing.sm},
+  title: {flex: 1},
+  leadingTitle: {paddingLeft: spacing.md},
+}));
