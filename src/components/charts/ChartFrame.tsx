@@ -1,0 +1,122 @@
+import {type ScaleLinear, scaleLinear} from 'd3-scale';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {type GestureResponderEvent, View} from 'react-native';
+import Svg, {G, Line, Text as SvgText} from 'react-native-svg';
+import {fonts, useTheme} from '../../theme';
+
+const MARGIN = {top: 8, right: 6, bottom: 22};
+const LABEL_FONT_SIZE = 11;
+const LABEL_CHARACTER_WIDTH = 6.8;
+
+export type Domain = [min: number, max: number];
+
+export interface ChartScales {
+  xScale: ScaleLinear<number, number>;
+  yScale: ScaleLinear<number, number>;
+}
+
+export interface AxisProps {
+  accessibilityLabel: string;
+  height?: number;
+  formatX: (x: number) => string;
+  formatY: (y: number) => string;
+  /** Defaults to round values. */
+  xTicks?: number[];
+  /** Defaults to round values. */
+  yTicks?: number[];
+}
+
+interface ChartFrameProps extends AxisProps {
+  xDomain: Domain;
+  yDomain: Domain;
+  /** Called with the x value under a touch or drag. */
+  onTouchX?: (x: number) => void;
+  children: (scales: ChartScales) => ReactNode;
+}
+
+/** The measured drawing area, grid, axis labels and touch handling that every chart shares. */
+export function ChartFrame({
+  accessibilityLabel,
+  height = 160,
+  formatX,
+  formatY,
+  xTicks,
+  yTicks,
+  xDomain,
+  yDomain,
+  onTouchX,
+  children,
+}: ChartFrameProps): ReactElement {
+  const {colors} = useTheme();
+  const [width, setWidth] = useState(0);
+  const yScale = scaleLinear(yDomain, [
+    height - MARGIN.bottom,
+    MARGIN.top,
+  ]).nice(3);
+  const yValues = yTicks ?? yScale.ticks(3);
+  const left =
+    Math.max(3, ...yValues.map(y => formatY(y).length)) *
+      LABEL_CHARACTER_WIDTH +
+    8;
+  const xScale = scaleLinear(xDomain, [left, width - MARGIN.right]).clamp(true);
+  const labelStyle = {
+    fill: colors.textMuted,
+    fontFamily: fonts.regular,
+    fontSize: LABEL_FONT_SIZE,
+  };
+
+  function getLabelX(x: number): number {
+    const halfWidth = (formatX(x).length * LABEL_CHARACTER_WIDTH) / 2;
+    return Math.min(xScale(x), width - halfWidth);
+  }
+
+  function handleTouch(event: GestureResponderEvent): void {
+    onTouchX?.(xScale.invert(event.nativeEvent.locationX));
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={{height}}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => onTouchX !== undefined}
+      onResponderGrant={handleTouch}
+      onResponderMove={handleTouch}>
+      {width > 0 && (
+        <Svg width={width} height={height} pointerEvents="none">
+          {yValues.map(y => (
+            <G key={y}>
+              <Line
+                x1={left}
+                x2={width}
+                y1={yScale(y)}
+                y2={yScale(y)}
+                stroke={colors.border}
+              />
+              <SvgText
+                {...labelStyle}
+                x={left - 8}
+                y={yScale(y) + 4}
+                textAnchor="end">
+                {formatY(y)}
+              </SvgText>
+            </G>
+          ))}
+          {(xTicks ?? xScale.ticks(4)).map(x => (
+            <SvgText
+              key={x}
+              {...labelStyle}
+              x={getLabelX(x)}
+              y={height - 4}
+              textAnchor="middle">
+              {formatX(x)}
+            </SvgText>
+          ))}
+          {children({xScale, yScale})}
+        </Svg>
+      )}
+    </View>
+  );
+}
