@@ -1,8 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsOnline} from '../hooks/useIsOnline';
 import {createStyles, radii, spacing} from '../theme';
 import {IconButton} from './Button';
+import {Icon} from './Icon';
 import {Row} from './Layout';
 import {Text} from './Text';
 
@@ -29,6 +31,7 @@ interface HeaderProps {
 
 export function Header({title, onBack, actions}: HeaderProps): ReactElement {
   const styles = useStyles();
+  const isOnline = useIsOnline();
   return (
     <HeaderBar>
       <Row gap="none" style={styles.row}>
@@ -51,6 +54,14 @@ export function Header({title, onBack, actions}: HeaderProps): ReactElement {
         </Text>
         {actions}
       </Row>
+      {!isOnline && (
+        <Row gap="sm" style={styles.offlineNotice}>
+          <Icon name="cloud-off-outline" size={16} color="onHeaderMuted" />
+          <Text variant="caption" color="onHeaderMuted" style={styles.title}>
+            Offline · showing what's on your phone
+          </Text>
+        </Row>
+      )}
     </HeaderBar>
   );
 }
@@ -71,5 +82,9 @@ const useStyles = createStyles(({colors}) => ({
   bar: {...bottomCorners, backgroundColor: colors.header},
   row: {minHeight: 52, paddingHorizontal: spacing.sm},
   title: {flex: 1},
+  offlineNotice: {
+    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   leadingTitle: {paddingLeft: spacing.md},
 }));

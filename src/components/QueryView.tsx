@@ -1,5 +1,6 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
+import {useIsOnline} from '../hooks/useIsOnline';
 import {getErrorText} from '../services/apiError';
 import {EmptyState} from './EmptyState';
 import {Skeleton} from './Skeleton';
@@ -27,7 +28,7 @@ export function ErrorState({
 }
 
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & {
     refetch: () => unknown;
   };
   skeleton?: ReactNode;
@@ -40,10 +41,11 @@ export function QueryView<Data>({
   skeleton = <Skeleton />,
   children,
 }: QueryViewProps<Data>): ReactNode {
+  const isOnline = useIsOnline();
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (query.isPaused) {
+  if (!isOnline) {
     return (
       <EmptyState
         icon="cloud-off-outline"
