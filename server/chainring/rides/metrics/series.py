@@ -1,0 +1,51 @@
+"""Resampling and smoothing of a single column."""
+
+import numpy as np
+
+from chainring.rides.metrics.track import FloatArray
+
+MAX_GAP_S = 30
+MAX_HOLD_S = 5
+
+
+def interpolate(sample_time_s: FloatArray, time_s: FloatArray, values: FloatArray) -> FloatArray:
+    """Interpolate across gaps of any length and hold the first and last known value."""
+    is_known = ~np.isnan(values)
+    if not is_known.any():
+        return np.full(len(sample_time_s), np.nan)
+    return np.interp(sample_time_s, time_s[is_known], values[is_known])
+
+
+def resample(sample_time_s: FloatArray, time_s: FloatArray, values: FloatArray) -> FloatArray:
+    """Interpolate gaps up to MAX_GAP_S and hold the ends for MAX_HOLD_S; the rest is NaN."""
+    samples = interpolate(sample_time_s, time_s, values)
+    known_time_s = time_s[~np.isnan(values)]
+    if len(known_time_s) == 0:
+        return samples
+    previous_indices = np.searchsorted(known_time_s, sample_time_s, side="right") - 1
+    next_indices = np.searchsorted(known_time_s, sample_time_s, side="left")
+    gap_s = known_time_s.take(next_indices, mode="clip") - known_time_s.take(
+        previous_indices, mode="clip"
+    )
+    hold_s = np.maximum(known_time_s[0] - sample_time_s, sample_time_s - known_time_s[-1])
+    samples[(gap_s > MAX_GAP_S) | (hold_s > MAX_HOLD_S)] = np.nan
+    return samples
+
+
+def smooth(values: FloatArray, window_size: int) -> FloatArray:
+    """Return the centered moving average. The window is truncated at both ends."""
+    sums = np.concatenate(([0.0], np.cumsum(values)))
+    window_starts = np.arange(len(values)) - window_size // 2
+    start_indices = np.maximum(window_starts, 0)
+    end_indices = np.minimum(window_starts + window_size, len(values))
+    means: FloatArray = (sums[end_indices] - sums[start_indices]) / (end_indices - start_indices)
+    return means
+
+
+def fill_missing(values: FloatArray, fallback: FloatArray) -> FloatArray:
+    return np.where(np.isnan(values), fallback, values)
+
+
+def round_half_up(value: float) -> int:
+    """Round like JavaScript's Math.round; the built-in round() rounds half to even."""
+    return int(np.floor(value + 0.5))
