@@ -1,0 +1,59 @@
+import type {Persistor} from 'redux-persist';
+import type {PlatformServices} from '../platform/services';
+import {startLiveUpdates} from '../services/socket';
+import {
+  createUploadQueue,
+  type UploadQueue,
+} from '../services/uploads/uploadQueue';
+import {
+  type AccountServices,
+  createAccountServices,
+} from './createAccountServices';
+import {type AppStore, createStore} from './store';
+
+/** The objects that outlive every screen. */
+export interface AppServices extends AccountServices {
+  apiBaseUrl: string;
+  persistor: Persistor;
+  platform: PlatformServices;
+  store: AppStore;
+  uploadQueue: UploadQueue;
+  /** Ends the background work that `createAppServices` started. */
+  stop(): void;
+}
+
+interface AppDependencies {
+  platform: PlatformServices;
+  apiBaseUrl: string;
+}
+
+export function createAppServices({
+  platform,
+  apiBaseUrl,
+}: AppDependencies): AppServices {
+  const {network, storage} = platform;
+  const {store, persistor} = createStore(storage);
+  const account = createAccountServices({platform, apiBaseUrl});
+  const {queryClient, session} = account;
+  const uploadQueue = createUploadQueue({
+    store,
+    storage,
+    network,
+    session,
+    handlers: [],
+  });
+  const stopFunctions = [
+    uploadQueue.start(),
+    startLiveUpdates({apiBaseUrl, queryClient, session}),
+  ];
+
+  return {
+    ...account,
+    apiBaseUrl,
+    persistor,
+    platform,
+    store,
+    uploadQueue,
+    stop: () => stopFunctions.forEach(stop => stop()),
+  };
+}
