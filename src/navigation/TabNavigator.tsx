@@ -1,0 +1,17 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {TabBar} from './TabBar';
+import {TodayStack} from './TodayStack';
+import type {TabParams} from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={{headerShown: false}}
+      tabBar={props => <TabBar {...props} />}>
+      <Tab.Screen name="TodayTab" component={TodayStack} />
+    </Tab.Navigator>
+  );
+}

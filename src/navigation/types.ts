@@ -1,0 +1,30 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {RideOptions} from '../recording/pointLog';
+
+export type TodayStackParams = {
+  Today: undefined;
+};
+
+export type RidesStackParams = {
+  History: undefined;
+};
+
+export type TabParams = {
+  TodayTab: NavigatorScreenParams<TodayStackParams> | undefined;
+  RidesTab: NavigatorScreenParams<RidesStackParams> | undefined;
+};
+
+export type RootStackParams = {
+  SignIn: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Recorder: RideOptions | undefined;
+  RideSummary: {rideId: string};
+  Settings: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}
