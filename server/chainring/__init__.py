@@ -1,0 +1,1 @@
+"""The Chainring API and workers. `chainring.app.create_app` builds the application."""

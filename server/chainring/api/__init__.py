@@ -1,0 +1,1 @@
+"""The building blocks of every domain's routes and schemas."""

@@ -1,0 +1,26 @@
+"""Registers blueprints and describes them in OpenAPI."""
+
+from collections.abc import Iterable
+
+from flask import Flask
+from flask_smorest import Api
+
+from chainring.api.blueprint import Blueprint, DateConverter
+from chainring.api.error_handlers import ErrorSchema, register_error_handlers
+
+
+def register_api(app: Flask, blueprints: Iterable[Blueprint]) -> Api:
+    app.config.update(API_TITLE="Chainring", API_VERSION="1", OPENAPI_VERSION="3.1.0")
+    app.url_map.converters["date"] = DateConverter
+
+    api = Api()
+    api.ERROR_SCHEMA = ErrorSchema
+    api.init_app(app, spec_kwargs={"security": [{"bearerAuth": []}]})
+    api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
+    api.register_converter(DateConverter, lambda _: {"type": "string", "format": "date"})
+    for blueprint in blueprints:
+        api.register_blueprint(blueprint)
+
+    # Comes after Api.init_app, in order to replace flask-smorest's handler.
+    register_error_handlers(app)
+    return api

@@ -1,0 +1,1 @@
+"""The status of the services that the server depends on."""

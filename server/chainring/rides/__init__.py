@@ -1,0 +1,1 @@
+"""Ride upload, storage and analysis."""

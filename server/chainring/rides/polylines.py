@@ -1,0 +1,26 @@
+"""Simplified, encoded route lines."""
+
+from collections.abc import Sequence
+
+import numpy as np
+import polyline
+import shapely
+
+from chainring.rides.metrics import FloatArray
+
+MIN_TOLERANCE_DEG = 2e-5  # About 2 m, twice the encoding's resolution.
+MAP_SIZE_PX = 4000
+THUMBNAIL_SIZE_PX = 150
+
+
+def encode_polylines(segments: Sequence[FloatArray], size_px: int) -> list[str]:
+    """Encode (n, 2) lat/lon arrays, within a pixel of a drawing that is `size_px` wide."""
+    lines = [segment for segment in segments if len(segment) > 1]
+    if not lines:
+        return []
+    extent_deg = np.ptp(np.concatenate(lines), axis=0).max()
+    tolerance_deg = max(MIN_TOLERANCE_DEG, extent_deg / size_px)
+    simplified_lines = shapely.simplify(
+        [shapely.linestrings(line) for line in lines], tolerance_deg, preserve_topology=False
+    )
+    return [polyline.encode(shapely.get_coordinates(line).tolist()) for line in simplified_lines]

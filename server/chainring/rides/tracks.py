@@ -1,0 +1,36 @@
+"""Loading and extending a ride's stored track."""
+
+import numpy as np
+
+from chainring.database import db
+from chainring.errors import InvalidFieldsError
+from chainring.rides.metrics import Track
+from chainring.rides.models import Ride, RideTrack
+from chainring.rides.track_codec import COLUMNS, decode_track, encode_track
+
+MAX_POINT_COUNT = 400_000
+
+
+def load_track(ride: Ride) -> Track:
+    stored_track = db.session.get(RideTrack, ride.id)
+    return Track.from_columns([]) if stored_track is None else decode_track(stored_track.data)
+
+
+def add_points(ride: Ride, batch: Track) -> int:
+    """Store the points whose timestamps are new, and return their count."""
+    track = load_track(ride)
+    new_points = batch[~np.isin(batch.time_s, track.time_s)]
+    if not len(new_points):
+        return 0
+
+    point_count = len(track) + len(new_points)
+    if point_count > MAX_POINT_COUNT:
+        raise InvalidFieldsError(
+            {"points": [f"a ride has at most {MAX_POINT_COUNT} points, got {point_count}"]}
+        )
+    merged_track = Track.from_columns(
+        **{name: np.append(getattr(track, name), getattr(new_points, name)) for name in COLUMNS}
+    )
+    db.session.merge(RideTrack(ride_id=ride.id, data=encode_track(merged_track)))
+    ride.point_count = point_count
+    return len(new_points)

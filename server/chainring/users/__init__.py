@@ -1,0 +1,1 @@
+"""The rider's profile, with dated FTP and weight."""

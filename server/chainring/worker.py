@@ -1,0 +1,7 @@
+"""The entry point of workers and the scheduler: `celery --app chainring.worker worker`."""
+
+from celery import Celery
+
+from chainring.app import create_app
+
+celery: Celery = create_app().extensions["celery"]

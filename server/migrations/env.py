@@ -1,0 +1,10 @@
+"""Alembic's entry point. Run it through `flask --app chainring.wsgi db`."""
+
+from alembic import context
+
+from chainring.database import Base, db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
