@@ -24,4 +24,6 @@ def send_code_email(email: str, code: str, lifetime: timedelta) -> None:
     except OSError as error:
         # An SMTP error's text can quote the recipient, so only its type is logged.
         logger.error("Sending a sign-in code failed with %s", type(error).__name__)
-        raise UnavailableError("mail_unavailable", "The SMTP server did not accept the email") from error
+        raise UnavailableError(
+            "mail_unavailable", "The SMTP server did not accept the email"
+        ) from error

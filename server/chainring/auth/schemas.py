@@ -8,7 +8,9 @@ from chainring.auth.service import CODE_DIGIT_COUNT
 
 MAX_EMAIL_LENGTH = 254
 # Printable ASCII without the quotes and separators of an address header.
-PLAIN_ADDRESS = validate.Regexp(r"[a-z0-9.!#$%&'*+/=?^_`{|}~-]+@[a-z0-9.-]+$", error="Not a valid email address.")
+PLAIN_ADDRESS = validate.Regexp(
+    r"[a-z0-9.!#$%&'*+/=?^_`{|}~-]+@[a-z0-9.-]+$", error="Not a valid email address."
+)
 
 
 class EmailAddress(Text):

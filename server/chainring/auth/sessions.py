@@ -51,7 +51,9 @@ def authenticate_token(token: str) -> UserSession:
 
     expires_at = now + SESSION_IDLE_TIMEOUT
     if expires_at - session.expires_at > SESSION_EXTENSION_INTERVAL:
-        db.session.execute(update(UserSession).filter_by(id=session_id).values(expires_at=expires_at))
+        db.session.execute(
+            update(UserSession).filter_by(id=session_id).values(expires_at=expires_at)
+        )
         db.session.commit()
     return session
 
