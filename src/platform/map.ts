@@ -24,6 +24,11 @@ export type MapCamera =
   | {center: LatLon; zoom: number; bearingDeg?: number; padding?: MapPadding}
   | {bounds: Bounds; padding: MapPadding};
 
+/** A following camera moves once a second, in step with the fixes. */
+export const CAMERA_FOLLOW_DURATION_MS = 1000;
+export const CAMERA_FIT_DURATION_MS = 400;
+export const MAX_MAP_ZOOM = 18;
+
 export interface MapViewport {
   bounds: Bounds;
   zoom: number;
@@ -33,15 +38,16 @@ type WithoutSource<Layer> = Layer extends {source: string}
   ? Omit<Layer, 'source'>
   : never;
 
-export type OverlayLayer = WithoutSource<LayerSpecification>;
+export type OverlayLayer = WithoutSource<LayerSpecification> & {
+  /** The style layer that this one is inserted below. The default is on top. */
+  beforeId?: string;
+};
 
-/** A GeoJSON source with its layers. `data` is sent to the map only when its identity changes. */
+/** A GeoJSON source with its layers. It is sent to the map only when its identity changes. */
 export interface MapOverlay {
   id: string;
   data: GeoJSON;
   layers: OverlayLayer[];
-  /** The style layer that `layers` are inserted below. The default is on top. */
-  beforeLayerId?: string;
 }
 
 export interface MapViewProps {
