@@ -50,8 +50,13 @@ export interface MapOverlay {
   layers: OverlayLayer[];
 }
 
+export type MapStyle = Pick<
+  StyleSpecification,
+  'version' | 'glyphs' | 'sources' | 'layers'
+>;
+
 export interface MapViewProps {
-  mapStyle: StyleSpecification;
+  mapStyle: MapStyle;
   /** The map moves when this value's identity changes; null leaves it where the user put it. */
   camera: MapCamera | null;
   overlays: MapOverlay[];

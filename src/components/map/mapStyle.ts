@@ -1,8 +1,5 @@
-import type {
-  LayerSpecification,
-  StyleSpecification,
-} from '@maplibre/maplibre-gl-style-spec';
-import type {MapAssets, OverlayLayer} from '../../platform/map';
+import type {LayerSpecification} from '@maplibre/maplibre-gl-style-spec';
+import type {MapAssets, MapStyle, OverlayLayer} from '../../platform/map';
 import {createGroundLayers} from './groundLayers';
 import {createLabelLayer, createLabelLayers} from './labelLayers';
 import type {MapPalette} from './mapPalette';
@@ -23,7 +20,7 @@ export function createMapStyle(
   assets: MapAssets,
   palette: MapPalette,
   downloadedTilesUrls: readonly string[] = [],
-): StyleSpecification {
+): MapStyle {
   const regions = [assets.regionTilesUrl, ...downloadedTilesUrls].map(
     (url, index) => ({id: `region-${index}`, url}),
   );

@@ -65,7 +65,9 @@ export function NativeMapView({
       }>
       <Camera
         maxZoom={MAX_MAP_ZOOM}
-        initialViewState={initialCamera ? toViewState(initialCamera) : undefined}
+        initialViewState={
+          initialCamera ? toViewState(initialCamera) : undefined
+        }
         {...(camera && toCameraStop(camera))}
       />
       {overlays.map(overlay => (
