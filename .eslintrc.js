@@ -40,6 +40,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  settings: {'import/ignore': ['node_modules']},
   ignorePatterns: ['server', 'src/services/schema.d.ts'],
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
