@@ -1,0 +1,88 @@
+import {Platform} from 'react-native';
+import notifee, {
+  AndroidForegroundServiceType,
+  AndroidImportance,
+} from 'react-native-notify-kit';
+import type {ForegroundService} from '../background';
+import {
+  ANDROID_NOTIFICATION_OPTIONS,
+  escapeNotificationText,
+} from './notifications';
+import {permissions} from './permissions';
+
+const NOTIFICATION_ID = 'recording';
+
+/** Must run at startup, outside React: Android can start these tasks without an activity. */
+export function registerBackgroundTasks(): void {
+  // The pending promise keeps timers running until stopForegroundService is called.
+  notifee.registerForegroundService(() => new Promise(() => {}));
+  // A press only opens the app, but the library requires a handler.
+  notifee.onBackgroundEvent(async () => {});
+}
+
+/** Android 14 terminates an app that starts a service type without its runtime permission. */
+async function getServiceTypes(): Promise<AndroidForegroundServiceType[]> {
+  const types = [];
+  if ((await permissions.getStatus('location')) === 'granted') {
+    types.push(AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION);
+  }
+  if ((await permissions.getStatus('bluetooth')) === 'granted') {
+    types.push(
+      AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE,
+    );
+  }
+  if (types.length === 0) {
+    throw new Error(
+      'The foreground service requires the location or bluetooth permission',
+    );
+  }
+  return types;
+}
+
+export function createForegroundService(): ForegroundService {
+  let isRunning = false;
+  let lastOperation = Promise.resolve();
+
+  /** Keeps calls in order, so that a slow `start` cannot outlast the following `stop`. */
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    if (Platform.OS === 'android') {
+      lastOperation = lastOperation.then(operation, operation);
+    }
+    return lastOperation;
+  }
+
+  return {
+    start: ({title, body}) =>
+      enqueueOperation(async () => {
+        const foregroundServiceTypes = await getServiceTypes();
+        const channelId = await notifee.createChannel({
+          id: NOTIFICATION_ID,
+          name: 'Ride recording',
+          importance: AndroidImportance.LOW,
+        });
+        await notifee.displayNotification({
+          id: NOTIFICATION_ID,
+          title: escapeNotificationText(title),
+          body: escapeNotificationText(body),
+          android: {
+            ...ANDROID_NOTIFICATION_OPTIONS,
+            channelId,
+            asForegroundService: true,
+            foregroundServiceTypes,
+            onlyAlertOnce: true,
+          },
+        });
+        isRunning = true;
+      }),
+    stop: () =>
+      enqueueOperation(async () => {
+        // Stopping a service that is not running makes the library start it first.
+        if (isRunning) {
+          await notifee.stopForegroundService();
+          isRunning = false;
+        }
+      }),
+    isBatteryRestricted: () => notifee.isBatteryOptimizationEnabled(),
+    openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
+  };
+}
