@@ -120,8 +120,8 @@ function createRoadLayer(
       'line-color': color,
       'line-opacity': TUNNEL_OPACITY,
       'line-width': interpolateByZoom(
-        [8, getWidth(0.05)],
-        [13, getWidth(0.24)],
+        [8, getWidth(0.07)],
+        [13, getWidth(0.28)],
         [16, getWidth(0.9)],
         [19, getWidth(3.5)],
       ),

@@ -5,6 +5,12 @@ import {interpolateByZoom, matchClass, TEXT_FONT} from './styleExpressions';
 
 type LabelOptions = Omit<SymbolLayerSpecification, 'type' | 'source' | 'paint'>;
 
+/** Rides often start in a town's centre, where a marker would cover its name. */
+const ABOVE_POINT: LabelOptions['layout'] = {
+  'text-anchor': 'bottom',
+  'text-offset': [0, -0.7],
+};
+
 export function createLabelLayer(
   options: LabelOptions,
   color: string,
@@ -57,7 +63,7 @@ export function createLabelLayers(palette: MapPalette): OverlayLayer[] {
       {
         id: 'amenity-label',
         'source-layer': 'poi',
-        minzoom: 15,
+        minzoom: 16,
         filter: matchClass('water', 'bike_shop'),
         layout: {
           'text-field': ['case', matchClass('water'), 'Water', 'Bike shop'],
@@ -81,7 +87,10 @@ export function createLabelLayers(palette: MapPalette): OverlayLayer[] {
         'source-layer': 'place',
         maxzoom: 15,
         filter: matchClass('village', 'hamlet'),
-        layout: {'text-size': interpolateByZoom([10, 11], [14, 14])},
+        layout: {
+          ...ABOVE_POINT,
+          'text-size': interpolateByZoom([10, 11], [14, 14]),
+        },
       },
       palette.label,
     ],
@@ -91,7 +100,10 @@ export function createLabelLayers(palette: MapPalette): OverlayLayer[] {
         'source-layer': 'place',
         maxzoom: 15,
         filter: matchClass('city', 'town'),
-        layout: {'text-size': interpolateByZoom([7, 12], [14, 18])},
+        layout: {
+          ...ABOVE_POINT,
+          'text-size': interpolateByZoom([7, 12], [14, 18]),
+        },
       },
       palette.label,
     ],

@@ -56,7 +56,8 @@ export function NativeMapView({
         onPress?.({lat: lngLat[1], lon: lngLat[0]})
       }
       onRegionWillChange={({nativeEvent}) => {
-        if (nativeEvent.userInteraction) {
+        // Android reports the camera's own animations as user interactions too.
+        if (nativeEvent.userInteraction && !nativeEvent.animated) {
           onUserMove?.();
         }
       }}
