@@ -1,6 +1,7 @@
 import type {Persistor} from 'redux-persist';
 import type {PlatformServices} from '../platform/services';
 import {startLiveUpdates} from '../services/socket';
+import {createRideUploadHandlers} from '../services/uploads/rideUploads';
 import {
   createUploadQueue,
   type UploadQueue,
@@ -31,16 +32,16 @@ export function createAppServices({
   platform,
   apiBaseUrl,
 }: AppDependencies): AppServices {
-  const {network, storage} = platform;
+  const {files, network, storage} = platform;
   const {store, persistor} = createStore(storage);
   const account = createAccountServices({platform, apiBaseUrl});
-  const {queryClient, session} = account;
+  const {api, queryClient, session} = account;
   const uploadQueue = createUploadQueue({
     store,
     storage,
     network,
     session,
-    handlers: [],
+    handlers: createRideUploadHandlers({api, files, queryClient}),
   });
   const stopFunctions = [
     uploadQueue.start(),
