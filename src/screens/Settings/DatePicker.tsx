@@ -1,0 +1,105 @@
+import {format, parseISO} from 'date-fns';
+import type {ReactElement} from 'react';
+import {Calendar} from 'react-native-calendars';
+import {Column, IconButton, Row, Text, Touchable} from '../../components';
+import {createStyles, radii, sizes} from '../../theme';
+
+const WEEKDAY_NAMES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
+const CALENDAR_THEME = {
+  calendarBackground: 'transparent',
+  weekVerticalMargin: 0,
+};
+
+interface MonthHeaderProps {
+  month: {toString(pattern: string): string};
+  addMonth: (monthCount: number) => void;
+}
+
+function MonthHeader({month, addMonth}: MonthHeaderProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="sm">
+      <Row justify="space-between">
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          onPress={() => addMonth(-1)}
+        />
+        <Text variant="bodyStrong">{month.toString('MMMM yyyy')}</Text>
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          onPress={() => addMonth(1)}
+        />
+      </Row>
+      <Row aria-hidden gap="none">
+        {WEEKDAY_NAMES.map(name => (
+          <Text
+            key={name}
+            variant="caption"
+            color="textMuted"
+            align="center"
+            style={styles.weekday}>
+            {name}
+          </Text>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+/** Dates are written as in the API: "2027-01-12". */
+interface DatePickerProps {
+  value: string;
+  maxDate: string;
+  onChange: (date: string) => void;
+}
+
+export function DatePicker({
+  value,
+  maxDate,
+  onChange,
+}: DatePickerProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Calendar
+      initialDate={value}
+      firstDay={1}
+      hideExtraDays
+      theme={CALENDAR_THEME}
+      style={styles.calendar}
+      customHeader={MonthHeader}
+      dayComponent={({date}) =>
+        date && (
+          <Touchable
+            role="radio"
+            aria-label={format(parseISO(date.dateString), 'd MMMM yyyy')}
+            aria-checked={date.dateString === value}
+            disabled={date.dateString > maxDate}
+            onPress={() => onChange(date.dateString)}
+            style={[
+              styles.day,
+              date.dateString === value && styles.selectedDay,
+            ]}>
+            <Text color={date.dateString === value ? 'onPrimary' : 'text'}>
+              {date.day}
+            </Text>
+          </Touchable>
+        )
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  calendar: {paddingLeft: 0, paddingRight: 0},
+  weekday: {flex: 1},
+  day: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  selectedDay: {backgroundColor: colors.primary},
+}));

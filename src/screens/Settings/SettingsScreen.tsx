@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {QueryView, Row, ScreenLayout, Skeleton} from '../../components';
+import {usePreferences} from '../../hooks/usePreferences';
+import {useUser} from '../../services/users.api';
+import {THEME_LABELS} from './AppearanceScreen';
+import {RiderCard} from './RiderCard';
+import {SettingsTile} from './SettingsTile';
+import {SignOutCard} from './SignOutCard';
+import type {SettingsScreenProps} from './types';
+import {UNIT_LABELS} from './UnitsScreen';
+
+export function SettingsScreen({
+  navigation,
+}: SettingsScreenProps<'SettingsHome'>): ReactElement {
+  const userQuery = useUser();
+  const {theme, units} = usePreferences();
+  return (
+    <ScreenLayout title="Settings" onRefresh={userQuery.refetch}>
+      <QueryView query={userQuery} skeleton={<Skeleton cardCount={1} />}>
+        {user => <RiderCard user={user} />}
+      </QueryView>
+      <Row align="stretch" style={styles.grid}>
+        <SettingsTile
+          icon="account-outline"
+          title="Profile"
+          summary="Name, age, weight"
+          onPress={() => navigation.navigate('ProfileSettings')}
+        />
+        <SettingsTile
+          icon="lightning-bolt-outline"
+          title="FTP and zones"
+          summary="Power, heart rate"
+          onPress={() => navigation.navigate('ZoneSettings')}
+        />
+        <SettingsTile
+          icon="bike"
+          title="Bike"
+          summary="Weight, drag, tyres"
+          onPress={() => navigation.navigate('BikeSettings')}
+        />
+        <SettingsTile
+          icon="record-circle-outline"
+          title="Recording"
+          summary="Auto-pause"
+          onPress={() => navigation.navigate('RecordingSettings')}
+        />
+        <SettingsTile
+          icon="ruler"
+          title="Units"
+          summary={UNIT_LABELS[units]}
+          onPress={() => navigation.navigate('UnitSettings')}
+        />
+        <SettingsTile
+          icon="theme-light-dark"
+          title="Appearance"
+          summary={THEME_LABELS[theme]}
+          onPress={() => navigation.navigate('AppearanceSettings')}
+        />
+      </Row>
+      <SignOutCard />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({grid: {flexWrap: 'wrap'}});

@@ -1,0 +1,106 @@
+import {type ReactElement, useState} from 'react';
+import {Banner, Button, Column, showToast, Text} from '../../components';
+import {ApiError, getErrorText} from '../../services/apiError';
+import {useSendCode, useVerifyCode} from '../../services/auth.api';
+import {formatTimer} from '../../utils/format';
+import {CODE_LENGTH, CodeInput} from './CodeInput';
+import {SignInLayout} from './SignInLayout';
+import type {SignInStepProps} from './types';
+import {useCountdown} from './useCountdown';
+
+const RESEND_DELAY_S = 30;
+
+function isInvalidCodeError(error: Error | null): boolean {
+  return error instanceof ApiError && error.code === 'invalid_code';
+}
+
+export function CodeStep({
+  navigation,
+  route,
+}: SignInStepProps<'SignInCode'>): ReactElement {
+  const {email} = route.params;
+  const [code, setCode] = useState('');
+  const verifyCode = useVerifyCode();
+  const sendCode = useSendCode();
+  const resendCountdown = useCountdown(RESEND_DELAY_S);
+  const error = verifyCode.error ?? sendCode.error;
+  const isCodeInvalid = isInvalidCodeError(error);
+
+  function submitCode(completeCode: string) {
+    sendCode.reset();
+    verifyCode.mutate(
+      {email, code: completeCode},
+      {
+        onError(verifyError) {
+          if (isInvalidCodeError(verifyError)) {
+            setCode('');
+          }
+        },
+      },
+    );
+  }
+
+  function changeCode(nextCode: string) {
+    // A repeated submission of a wrong code would count towards the lockout.
+    if (verifyCode.isPending || nextCode === code) {
+      return;
+    }
+    setCode(nextCode);
+    if (nextCode.length === CODE_LENGTH) {
+      submitCode(nextCode);
+    } else {
+      verifyCode.reset();
+    }
+  }
+
+  function resendCode() {
+    verifyCode.reset();
+    sendCode.mutate(email, {
+      onSuccess() {
+        setCode('');
+        resendCountdown.restart();
+        showToast('New code sent');
+      },
+    });
+  }
+
+  return (
+    <SignInLayout
+      title="Check your email"
+      description={
+        <>
+          We sent a code to <Text variant="bodyStrong">{email}</Text>. It works
+          for 10 minutes.
+        </>
+      }>
+      <CodeInput code={code} isInvalid={isCodeInvalid} onChange={changeCode} />
+      {error && <Banner tone="error" message={getErrorText(error)} />}
+      <Column gap="xs">
+        <Button
+          label={verifyCode.isError && !isCodeInvalid ? 'Try again' : 'Sign in'}
+          isDisabled={code.length < CODE_LENGTH}
+          isLoading={verifyCode.isPending}
+          onPress={() => submitCode(code)}
+        />
+        <Button
+          label={
+            resendCountdown.remainingS > 0
+              ? `Resend code in ${formatTimer(resendCountdown.remainingS)}`
+              : 'Resend code'
+          }
+          variant="plain"
+          size="small"
+          isDisabled={resendCountdown.remainingS > 0 || verifyCode.isPending}
+          isLoading={sendCode.isPending}
+          onPress={resendCode}
+        />
+        <Button
+          label="Change email"
+          variant="plain"
+          size="small"
+          onPress={navigation.goBack}
+        />
+      </Column>
+    </SignInLayout>
+  );
+}
