@@ -1,0 +1,103 @@
+import type {Clock} from '../platform/clock';
+import type {
+  LocationError,
+  LocationFix,
+  LocationProvider,
+} from '../platform/location';
+import type {Unsubscribe} from '../platform/types';
+import {createFixFilter} from './metrics';
+
+const MAX_GOOD_ACCURACY_M = 20;
+const SIGNAL_TIMEOUT_MS = 5000;
+
+export type GpsSignal =
+  | 'searching'
+  | 'good'
+  | 'weak'
+  | 'lost'
+  | Exclude<LocationError, 'unavailable'>;
+
+export interface GpsSnapshot {
+  signal: GpsSignal;
+  /** The last fix that passed the filter. */
+  lastFix: LocationFix | null;
+}
+
+export interface GpsMonitor {
+  getSnapshot(): GpsSnapshot;
+  /** While running, renews the watch and the filter; the system may end a watch after an error. */
+  start(): void;
+  stop(): void;
+}
+
+interface GpsMonitorDependencies {
+  location: LocationProvider;
+  clock: Clock;
+  /** `isJump` marks a fix that the filter accepted only after repeated rejections. */
+  onAcceptedFix(fix: LocationFix, isJump: boolean): void;
+  /** Called after every fix, accepted or not, and every error. */
+  onUpdate(): void;
+}
+
+export function createGpsMonitor({
+  location,
+  clock,
+  onAcceptedFix,
+  onUpdate,
+}: GpsMonitorDependencies): GpsMonitor {
+  let stopWatching: Unsubscribe | null = null;
+  let filterFix = createFixFilter();
+  let lastFix: LocationFix | null = null;
+  let lastDelivery: {timeMs: number; accuracyM: number} | null = null;
+  let errorSignal: GpsSignal | null = null;
+
+  function handleFix(fix: LocationFix) {
+    errorSignal = null;
+    lastDelivery = {timeMs: clock.getTimeMs(), accuracyM: fix.accuracyM};
+    const verdict = filterFix(fix);
+    if (verdict !== 'rejected') {
+      const isJump = verdict === 'newSegment';
+      lastFix = fix;
+      onAcceptedFix(fix, isJump);
+    }
+    onUpdate();
+  }
+
+  function handleError(error: LocationError) {
+    // `unavailable` is a temporary loss of signal, which the timeout reports.
+    if (error !== 'unavailable') {
+      errorSignal = error;
+    }
+    onUpdate();
+  }
+
+  function getSignal(): GpsSignal {
+    if (errorSignal !== null) {
+      return errorSignal;
+    }
+    if (lastDelivery === null) {
+      return 'searching';
+    }
+    if (clock.getTimeMs() - lastDelivery.timeMs > SIGNAL_TIMEOUT_MS) {
+      return 'lost';
+    }
+    return lastDelivery.accuracyM <= MAX_GOOD_ACCURACY_M ? 'good' : 'weak';
+  }
+
+  return {
+    getSnapshot: () => ({signal: getSignal(), lastFix}),
+    start() {
+      stopWatching?.();
+      filterFix = createFixFilter();
+      errorSignal = null;
+      stopWatching = location.watchPosition(handleFix, handleError);
+    },
+    stop() {
+      stopWatching?.();
+      stopWatching = null;
+      lastFix = null;
+      lastDelivery = null;
+      errorSignal = null;
+    },
+  };
+}
