@@ -25,9 +25,10 @@ export interface GpsSnapshot {
 
 export interface GpsMonitor {
   getSnapshot(): GpsSnapshot;
-  /** While running, renews the watch and the filter; the system may end a watch after an error. */
   start(): void;
   stop(): void;
+  /** Accepts the next fix however far it is from the last one. */
+  resetFilter(): void;
 }
 
 interface GpsMonitorDependencies {
@@ -56,9 +57,8 @@ export function createGpsMonitor({
     lastDelivery = {timeMs: clock.getTimeMs(), accuracyM: fix.accuracyM};
     const verdict = filterFix(fix);
     if (verdict !== 'rejected') {
-      const isJump = verdict === 'newSegment';
       lastFix = fix;
-      onAcceptedFix(fix, isJump);
+      onAcceptedFix(fix, verdict === 'newSegment');
     }
     onUpdate();
   }
@@ -84,12 +84,15 @@ export function createGpsMonitor({
     return lastDelivery.accuracyM <= MAX_GOOD_ACCURACY_M ? 'good' : 'weak';
   }
 
+  function resetFilter() {
+    filterFix = createFixFilter();
+  }
+
   return {
     getSnapshot: () => ({signal: getSignal(), lastFix}),
+    resetFilter,
     start() {
-      stopWatching?.();
-      filterFix = createFixFilter();
-      errorSignal = null;
+      resetFilter();
       stopWatching = location.watchPosition(handleFix, handleError);
     },
     stop() {

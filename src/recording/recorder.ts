@@ -108,13 +108,6 @@ export function createRecorder({
     });
   }
 
-  function restartLocation() {
-    if (stopInputs !== null) {
-      gps.start();
-      publish();
-    }
-  }
-
   async function save(): Promise<string | null> {
     const stoppedRide = ride;
     if (stoppedRide === null || saveState === 'saving') {
@@ -165,7 +158,7 @@ export function createRecorder({
     }
   }
 
-  session.subscribe(handleSessionChange);
+  const unsubscribeSession = session.subscribe(handleSessionChange);
   handleSessionChange();
 
   return {
@@ -183,7 +176,6 @@ export function createRecorder({
         publish();
       };
     },
-    restartLocation,
     async start({weightKg, bikeKg, cda, crr, ftpW, maxHr}, options = {}) {
       await userChange;
       if (ride === null && userId !== null) {
@@ -205,8 +197,8 @@ export function createRecorder({
     },
     resume() {
       ride?.resume();
-      // The rider may have moved far without a fix, which the old filter would reject.
-      restartLocation();
+      // The rider may have travelled during the pause, for example by ferry.
+      gps.resetFilter();
       publish();
     },
     addMarker(marker) {
@@ -222,6 +214,12 @@ export function createRecorder({
         await discardedRide.flush();
         await deleteRideLog(files, discardedRide.header.id);
       }
+    },
+    dispose() {
+      unsubscribeSession();
+      listeners.clear();
+      inputMonitors.clear();
+      setRide(null);
     },
   };
 }

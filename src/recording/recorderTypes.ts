@@ -28,8 +28,6 @@ export interface Recorder {
   subscribe(listener: () => void): Unsubscribe;
   /** Keeps `gps` and `sensors` current without a ride. A ride needs no such subscription. */
   monitorInputs(): Unsubscribe;
-  /** Requests fixes again, for example after location services were switched on. */
-  restartLocation(): void;
   /** Starts a ride for the signed-in user, unless that user has one already. */
   start(profile: RiderProfile, options?: RideOptions): Promise<void>;
   pause(): void;
@@ -40,6 +38,8 @@ export interface Recorder {
   /** Stops the ride and resolves to its id, or to null if it was not saved. */
   save(): Promise<string | null>;
   discard(): Promise<void>;
+  /** Ends the timer and all subscriptions. A ride's log stays on disk. */
+  dispose(): void;
 }
 
 export interface RecorderDependencies {

@@ -62,7 +62,6 @@ export function createRideProgress(profile: RiderProfile): RideProgress {
   let latestTimeMs = 0;
   let speedTimeMs = -Infinity;
   let powerTimeMs = -Infinity;
-  let altM: number | null = null;
   let lapStart = {number: 1, timerS: 0, distanceM: 0};
   let lapPower = {sumW: 0, count: 0};
   let previousLap: LiveLap | null = null;
@@ -91,7 +90,6 @@ export function createRideProgress(profile: RiderProfile): RideProgress {
     points.push(point);
     liveMetrics.addPoint(point);
     latestTimeMs = Math.max(latestTimeMs, timestampMs);
-    altM = point.altM ?? altM;
     if (lat !== null && lon !== null) {
       line = extendTrackLine(line, {lat, lon});
     }
@@ -142,7 +140,7 @@ export function createRideProgress(profile: RiderProfile): RideProgress {
         timerS,
         distanceM: live.distanceM,
         elevGainM: live.elevGainM,
-        altM,
+        altM: live.altM,
         speedMs: timeMs - speedTimeMs > STALE_VALUE_MS ? null : live.speedMs,
         powerW: timeMs - powerTimeMs > STALE_VALUE_MS ? null : live.powerW,
         powerSource: live.powerSource,

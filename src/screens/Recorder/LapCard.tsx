@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {Card, Stat, StatGrid} from '../../components';
+import {useUnits} from '../../hooks/useUnits';
+import {formatNumber, formatTimer, getQuantity} from '../../utils/format';
+import {useRecorder} from './useRecorder';
+
+const VISIBLE_DURATION_S = 8;
+
+/** The figures of the lap that just ended. */
+export function LapCard(): ReactElement | null {
+  const units = useUnits();
+  const lap = useRecorder(({ride}) =>
+    ride && ride.currentLap.durationS < VISIBLE_DURATION_S
+      ? ride.previousLap
+      : null,
+  );
+  return (
+    lap && (
+      <Card>
+        <StatGrid>
+          <Stat
+            label={`Lap ${lap.number} time`}
+            value={formatTimer(lap.durationS)}
+            color="primary"
+          />
+          <Stat
+            label="Lap distance"
+            {...getQuantity(lap.distanceM, 'distance', units)}
+          />
+          <Stat label="Lap power" value={formatNumber(lap.avgPowerW)} unit="W" />
+        </StatGrid>
+      </Card>
+    )
+  );
+}

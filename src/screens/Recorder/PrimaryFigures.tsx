@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Row, Text} from '../../components';
+import {useUnits} from '../../hooks/useUnits';
+import type {RideSnapshot} from '../../recording/activeRide';
+import {spacing} from '../../theme';
+import {getQuantity, MISSING_VALUE} from '../../utils/format';
+
+/** Below this window height the map needs the space more than the digits do. */
+const MIN_HERO_WINDOW_HEIGHT = 640;
+
+/** Power and speed, large enough to read from the handlebar. */
+export function PrimaryFigures({ride}: {ride: RideSnapshot}): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_HERO_WINDOW_HEIGHT;
+  const speed = getQuantity(ride.speedMs, 'speed', useUnits());
+  const power =
+    ride.powerW === null ? MISSING_VALUE : String(Math.round(ride.powerW));
+  const powerLabel =
+    ride.powerSource === 'measured' ? 'Measured power' : 'Estimated power';
+  const color = ride.status === 'recording' ? 'text' : 'textMuted';
+  return (
+    <Row align="flex-end" justify="space-between">
+      <View accessible role="group" aria-label={`${powerLabel}: ${power} W`}>
+        <Row gap="xs" align="baseline">
+          <Text variant={isCompact ? 'display' : 'hero'} color={color}>
+            {power}
+          </Text>
+          <Text variant="title" color="textMuted">
+            W
+          </Text>
+        </Row>
+        <Text
+          variant="caption"
+          color="textMuted"
+          style={!isCompact && styles.heroLabel}>
+          {powerLabel}
+        </Text>
+      </View>
+      <View
+        accessible
+        role="group"
+        aria-label={`Speed: ${speed.value} ${speed.unit}`}>
+        <Text variant="display" color={color} align="right">
+          {speed.value}
+        </Text>
+        <Text variant="caption" color="textMuted" align="right">
+          {speed.unit}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Puts the power and the speed on one baseline.
+  heroLabel: {marginTop: -spacing.sm},
+});

@@ -1,0 +1,85 @@
+import type {ReactElement} from 'react';
+import {Banner, Button, Divider, ListRow} from '../../components';
+import {useAppServices} from '../../core/AppServicesContext';
+import {useUnits} from '../../hooks/useUnits';
+import type {RideOptions} from '../../recording/pointLog';
+import {useUser} from '../../services/users.api';
+import {formatQuantity} from '../../utils/format';
+import {RecorderPanel} from './RecorderPanel';
+import {RecordingSettings} from './RecordingSettings';
+import {GPS_DESCRIPTIONS} from './statusText';
+import {useRecorder} from './useRecorder';
+
+function GpsStatus(): ReactElement {
+  const {platform} = useAppServices();
+  const units = useUnits();
+  const {signal, lastFix} = useRecorder(({gps}) => gps);
+  const {icon, tone, title, advice, needsSettings} = GPS_DESCRIPTIONS[signal];
+  const subtitle =
+    signal === 'good' && lastFix
+      ? `Accurate to ${formatQuantity(lastFix.accuracyM, 'elevation', units)}`
+      : advice;
+  return (
+    <>
+      <ListRow icon={icon} tone={tone} title={title} subtitle={subtitle} />
+      {needsSettings && (
+        <Button
+          label="Open settings"
+          variant="secondary"
+          size="small"
+          onPress={platform.permissions.openSettings}
+        />
+      )}
+    </>
+  );
+}
+
+function StartButton({options}: {options?: RideOptions}): ReactElement {
+  const {recorder, platform} = useAppServices();
+  const {data: user} = useUser();
+  const hasSignal = useRecorder(
+    ({gps}) => gps.signal === 'good' || gps.signal === 'weak',
+  );
+  return (
+    <Button
+      icon="play"
+      label={hasSignal ? 'Start' : 'Start without GPS'}
+      variant={hasSignal ? 'primary' : 'secondary'}
+      size="large"
+      isDisabled={!user}
+      onPress={() => {
+        if (user) {
+          platform.haptics.vibrate('short');
+          void recorder.start(user, options);
+        }
+      }}
+    />
+  );
+}
+
+interface ReadyPanelProps {
+  options?: RideOptions;
+  isBackgroundAtRisk: boolean;
+  onFixBackground: () => void;
+}
+
+export function ReadyPanel({
+  options,
+  isBackgroundAtRisk,
+  onFixBackground,
+}: ReadyPanelProps): ReactElement {
+  return (
+    <RecorderPanel controls={<StartButton options={options} />}>
+      <GpsStatus />
+      <Divider />
+      <RecordingSettings />
+      {isBackgroundAtRisk && (
+        <Banner
+          tone="warning"
+          message="Your phone may stop recording when the screen is locked."
+          action={{label: 'Fix', onPress: onFixBackground}}
+        />
+      )}
+    </RecorderPanel>
+  );
+}

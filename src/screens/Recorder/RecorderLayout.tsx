@@ -1,0 +1,50 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {type ReactElement, type ReactNode, useCallback} from 'react';
+import {View} from 'react-native';
+import {HEADER_OVERLAP} from '../../components';
+import {useAppServices} from '../../core/AppServicesContext';
+import {createStyles, spacing} from '../../theme';
+import {LapCard} from './LapCard';
+import {RecorderHeader} from './RecorderHeader';
+import {RecorderMap} from './RecorderMap';
+import {RideNotice} from './RideNotice';
+
+/** Header, live map and, as `children`, the panel. Keeps the screen and the GPS on while focused. */
+export function RecorderLayout({children}: {children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  const {recorder, platform} = useAppServices();
+
+  useFocusEffect(recorder.monitorInputs);
+  useFocusEffect(
+    useCallback(() => {
+      platform.keepAwake.activate();
+      return () => platform.keepAwake.deactivate();
+    }, [platform]),
+  );
+
+  return (
+    <View style={styles.screen}>
+      <RecorderHeader />
+      <View style={styles.map}>
+        <RecorderMap />
+        <View style={styles.notices}>
+          <RideNotice />
+          <LapCard />
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  map: {flex: 1, minHeight: 160},
+  notices: {
+    position: 'absolute',
+    top: HEADER_OVERLAP + spacing.sm,
+    left: spacing.md,
+    right: spacing.md,
+    gap: spacing.sm,
+  },
+}));
