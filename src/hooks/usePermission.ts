@@ -13,7 +13,7 @@ export interface Permission {
 /** Checks the permission again when the rider returns from the system settings. */
 export function usePermission(name: PermissionName): Permission {
   const {permissions} = usePlatform();
-  const {appState} = useAppState({});
+  const {appState} = useAppState();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {

@@ -31,7 +31,10 @@ export function createMotionDetector(): MotionDetector {
       run = {isMoving, startMs: timestampMs, endMs: timestampMs};
     }
     run.endMs = timestampMs;
-    if (run.endMs - run.startMs < (isMoving ? RESUME_DELAY_MS : PAUSE_DELAY_MS)) {
+    if (
+      run.endMs - run.startMs <
+      (isMoving ? RESUME_DELAY_MS : PAUSE_DELAY_MS)
+    ) {
       return 'undecided';
     }
     return isMoving ? 'moving' : 'stationary';

@@ -1,7 +1,9 @@
 import type {ForegroundService} from '../platform/background';
 import type {RideStatus} from './activeRide';
 
-const NOTIFICATIONS: Partial<Record<RideStatus, {title: string; body: string}>> = {
+const NOTIFICATIONS: Partial<
+  Record<RideStatus, {title: string; body: string}>
+> = {
   recording: {title: 'Recording your ride', body: 'Tap to see your figures.'},
   paused: {title: 'Ride paused', body: 'Tap to resume or finish.'},
   autoPaused: {

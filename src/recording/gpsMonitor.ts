@@ -9,6 +9,8 @@ import {createFixFilter} from './metrics';
 
 const MAX_GOOD_ACCURACY_M = 20;
 const SIGNAL_TIMEOUT_MS = 5000;
+/** A watch can begin with a cached fix, which says nothing about the signal. */
+const MAX_FIX_AGE_MS = 30_000;
 
 export type GpsSignal =
   | 'searching'
@@ -54,7 +56,10 @@ export function createGpsMonitor({
 
   function handleFix(fix: LocationFix) {
     errorSignal = null;
-    lastDelivery = {timeMs: clock.getTimeMs(), accuracyM: fix.accuracyM};
+    const timeMs = clock.getTimeMs();
+    if (timeMs - fix.timestampMs <= MAX_FIX_AGE_MS) {
+      lastDelivery = {timeMs, accuracyM: fix.accuracyM};
+    }
     const verdict = filterFix(fix);
     if (verdict !== 'rejected') {
       lastFix = fix;

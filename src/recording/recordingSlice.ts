@@ -3,13 +3,13 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 /** Preferences that belong to this phone, not to the account. */
 export interface RecordingState {
   isAutoPauseEnabled: boolean;
-  /** True once the rider has passed the background recording checklist. */
-  hasCompletedSetup: boolean;
+  /** True once the rider has skipped the background recording checklist. */
+  hasSkippedChecklist: boolean;
 }
 
 const initialState: RecordingState = {
   isAutoPauseEnabled: true,
-  hasCompletedSetup: false,
+  hasSkippedChecklist: false,
 };
 
 const recordingSlice = createSlice({
@@ -19,12 +19,12 @@ const recordingSlice = createSlice({
     setAutoPauseEnabled(state, {payload}: PayloadAction<boolean>) {
       state.isAutoPauseEnabled = payload;
     },
-    completeRecordingSetup(state) {
-      state.hasCompletedSetup = true;
+    skipBackgroundChecklist(state) {
+      state.hasSkippedChecklist = true;
     },
   },
 });
 
-export const {setAutoPauseEnabled, completeRecordingSetup} =
+export const {setAutoPauseEnabled, skipBackgroundChecklist} =
   recordingSlice.actions;
 export const recordingReducer = recordingSlice.reducer;

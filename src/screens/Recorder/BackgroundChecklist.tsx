@@ -29,7 +29,9 @@ function PermissionItem({
   permission: {status, request},
 }: PermissionItemProps): ReactElement {
   if (status === 'granted') {
-    return <ListRow icon="check" tone="success" title={title} subtitle="Allowed" />;
+    return (
+      <ListRow icon="check" tone="success" title={title} subtitle="Allowed" />
+    );
   }
   const isBlocked = status === 'blocked';
   return (
@@ -37,7 +39,9 @@ function PermissionItem({
       <ListRow icon={icon} title={title} subtitle={reason} />
       <Button
         label={isBlocked ? 'Open settings' : requestLabel}
-        accessibilityLabel={isBlocked ? `Open settings: ${title}` : requestLabel}
+        accessibilityLabel={
+          isBlocked ? `Open settings: ${title}` : requestLabel
+        }
         variant="secondary"
         size="small"
         onPress={request}
@@ -60,12 +64,7 @@ export function BackgroundChecklist({
   return (
     <ScreenLayout
       title="Record a ride"
-      footer={
-        <Button
-          label="Not now" variant="plain"
-          onPress={onSkip}
-        />
-      }>
+      footer={<Button label="Not now" variant="plain" onPress={onSkip} />}>
       <Card>
         <Column gap="xs">
           <Text role="heading" variant="title">

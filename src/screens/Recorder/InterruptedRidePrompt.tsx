@@ -4,7 +4,12 @@ import {Button, Sheet, Stat, StatGrid, Text} from '../../components';
 import {useAppServices} from '../../core/AppServicesContext';
 import {useUnits} from '../../hooks/useUnits';
 import {isShortRide} from '../../recording/saveRide';
-import {formatDay, formatTime, formatTimer, getQuantity} from '../../utils/format';
+import {
+  formatDay,
+  formatTime,
+  formatTimer,
+  getQuantity,
+} from '../../utils/format';
 import {useRecorder} from './useRecorder';
 
 /** Offers to resume or save a ride after the app was killed. Closing it leaves the ride paused. */
@@ -46,8 +51,14 @@ export function InterruptedRidePrompt(): ReactElement | null {
       </Text>
       <StatGrid>
         <Stat label="Time" value={formatTimer(ride.timerS)} />
-        <Stat label="Distance" {...getQuantity(ride.distanceM, 'distance', units)} />
-        <Stat label="Climbed" {...getQuantity(ride.elevGainM, 'elevation', units)} />
+        <Stat
+          label="Distance"
+          {...getQuantity(ride.distanceM, 'distance', units)}
+        />
+        <Stat
+          label="Climbed"
+          {...getQuantity(ride.elevGainM, 'elevation', units)}
+        />
       </StatGrid>
       <Button icon="play" label="Resume ride" onPress={resumeRide} />
       <Button label="Save ride" variant="secondary" onPress={saveRide} />

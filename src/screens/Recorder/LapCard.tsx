@@ -27,7 +27,11 @@ export function LapCard(): ReactElement | null {
             label="Lap distance"
             {...getQuantity(lap.distanceM, 'distance', units)}
           />
-          <Stat label="Lap power" value={formatNumber(lap.avgPowerW)} unit="W" />
+          <Stat
+            label="Lap power"
+            value={formatNumber(lap.avgPowerW)}
+            unit="W"
+          />
         </StatGrid>
       </Card>
     )

@@ -16,7 +16,11 @@ export function LocationGate({
           tone="warning"
           title="Location is blocked"
           message="Chainring can't record a ride without it. In Settings, allow location for Chainring and switch on precise location, then come back."
-          action={{label: 'Open settings', icon: 'cog-outline', onPress: request}}
+          action={{
+            label: 'Open settings',
+            icon: 'cog-outline',
+            onPress: request,
+          }}
         />
       ) : (
         <EmptyState

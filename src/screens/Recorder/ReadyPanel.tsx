@@ -59,25 +59,25 @@ function StartButton({options}: {options?: RideOptions}): ReactElement {
 
 interface ReadyPanelProps {
   options?: RideOptions;
-  isBackgroundAtRisk: boolean;
-  onFixBackground: () => void;
+  isBatteryRestricted: boolean;
+  onOpenChecklist: () => void;
 }
 
 export function ReadyPanel({
   options,
-  isBackgroundAtRisk,
-  onFixBackground,
+  isBatteryRestricted,
+  onOpenChecklist,
 }: ReadyPanelProps): ReactElement {
   return (
     <RecorderPanel controls={<StartButton options={options} />}>
       <GpsStatus />
       <Divider />
       <RecordingSettings />
-      {isBackgroundAtRisk && (
+      {isBatteryRestricted && (
         <Banner
           tone="warning"
           message="Your phone may stop recording when the screen is locked."
-          action={{label: 'Fix', onPress: onFixBackground}}
+          action={{label: 'Fix', onPress: onOpenChecklist}}
         />
       )}
     </RecorderPanel>

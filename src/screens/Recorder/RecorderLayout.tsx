@@ -10,7 +10,11 @@ import {RecorderMap} from './RecorderMap';
 import {RideNotice} from './RideNotice';
 
 /** Header, live map and, as `children`, the panel. Keeps the screen and the GPS on while focused. */
-export function RecorderLayout({children}: {children: ReactNode}): ReactElement {
+export function RecorderLayout({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   const {recorder, platform} = useAppServices();
 

@@ -4,7 +4,7 @@ import {ScreenLayout, Skeleton} from '../../components';
 import {useAppDispatch, useAppSelector} from '../../core/hooks';
 import {usePermission} from '../../hooks/usePermission';
 import type {RootStackParams} from '../../navigation/types';
-import {completeRecordingSetup} from '../../recording/recordingSlice';
+import {skipBackgroundChecklist} from '../../recording/recordingSlice';
 import {BackgroundChecklist} from './BackgroundChecklist';
 import {LocationGate} from './LocationGate';
 import {ReadyPanel} from './ReadyPanel';
@@ -20,8 +20,8 @@ export function RecorderScreen({
   const isRideActive = useIsRideActive();
   const location = usePermission('location');
   const setup = useBackgroundSetup();
-  const hasCompletedSetup = useAppSelector(
-    state => state.recording.hasCompletedSetup,
+  const hasSkippedChecklist = useAppSelector(
+    state => state.recording.hasSkippedChecklist,
   );
   const [isChecklistReopened, setIsChecklistReopened] = useState(false);
 
@@ -42,12 +42,12 @@ export function RecorderScreen({
   if (location.status !== 'granted') {
     return <LocationGate permission={location} />;
   }
-  if (!setup.isComplete && (!hasCompletedSetup || isChecklistReopened)) {
+  if (!setup.isComplete && (!hasSkippedChecklist || isChecklistReopened)) {
     return (
       <BackgroundChecklist
         setup={setup}
         onSkip={() => {
-          dispatch(completeRecordingSetup());
+          dispatch(skipBackgroundChecklist());
           setIsChecklistReopened(false);
         }}
       />
@@ -57,8 +57,8 @@ export function RecorderScreen({
     <RecorderLayout>
       <ReadyPanel
         options={route.params}
-        isBackgroundAtRisk={setup.isAtRisk}
-        onFixBackground={() => setIsChecklistReopened(true)}
+        isBatteryRestricted={setup.isBatteryRestricted}
+        onOpenChecklist={() => setIsChecklistReopened(true)}
       />
     </RecorderLayout>
   );

@@ -83,7 +83,11 @@ function PausedControls({ride, onSave}: PausedControlsProps): ReactElement {
         <Text color="textMuted">
           {`You rode ${formatQuantity(ride.distanceM, 'distance', units, 2)} in ${formatDuration(ride.timerS)}. If you started it by accident, discard it.`}
         </Text>
-        <Button label="Discard ride" variant="destructive" onPress={discardRide} />
+        <Button
+          label="Discard ride"
+          variant="destructive"
+          onPress={discardRide}
+        />
         <Button label="Save anyway" variant="secondary" onPress={onSave} />
       </Sheet>
     </Row>

@@ -76,5 +76,7 @@ export function RideNotice(): ReactElement | null {
   }
   const {needsSettings, ...bannerProps} = notice;
   const action = {label: 'Settings', onPress: permissions.openSettings};
-  return <Banner {...bannerProps} action={needsSettings ? action : undefined} />;
+  return (
+    <Banner {...bannerProps} action={needsSettings ? action : undefined} />
+  );
 }

@@ -19,8 +19,14 @@ export function SecondaryFigures({ride}: {ride: RideSnapshot}): ReactElement {
   return (
     <StatGrid>
       <Stat label="Time" value={formatTimer(ride.timerS)} />
-      <Stat label="Distance" {...getQuantity(ride.distanceM, 'distance', units)} />
-      <Stat label="Climbed" {...getQuantity(ride.elevGainM, 'elevation', units)} />
+      <Stat
+        label="Distance"
+        {...getQuantity(ride.distanceM, 'distance', units)}
+      />
+      <Stat
+        label="Climbed"
+        {...getQuantity(ride.elevGainM, 'elevation', units)}
+      />
       {hr === null ? (
         <Stat label="Avg speed" {...getQuantity(avgSpeedMs, 'speed', units)} />
       ) : (

@@ -8,15 +8,13 @@ export interface BackgroundSetup {
   notifications: Permission;
   /** Always false on iOS. */
   isBatteryRestricted: boolean;
-  /** True when the system may stop the recording while the screen is locked. */
-  isAtRisk: boolean;
   isComplete: boolean;
 }
 
 /** The system settings that recording with a locked screen depends on; null while they are checked. */
 export function useBackgroundSetup(): BackgroundSetup | null {
   const {foregroundService} = usePlatform();
-  const {appState} = useAppState({});
+  const {appState} = useAppState();
   const backgroundLocation = usePermission('backgroundLocation');
   const notifications = usePermission('notifications');
   const [isBatteryRestricted, setIsBatteryRestricted] = useState<
@@ -34,13 +32,13 @@ export function useBackgroundSetup(): BackgroundSetup | null {
   ) {
     return null;
   }
-  const isAtRisk =
-    backgroundLocation.status !== 'granted' || isBatteryRestricted;
   return {
     backgroundLocation,
     notifications,
     isBatteryRestricted,
-    isAtRisk,
-    isComplete: !isAtRisk && notifications.status === 'granted',
+    isComplete:
+      !isBatteryRestricted &&
+      backgroundLocation.status === 'granted' &&
+      notifications.status === 'granted',
   };
 }
