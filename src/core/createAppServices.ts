@@ -1,6 +1,8 @@
 import type {Persistor} from 'redux-persist';
 import type {PlatformServices} from '../platform/services';
+import {createRecorder, type Recorder} from '../recording/recorder';
 import {startLiveUpdates} from '../services/socket';
+import {saveFinishedRide} from '../services/uploads/rideItems';
 import {createRideUploadHandlers} from '../services/uploads/rideUploads';
 import {
   createUploadQueue,
@@ -17,6 +19,7 @@ export interface AppServices extends AccountServices {
   apiBaseUrl: string;
   persistor: Persistor;
   platform: PlatformServices;
+  recorder: Recorder;
   store: AppStore;
   uploadQueue: UploadQueue;
   /** Ends the background work that `createAppServices` started. */
@@ -43,7 +46,14 @@ export function createAppServices({
     session,
     handlers: createRideUploadHandlers({api, files, queryClient}),
   });
+  const recorder = createRecorder({
+    platform,
+    session,
+    store,
+    onRideFinished: ride => saveFinishedRide(uploadQueue, ride),
+  });
   const stopFunctions = [
+    recorder.dispose,
     uploadQueue.start(),
     startLiveUpdates({apiBaseUrl, queryClient, session}),
   ];
@@ -53,6 +63,7 @@ export function createAppServices({
     apiBaseUrl,
     persistor,
     platform,
+    recorder,
     store,
     uploadQueue,
     stop: () => stopFunctions.forEach(stop => stop()),

@@ -8,6 +8,10 @@ import type {ReactElement} from 'react';
 import {QueryView} from '../components';
 import {useSession} from '../hooks/useSession';
 import {useUserSync} from '../hooks/useUserSync';
+import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen';
+import {RecorderScreen} from '../screens/Recorder/RecorderScreen';
+import {SettingsStack} from '../screens/Settings/SettingsStack';
+import {SignInScreen} from '../screens/SignIn/SignInScreen';
 import {useUser} from '../services/users.api';
 import {useTheme} from '../theme';
 import {StandalonePage} from './StandalonePage';
@@ -15,6 +19,14 @@ import {TabNavigator} from './TabNavigator';
 import type {RootStackParams} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
+
+const RIDER_SCREENS = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Screen name="Recorder" component={RecorderScreen} />
+    <Stack.Screen name="Settings" component={SettingsStack} />
+  </>
+);
 
 export function RootNavigator(): ReactElement | null {
   const {colors, isDark} = useTheme();
@@ -40,7 +52,13 @@ export function RootNavigator(): ReactElement | null {
         colors: {...baseTheme.colors, background: colors.background},
       }}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {status === 'signedOut' ? (
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        ) : userQuery.data?.isOnboarded ? (
+          RIDER_SCREENS
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

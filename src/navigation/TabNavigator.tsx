@@ -1,5 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
+import {ActiveRideBar} from '../screens/Recorder/ActiveRideBar';
+import {InterruptedRidePrompt} from '../screens/Recorder/InterruptedRidePrompt';
 import {TabBar} from './TabBar';
 import {TodayStack} from './TodayStack';
 import type {TabParams} from './types';
@@ -8,10 +10,18 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator
-      screenOptions={{headerShown: false}}
-      tabBar={props => <TabBar {...props} />}>
-      <Tab.Screen name="TodayTab" component={TodayStack} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={{headerShown: false}}
+        tabBar={props => (
+          <>
+            <ActiveRideBar />
+            <TabBar {...props} />
+          </>
+        )}>
+        <Tab.Screen name="TodayTab" component={TodayStack} />
+      </Tab.Navigator>
+      <InterruptedRidePrompt />
+    </>
   );
 }
