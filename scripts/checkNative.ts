@@ -1,6 +1,6 @@
 // Checks what can be checked of the phone builds without the Android SDK or Xcode.
 import {execFile} from 'node:child_process';
-import {existsSync, mkdirSync, readFileSync, statSync} from 'node:fs';
+import {mkdirSync, readdirSync, readFileSync, statSync} from 'node:fs';
 import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
@@ -35,8 +35,12 @@ async function checkAutolinking(): Promise<void> {
     await runCommand(process.execPath, [REACT_NATIVE_CLI, 'config']),
   ).dependencies;
   const {dependencies} = readJson<{dependencies: object}>('package.json');
-  const nativeLibraries = Object.keys(dependencies).filter(name =>
-    existsSync(`node_modules/${name}/android/build.gradle`),
+  const nativeLibraries = Object.keys(dependencies).filter(
+    name =>
+      name !== 'react-native' &&
+      readdirSync(`node_modules/${name}`).some(entry =>
+        entry.endsWith('.podspec'),
+      ),
   );
   for (const platform of PLATFORMS) {
     const unlinkedLibraries = nativeLibraries.filter(
@@ -83,7 +87,7 @@ async function checkBundle(platform: PlatformName): Promise<void> {
     throw new Error(`API_BASE_URL is not inlined in ${bundlePath}`);
   }
 
-  // -O0 reports the same errors as an optimised compilation, and sooner.
+  // Optimisation takes most of the compiler's time, and the bytecode is never run.
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
   await runCommand(HERMES_COMPILER, [
     '-emit-binary',
