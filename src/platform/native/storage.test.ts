@@ -5,7 +5,11 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: jest.fn(),
 }));
 jest.mock('react-native-keychain', () => ({
-  ...jest.requireActual('react-native-keychain'),
+  ACCESSIBLE: {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY:
+      'AccessibleAfterFirstUnlockThisDeviceOnly',
+  },
+  STORAGE_TYPE: {AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth'},
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
 }));
