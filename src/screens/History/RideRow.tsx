@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Column, Row, Text, Touchable} from '../../components';
+import {RouteThumbnail} from '../../components/map';
+import {useUnits} from '../../hooks/useUnits';
+import type {RideListItem, SyncState} from '../../services/rides.api';
+import {spacing} from '../../theme';
+import {
+  formatDayAndTime,
+  formatDuration,
+  formatNumber,
+  formatQuantity,
+} from '../../utils/format';
+import {RideStatusPill} from './RideStatusPill';
+import {SyncFailureBanner} from './SyncFailureBanner';
+
+export function RideRow({
+  ride,
+}: {
+  ride: RideListItem & SyncState;
+}): ReactElement {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const figures =
+    ride.durationS === null
+      ? []
+      : [
+          formatQuantity(ride.distanceM, 'distance', units),
+          formatDuration(ride.durationS),
+          `${formatNumber(ride.tss)} TSS`,
+        ];
+  return (
+    <Column gap="sm">
+      <Touchable
+        onPress={() => navigation.navigate('RideSummary', {rideId: ride.id})}>
+        <Row>
+          <RouteThumbnail polylines={ride.thumbnailPolylines} />
+          <Column gap="none" align="flex-start" isFlexible>
+            <Text variant="heading" numberOfLines={1} style={styles.title}>
+              {ride.title}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {formatDayAndTime(new Date(ride.start))}
+              {ride.workoutId !== null && ' · workout'}
+            </Text>
+            <Row style={styles.figures}>
+              {figures.map(figure => (
+                <Text key={figure} variant="bodyStrong">
+                  {figure}
+                </Text>
+              ))}
+              <RideStatusPill ride={ride} />
+            </Row>
+          </Column>
+        </Row>
+      </Touchable>
+      <SyncFailureBanner ride={ride} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {maxWidth: '100%'},
+  figures: {flexWrap: 'wrap', rowGap: spacing.xs, maxWidth: '100%'},
+});

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {Banner, showToast} from '../../components';
+import {getErrorText} from '../../services/apiError';
+import {
+  type Ride,
+  type SyncState,
+  useRetryAnalysis,
+} from '../../services/rides.api';
+import {SyncFailureBanner} from '../History/SyncFailureBanner';
+
+export function RideProblemBanner({
+  ride,
+}: {
+  ride: Ride & SyncState;
+}): ReactElement {
+  const retryAnalysis = useRetryAnalysis();
+  return ride.analysisState === 'failed' ? (
+    <Banner
+      tone="warning"
+      message="Your ride is saved, but we couldn’t analyse it, so it doesn’t count towards your records or fitness yet."
+      action={{
+        label: 'Retry',
+        onPress: () =>
+          retryAnalysis.mutate(ride, {
+            onError: error => showToast(getErrorText(error), 'error'),
+          }),
+      }}
+    />
+  ) : (
+    <SyncFailureBanner ride={ride} />
+  );
+}

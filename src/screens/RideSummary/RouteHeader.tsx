@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {HEADER_OVERLAP} from '../../components';
+import {RideMap} from '../../components/map';
+import type {Ride} from '../../services/rides.api';
+import {spacing} from '../../theme';
+import {useRouteSegments} from './useRouteSegments';
+
+const MAP_HEIGHT = 310;
+const CARD_OVERLAP = 40;
+
+/** The map reaches the screen's edges and lies under the header and the first card. */
+export function RouteHeader({ride}: {ride: Ride}): ReactElement | null {
+  const segments = useRouteSegments(ride);
+  if (segments.length === 0) {
+    return null;
+  }
+  return (
+    <RideMap
+      accessibilityLabel="Map of the ride"
+      segments={segments}
+      cameraMode="fit"
+      isInteractive={false}
+      insets={{top: HEADER_OVERLAP, bottom: CARD_OVERLAP}}
+      style={styles.map}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  map: {
+    flex: 0,
+    height: MAP_HEIGHT,
+    marginTop: -HEADER_OVERLAP - spacing.md,
+    marginHorizontal: -spacing.md,
+    marginBottom: -CARD_OVERLAP - spacing.md,
+  },
+});

@@ -1,0 +1,75 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Card, Explainable, Row, Stat, StatGrid, Text} from '../../components';
+import {useUnits} from '../../hooks/useUnits';
+import type {Ride, SyncState} from '../../services/rides.api';
+import {sizes, spacing} from '../../theme';
+import {
+  formatDayAndTime,
+  formatNumber,
+  formatTimer,
+  getQuantity,
+  MISSING_VALUE,
+} from '../../utils/format';
+import {RideStatusPill} from '../History/RideStatusPill';
+import {RideProblemBanner} from './RideProblemBanner';
+
+export function TotalsCard({ride}: {ride: Ride & SyncState}): ReactElement {
+  const units = useUnits();
+  const caption = `${formatDayAndTime(new Date(ride.start))} · ${ride.powerSource} power`;
+  return (
+    <Card>
+      <Row gap="none" justify="space-between" style={styles.header}>
+        <Explainable
+          label={caption}
+          term={ride.powerSource === 'estimated' ? 'estimatedPower' : undefined}
+          style={styles.caption}>
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        </Explainable>
+        <RideStatusPill ride={ride} />
+      </Row>
+      <StatGrid>
+        <Stat
+          label="Distance"
+          {...getQuantity(ride.distanceM, 'distance', units)}
+        />
+        <Stat
+          label="Time"
+          value={
+            ride.durationS === null
+              ? MISSING_VALUE
+              : formatTimer(ride.durationS)
+          }
+        />
+        <Stat
+          label="Climbed"
+          {...getQuantity(ride.elevGainM, 'elevation', units)}
+        />
+        <Stat
+          label="Power · NP"
+          term="np"
+          value={formatNumber(ride.npW)}
+          unit="W"
+        />
+        <Stat
+          label="Intensity · IF"
+          term="if"
+          value={formatNumber(ride.if, 2)}
+        />
+        <Stat label="Stress · TSS" term="tss" value={formatNumber(ride.tss)} />
+      </StatGrid>
+      <RideProblemBanner ride={ride} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexWrap: 'wrap', marginTop: -spacing.sm, marginBottom: -spacing.sm},
+  caption: {
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
+});
