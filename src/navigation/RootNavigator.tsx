@@ -10,6 +10,7 @@ import {useSession} from '../hooks/useSession';
 import {useUserSync} from '../hooks/useUserSync';
 import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen';
 import {RecorderScreen} from '../screens/Recorder/RecorderScreen';
+import {RideSummaryScreen} from '../screens/RideSummary/RideSummaryScreen';
 import {SettingsStack} from '../screens/Settings/SettingsStack';
 import {SignInScreen} from '../screens/SignIn/SignInScreen';
 import {useUser} from '../services/users.api';
@@ -24,6 +25,7 @@ const RIDER_SCREENS = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="Recorder" component={RecorderScreen} />
+    <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
     <Stack.Screen name="Settings" component={SettingsStack} />
   </>
 );

@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {ActiveRideBar} from '../screens/Recorder/ActiveRideBar';
 import {InterruptedRidePrompt} from '../screens/Recorder/InterruptedRidePrompt';
+import {RidesStack} from './RidesStack';
 import {TabBar} from './TabBar';
 import {TodayStack} from './TodayStack';
 import type {TabParams} from './types';
@@ -20,6 +21,7 @@ export function TabNavigator(): ReactElement {
           </>
         )}>
         <Tab.Screen name="TodayTab" component={TodayStack} />
+        <Tab.Screen name="RidesTab" component={RidesStack} />
       </Tab.Navigator>
       <InterruptedRidePrompt />
     </>

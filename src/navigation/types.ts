@@ -20,6 +20,9 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Recorder: RideOptions | undefined;
   RideSummary: {rideId: string};
+  RideAnalysis: {rideId: string};
+  RideTrim: {rideId: string};
+  Fitness: undefined;
   Settings: undefined;
 };
 
