@@ -16,3 +16,8 @@ export async function writeCacheFile(
   await files.writeBytes(path, bytes);
   return {path, name, mimeType};
 }
+
+export async function readFileContent(file: File): Promise<FileContent> {
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  return {name: file.name, mimeType: file.type, bytes};
+}

@@ -3,16 +3,20 @@ import {type FileContent, writeCacheFile} from './cacheFile';
 import type {FakeFileSystem} from './files';
 
 export interface FakeFilePicker extends FilePicker {
-  /** Sets the files that the next `pickFiles` returns; otherwise it is cancelled. */
+  /** Sets the files that the next `pickFiles` returns without a dialog. */
   setSelection(selection: FileContent[]): void;
 }
 
-export function createFakeFilePicker(files: FakeFileSystem): FakeFilePicker {
-  let selection: FileContent[] = [];
+/** The default `showDialog` is cancelled at once. */
+export function createFakeFilePicker(
+  files: FakeFileSystem,
+  showDialog = async (_allowMultiple: boolean): Promise<FileContent[]> => [],
+): FakeFilePicker {
+  let selection: FileContent[] | null = null;
   return {
-    pickFiles({allowMultiple}) {
-      const contents = allowMultiple ? selection : selection.slice(0, 1);
-      selection = [];
+    async pickFiles({allowMultiple}) {
+      const contents = selection ?? (await showDialog(allowMultiple));
+      selection = null;
       return Promise.all(
         contents.map(content => writeCacheFile(files, content)),
       );

@@ -1,0 +1,19 @@
+@font-face {
+  font-family: Poppins-Regular;
+  src: url('../../src/assets/fonts/Poppins-Regular.ttf');
+}
+
+@font-face {
+  font-family: Poppins-Medium;
+  src: url('../../src/assets/fonts/Poppins-Medium.ttf');
+}
+
+@font-face {
+  font-family: Poppins-SemiBold;
+  src: url('../../src/assets/fonts/Poppins-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}

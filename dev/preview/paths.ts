@@ -1,0 +1,3 @@
+export const PREVIEW_PATH = '/preview/';
+export const PHONE_PATH = `${PREVIEW_PATH}phone.html`;
+export const MAILBOX_PATH = '/mailbox';

@@ -1,0 +1,21 @@
+import {createRoot} from 'react-dom/client';
+import {App} from '../../../src/App';
+import {createAppServices} from '../../../src/core/createAppServices';
+import type {FakeNetwork} from '../../fakes/network';
+import {createBrowserPlatform} from './browserPlatform';
+import {createSimulator} from './simulator';
+import {PHONE_READY_EVENT} from './phoneHandle';
+
+export async function startApp(network: FakeNetwork): Promise<void> {
+  const platform = await createBrowserPlatform(network);
+  const simulator = createSimulator(platform);
+  const services = createAppServices({platform, apiBaseUrl: location.origin});
+  createRoot(document.getElementById('root')!).render(
+    <App services={services} />,
+  );
+
+  window.phone = {platform, services, simulator};
+  window.parent.dispatchEvent(
+    new CustomEvent(PHONE_READY_EVENT, {detail: window.phone}),
+  );
+}
