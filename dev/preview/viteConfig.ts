@@ -1,7 +1,8 @@
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import path from 'node:path';
-import type {InlineConfig, Plugin} from 'vite';
+import type {CommonServerOptions, InlineConfig, Plugin} from 'vite';
+import type {BackendUrls} from '../stack/backend';
 import {MAILBOX_PATH, PREVIEW_PATH} from './paths';
 
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
@@ -48,20 +49,20 @@ function createWorkletsPlugin(): Plugin {
   };
 }
 
-export interface PreviewOptions {
-  mode: 'development' | 'production';
-  port: number;
-  apiUrl: string;
-  mailboxUrl: string;
+/** The preview lives under `PREVIEW_PATH`, so that every other path is the API's. */
+export function createServerConfig(port: number, {apiUrl, mailboxUrl}: BackendUrls): CommonServerOptions {
+  return {
+    host: '127.0.0.1',
+    port,
+    strictPort: true,
+    proxy: {
+      [MAILBOX_PATH]: {target: mailboxUrl, rewrite: url => url.slice(MAILBOX_PATH.length)},
+      [`^(?!/$|${PREVIEW_PATH})`]: {target: apiUrl, ws: true},
+    },
+  };
 }
 
-/** The preview lives under `PREVIEW_PATH`, so that every other path is the API's. */
-export function createViteConfig({
-  mode,
-  port,
-  apiUrl,
-  mailboxUrl,
-}: PreviewOptions): InlineConfig {
+export function createViteConfig(mode: 'development' | 'production'): InlineConfig {
   const root = __dirname;
   const define = {__DEV__: String(mode === 'development'), global: 'globalThis'};
   return {
@@ -95,18 +96,5 @@ export function createViteConfig({
         moduleTypes: MODULE_TYPES,
       },
     },
-    server: {
-      host: '127.0.0.1',
-      port,
-      strictPort: true,
-      proxy: {
-        [MAILBOX_PATH]: {
-          target: mailboxUrl,
-          rewrite: url => url.slice(MAILBOX_PATH.length),
-        },
-        [`^(?!/$|${PREVIEW_PATH})`]: {target: apiUrl, ws: true},
-      },
-    },
-    preview: {port},
   };
 }

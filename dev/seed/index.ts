@@ -1,0 +1,18 @@
+import type {BackendUrls} from '../stack/backend';
+import {type Account, signIn} from '../stack/signIn';
+import {DEMO_EMAIL} from './demoAccount';
+import {seedProfile} from './profile';
+
+/** Each step uses only the public API, and adds only what the account lacks. */
+const SEED_STEPS = [seedProfile];
+
+export async function seedDemoAccount(
+  urls: BackendUrls,
+  email = DEMO_EMAIL,
+): Promise<Account> {
+  const account = await signIn(urls, email);
+  for (const seedStep of SEED_STEPS) {
+    await seedStep(account);
+  }
+  return account;
+}
