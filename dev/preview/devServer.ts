@@ -3,7 +3,10 @@ import type {BackendUrls} from '../stack/backend';
 import {createServerConfig, createViteConfig} from './viteConfig';
 
 /** Creates the live-reloading preview. The caller starts and closes it. */
-export async function createPreviewServer(port: number, urls: BackendUrls): Promise<ViteDevServer> {
+export async function createPreviewServer(
+  port: number,
+  urls: BackendUrls,
+): Promise<ViteDevServer> {
   const ownListeners = process.listeners('SIGTERM');
   const server = await createServer({
     ...createViteConfig('development'),

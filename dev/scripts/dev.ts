@@ -11,10 +11,9 @@ import {
 } from '../stack/backend';
 import {isPortFree} from '../stack/ports';
 import {startProcess} from '../stack/processes';
-import {PROJECT_DIRECTORY} from '../stack/python';
+import {CACHE_DIRECTORY, PROJECT_DIRECTORY} from '../stack/directories';
 import {waitForStopSignal} from '../stack/signals';
 
-const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache');
 const PORTS = {
   API_PORT: Number(process.env.API_PORT ?? 8000),
   PREVIEW_PORT: Number(process.env.PREVIEW_PORT ?? 5173),
@@ -24,7 +23,12 @@ const PORTS = {
 };
 
 const backendOptions: BackendOptions = {
-  ports: {api: PORTS.API_PORT, smtp: PORTS.SMTP_PORT, mailbox: PORTS.MAILBOX_PORT},
+  ports: {
+    api: PORTS.API_PORT,
+    smtp: PORTS.SMTP_PORT,
+    mailbox: PORTS.MAILBOX_PORT,
+  },
+  apiHost: process.env.API_HOST,
   apiArgs: ['--reload'],
   workerArgs: ['--beat', `--schedule=${CACHE_DIRECTORY}/celerybeat-schedule`],
 };
@@ -33,7 +37,9 @@ const stopFunctions: (() => Promise<void>)[] = [];
 
 async function assertPortFree(name: string, port: number): Promise<void> {
   if (!(await isPortFree(port))) {
-    throw new Error(`Port ${port} is in use. Stop its process, or set ${name}.`);
+    throw new Error(
+      `Port ${port} is in use. Stop its process, or set ${name}.`,
+    );
   }
 }
 
@@ -50,7 +56,7 @@ async function checkPrerequisites(): Promise<void> {
   }
 }
 
-/** Resolves never; rejects when a step fails or a process ends. */
+/** Rejects when a step fails or a process ends. */
 async function runServices(): Promise<never> {
   await checkPrerequisites();
   await mkdir(CACHE_DIRECTORY, {recursive: true});
@@ -80,7 +86,11 @@ Chainring is running. Ctrl-C stops it.
   Mailbox  ${urls.mailboxUrl}/messages
   Metro    http://127.0.0.1:${PORTS.METRO_PORT}
 `);
-  return Promise.race([backend.api.failure, backend.worker.failure, metro.failure]);
+  return Promise.race([
+    backend.api.failure,
+    backend.worker.failure,
+    metro.failure,
+  ]);
 }
 
 async function main(): Promise<void> {

@@ -28,7 +28,12 @@ export async function seedProfile({api}: Account): Promise<void> {
   const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   await api.PATCH('/users/me', {body: {...DEMO_PROFILE, timezone}});
   for (const {weeksAgo, ftpW} of EARLIER_FTP_TESTS) {
-    const date = formatISO(subWeeks(Date.now(), weeksAgo), {representation: 'date'});
-    await api.PUT('/users/me/ftp-history/{date}', {params: {path: {date}}, body: {ftpW}});
+    const date = formatISO(subWeeks(Date.now(), weeksAgo), {
+      representation: 'date',
+    });
+    await api.PUT('/users/me/ftp-history/{date}', {
+      params: {path: {date}},
+      body: {ftpW},
+    });
   }
 }

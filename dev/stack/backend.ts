@@ -1,12 +1,8 @@
 import path from 'node:path';
 import {startMailbox} from '../mailbox/server';
+import {SERVER_DIRECTORY} from './directories';
 import {type RunningProcess, startProcess} from './processes';
-import {
-  assertServerInstalled,
-  PYTHON_PATH,
-  runPython,
-  SERVER_DIRECTORY,
-} from './python';
+import {assertServerInstalled, PYTHON_PATH, runPython} from './python';
 import {waitUntil} from './waitUntil';
 
 /** The seed and the flows sign in and upload far faster than a rider does. */
@@ -23,6 +19,8 @@ export interface BackendOptions {
   ports: {api: number; smtp: number; mailbox: number};
   /** Server environment variables that replace the defaults. */
   env?: NodeJS.ProcessEnv;
+  /** The address that the API binds; the default is loopback. */
+  apiHost?: string;
   apiArgs?: string[];
   workerArgs?: string[];
 }
@@ -58,6 +56,9 @@ function createServerEnv({ports, env}: BackendOptions): NodeJS.ProcessEnv {
     RATE_LIMIT_SIGN_IN_IP: RATE_LIMIT,
     RATE_LIMIT_CODE_EMAIL: RATE_LIMIT,
     PYTHONUNBUFFERED: '1',
+    // CI runs as root.
+    PYTHONWARNINGS:
+      "ignore:You're running the worker with superuser privileges",
     ...env,
   };
 }
@@ -81,7 +82,7 @@ function startApi(options: BackendOptions): RunningProcess {
     'gunicorn',
     '--worker-class=gthread',
     `--threads=${API_THREAD_COUNT}`,
-    `--bind=127.0.0.1:${options.ports.api}`,
+    `--bind=${options.apiHost ?? '127.0.0.1'}:${options.ports.api}`,
     '--graceful-timeout=1',
     '--log-level=warning',
     '--no-control-socket',

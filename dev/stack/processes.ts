@@ -34,7 +34,9 @@ export function startProcess({
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   for (const input of [child.stdout, child.stderr]) {
-    createInterface({input}).on('line', line => console.log(`[${name}] ${line}`));
+    createInterface({input}).on('line', line =>
+      console.log(`[${name}] ${line}`),
+    );
   }
   let isStopping = false;
 
@@ -52,7 +54,9 @@ export function startProcess({
 
   const exit = new Promise<string>(resolve => {
     child.once('error', error => resolve(error.message));
-    child.once('close', (code, signal) => resolve(signal ?? `exit code ${code}`));
+    child.once('close', (code, signal) =>
+      resolve(signal ?? `exit code ${code}`),
+    );
   });
   const failure = new Promise<never>((_resolve, reject) => {
     void exit.then(reason => {

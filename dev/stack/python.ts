@@ -1,9 +1,8 @@
 import {execFile} from 'node:child_process';
 import {existsSync} from 'node:fs';
 import path from 'node:path';
+import {SERVER_DIRECTORY} from './directories';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 /** server/poetry.toml keeps the environment in the project; `poetry run` would add a second to each start. */
 export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
@@ -17,7 +16,10 @@ export function assertServerInstalled(): void {
 }
 
 /** Runs the server's Python to completion. Rejects with its standard error. */
-export function runPython(args: string[], env: NodeJS.ProcessEnv): Promise<void> {
+export function runPython(
+  args: string[],
+  env: NodeJS.ProcessEnv,
+): Promise<void> {
   const options = {cwd: SERVER_DIRECTORY, env: {...process.env, ...env}};
   return new Promise((resolve, reject) => {
     execFile(PYTHON_PATH, args, options, (error, _stdout, stderr) =>

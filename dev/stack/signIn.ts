@@ -40,8 +40,14 @@ export async function signIn(
   });
   const previousMessages = await fetchMessages(mailboxUrl, email);
   await api.POST('/auth/code', {body: {email}});
-  const code = await waitForSignInCode(mailboxUrl, email, previousMessages.length);
-  const session = await getData(api.POST('/auth/verify', {body: {email, code}}));
+  const code = await waitForSignInCode(
+    mailboxUrl,
+    email,
+    previousMessages.length,
+  );
+  const session = await getData(
+    api.POST('/auth/verify', {body: {email, code}}),
+  );
   token = session.token;
   return {api, email, token, userId: session.userId};
 }

@@ -11,7 +11,9 @@ export function findChromium(): string {
       directories.map(directory => path.join(directory, name)),
     ).find(existsSync);
   if (executablePath === undefined) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.',
+    );
   }
   return executablePath;
 }

@@ -7,7 +7,7 @@ import type {SimulatorSettings} from '../../dev/preview/phone/settings';
 import {seedDemoAccount} from '../../dev/seed';
 import {DEMO_EMAIL} from '../../dev/seed/demoAccount';
 import type {BackendUrls} from '../../dev/stack/backend';
-import {PROJECT_DIRECTORY} from '../../dev/stack/python';
+import {PROJECT_DIRECTORY} from '../../dev/stack/directories';
 import {type Account, signIn, waitForSignInCode} from '../../dev/stack/signIn';
 import {getData, type Schemas} from '../../src/services/apiClient';
 import {type CaptureOptions, saveScreenshot} from './captureScreen';
@@ -30,8 +30,14 @@ interface Fixtures {
   /** Creates an onboarded rider without rides, and leaves the app closed. */
   createRider(profile?: Profile): Promise<Rider>;
   /** Opens the app, signed in as `account`. */
-  openAppAs(account: Account, settings?: Partial<SimulatorSettings>): Promise<void>;
-  signInNewRider(profile?: Profile, settings?: Partial<SimulatorSettings>): Promise<Rider>;
+  openAppAs(
+    account: Account,
+    settings?: Partial<SimulatorSettings>,
+  ): Promise<void>;
+  signInNewRider(
+    profile?: Profile,
+    settings?: Partial<SimulatorSettings>,
+  ): Promise<Rider>;
   /** The tests of one worker share this rider, so they must not depend on changes to it. */
   signInDemoRider(settings?: Partial<SimulatorSettings>): Promise<Rider>;
   /** Writes `screenshots/<name>-<project>.png`. */
@@ -58,9 +64,15 @@ export function createUniqueEmail(): string {
   return `rider-${randomBytes(4).toString('hex')}@chainring.test`;
 }
 
-async function updateProfile(account: Account, profile?: Profile): Promise<Rider> {
+async function updateProfile(
+  account: Account,
+  profile?: Profile,
+): Promise<Rider> {
   const body: Profile = {units: UNITS, ...profile};
-  return {...account, user: await getData(account.api.PATCH('/users/me', {body}))};
+  return {
+    ...account,
+    user: await getData(account.api.PATCH('/users/me', {body})),
+  };
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
@@ -76,7 +88,8 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   getDemoAccount: [
     async ({urls}, provide, {parallelIndex}) => {
       // A new code invalidates the previous one, so workers cannot share an address.
-      const email = parallelIndex === 0 ? DEMO_EMAIL : `${parallelIndex}.${DEMO_EMAIL}`;
+      const email =
+        parallelIndex === 0 ? DEMO_EMAIL : `${parallelIndex}.${DEMO_EMAIL}`;
       let seeding: Promise<Account> | undefined;
       await provide(() => (seeding ??= seedDemoAccount(urls, email)));
     },
@@ -86,7 +99,9 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   baseURL: ({urls}, provide) => provide(urls.apiUrl),
   page: async ({page}, provide) => {
     const pageErrors: string[] = [];
-    page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
+    page.on('pageerror', error =>
+      pageErrors.push(error.stack ?? error.message),
+    );
     await provide(page);
     expect(pageErrors, 'uncaught errors in the page').toEqual([]);
   },
@@ -94,11 +109,15 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   mailbox: ({urls: {mailboxUrl}}, provide) =>
     provide({
       getMessages: email => fetchMessages(mailboxUrl, email),
-      waitForCode: (email, previousCount) => waitForSignInCode(mailboxUrl, email, previousCount),
+      waitForCode: (email, previousCount) =>
+        waitForSignInCode(mailboxUrl, email, previousCount),
     }),
   createRider: ({urls}, provide) =>
     provide(async profile =>
-      updateProfile(await signIn(urls, createUniqueEmail()), {...NEW_RIDER_PROFILE, ...profile}),
+      updateProfile(await signIn(urls, createUniqueEmail()), {
+        ...NEW_RIDER_PROFILE,
+        ...profile,
+      }),
     ),
   openAppAs: ({phone}, provide) =>
     provide(async ({userId, token}, settings) => {
@@ -120,10 +139,20 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       await openAppAs(rider, settings);
       return rider;
     }),
-  captureScreen: ({page}, provide, {project}) =>
-    provide((name, options) => {
+  captureScreen: ({page, phone}, provide, {project}) =>
+    provide(async (name, options) => {
       const filename = `${name}-${project.name}${VARIANT_SUFFIX}.png`;
-      return saveScreenshot(page, path.join(PROJECT_DIRECTORY, 'screenshots', filename), options);
+      const {timeMultiplier} = await phone.evaluate(({simulator}) =>
+        simulator.getSettings(),
+      );
+      // A map that follows the rider never finishes drawing while time runs.
+      await phone.updateSettings({timeMultiplier: 0});
+      await saveScreenshot(
+        page,
+        path.join(PROJECT_DIRECTORY, 'screenshots', filename),
+        options,
+      );
+      await phone.updateSettings({timeMultiplier});
     }),
 });
 

@@ -2,12 +2,17 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {build, preview} from 'vite';
-import {createServerConfig, createViteConfig} from '../../dev/preview/viteConfig';
+import {
+  createServerConfig,
+  createViteConfig,
+} from '../../dev/preview/viteConfig';
 import {findFreePort} from '../../dev/stack/ports';
 import {startTestBackend} from './testBackend';
 
 /** Serves a production build of the preview on a new backend, unless PREVIEW_URL names a running one. */
-export default async function startStack(): Promise<(() => Promise<void>) | undefined> {
+export default async function startStack(): Promise<
+  (() => Promise<void>) | undefined
+> {
   if (process.env.PREVIEW_URL !== undefined) {
     return undefined;
   }
@@ -24,7 +29,10 @@ export default async function startStack(): Promise<(() => Promise<void>) | unde
   try {
     const [backend] = await Promise.all([backendStart, build(config)]);
     const port = await findFreePort();
-    const server = await preview({...config, preview: createServerConfig(port, backend)});
+    const server = await preview({
+      ...config,
+      preview: createServerConfig(port, backend),
+    });
     process.env.PREVIEW_URL = `http://127.0.0.1:${port}`;
     return async () => {
       await server.close();

@@ -7,7 +7,10 @@ import {
   type SimulatorSettings,
 } from '../../dev/preview/phone/settings';
 import type {LocationFix} from '../../src/platform/location';
-import type {PermissionName, PermissionStatus} from '../../src/platform/permissions';
+import type {
+  PermissionName,
+  PermissionStatus,
+} from '../../src/platform/permissions';
 
 const INITIAL_SETTINGS: Partial<SimulatorSettings> = {
   permissions: {
@@ -26,8 +29,12 @@ export class Phone {
   /** Starts the app. The defaults: online, every permission granted, the rider moving in real time. */
   async open(settings: Partial<SimulatorSettings> = {}): Promise<void> {
     await this.page.addInitScript(
-      ({key, json}) => localStorage.setItem(key, localStorage.getItem(key) ?? json),
-      {key: SETTINGS_STORAGE_KEY, json: JSON.stringify({...INITIAL_SETTINGS, ...settings})},
+      ({key, json}) =>
+        localStorage.setItem(key, localStorage.getItem(key) ?? json),
+      {
+        key: SETTINGS_STORAGE_KEY,
+        json: JSON.stringify({...INITIAL_SETTINGS, ...settings}),
+      },
     );
     await this.page.goto(PHONE_PATH);
     await this.waitForApp();
@@ -41,7 +48,10 @@ export class Phone {
 
   /** Runs `callback` in the page with the fakes, the app's services and the simulator. */
   async evaluate<Result, Argument = undefined>(
-    callback: (phone: PhoneHandle, argument: Argument) => Result | Promise<Result>,
+    callback: (
+      phone: PhoneHandle,
+      argument: Argument,
+    ) => Result | Promise<Result>,
     argument?: Argument,
   ): Promise<Result> {
     const handle = await this.page.evaluateHandle(() => window.phone);
@@ -53,17 +63,26 @@ export class Phone {
   }
 
   updateSettings(changes: Partial<SimulatorSettings>): Promise<void> {
-    return this.evaluate(({simulator}, value) => simulator.updateSettings(value), changes);
+    return this.evaluate(
+      ({simulator}, value) => simulator.updateSettings(value),
+      changes,
+    );
   }
 
   /** Fast-forwards the clock and the rider by `durationS`, with one fix a second. */
   ride(durationS: number): Promise<void> {
-    return this.evaluate(({simulator}, value) => simulator.fastForward(value), durationS);
+    return this.evaluate(
+      ({simulator}, value) => simulator.fastForward(value),
+      durationS,
+    );
   }
 
   /** Delivers `fixes` instead of the rider's as time passes; follow it with `ride`. */
   replayFixes(fixes: LocationFix[]): Promise<void> {
-    return this.evaluate(({simulator}, value) => simulator.replayFixes(value), fixes);
+    return this.evaluate(
+      ({simulator}, value) => simulator.replayFixes(value),
+      fixes,
+    );
   }
 
   setPermission(name: PermissionName, status: PermissionStatus): Promise<void> {
@@ -95,7 +114,9 @@ export class Phone {
 
   private async waitForApp(): Promise<void> {
     await this.page.waitForFunction(
-      () => 'phone' in window && window.phone.services.session.getState().status !== 'loading',
+      () =>
+        'phone' in window &&
+        window.phone.services.session.getState().status !== 'loading',
       undefined,
       {timeout: 60_000},
     );

@@ -16,7 +16,7 @@ export function Section(props: {
   );
 }
 
-export function Choice<Value>(props: {
+export function Choice<const Value>(props: {
   label: string;
   options: Options<Value>;
   value: Value;

@@ -4,7 +4,11 @@ import {useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import type {VideoViewProps, ViewCapture} from '../../../src/platform/sharing';
 import type {KeyValueStorage} from '../../../src/platform/storage';
-import {type FileContent, readFileContent, writeCacheFile} from '../../fakes/cacheFile';
+import {
+  type FileContent,
+  readFileContent,
+  writeCacheFile,
+} from '../../fakes/cacheFile';
 import {
   createFakePlatform,
   type FakePlatform,

@@ -10,17 +10,32 @@ export function GpsSection(): ReactElement {
 
   async function replayFile(file: File) {
     const fixes = parseGpx(await file.text());
-    setErrorText(fixes.length === 0 ? `${file.name} has no track points.` : null);
+    setErrorText(
+      fixes.length === 0 ? `${file.name} has no track points.` : null,
+    );
     simulator.replayFixes(fixes);
   }
 
   return (
     <Section title="GPS">
-      <SettingChoice label="Signal" name="gpsSignal" options={[['good', 'Good'], ['weak', 'Weak'], ['none', 'Tunnel'], ['disabled', 'Off']]} />
+      <SettingChoice
+        label="Signal"
+        name="gpsSignal"
+        options={[
+          ['good', 'Good'],
+          ['weak', 'Weak'],
+          ['none', 'Tunnel'],
+          ['disabled', 'Off'],
+        ]}
+      />
       {remainingFixCount === 0 ? (
         <div className="row">
           <span>Replay</span>
-          <FileButton label="Choose a GPX file" accept=".gpx" onFile={replayFile} />
+          <FileButton
+            label="Choose a GPX file"
+            accept=".gpx"
+            onFile={replayFile}
+          />
         </div>
       ) : (
         <div className="row">

@@ -30,7 +30,9 @@ export function OutputSection(): ReactElement {
   return (
     <Section title="Output">
       {events.length === 0 && (
-        <p className="hint">Spoken cues, notifications and shared files appear here.</p>
+        <p className="hint">
+          Spoken cues, notifications and shared files appear here.
+        </p>
       )}
       {events.map(({kind, text}, index) => (
         <p key={index}>
@@ -38,7 +40,9 @@ export function OutputSection(): ReactElement {
         </p>
       ))}
       {sharedFile && (
-        <button onClick={() => downloadFile(sharedFile)}>Download {sharedFile.name}</button>
+        <button onClick={() => downloadFile(sharedFile)}>
+          Download {sharedFile.name}
+        </button>
       )}
     </Section>
   );

@@ -19,12 +19,24 @@ export function PermissionsSection(): ReactElement {
         <Choice
           key={name}
           label={label}
-          options={[['requestable', 'Ask'], ['granted', 'Granted'], ['blocked', 'Blocked']]}
+          options={[
+            ['requestable', 'Ask'],
+            ['granted', 'Granted'],
+            ['blocked', 'Blocked'],
+          ]}
           value={settings.permissions[name]}
           onChange={status => simulator.setPermission(name, status)}
         />
       ))}
-      <SettingChoice label="Answer prompts" name="promptResult" options={[['granted', 'Allow'], ['requestable', 'Not now'], ['blocked', 'Never']]} />
+      <SettingChoice
+        label="Answer prompts"
+        name="promptResult"
+        options={[
+          ['granted', 'Allow'],
+          ['requestable', 'Not now'],
+          ['blocked', 'Never'],
+        ]}
+      />
     </Section>
   );
 }
