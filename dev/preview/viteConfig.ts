@@ -1,6 +1,11 @@
 import react from '@vitejs/plugin-react';
 import path from 'node:path';
-import type {CommonServerOptions, InlineConfig} from 'vite';
+import {
+  type CommonServerOptions,
+  createLogger,
+  type InlineConfig,
+  type Logger,
+} from 'vite';
 import type {BackendUrls} from '../stack/backend';
 import {CACHE_DIRECTORY} from '../stack/directories';
 import {MAILBOX_PATH, PREVIEW_PATH} from './paths';
@@ -15,6 +20,18 @@ const EXTENSIONS = [
 ];
 /** React Native libraries publish JSX in `.js` files. */
 const MODULE_TYPES = {'.js': 'jsx'} as const;
+
+/** Closing or reloading the phone resets its socket, which the proxy reports as an error. */
+function createQuietLogger(): Logger {
+  const logger = createLogger('warn');
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
 
 /** The preview lives under `PREVIEW_PATH`, so that every other path is the API's. */
 export function createServerConfig(
@@ -48,6 +65,7 @@ export function createViteConfig(
     root,
     base: PREVIEW_PATH,
     cacheDir: path.join(CACHE_DIRECTORY, 'vite'),
+    customLogger: createQuietLogger(),
     logLevel: 'warn',
     mode,
     define,

@@ -159,3 +159,7 @@ input[type='range'] {
   width: 55%;
   accent-color: var(--primary);
 }
+
+input[name] {
+  width: 110px;
+}
