@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
+from jwt import Key
 from sqlalchemy import make_url
 
 REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "SMTP_HOST", "MAIL_FROM")
@@ -36,6 +37,7 @@ def load_config(environ: Mapping[str, str]) -> dict[str, Any]:
         "TRUSTED_PROXY_COUNT": int(environ.get("TRUSTED_PROXY_COUNT", "0")),
         "DATA_DIRECTORY": Path(environ.get("DATA_DIRECTORY", DEFAULT_DATA_DIRECTORY)).resolve(),
         "MEDIA_S3_BUCKET": environ.get("MEDIA_S3_BUCKET"),
+        "JWT_SECRET_KEY": Key.from_secret(environ["SECRET_KEY"], "HS256"),
         # Expiry is kept in the sessions table, where it can be extended and revoked.
         "JWT_ACCESS_TOKEN_EXPIRES": False,
         **{name: environ.get(name, default) for name, default in DEFAULT_RATE_LIMITS.items()},
@@ -88,6 +90,4 @@ def _load_mail_config(environ: Mapping[str, str]) -> dict[str, Any]:
         "MAIL_USERNAME": environ.get("SMTP_USERNAME"),
         "MAIL_PASSWORD": environ.get("SMTP_PASSWORD"),
         "MAIL_DEFAULT_SENDER": environ["MAIL_FROM"],
-        # Flask-Mail would otherwise print each message, with its code, in debug mode.
-        "MAIL_DEBUG": False,
     }

@@ -20,6 +20,7 @@ DOMAINS = (
     "users",
     "auth",
     "rides",
+    "media",
 )
 
 

@@ -12,7 +12,7 @@ MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
 def init_socketio(app: Flask) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         message_queue=app.config["REDIS_URL"],
         channel=f"{app.config['REDIS_KEY_PREFIX']}:socketio",

@@ -2,12 +2,15 @@
 
 from collections.abc import Callable
 from datetime import date
+from functools import wraps
 from typing import Any, cast
 
 import flask_smorest
+from flask import request
 from marshmallow import ValidationError
 from werkzeug import routing
 
+from chainring.api.parser import RequestParser
 from chainring.api.schema import LocalDate
 
 type Decorator = Callable[[Callable[..., Any]], Callable[..., Any]]
@@ -15,6 +18,8 @@ type Decorator = Callable[[Callable[..., Any]], Callable[..., Any]]
 
 class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]  # flask-smorest has no types.
     """Views require a session token unless they are marked with `public`."""
+
+    ARGUMENTS_PARSER = RequestParser()
 
     def route(self, rule: str, **options: Any) -> Decorator:
         return cast(Decorator, super().route(rule, **options))
@@ -48,6 +53,20 @@ class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]  # flask-smorest
         public_view = self.doc(security=[])(view)
         public_view.is_public = True
         return cast(Callable[..., Any], public_view)
+
+
+def allow_body_size(max_bytes: int) -> Decorator:
+    """Raise the body limit of an upload view. Goes above `arguments`."""
+
+    def decorate(view: Callable[..., Any]) -> Callable[..., Any]:
+        @wraps(view)
+        def call_view(*args: Any, **kwargs: Any) -> Any:
+            request.max_content_length = max_bytes
+            return view(*args, **kwargs)
+
+        return call_view
+
+    return decorate
 
 
 class DateConverter(routing.BaseConverter):

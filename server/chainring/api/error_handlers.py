@@ -6,10 +6,10 @@ from itertools import islice
 from typing import Any
 
 import redis
-from flask import Flask, Response, jsonify
+from flask import Flask, Response, jsonify, request
 from marshmallow import fields
 from sqlalchemy import exc
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from chainring.api.schema import Schema
 from chainring.errors import ApiError, InvalidFieldsError, UnavailableError
@@ -17,8 +17,6 @@ from chainring.errors import ApiError, InvalidFieldsError, UnavailableError
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELDS = 20
-# Werkzeug's names for the other statuses are used as they are: not_found, bad_request, ...
-HTTP_ERROR_CODES = {413: "payload_too_large", 429: "rate_limited"}
 
 
 class ErrorSchema(Schema):
@@ -30,6 +28,7 @@ class ErrorSchema(Schema):
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_error)
     app.register_error_handler(HTTPException, _handle_http_exception)
+    app.register_error_handler(RequestEntityTooLarge, _handle_large_body)
     for error_type in (exc.OperationalError, exc.TimeoutError, redis.RedisError):
         app.register_error_handler(error_type, _handle_dependency_error)
 
@@ -55,7 +54,7 @@ def _handle_http_exception(error: HTTPException) -> Response:
         )
 
     status = error.code or 500
-    code = HTTP_ERROR_CODES.get(status, error.name.lower().replace(" ", "_"))
+    code = error.name.lower().replace(" ", "_")
     headers = {name: value for name, value in error.get_headers() if name != "Content-Type"}
     return render_error(ApiError(status, code, error.description or error.name, headers=headers))
 
@@ -70,6 +69,11 @@ def _flatten_messages(
         yield from _flatten_messages(
             nested_messages, path if key == "_schema" else (*path, str(key))
         )
+
+
+def _handle_large_body(error: RequestEntityTooLarge) -> Response:
+    message = f"The request body must be at most {request.max_content_length} bytes"
+    return render_error(ApiError(413, "payload_too_large", message))
 
 
 def _handle_dependency_error(error: Exception) -> Response:

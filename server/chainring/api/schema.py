@@ -9,7 +9,9 @@ from datetime import UTC, date, datetime
 from typing import Any, get_args
 
 import marshmallow
+from flask_smorest.fields import Upload
 from marshmallow import fields, validate
+from werkzeug.datastructures import FileStorage
 
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(2100, 1, 1, tzinfo=UTC)
@@ -83,6 +85,16 @@ class BoundedList(fields.List[Any]):
         if isinstance(value, list):
             self.length_validator(value)
         return super()._deserialize(value, attr, data, **options)
+
+
+def create_file_field() -> Any:
+    """The required file of a multipart schema, which is parsed with `location="files"`."""
+    return Upload(required=True, validate=_validate_file)
+
+
+def _validate_file(value: object) -> None:
+    if not isinstance(value, FileStorage):
+        raise marshmallow.ValidationError("must be a file part with a filename")
 
 
 def _validate_instant(value: datetime) -> None:

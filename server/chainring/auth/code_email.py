@@ -1,12 +1,36 @@
 import logging
+import smtplib
+import ssl
 from datetime import timedelta
 
-from flask_mail import Message
+from flask import current_app
+from flask_mail import Connection, Message
 
 from chainring.errors import UnavailableError
-from chainring.extensions import mail
 
 logger = logging.getLogger(__name__)
+
+# Shorter than the app's request timeout of 15 s.
+SMTP_TIMEOUT_S = 10
+
+
+class VerifiedConnection(Connection):
+    """Adds the timeout and the certificate check that Flask-Mail's connection lacks."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        server, port = self.mail.server, self.mail.port
+        host = (
+            smtplib.SMTP_SSL(
+                server, port, timeout=SMTP_TIMEOUT_S, context=ssl.create_default_context()
+            )
+            if self.mail.use_ssl
+            else smtplib.SMTP(server, port, timeout=SMTP_TIMEOUT_S)
+        )
+        if self.mail.use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if self.mail.username and self.mail.password:
+            host.login(self.mail.username, self.mail.password)
+        return host
 
 
 def send_code_email(email: str, code: str, lifetime: timedelta) -> None:
@@ -20,7 +44,8 @@ def send_code_email(email: str, code: str, lifetime: timedelta) -> None:
         ),
     )
     try:
-        mail.send(message)
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(message)
     except OSError as error:
         # An SMTP error's text can quote the recipient, so only its type is logged.
         logger.error("Sending a sign-in code failed with %s", type(error).__name__)

@@ -3,7 +3,8 @@
 from uuid import UUID
 
 from flask import Flask, current_app, g, request
-from flask_socketio import ConnectionRefusedError, join_room
+from flask_socketio import join_room
+from socketio.exceptions import ConnectionRefusedError
 
 from chainring.auth.sessions import UnauthorizedError, authenticate_token
 from chainring.extensions import socketio

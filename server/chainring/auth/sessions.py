@@ -34,7 +34,8 @@ def create_session_token(user: User) -> str:
     session = UserSession(user_id=user.id, expires_at=datetime.now(UTC) + SESSION_IDLE_TIMEOUT)
     db.session.add(session)
     db.session.flush()
-    return create_access_token(str(session.id))
+    token: str = create_access_token(str(session.id))
+    return token
 
 
 def authenticate_token(token: str) -> UserSession:

@@ -1,6 +1,7 @@
 """Reading, renaming and deleting rides."""
 
 from collections.abc import Mapping
+from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from sqlalchemy.orm import undefer_group
 
 from chainring.api.pagination import Cursor, Page, fetch_page
 from chainring.database import db
-from chainring.errors import NotFoundError
+from chainring.errors import ApiError, NotFoundError
 from chainring.realtime import invalidate_after_commit
 from chainring.rides.models import DETAIL_GROUP, DeletedRide, Ride
 from chainring.rides.signals import ride_deleted, ride_deleting
@@ -34,6 +35,11 @@ def get_ride(user_id: UUID, ride_id: UUID) -> Ride:
     if ride is None:
         raise NotFoundError("Ride", ride_id)
     return ride
+
+
+def ensure_not_deleted(user_id: UUID, ride_id: UUID) -> None:
+    if db.session.get(DeletedRide, (user_id, ride_id)):
+        raise ApiError(HTTPStatus.GONE, "ride_deleted", f"Ride {ride_id} was deleted")
 
 
 def update_ride(user_id: UUID, ride_id: UUID, changes: Mapping[str, Any]) -> Ride:

@@ -1,15 +1,14 @@
 """A ride's upload. Each step can be repeated, reordered or run in parallel with the others."""
 
 from collections.abc import Mapping
-from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
 from chainring.database import db
-from chainring.errors import ApiError, ConflictError
+from chainring.errors import ConflictError
 from chainring.rides.metrics import Track
-from chainring.rides.models import DeletedRide, Ride
-from chainring.rides.service import find_ride, get_ride, invalidate_ride
+from chainring.rides.models import Ride
+from chainring.rides.service import ensure_not_deleted, find_ride, get_ride, invalidate_ride
 from chainring.rides.tasks import request_analysis
 from chainring.rides.tracks import add_points
 from chainring.users.locking import lock_user
@@ -18,7 +17,7 @@ from chainring.users.locking import lock_user
 def upload_ride(user_id: UUID, ride_id: UUID, upload: Mapping[str, Any]) -> Ride:
     """Create or update a ride. Once it is saved, a repeat only retries a failed analysis."""
     user = lock_user(user_id)
-    _ensure_not_deleted(user_id, ride_id)
+    ensure_not_deleted(user_id, ride_id)
     ride = find_ride(user_id, ride_id) or Ride(id=ride_id, user_id=user_id, point_count=0)
 
     if ride.state != "saved":
@@ -27,7 +26,7 @@ def upload_ride(user_id: UUID, ride_id: UUID, upload: Mapping[str, Any]) -> Ride
         for name, value in values.items():
             setattr(ride, name, value)
         db.session.add(ride)
-        if ride.state == "saved":
+        if upload["state"] == "saved":
             _ensure_point_count(ride, expected_point_count)
             request_analysis(ride)
             invalidate_ride(ride)
@@ -40,17 +39,12 @@ def upload_ride(user_id: UUID, ride_id: UUID, upload: Mapping[str, Any]) -> Ride
 
 def upload_points(user_id: UUID, ride_id: UUID, batch: Track) -> None:
     lock_user(user_id)
-    _ensure_not_deleted(user_id, ride_id)
+    ensure_not_deleted(user_id, ride_id)
     ride = get_ride(user_id, ride_id)
     added_point_count = add_points(ride, batch)
     if added_point_count and ride.state == "saved":
         request_analysis(ride)
     db.session.commit()
-
-
-def _ensure_not_deleted(user_id: UUID, ride_id: UUID) -> None:
-    if db.session.get(DeletedRide, (user_id, ride_id)):
-        raise ApiError(HTTPStatus.GONE, "ride_deleted", f"Ride {ride_id} was deleted")
 
 
 def _ensure_point_count(ride: Ride, expected_point_count: int) -> None:

@@ -1,0 +1,1 @@
+"""A user's files: uploaded photos and cards, and clips and exports that the server makes."""
