@@ -1,0 +1,1 @@
+pytest_plugins = ["tests.support.application", "tests.support.accounts", "tests.support.background"]
