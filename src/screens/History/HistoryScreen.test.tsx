@@ -1,0 +1,93 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createErrorResponse, renderScreen} from '../../../dev/testing';
+import type {FakeApi} from '../../../dev/testing/fakeApi';
+import {finishRideOffline} from '../../services/uploads/__tests__/finishRideOffline';
+import {createRide} from '../../services/uploads/__tests__/rideFixtures';
+import {addRideServer} from '../../services/uploads/__tests__/rideServer';
+import {HistoryScreen} from './HistoryScreen';
+
+function renderHistory(setUpApi?: (api: FakeApi) => void) {
+  return renderScreen(HistoryScreen, {routeNames: ['RideSummary'], setUpApi});
+}
+
+function addOneRide(api: FakeApi) {
+  api.on('GET', '/rides', () => ({items: [createRide()], nextCursor: null}));
+}
+
+it('offers to start a ride when there is none', async () => {
+  await renderHistory();
+
+  expect(
+    await screen.findByRole('button', {name: 'Start ride'}),
+  ).toBeOnTheScreen();
+});
+
+it('opens the summary of a pressed ride', async () => {
+  const {navigation} = await renderHistory(addOneRide);
+
+  fireEvent.press(await screen.findByText('Morning ride'));
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'RideSummary',
+    params: {rideId: 'ride-1'},
+  });
+});
+
+it('loads the next page at the end of the list', async () => {
+  await renderHistory(api =>
+    api.on('GET', '/rides', ({query}) =>
+      query.cursor === 'page-2'
+        ? {
+            items: [createRide({id: 'ride-2', title: 'Older ride'})],
+            nextCursor: null,
+          }
+        : {items: [createRide()], nextCursor: 'page-2'},
+    ),
+  );
+
+  expect(await screen.findByText('Older ride')).toBeOnTheScreen();
+});
+
+it('keeps cached rides when a refetch fails offline', async () => {
+  const {platform, services} = await renderHistory(addOneRide);
+  await screen.findByText('Morning ride');
+
+  await act(async () => {
+    platform.network.setOnline(false);
+    await services.queryClient.refetchQueries();
+  });
+
+  expect(screen.getByText('Morning ride')).toBeOnTheScreen();
+});
+
+it('recovers from an error on Retry', async () => {
+  const {api} = await renderHistory(fakeApi =>
+    fakeApi.on('GET', '/rides', () =>
+      createErrorResponse(500, {code: 'internal'}),
+    ),
+  );
+  const retryButton = await screen.findByRole('button', {name: 'Retry'});
+  addOneRide(api);
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Morning ride')).toBeOnTheScreen();
+});
+
+it('syncs a refused ride on Retry', async () => {
+  const app = await renderHistory(api =>
+    api.on('PUT', '/rides/{id}', () =>
+      createErrorResponse(422, {code: 'invalid'}),
+    ),
+  );
+  await finishRideOffline(app);
+  await act(async () => app.platform.network.setOnline(true));
+  await screen.findByText('Sync failed');
+  const storedRides = addRideServer(app.api);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
+
+  await waitFor(() =>
+    expect(storedRides.get('ride-1')?.ride.state).toBe('saved'),
+  );
+});
