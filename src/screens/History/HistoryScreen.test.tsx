@@ -45,6 +45,8 @@ it('loads the next page at the end of the list', async () => {
     ),
   );
 
+  fireEvent(await screen.findByText('Morning ride'), 'endReached');
+
   expect(await screen.findByText('Older ride')).toBeOnTheScreen();
 });
 
