@@ -2,9 +2,10 @@ import type {BackendUrls} from '../stack/backend';
 import {type Account, signIn} from '../stack/signIn';
 import {DEMO_EMAIL} from './demoAccount';
 import {seedProfile} from './profile';
+import {seedRides} from './rides';
 
 /** Each step uses only the public API, and adds only what the account lacks. */
-const SEED_STEPS = [seedProfile];
+const SEED_STEPS = [seedProfile, seedRides];
 
 export async function seedDemoAccount(
   urls: BackendUrls,

@@ -14,11 +14,19 @@ export const DEMO_PROFILE = {
   usualWeeklyHours: 6,
 } as const;
 
-const EARLIER_FTP_TESTS = [
-  {weeksAgo: 14, ftpW: 208},
+const INITIAL_FTP_W = 208;
+const FTP_TESTS = [
+  {weeksAgo: 15, ftpW: INITIAL_FTP_W},
   {weeksAgo: 8, ftpW: 216},
   {weeksAgo: 3, ftpW: DEMO_PROFILE.ftpW},
 ];
+
+export function getDemoFtpW(date: Date): number {
+  const latestTest = FTP_TESTS.findLast(
+    ({weeksAgo}) => subWeeks(Date.now(), weeksAgo) <= date,
+  );
+  return latestTest?.ftpW ?? INITIAL_FTP_W;
+}
 
 export async function seedProfile({api}: Account): Promise<void> {
   const user = await getData(api.GET('/users/me'));
@@ -27,7 +35,7 @@ export async function seedProfile({api}: Account): Promise<void> {
   }
   const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   await api.PATCH('/users/me', {body: {...DEMO_PROFILE, timezone}});
-  for (const {weeksAgo, ftpW} of EARLIER_FTP_TESTS) {
+  for (const {weeksAgo, ftpW} of FTP_TESTS) {
     const date = formatISO(subWeeks(Date.now(), weeksAgo), {
       representation: 'date',
     });
