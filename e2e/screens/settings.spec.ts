@@ -57,7 +57,7 @@ test('settings: FTP and zones', async ({
     });
   }
   await openAppAs(rider);
-  await openSetting(page, 'FTP');
+  await openSetting(page, 'FTP and zones');
   await page.getByText('FTP history').waitFor();
   await captureScreen('settings-zones', {fullContent: true});
 

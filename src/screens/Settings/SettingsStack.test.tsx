@@ -88,18 +88,18 @@ describe('units', () => {
 
 describe('FTP and zones', () => {
   it('lists the power zones of the current FTP', async () => {
-    await openSettings('FTP');
+    await openSettings('FTP and zones');
     // Zone 7 starts at 150.5% of 250 W, which is 376.25 W.
     expect(await screen.findByText('377+ W')).toBeOnTheScreen();
   });
 
   it('shows the change from the previous entry', async () => {
-    await openSettings('FTP');
+    await openSettings('FTP and zones');
     expect(await screen.findByText('+15 W')).toBeOnTheScreen();
   });
 
   it('rejects an FTP above 600 W', async () => {
-    await openSettings('FTP');
+    await openSettings('FTP and zones');
     await pressButton('Update FTP');
     await fillField('FTP', '700');
     await pressButton('Save');
@@ -107,7 +107,7 @@ describe('FTP and zones', () => {
   });
 
   it('saves an edited entry under its date', async () => {
-    const {api} = await openSettings('FTP');
+    const {api} = await openSettings('FTP and zones');
     await pressButton(/^235 W/);
     await fillField('FTP', '240');
     await pressButton('Save');
@@ -118,7 +118,7 @@ describe('FTP and zones', () => {
   });
 
   it('deletes an entry after confirmation', async () => {
-    const {api} = await openSettings('FTP');
+    const {api} = await openSettings('FTP and zones');
     await pressButton(/^235 W/);
     await pressButton('Delete this FTP');
     await pressButton('Delete');
@@ -129,7 +129,7 @@ describe('FTP and zones', () => {
   });
 
   it('does not offer to delete the only entry', async () => {
-    await openSettings('FTP', FTP_ENTRIES.slice(1));
+    await openSettings('FTP and zones', FTP_ENTRIES.slice(1));
     await pressButton(/^235 W/);
     await screen.findByText('Edit FTP');
     expect(screen.queryByText('Delete this FTP')).toBeNull();
