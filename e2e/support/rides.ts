@@ -1,0 +1,38 @@
+import type {Page} from '@playwright/test';
+import {expect} from './fixtures';
+import type {Phone} from './phone';
+
+export async function pressButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  await page.getByRole('button', {name, exact: true}).click();
+}
+
+/** Records a ride from Today, with a lap for each duration, and ends on its summary. */
+export async function recordRide(
+  page: Page,
+  phone: Phone,
+  ...lapDurationsS: number[]
+): Promise<void> {
+  await pressButton(page, 'Start ride');
+  await expect(
+    page.getByRole('button', {name: 'Start', exact: true}),
+  ).toBeVisible();
+  await phone.ride(2);
+  await pressButton(page, 'Start');
+  await expect(page.getByRole('button', {name: 'Pause'})).toBeVisible();
+  for (const [index, durationS] of lapDurationsS.entries()) {
+    if (index > 0) {
+      await pressButton(page, 'Lap');
+    }
+    await phone.ride(durationS);
+  }
+  await pressButton(page, 'Pause');
+  await pressButton(page, 'Finish');
+  await expect(page.getByRole('button', {name: 'Ride options'})).toBeVisible();
+}
+
+export async function openRidesTab(page: Page): Promise<void> {
+  await page.getByRole('tab', {name: 'Rides'}).click();
+}
