@@ -16,10 +16,13 @@ export async function recordRide(
   ...lapDurationsS: number[]
 ): Promise<void> {
   await pressButton(page, 'Start ride');
-  await expect(
-    page.getByRole('button', {name: 'Start', exact: true}),
-  ).toBeVisible();
-  await phone.ride(2);
+  // Start appears with the first fix.
+  await expect
+    .poll(async () => {
+      await phone.ride(1);
+      return page.getByRole('button', {name: 'Start', exact: true}).isVisible();
+    })
+    .toBe(true);
   await pressButton(page, 'Start');
   await expect(page.getByRole('button', {name: 'Pause'})).toBeVisible();
   for (const [index, durationS] of lapDurationsS.entries()) {
