@@ -15,7 +15,7 @@ export function SyncFailureBanner({
   return (
     <Banner
       tone="error"
-      message={`Safe on this phone, but not synced. ${ride.syncErrorText}`}
+      message="This didn’t sync. Nothing is lost: it’s safe on your phone."
       action={{label: 'Retry', onPress: () => uploadQueue.retryGroup(ride.id)}}
     />
   );

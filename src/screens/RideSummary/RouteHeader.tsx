@@ -29,7 +29,6 @@ export function RouteHeader({ride}: {ride: Ride}): ReactElement | null {
 
 const styles = StyleSheet.create({
   map: {
-    flex: 0,
     height: MAP_HEIGHT,
     marginTop: -HEADER_OVERLAP - spacing.md,
     marginHorizontal: -spacing.md,

@@ -14,7 +14,6 @@ export interface RidePayloads {
 
 export interface SyncState {
   syncStatus: UploadStatus | 'synced';
-  syncErrorText: string | null;
 }
 
 interface OwnedRide {
@@ -125,7 +124,6 @@ export function applyQueuedChanges<Item extends RideListItem>(
     ...ride,
     title: lastRename?.payload.title ?? ride.title,
     syncStatus: groupItems[0]?.status ?? 'synced',
-    syncErrorText: groupItems[0]?.errorText ?? null,
   };
 }
 
