@@ -14,6 +14,7 @@ export function createTestUser(
     sex: 'male',
     ftpW: 250,
     maxHr: 185,
+    usualWeeklyHours: null,
     bikeKg: 9,
     cda: 0.32,
     crr: 0.005,

@@ -78,7 +78,6 @@ async function updateProfile(
 export const test = base.extend<Fixtures, WorkerFixtures>({
   urls: [
     // Playwright reads a fixture's dependencies from this destructuring pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const apiUrl = new URL(process.env.PREVIEW_URL!).origin;
       await provide({apiUrl, mailboxUrl: apiUrl + MAILBOX_PATH});
