@@ -82,7 +82,16 @@ test('sign-out is unavailable during a ride', async ({
 }) => {
   await signInNewRider();
   await pressButton(page, 'Settings');
-  await phone.evaluate(({services}) => services.recorder.start({}));
+  await phone.evaluate(({services}) =>
+    services.recorder.start({
+      weightKg: 75,
+      bikeKg: 9,
+      cda: 0.32,
+      crr: 0.005,
+      ftpW: 250,
+      maxHr: 185,
+    }),
+  );
 
   await expect(
     page.getByText('Finish your ride before you sign out.'),

@@ -84,3 +84,33 @@ test('settings: FTP history offline', async ({
   await pressButton(page, /^FTP and zones/);
   await captureScreen('settings-zones-offline', {fullContent: true});
 });
+
+test('settings: sign-out with an unsynced ride', async ({
+  page,
+  phone,
+  signInNewRider,
+  captureScreen,
+}) => {
+  await signInNewRider({
+    displayName: 'Maximiliane Featherstonehaugh-Cholmondeley',
+  });
+  await pressButton(page, 'Settings');
+  await phone.setOnline(false);
+  await phone.evaluate(({services}) =>
+    services.recorder.start({
+      weightKg: 75,
+      bikeKg: 9,
+      cda: 0.32,
+      crr: 0.005,
+      ftpW: 250,
+      maxHr: 185,
+    }),
+  );
+  await phone.ride(120);
+  await captureScreen('settings-during-ride', {fullContent: true});
+
+  await phone.evaluate(({services}) => services.recorder.save());
+  await pressButton(page, 'Sign out');
+  await page.getByText(/1 ride waiting to sync/).waitFor();
+  await captureScreen('settings-sign-out-unsynced');
+});

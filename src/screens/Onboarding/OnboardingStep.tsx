@@ -97,14 +97,14 @@ export function OnboardingStep({
       }>
       <StepProgress stepIndex={stepIndex} />
       <Card style={styles.card}>
-        <Column align="center" gap="xs">
-          <IconDisc name={step.icon} size={56} />
-          <Text role="heading" variant="figure" align="center">
-            {step.title}
-          </Text>
-          <Text color="textMuted" align="center">
-            {step.description}
-          </Text>
+        <Column gap="sm">
+          <Row>
+            <IconDisc name={step.icon} />
+            <Text role="heading" variant="figure" style={styles.title}>
+              {step.title}
+            </Text>
+          </Row>
+          <Text color="textMuted">{step.description}</Text>
         </Column>
         {step.sections.map((Section, index) => (
           <Section key={index} />
@@ -132,5 +132,6 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.onHeader,
   },
   futureSegment: {opacity: 0.3},
-  card: {gap: spacing.lg, paddingVertical: spacing.xl},
+  card: {gap: spacing.lg, paddingBottom: spacing.xl},
+  title: {flex: 1},
 }));

@@ -30,7 +30,7 @@ export function ZonesScreen({
             <RingHero
               ring={{
                 value: formatNumber(user.ftpW),
-                label: 'W FTP',
+                label: 'watts FTP',
                 fraction: 1,
                 term: 'ftp',
               }}

@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
-import {Banner, Button, Column, showToast, Text} from '../../components';
+import {StyleSheet} from 'react-native';
+import {Banner, Button, Column, Row, showToast, Text} from '../../components';
 import {ApiError, getErrorText} from '../../services/apiError';
 import {useSendCode, useVerifyCode} from '../../services/auth.api';
 import {formatTimer} from '../../utils/format';
@@ -10,8 +11,11 @@ import {useCountdown} from './useCountdown';
 
 const RESEND_DELAY_S = 30;
 
-function isInvalidCodeError(error: Error | null): boolean {
-  return error instanceof ApiError && error.code === 'invalid_code';
+function isCodeRejectedError(error: Error | null): boolean {
+  return (
+    error instanceof ApiError &&
+    ['invalid_code', 'email_locked'].includes(error.code)
+  );
 }
 
 export function CodeStep({
@@ -24,7 +28,7 @@ export function CodeStep({
   const sendCode = useSendCode();
   const resendCountdown = useCountdown(RESEND_DELAY_S);
   const error = verifyCode.error ?? sendCode.error;
-  const isCodeInvalid = isInvalidCodeError(error);
+  const isCodeRejected = isCodeRejectedError(error);
 
   function submitCode(completeCode: string) {
     sendCode.reset();
@@ -32,7 +36,7 @@ export function CodeStep({
       {email, code: completeCode},
       {
         onError(verifyError) {
-          if (isInvalidCodeError(verifyError)) {
+          if (isCodeRejectedError(verifyError)) {
             setCode('');
           }
         },
@@ -69,38 +73,44 @@ export function CodeStep({
       title="Check your email"
       description={
         <>
-          We sent a code to <Text variant="bodyStrong">{email}</Text>. It works
-          for 10 minutes.
+          We sent a code, valid for 10 minutes, to{'\n'}
+          <Text variant="bodyStrong">{email}</Text>
         </>
       }>
-      <CodeInput code={code} isInvalid={isCodeInvalid} onChange={changeCode} />
+      <CodeInput code={code} isInvalid={isCodeRejected} onChange={changeCode} />
       {error && <Banner tone="error" message={getErrorText(error)} />}
       <Column gap="xs">
         <Button
-          label={verifyCode.isError && !isCodeInvalid ? 'Try again' : 'Sign in'}
+          label={
+            verifyCode.isError && !isCodeRejected ? 'Try again' : 'Sign in'
+          }
           isDisabled={code.length < CODE_LENGTH}
           isLoading={verifyCode.isPending}
           onPress={() => submitCode(code)}
         />
-        <Button
-          label={
-            resendCountdown.remainingS > 0
-              ? `Resend code in ${formatTimer(resendCountdown.remainingS)}`
-              : 'Resend code'
-          }
-          variant="plain"
-          size="small"
-          isDisabled={resendCountdown.remainingS > 0 || verifyCode.isPending}
-          isLoading={sendCode.isPending}
-          onPress={resendCode}
-        />
-        <Button
-          label="Change email"
-          variant="plain"
-          size="small"
-          onPress={navigation.goBack}
-        />
+        <Row gap="none" justify="space-between" style={styles.links}>
+          <Button
+            label={
+              resendCountdown.remainingS > 0
+                ? `Resend in ${formatTimer(resendCountdown.remainingS)}`
+                : 'Resend code'
+            }
+            variant="plain"
+            size="small"
+            isDisabled={resendCountdown.remainingS > 0 || verifyCode.isPending}
+            isLoading={sendCode.isPending}
+            onPress={resendCode}
+          />
+          <Button
+            label="Change email"
+            variant="plain"
+            size="small"
+            onPress={navigation.goBack}
+          />
+        </Row>
       </Column>
     </SignInLayout>
   );
 }
+
+const styles = StyleSheet.create({links: {flexWrap: 'wrap'}});

@@ -5,7 +5,7 @@ import {Column, Row, Text} from '../../components';
 import {createStyles, radii, spacing} from '../../theme';
 import {BrandBackdrop, BrandMark} from './BrandBackdrop';
 
-const MIN_FULL_HERO_HEIGHT = 330;
+const MIN_FULL_HERO_HEIGHT = 280;
 const COMPACT_HERO_HEIGHT = 96;
 
 interface SignInLayoutProps {
