@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {mkdtemp, rm} from 'node:fs/promises';
+import {mkdir, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {
@@ -30,7 +30,7 @@ export async function startTestBackend({
     findFreePort(),
     findFreePort(),
   ]);
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'chainring-data-'));
+  const dataDirectory = path.join(tmpdir(), name);
   const isolatedOptions: BackendOptions = {
     ports: {api, smtp, mailbox},
     env: {
@@ -46,6 +46,7 @@ export async function startTestBackend({
   }
 
   await createDatastores(isolatedOptions);
+  await mkdir(dataDirectory);
   const backend = await startBackend({
     ...isolatedOptions,
     ...processArgs,
