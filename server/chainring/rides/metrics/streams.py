@@ -23,7 +23,7 @@ from chainring.rides.metrics.series import (
     round_half_up,
     smooth,
 )
-from chainring.rides.metrics.timer import find_timer_intervals
+from chainring.rides.metrics.timer import check_duration, find_timer_intervals
 from chainring.rides.metrics.track import AltitudeSource, FloatArray, RideEvent, RiderProfile, Track
 
 POSITION_WINDOW_S = 5
@@ -85,8 +85,10 @@ def _split_segments(
     track: Track, events: Sequence[RideEvent]
 ) -> Iterator[tuple[Track, FloatArray]]:
     """Yield the filtered points and the sample times of each segment."""
+    intervals = find_timer_intervals(track.time_s, events)
+    check_duration(intervals)
     timer_s = 0.0
-    for interval_start_s, interval_end_s in find_timer_intervals(track.time_s, events):
+    for interval_start_s, interval_end_s in intervals:
         points, segment_starts = filter_fixes(track.select_range(interval_start_s, interval_end_s))
         time_bounds = [interval_start_s, *points.time_s[segment_starts], interval_end_s]
         index_bounds = [0, *segment_starts, len(points)]

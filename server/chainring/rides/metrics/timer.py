@@ -26,11 +26,17 @@ def find_timer_intervals(time_s: FloatArray, events: Sequence[RideEvent]) -> lis
         key=lambda event: event.time_s,
     )
     intervals = _split_at_events(time_s, timer_events) if timer_events else _split_at_gaps(time_s)
-    intervals = [(start_s, end_s) for start_s, end_s in intervals if end_s > start_s]
-    duration_s = sum(end_s - start_s for start_s, end_s in intervals)
+    return [(start_s, end_s) for start_s, end_s in intervals if end_s > start_s]
+
+
+def sum_durations(intervals: Sequence[TimerInterval]) -> float:
+    return sum(end_s - start_s for start_s, end_s in intervals)
+
+
+def check_duration(intervals: Sequence[TimerInterval]) -> None:
+    duration_s = sum_durations(intervals)
     if duration_s > MAX_DURATION_S:
         raise RideTooLongError(f"duration_s must be at most {MAX_DURATION_S}, got {duration_s:.0f}")
-    return intervals
 
 
 def _split_at_gaps(time_s: FloatArray) -> list[TimerInterval]:

@@ -1,0 +1,18 @@
+"""Reading of FIT, GPX and TCX files and their archives, and writing of GPX."""
+
+from chainring.rides.files.activity import ParsedRide
+from chainring.rides.files.archive import FileResult, read_upload
+from chainring.rides.files.errors import RideFileError
+from chainring.rides.files.gpx_writer import write_gpx
+from chainring.rides.files.limits import MAX_UPLOAD_BYTES
+from chainring.rides.files.reader import read_rides
+
+__all__ = [
+    "MAX_UPLOAD_BYTES",
+    "FileResult",
+    "ParsedRide",
+    "RideFileError",
+    "read_rides",
+    "read_upload",
+    "write_gpx",
+]
