@@ -4,6 +4,8 @@ import type {AltitudeSource} from './types';
 export interface AltitudeSettings {
   ascentWindowS: number;
   ascentThresholdM: number;
+  /** A larger drop from the peak ends a rise. */
+  maxDipM: number;
   gradeWindowS: number;
   gradeDistanceM: number;
 }
@@ -12,12 +14,14 @@ export const ALTITUDE_SETTINGS: Record<AltitudeSource, AltitudeSettings> = {
   gps: {
     ascentWindowS: 30,
     ascentThresholdM: 10,
+    maxDipM: 10,
     gradeWindowS: 10,
     gradeDistanceM: 300,
   },
   barometric: {
     ascentWindowS: 10,
     ascentThresholdM: 2,
+    maxDipM: 0.5,
     gradeWindowS: 5,
     gradeDistanceM: 50,
   },
@@ -25,24 +29,25 @@ export const ALTITUDE_SETTINGS: Record<AltitudeSource, AltitudeSettings> = {
 
 /**
  * Returns a function from the next smoothed altitude to the meters gained with it. A rise counts,
- * from its valley, once it exceeds `thresholdM`.
+ * from its valley, once it exceeds `ascentThresholdM`.
  */
-export function createAscentCounter(
-  thresholdM: number,
-): (altM: number) => number {
-  let isClimbing = false;
-  // The peak while climbing, otherwise the valley.
-  let extremeM = Infinity;
+export function createAscentCounter({
+  ascentThresholdM,
+  maxDipM,
+}: AltitudeSettings): (altM: number) => number {
+  let valleyM = Infinity;
+  let peakM = Infinity;
+  let countedM = Infinity;
   return altM => {
-    const riseM = altM - extremeM;
-    if (riseM > (isClimbing ? 0 : thresholdM)) {
-      isClimbing = true;
-      extremeM = altM;
-      return riseM;
-    }
-    if (-riseM > (isClimbing ? thresholdM : 0)) {
-      isClimbing = false;
-      extremeM = altM;
+    if (altM > peakM) {
+      peakM = altM;
+      if (peakM - valleyM > ascentThresholdM) {
+        const gainM = peakM - countedM;
+        countedM = peakM;
+        return gainM;
+      }
+    } else if (altM < valleyM || peakM - altM > maxDipM) {
+      valleyM = peakM = countedM = altM;
     }
     return 0;
   };
@@ -54,7 +59,7 @@ export function calculateAscent(
   settings: AltitudeSettings,
 ): Float64Array {
   return smooth(altM, settings.ascentWindowS).map(
-    createAscentCounter(settings.ascentThresholdM),
+    createAscentCounter(settings),
   );
 }
 

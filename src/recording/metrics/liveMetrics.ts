@@ -141,7 +141,7 @@ function createSegmentState() {
     averageNorthSpeed: createTrailingAverage(POSITION_WINDOW_S),
     averageAscentAltitude: createTrailingAverage(settings.ascentWindowS),
     averageGradeAltitude: createTrailingAverage(settings.gradeWindowS),
-    countAscent: createAscentCounter(settings.ascentThresholdM),
+    countAscent: createAscentCounter(settings),
     updateGrade: createTrailingGrade(LIVE_GRADE_DISTANCE_M),
   };
 }

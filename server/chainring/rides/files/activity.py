@@ -114,7 +114,10 @@ def _remove_invalid(values: FloatArray, name: str) -> FloatArray:
 
 
 def _select_speed(track: Track, distance_m: FloatArray) -> FloatArray:
-    """Prefer the reported speed, then the odometer. NaN leaves the speed to the positions."""
+    """Prefer the reported speed, then the odometer. NaN leaves the speed to the positions.
+
+    With both, the speed is scaled to the odometer: on slow trails devices under-report speed.
+    """
     elapsed_s = np.diff(track.time_s)
     odometer_steps_m = np.diff(distance_m)
     has_odometer = np.nansum(odometer_steps_m) > 0
@@ -124,10 +127,14 @@ def _select_speed(track: Track, distance_m: FloatArray) -> FloatArray:
     is_valid = (elapsed_s <= MAX_GAP_S) & (steps_m >= 0)
     is_valid &= steps_m <= VALID_RANGES["speed_ms"][1] * elapsed_s
 
-    reported_m = np.nansum((track.speed_ms[1:] * elapsed_s)[is_valid])
-    reference_m = steps_m[is_valid].sum()
-    min_ratio, max_ratio = SPEED_RATIO_RANGE
-    if reference_m == 0 or min_ratio <= reported_m / reference_m <= max_ratio:
+    reported_steps_m = (track.speed_ms[:-1] + track.speed_ms[1:]) / 2 * elapsed_s
+    is_comparable = is_valid & ~np.isnan(reported_steps_m)
+    reference_m = float(steps_m[is_comparable].sum())
+    if reference_m > 0:
+        ratio = float(reported_steps_m[is_comparable].sum()) / reference_m
+        if SPEED_RATIO_RANGE[0] <= ratio <= SPEED_RATIO_RANGE[1]:
+            return track.speed_ms / ratio if has_odometer else track.speed_ms
+    elif not has_odometer:
         return track.speed_ms
     speed_ms = np.full(len(track), np.nan)
     if has_odometer:

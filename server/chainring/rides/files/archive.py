@@ -87,17 +87,17 @@ def _read_archive(
             )
         # zipfile never returns more bytes than an entry declares.
         size_counter.add_size(sum(entry.file_size for entry in entries))
-        titles = _read_strava_titles(archive)
+        index_rows = _read_strava_index(archive)
         for index, entry in enumerate(entries):
-            title = titles.get(PurePosixPath(entry.filename).name)
-            for result in _read_entry(archive, entry, title, size_counter, depth):
+            index_row = index_rows.get(PurePosixPath(entry.filename).name, {})
+            for result in _read_entry(archive, entry, index_row, size_counter, depth):
                 yield replace(result, progress=(index + result.progress) / len(entries))
 
 
 def _read_entry(
     archive: ZipFile,
     entry: ZipInfo,
-    title: str | None,
+    index_row: dict[str, str],
     size_counter: _UnpackedSizeCounter,
     depth: int,
 ) -> Iterator[FileResult]:
@@ -111,7 +111,8 @@ def _read_entry(
             return
         data = decompress(_read_entry_bytes(archive, entry))
         size_counter.add_size(len(data) - entry.file_size)
-        for ride in read_rides(data):
+        title = clean_label(index_row.get("Activity Name"))
+        for ride in read_rides(data, index_row.get("Activity Type")):
             yield FileResult(entry.filename, replace(ride, title=title or ride.title))
     except RideFileError as error:
         if size_counter.is_over_limit():
@@ -127,14 +128,14 @@ def _is_candidate(entry: ZipInfo) -> bool:
     return name.endswith(ENTRY_SUFFIXES) and not name.startswith("._") and not entry.is_dir()
 
 
-def _read_strava_titles(archive: ZipFile) -> dict[str, str | None]:
-    """Return ride titles by filename. Strava's export keeps them outside the ride files."""
+def _read_strava_index(archive: ZipFile) -> dict[str, dict[str, str]]:
+    """Return rows by filename. Strava's export keeps titles and sports outside the ride files."""
     for entry in archive.infolist():
         if PurePosixPath(entry.filename).name == STRAVA_INDEX_FILENAME:
             try:
                 text = _read_entry_bytes(archive, entry).decode("utf-8-sig", errors="replace")
                 return {
-                    PurePosixPath(row["Filename"]).name: clean_label(row.get("Activity Name"))
+                    PurePosixPath(row["Filename"]).name: row
                     for row in csv.DictReader(StringIO(text, newline=""))
                     if row.get("Filename")
                 }

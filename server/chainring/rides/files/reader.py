@@ -2,6 +2,7 @@
 
 import gzip
 import zlib
+from dataclasses import replace
 from io import BytesIO
 
 from chainring.rides.files.activity import Activity, ParsedRide, build_ride
@@ -9,20 +10,32 @@ from chainring.rides.files.errors import RideFileError
 from chainring.rides.files.fit import is_fit, read_fit
 from chainring.rides.files.gpx import read_gpx
 from chainring.rides.files.limits import MAX_FILE_BYTES, check_size
+from chainring.rides.files.sports import is_virtual, recognize_sport
 from chainring.rides.files.tcx import read_tcx
 from chainring.rides.files.xml_points import get_local_name, read_root
 
 GZIP_SIGNATURE = b"\x1f\x8b"
 
 
-def read_rides(data: bytes) -> list[ParsedRide]:
+def read_rides(data: bytes, sport_label: str | None = None) -> list[ParsedRide]:
     """Return the rides of a FIT, GPX or TCX file, which may be gzipped; usually one.
 
-    Other sports of a multisport file are left out. Raises RideFileError when no ride remains.
+    sport_label is what an export's index calls the file's sport. Other sports of a multisport
+    file are left out. Raises RideFileError when no ride remains.
     """
+    activities = [
+        replace(
+            activity,
+            sport=activity.sport or recognize_sport(sport_label),
+            is_virtual=activity.is_virtual or is_virtual(sport_label),
+        )
+        for activity in _read_activities(decompress(data))
+    ]
+    # Beside activities that name their sport, an unnamed one is a transition or another sport.
+    named_activities = [activity for activity in activities if activity.sport]
     rides = []
     errors = []
-    for activity in _read_activities(decompress(data)):
+    for activity in named_activities or activities:
         try:
             rides.append(build_ride(activity))
         except RideFileError as error:

@@ -1,5 +1,6 @@
 """Ascent and grade from the 1 Hz altitude of one segment."""
 
+import math
 from dataclasses import dataclass
 
 import numpy as np
@@ -12,16 +13,18 @@ from chainring.rides.metrics.track import AltitudeSource, FloatArray
 class AltitudeSettings:
     ascent_window_s: int
     ascent_threshold_m: float
+    # A larger drop from the peak ends a rise.
+    max_dip_m: float
     grade_window_s: int
     grade_distance_m: float
 
 
 ALTITUDE_SETTINGS: dict[AltitudeSource, AltitudeSettings] = {
     "gps": AltitudeSettings(
-        ascent_window_s=30, ascent_threshold_m=10, grade_window_s=10, grade_distance_m=300
+        ascent_window_s=30, ascent_threshold_m=10, max_dip_m=10, grade_window_s=10, grade_distance_m=300
     ),
     "barometric": AltitudeSettings(
-        ascent_window_s=10, ascent_threshold_m=2, grade_window_s=5, grade_distance_m=50
+        ascent_window_s=10, ascent_threshold_m=2, max_dip_m=0.5, grade_window_s=5, grade_distance_m=50
     ),
 }
 
@@ -29,16 +32,15 @@ ALTITUDE_SETTINGS: dict[AltitudeSource, AltitudeSettings] = {
 def calculate_ascent(alt_m: FloatArray, settings: AltitudeSettings) -> FloatArray:
     """Return the meters gained at each sample, counting rises that exceed the threshold."""
     ascent_m = np.zeros(len(alt_m))
-    is_climbing = False
-    # The peak while climbing, otherwise the valley.
-    extreme_m = np.inf
+    valley_m = peak_m = counted_m = math.inf
     for index, altitude_m in enumerate(smooth(alt_m, settings.ascent_window_s).tolist()):
-        rise_m = altitude_m - extreme_m
-        if rise_m > (0 if is_climbing else settings.ascent_threshold_m):
-            ascent_m[index] = rise_m
-            is_climbing, extreme_m = True, altitude_m
-        elif -rise_m > (settings.ascent_threshold_m if is_climbing else 0):
-            is_climbing, extreme_m = False, altitude_m
+        if altitude_m > peak_m:
+            peak_m = altitude_m
+            if peak_m - valley_m > settings.ascent_threshold_m:
+                ascent_m[index] = peak_m - counted_m
+                counted_m = peak_m
+        elif altitude_m < valley_m or peak_m - altitude_m > settings.max_dip_m:
+            valley_m = peak_m = counted_m = altitude_m
     return ascent_m
 
 

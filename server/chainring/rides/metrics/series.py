@@ -1,5 +1,7 @@
 """Resampling and smoothing of a single column."""
 
+from collections.abc import Callable
+
 import numpy as np
 
 from chainring.rides.metrics.track import FloatArray
@@ -22,13 +24,11 @@ def resample(sample_time_s: FloatArray, time_s: FloatArray, values: FloatArray) 
     known_time_s = time_s[~np.isnan(values)]
     if len(known_time_s) == 0:
         return samples
-    previous_indices = np.searchsorted(known_time_s, sample_time_s, side="right") - 1
-    next_indices = np.searchsorted(known_time_s, sample_time_s, side="left")
-    gap_s = known_time_s.take(next_indices, mode="clip") - known_time_s.take(
-        previous_indices, mode="clip"
-    )
-    hold_s = np.maximum(known_time_s[0] - sample_time_s, sample_time_s - known_time_s[-1])
-    samples[(gap_s > MAX_GAP_S) | (hold_s > MAX_HOLD_S)] = np.nan
+    for index in np.flatnonzero(np.diff(known_time_s) > MAX_GAP_S):
+        start_index = sample_time_s.searchsorted(known_time_s[index], side="right")
+        samples[start_index : sample_time_s.searchsorted(known_time_s[index + 1])] = np.nan
+    samples[sample_time_s < known_time_s[0] - MAX_HOLD_S] = np.nan
+    samples[sample_time_s > known_time_s[-1] + MAX_HOLD_S] = np.nan
     return samples
 
 
@@ -42,8 +42,9 @@ def smooth(values: FloatArray, window_size: int) -> FloatArray:
     return means
 
 
-def fill_missing(values: FloatArray, fallback: FloatArray) -> FloatArray:
-    return np.where(np.isnan(values), fallback, values)
+def fill_missing(values: FloatArray, calculate_fallback: Callable[[], FloatArray]) -> FloatArray:
+    is_missing = np.isnan(values)
+    return np.where(is_missing, calculate_fallback(), values) if is_missing.any() else values
 
 
 def round_half_up(value: float) -> int:

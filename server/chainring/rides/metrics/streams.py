@@ -107,12 +107,13 @@ def _build_segment(
 ) -> RideStreams:
     # One extra position closes the step of the last sample.
     lat, lon = _interpolate_positions(np.append(time_s, time_s[-1] + 1), points)
-    speed_ms = fill_missing(
-        resample(time_s, points.time_s, points.speed_ms), _derive_speed(lat, lon)
-    )
     alt_m = interpolate(time_s, points.time_s, points.alt_m)
-    estimated_power_w = estimate_power(
-        speed_ms, calculate_grade(alt_m, speed_ms, settings), profile
+    speed_ms = fill_missing(
+        resample(time_s, points.time_s, points.speed_ms), lambda: _derive_speed(lat, lon)
+    )
+    power_w = fill_missing(
+        resample(time_s, points.time_s, points.power_w),
+        lambda: estimate_power(speed_ms, calculate_grade(alt_m, speed_ms, settings), profile),
     )
     return RideStreams(
         time_s=time_s,
@@ -123,16 +124,17 @@ def _build_segment(
         ascent_m=calculate_ascent(alt_m, settings),
         hr=resample(time_s, points.time_s, points.hr),
         cadence=resample(time_s, points.time_s, points.cadence),
-        power_w=fill_missing(resample(time_s, points.time_s, points.power_w), estimated_power_w),
+        power_w=power_w,
         is_segment_start=time_s == time_s[0],
     )
 
 
 def _interpolate_positions(time_s: FloatArray, points: Track) -> tuple[FloatArray, FloatArray]:
     """Join fixes with straight lines, which also bridges tunnels and the antimeridian."""
-    fixes = points[~np.isnan(points.lat)]
-    lon = interpolate(time_s, fixes.time_s, np.unwrap(fixes.lon, period=360))
-    return interpolate(time_s, fixes.time_s, fixes.lat), wrap_longitude(lon)
+    # Offsets from the first longitude have no step at the antimeridian.
+    first_lon = next(iter(points.lon[~np.isnan(points.lon)]), 0.0)
+    lon = interpolate(time_s, points.time_s, first_lon + wrap_longitude(points.lon - first_lon))
+    return interpolate(time_s, points.time_s, points.lat), wrap_longitude(lon)
 
 
 def _derive_speed(lat: FloatArray, lon: FloatArray) -> FloatArray:
