@@ -121,9 +121,7 @@ def _select_speed(track: Track, distance_m: FloatArray) -> FloatArray:
     elapsed_s = np.diff(track.time_s)
     odometer_steps_m = np.diff(distance_m)
     has_odometer = np.nansum(odometer_steps_m) > 0
-    steps_m = (
-        odometer_steps_m if has_odometer else np.hypot(*calculate_steps(track.lat, track.lon))
-    )
+    steps_m = odometer_steps_m if has_odometer else np.hypot(*calculate_steps(track.lat, track.lon))
     is_valid = (elapsed_s <= MAX_GAP_S) & (steps_m >= 0)
     is_valid &= steps_m <= VALID_RANGES["speed_ms"][1] * elapsed_s
 

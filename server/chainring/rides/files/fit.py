@@ -117,7 +117,9 @@ def _read_columns(records: list[Message]) -> dict[str, FloatArray]:
 
 def _read_timer_events(messages: list[Message]) -> list[RideEvent]:
     timer_messages = [
-        message for message in messages if message.get("event") == "timer" and "timestamp" in message
+        message
+        for message in messages
+        if message.get("event") == "timer" and "timestamp" in message
     ]
     events = []
     times_s = _read_times(timer_messages, "timestamp").tolist()

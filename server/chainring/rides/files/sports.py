@@ -3,7 +3,13 @@
 import re
 
 # Strava's older GPX exports hold a number in <type>.
-STRAVA_SPORT_NAMES = {"1": "cycling", "4": "hiking", "9": "running", "10": "walking", "16": "swimming"}
+STRAVA_SPORT_NAMES = {
+    "1": "cycling",
+    "4": "hiking",
+    "9": "running",
+    "10": "walking",
+    "16": "swimming",
+}
 
 _CYCLING_PATTERN = re.compile(r"(?<!motor)(?<!motor )(bik|cycl)|ride|mtb|gravel|\bspin")
 _OTHER_SPORT_PATTERN = re.compile(

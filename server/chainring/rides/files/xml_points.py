@@ -4,6 +4,7 @@ from codecs import BOM_UTF8
 from collections.abc import Iterator, Mapping
 from datetime import UTC, datetime
 from io import BytesIO
+from typing import cast
 
 import numpy as np
 from lxml import etree
@@ -69,7 +70,8 @@ class PointCollector:
         check_point_count(self._total_point_count)
         row = [np.nan] * len(COLUMN_NAMES)
         values = [(element.tag, element.text) for element in point.iterdescendants()]
-        for tag, text in point.items() + values:
+        values += cast("list[tuple[str, str]]", point.items())
+        for tag, text in values:
             if tag not in self._column_indices:
                 self._column_indices[tag] = self._find_column_index(tag)
             index = self._column_indices[tag]
@@ -79,7 +81,8 @@ class PointCollector:
                 row[index] = float(text) if index else parse_time(text)
             except ValueError as error:
                 raise RideFileError(
-                    "damaged", f"“{clean_label(text)}” near line {point.sourceline} is not a number."
+                    "damaged",
+                    f"“{clean_label(text)}” near line {point.sourceline} is not a number.",
                 ) from error
         self._rows.append(row)
         point.clear()

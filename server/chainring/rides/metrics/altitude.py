@@ -21,10 +21,18 @@ class AltitudeSettings:
 
 ALTITUDE_SETTINGS: dict[AltitudeSource, AltitudeSettings] = {
     "gps": AltitudeSettings(
-        ascent_window_s=30, ascent_threshold_m=10, max_dip_m=10, grade_window_s=10, grade_distance_m=300
+        ascent_window_s=30,
+        ascent_threshold_m=10,
+        max_dip_m=10,
+        grade_window_s=10,
+        grade_distance_m=300,
     ),
     "barometric": AltitudeSettings(
-        ascent_window_s=10, ascent_threshold_m=2, max_dip_m=0.5, grade_window_s=5, grade_distance_m=50
+        ascent_window_s=10,
+        ascent_threshold_m=2,
+        max_dip_m=0.5,
+        grade_window_s=5,
+        grade_distance_m=50,
     ),
 }
 
