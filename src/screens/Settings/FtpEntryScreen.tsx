@@ -10,8 +10,8 @@ import {
   showToast,
   Text,
 } from '../../components';
-import {DatePicker} from './DatePicker';
-import {FormLayout} from './FormLayout';
+import {DatePicker} from '../../components/DatePicker';
+import {FormLayout} from '../../components/FormLayout';
 import {getErrorText} from '../../services/apiError';
 import {useDeleteFtpEntry, useSaveFtpEntry} from '../../services/users.api';
 import {formatDay, formatIsoDate} from '../../utils/format';

@@ -1,7 +1,7 @@
 import {Formik} from 'formik';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {QueryView, ScreenLayout, showToast} from '../../../components';
-import {FormLayout} from '../FormLayout';
+import {FormLayout} from '../../../components/FormLayout';
 import {useUnits} from '../../../hooks/useUnits';
 import {type User, useUpdateUser, useUser} from '../../../services/users.api';
 import {createUserFormSchema} from './schema';

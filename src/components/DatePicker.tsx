@@ -1,8 +1,11 @@
 import {format, parseISO} from 'date-fns';
 import type {ReactElement} from 'react';
 import {Calendar} from 'react-native-calendars';
-import {Column, IconButton, Row, Text, Touchable} from '../../components';
-import {createStyles, radii, sizes} from '../../theme';
+import {createStyles, radii, sizes} from '../theme';
+import {IconButton} from './Button';
+import {Column, Row} from './Layout';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 const WEEKDAY_NAMES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 const CALENDAR_THEME = {

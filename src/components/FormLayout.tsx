@@ -5,8 +5,11 @@ import {
 } from '@react-navigation/native';
 import {useFormikContext} from 'formik';
 import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
-import {Banner, Button, ConfirmSheet, ScreenLayout} from '../../components';
-import {getErrorText} from '../../services/apiError';
+import {getErrorText} from '../services/apiError';
+import {Banner} from './Banner';
+import {Button} from './Button';
+import {ScreenLayout} from './ScreenLayout';
+import {ConfirmSheet} from './Sheet';
 
 interface FormLayoutProps {
   title: string;
