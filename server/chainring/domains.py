@@ -21,6 +21,9 @@ DOMAINS = (
     "auth",
     "rides",
     "media",
+    "plan",
+    "foods",
+    "nutrition",
 )
 
 

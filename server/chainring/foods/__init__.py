@@ -1,0 +1,1 @@
+"""The food table, and recognition of foods from text, barcodes and photos."""

@@ -1,0 +1,1 @@
+"""Meals and daily fuel targets."""

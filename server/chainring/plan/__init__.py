@@ -1,0 +1,1 @@
+"""The training calendar, workouts, interval reports, blocks and proposals."""
