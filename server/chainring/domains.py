@@ -24,6 +24,8 @@ DOMAINS = (
     "plan",
     "foods",
     "nutrition",
+    "training",
+    "imports",
 )
 
 

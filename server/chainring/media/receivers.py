@@ -1,11 +1,12 @@
 from chainring.media.models import Media
 from chainring.media.service import remove_media
 from chainring.rides.models import Ride
-from chainring.rides.signals import ride_deleting
+from chainring.rides.signals import ride_deleting, ride_trimmed
 from chainring.users.models import User
 from chainring.users.signals import user_deleting
 
 
+@ride_trimmed.connect
 @ride_deleting.connect
 def remove_ride_media(ride: Ride, *, user: User) -> None:
     remove_media(Media.ride_id == ride.id)

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Integer, Text, text
+from sqlalchemy import ForeignKey, Index, Integer, Text, desc, false, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -21,6 +21,9 @@ class Ride(Base):
     __table_args__ = (
         Index(None, "user_id", "start", "id"),
         Index(None, "user_id", "local_date"),
+        Index(None, "user_id", "last_point_at"),
+        Index("ix_rides_distance_ranking", "user_id", desc("distance_m"), "start"),
+        Index("ix_rides_elevation_ranking", "user_id", desc("elev_gain_m"), "start"),
         Index(
             None,
             "analysis_requested_at",
@@ -37,6 +40,12 @@ class Ride(Base):
     state: Mapped[RideState] = mapped_column(Text)
     workout_id: Mapped[UUID | None]
     point_count: Mapped[int] = mapped_column(default=0)
+    last_point_at: Mapped[datetime | None]
+    is_trimmed: Mapped[bool] = mapped_column(server_default=false())
+    # Ridden indoors in a simulator, so its positions are not real.
+    is_virtual: Mapped[bool] = mapped_column(server_default=false())
+    # The rider's own rating, from 1 to 10.
+    effort: Mapped[int | None]
     power_source: Mapped[PowerSource] = mapped_column(Text, default="estimated")
     altitude_source: Mapped[AltitudeSource] = mapped_column(Text, default="gps")
     analysis_state: Mapped[AnalysisState] = mapped_column(Text, default="pending")

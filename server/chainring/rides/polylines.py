@@ -23,4 +23,13 @@ def encode_polylines(segments: Sequence[FloatArray], size_px: int) -> list[str]:
     simplified_lines = shapely.simplify(
         [shapely.linestrings(line) for line in lines], tolerance_deg, preserve_topology=False
     )
-    return [polyline.encode(shapely.get_coordinates(line).tolist()) for line in simplified_lines]
+    return encode_lines(simplified_lines)
+
+
+def encode_lines(geometry: shapely.Geometry) -> list[str]:
+    """Encode each line of `geometry`, whose coordinates are (lat, lon)."""
+    positions, line_indices = shapely.get_coordinates(
+        shapely.get_parts(geometry), return_index=True
+    )
+    lines = np.split(positions, np.flatnonzero(np.diff(line_indices)) + 1)
+    return [polyline.encode(line.tolist()) for line in lines if len(line)]

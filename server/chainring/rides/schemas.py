@@ -1,8 +1,9 @@
+from datetime import date
 from typing import Any
 
 from marshmallow import EXCLUDE, ValidationError, fields, post_load, validates_schema
 
-from chainring.api.pagination import PageSchema
+from chainring.api.pagination import PageQuerySchema, PageSchema
 from chainring.api.schema import (
     BoundedList,
     Choice,
@@ -12,7 +13,7 @@ from chainring.api.schema import (
     Text,
     require_range,
 )
-from chainring.rides.metrics import AltitudeSource, PowerSource, Track
+from chainring.rides.metrics import MAX_DURATION_S, AltitudeSource, PowerSource, Track
 from chainring.rides.models import AnalysisState, EventType, RideState
 from chainring.rides.track_codec import VALUE_COLUMNS
 from chainring.rides.tracks import MAX_POINT_COUNT
@@ -88,6 +89,33 @@ class RideUploadSchema(Schema):
 
 class RideUpdateSchema(Schema):
     title = Text(max_length=MAX_TITLE_LENGTH)
+    effort = fields.Integer(strict=True, allow_none=True, validate=require_range(1, 10))
+
+
+class RideTrimSchema(Schema):
+    """The part to keep, in seconds of timer time."""
+
+    start_s = fields.Integer(required=True, strict=True, validate=require_range(0, MAX_DURATION_S))
+    end_s = fields.Integer(required=True, strict=True, validate=require_range(0, MAX_DURATION_S))
+
+
+class PeriodQuerySchema(Schema):
+    """Both days are included."""
+
+    first_day = LocalDate(data_key="from")
+    last_day = LocalDate(data_key="to")
+
+    @validates_schema
+    def validate_day_order(self, query: dict[str, Any], **options: Any) -> None:
+        if query.get("first_day", date.min) > query.get("last_day", date.max):
+            raise ValidationError("must not be after to", "from")
+
+
+class RideQuerySchema(PeriodQuerySchema, PageQuerySchema):
+    search_text = Text(data_key="q", min_length=0, max_length=MAX_TITLE_LENGTH)
+    min_distance_m = fields.Float()
+    max_distance_m = fields.Float()
+    is_workout = fields.Boolean()
 
 
 class LapSchema(Schema):
@@ -120,6 +148,8 @@ class RideListItemSchema(Schema):
     point_count = fields.Integer(required=True)
     power_source = Choice(PowerSource, required=True)
     altitude_source = Choice(AltitudeSource, required=True)
+    is_virtual = fields.Boolean(required=True)
+    effort = fields.Integer(required=True, allow_none=True)
     ftp_w = fields.Integer(required=True, allow_none=True)
     weight_kg = fields.Float(required=True, allow_none=True)
     duration_s = fields.Integer(required=True, allow_none=True)
@@ -154,3 +184,17 @@ class RideSchema(RideListItemSchema):
 
 class RidePageSchema(PageSchema):
     items = fields.List(fields.Nested(RideListItemSchema), required=True)
+
+
+class RideStreamsSchema(Schema):
+    """Columns of equal length. timeS is timer time, from 0 to the ride's duration."""
+
+    time_s = fields.List(fields.Integer(), required=True)
+    distance_m = fields.List(fields.Float(), required=True)
+    lat = fields.List(fields.Float(allow_none=True), required=True)
+    lon = fields.List(fields.Float(allow_none=True), required=True)
+    alt_m = fields.List(fields.Float(allow_none=True), required=True)
+    speed_ms = fields.List(fields.Float(), required=True)
+    power_w = fields.List(fields.Float(), required=True)
+    hr = fields.List(fields.Float(allow_none=True), required=True)
+    cadence = fields.List(fields.Float(allow_none=True), required=True)

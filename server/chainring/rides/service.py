@@ -1,6 +1,7 @@
-"""Reading, renaming and deleting rides."""
+"""Reading, editing and deleting rides."""
 
 from collections.abc import Mapping
+from datetime import date
 from http import HTTPStatus
 from typing import Any
 from uuid import UUID
@@ -10,15 +11,42 @@ from sqlalchemy.orm import undefer_group
 
 from chainring.api.pagination import Cursor, Page, fetch_page
 from chainring.database import db
-from chainring.errors import ApiError, NotFoundError
+from chainring.errors import ApiError, ConflictError, NotFoundError
 from chainring.realtime import invalidate_after_commit
 from chainring.rides.models import DETAIL_GROUP, DeletedRide, Ride
 from chainring.rides.signals import ride_deleted, ride_deleting
 from chainring.users.locking import lock_user
 
+# The app's queries whose results depend on a ride.
+RIDE_RESOURCES = ("rides", "training")
 
-def list_rides(user_id: UUID, *, limit: int, cursor: Cursor | None = None) -> Page[Ride]:
+
+def list_rides(
+    user_id: UUID,
+    *,
+    limit: int,
+    cursor: Cursor | None = None,
+    search_text: str = "",
+    first_day: date | None = None,
+    last_day: date | None = None,
+    min_distance_m: float | None = None,
+    max_distance_m: float | None = None,
+    is_workout: bool | None = None,
+) -> Page[Ride]:
+    """All bounds are inclusive. Each word of `search_text` must occur in the title."""
     statement = select(Ride).filter_by(user_id=user_id, state="saved")
+    for word in search_text.split():
+        statement = statement.where(Ride.title.icontains(word, autoescape=True))
+    if first_day is not None:
+        statement = statement.where(Ride.local_date >= first_day)
+    if last_day is not None:
+        statement = statement.where(Ride.local_date <= last_day)
+    if min_distance_m is not None:
+        statement = statement.where(Ride.distance_m >= min_distance_m)
+    if max_distance_m is not None:
+        statement = statement.where(Ride.distance_m <= max_distance_m)
+    if is_workout is not None:
+        statement = statement.where(Ride.workout_id.is_not(None) == is_workout)
     return fetch_page(statement, Ride.start, Ride.id, limit=limit, cursor=cursor)
 
 
@@ -34,6 +62,13 @@ def get_ride(user_id: UUID, ride_id: UUID) -> Ride:
     ride = find_ride(user_id, ride_id)
     if ride is None:
         raise NotFoundError("Ride", ride_id)
+    return ride
+
+
+def get_analyzed_ride(user_id: UUID, ride_id: UUID) -> Ride:
+    ride = get_ride(user_id, ride_id)
+    if ride.duration_s is None or ride.analysis_state == "failed":
+        raise ConflictError("ride_not_analyzed", f"Ride {ride_id} has not been analysed")
     return ride
 
 
@@ -66,4 +101,4 @@ def delete_ride(user_id: UUID, ride_id: UUID) -> None:
 
 
 def invalidate_ride(ride: Ride) -> None:
-    invalidate_after_commit(ride.user_id, ["rides"], ride.id)
+    invalidate_after_commit(ride.user_id, RIDE_RESOURCES, ride.id)

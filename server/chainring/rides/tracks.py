@@ -1,4 +1,6 @@
-"""Loading and extending a ride's stored track."""
+"""Loading, replacing and extending a ride's stored track."""
+
+from datetime import UTC, datetime
 
 import numpy as np
 
@@ -16,6 +18,13 @@ def load_track(ride: Ride) -> Track:
     return Track.from_columns([]) if stored_track is None else decode_track(stored_track.data)
 
 
+def store_track(ride: Ride, track: Track) -> None:
+    """Replace the ride's points with `track`, which is not empty."""
+    ride.point_count = len(track)
+    ride.last_point_at = datetime.fromtimestamp(track.time_s[-1], UTC)
+    db.session.merge(RideTrack(ride_id=ride.id, data=encode_track(track)))
+
+
 def add_points(ride: Ride, batch: Track) -> int:
     """Store the points whose timestamps are new, and return their count."""
     track = load_track(ride)
@@ -31,6 +40,5 @@ def add_points(ride: Ride, batch: Track) -> int:
     merged_track = Track.from_columns(
         **{name: np.append(getattr(track, name), getattr(new_points, name)) for name in COLUMNS}
     )
-    db.session.merge(RideTrack(ride_id=ride.id, data=encode_track(merged_track)))
-    ride.point_count = point_count
+    store_track(ride, merged_track)
     return len(new_points)

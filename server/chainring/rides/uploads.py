@@ -41,7 +41,8 @@ def upload_points(user_id: UUID, ride_id: UUID, batch: Track) -> None:
     lock_user(user_id)
     ensure_not_deleted(user_id, ride_id)
     ride = get_ride(user_id, ride_id)
-    added_point_count = add_points(ride, batch)
+    # A late retry must not restore the points that a trim removed.
+    added_point_count = 0 if ride.is_trimmed else add_points(ride, batch)
     if added_point_count and ride.state == "saved":
         request_analysis(ride)
     db.session.commit()

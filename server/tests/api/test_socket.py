@@ -68,7 +68,7 @@ def test_analysis_invalidates_the_ride(client, open_socket, run_tasks):
     run_tasks()
 
     received_payloads = iter(lambda: payloads.get(timeout=EVENT_TIMEOUT_S), None)
-    assert {"resources": ["rides"], "id": ride_id} in received_payloads
+    assert {"resources": ["rides", "training"], "id": ride_id} in received_payloads
 
 
 def test_socket_gets_only_its_users_events(client, other_client, open_socket):

@@ -1,0 +1,1 @@
+"""Background import of ride files and archives."""

@@ -1,0 +1,106 @@
+"""The import job. Each result is committed on its own, so another worker can resume the job."""
+
+import shutil
+import time
+from collections.abc import Iterator
+from contextlib import closing, contextmanager
+from datetime import UTC, datetime, timedelta
+from itertools import islice
+from tempfile import TemporaryFile
+from typing import IO
+from uuid import UUID
+
+from celery import shared_task
+from sqlalchemy import func, select
+
+from chainring.database import db
+from chainring.errors import NotFoundError
+from chainring.imports.models import ImportState, RideImport
+from chainring.imports.results import add_result
+from chainring.jobs import enqueue_after_commit, schedule_periodic_task
+from chainring.media.models import Media
+from chainring.media.service import open_media, remove_media
+from chainring.realtime import invalidate_after_commit
+from chainring.rides.files import read_upload
+from chainring.rides.service import RIDE_RESOURCES
+from chainring.users.locking import lock_user
+
+# A file that kills its worker would otherwise be retried for ever.
+MAX_ATTEMPT_COUNT = 3
+REQUEUE_INTERVAL = timedelta(minutes=1)
+# Each event makes the user's phones refetch their lists.
+MIN_INVALIDATION_INTERVAL_S = 5
+
+
+@shared_task
+def run_import(import_id: UUID) -> None:
+    with _try_job_lock(import_id) as is_locked:
+        ride_import = db.session.get(RideImport, import_id) if is_locked else None
+        if ride_import is None or ride_import.state != "pending":
+            return
+        try:
+            _attempt_import(ride_import)
+        except NotFoundError:  # The account was deleted during the import.
+            return
+
+
+@shared_task
+def requeue_pending_imports() -> None:
+    """Resume the imports that the broker or a worker lost. A running one holds its job lock."""
+    import_ids = db.session.scalars(
+        select(RideImport.id)
+        .filter_by(state="pending")
+        .where(RideImport.created_at < datetime.now(UTC) - REQUEUE_INTERVAL)
+    )
+    for import_id in import_ids.all():
+        enqueue_after_commit(run_import, import_id)
+    db.session.commit()
+
+
+schedule_periodic_task(requeue_pending_imports, REQUEUE_INTERVAL)
+
+
+@contextmanager
+def _try_job_lock(import_id: UUID) -> Iterator[bool]:
+    """The lock has a connection of its own, so PostgreSQL releases it when the worker dies."""
+    key = func.hashtextextended(f"import:{import_id}", 0)
+    with db.engine.connect() as connection:
+        yield bool(connection.scalar(select(func.pg_try_advisory_xact_lock(key))))
+
+
+def _attempt_import(ride_import: RideImport) -> None:
+    if ride_import.attempt_count >= MAX_ATTEMPT_COUNT:
+        _finish_import(ride_import, "failed")
+        return
+    ride_import.attempt_count += 1
+    media = db.session.get_one(Media, ride_import.media_id)
+    db.session.commit()
+
+    # Reading a ZIP needs random access, which an object store's stream does not offer.
+    with TemporaryFile() as upload:
+        with closing(open_media(media)) as stored_file:
+            shutil.copyfileobj(stored_file, upload)
+        _store_remaining_results(ride_import, upload)
+    _finish_import(ride_import, "complete")
+
+
+def _store_remaining_results(ride_import: RideImport, upload: IO[bytes]) -> None:
+    file_results = read_upload(upload, ride_import.filename)
+    invalidated_at_s = time.monotonic()
+    for file_result in islice(file_results, ride_import.result_count, None):
+        add_result(lock_user(ride_import.user_id), ride_import, file_result)
+        ride_import.attempt_count = 0
+        if time.monotonic() - invalidated_at_s >= MIN_INVALIDATION_INTERVAL_S:
+            invalidate_after_commit(ride_import.user_id, RIDE_RESOURCES)
+            invalidated_at_s = time.monotonic()
+        db.session.commit()
+
+
+def _finish_import(ride_import: RideImport, state: ImportState) -> None:
+    lock_user(ride_import.user_id)
+    ride_import.state = state
+    if state == "complete":
+        ride_import.progress = 1.0
+    remove_media(Media.id == ride_import.media_id)
+    invalidate_after_commit(ride_import.user_id, [*RIDE_RESOURCES, "imports"])
+    db.session.commit()

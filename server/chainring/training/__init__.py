@@ -1,0 +1,1 @@
+"""Records, power curve, training load and heat map, all derived from rides."""

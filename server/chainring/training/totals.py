@@ -1,0 +1,109 @@
+"""Sums of rides over a period, and week by week."""
+
+import datetime as dt
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Date, DateTime, cast, func, select
+
+from chainring.database import db
+from chainring.rides.models import Ride
+from chainring.users import history
+from chainring.users.models import User
+
+ONE_WEEK = dt.timedelta(weeks=1)
+MONDAY_TO_SUNDAY = dt.timedelta(days=6)
+# In the order of the fields of Totals.
+TOTAL_COLUMNS: tuple[ColumnElement[Any], ...] = (
+    func.count(),
+    *(
+        func.coalesce(func.sum(column), 0)
+        for column in (
+            Ride.duration_s,
+            Ride.distance_m,
+            Ride.elev_gain_m,
+            Ride.tss,
+            Ride.work_kj,
+            Ride.z2_min,
+        )
+    ),
+)
+
+
+@dataclass(frozen=True)
+class Totals:
+    ride_count: int = 0
+    duration_s: int = 0
+    distance_m: float = 0
+    elev_gain_m: float = 0
+    tss: float = 0
+    work_kj: float = 0
+    z2_min: int = 0
+
+
+@dataclass(frozen=True)
+class Week:
+    week_start: dt.date
+    totals: Totals
+    # FTP divided by weight, at the end of the week.
+    watts_per_kg: float | None
+
+
+def sum_rides(user_id: UUID, first_day: dt.date, last_day: dt.date) -> Totals:
+    statement = select(*TOTAL_COLUMNS).where(match_analyzed_rides(user_id, first_day, last_day))
+    return Totals(*db.session.execute(statement).one())
+
+
+def list_weeks(
+    user: User, first_day: dt.date | None = None, last_day: dt.date | None = None
+) -> list[Week]:
+    """Return the whole weeks that hold the days, oldest first; by default, first ride to today."""
+    first_day = first_day or find_first_ride_date(user.id)
+    if first_day is None:
+        return []
+    first_monday = get_week_start(first_day)
+    last_monday = get_week_start(last_day or user.get_today())
+    totals_by_monday = _sum_weeks(user.id, first_monday, last_monday + MONDAY_TO_SUNDAY)
+    ftp_entries = history.list_entries(user, "ftp_w")
+    weight_entries = history.list_entries(user, "weight_kg")
+
+    weeks = []
+    for week_index in range((last_monday - first_monday) // ONE_WEEK + 1):
+        monday = first_monday + week_index * ONE_WEEK
+        ftp_w = history.find_value(ftp_entries, monday + MONDAY_TO_SUNDAY)
+        weight_kg = history.find_value(weight_entries, monday + MONDAY_TO_SUNDAY)
+        watts_per_kg = ftp_w / weight_kg if ftp_w and weight_kg else None
+        weeks.append(Week(monday, totals_by_monday.get(monday, Totals()), watts_per_kg))
+    return weeks
+
+
+def get_week_start(day: dt.date) -> dt.date:
+    return day - dt.timedelta(days=day.weekday())
+
+
+def find_first_ride_date(user_id: UUID) -> dt.date | None:
+    return db.session.scalar(
+        select(func.min(Ride.local_date)).where(Ride.user_id == user_id, Ride.tss.is_not(None))
+    )
+
+
+def match_analyzed_rides(
+    user_id: UUID, first_day: dt.date, last_day: dt.date
+) -> ColumnElement[bool]:
+    """Both days are included. A ride that is being analysed again counts with its old figures."""
+    return (
+        (Ride.user_id == user_id)
+        & Ride.local_date.between(first_day, last_day)
+        & Ride.tss.is_not(None)
+    )
+
+
+def _sum_weeks(user_id: UUID, first_day: dt.date, last_day: dt.date) -> dict[dt.date, Totals]:
+    monday = cast(func.date_trunc("week", cast(Ride.local_date, DateTime)), Date).label("monday")
+    rows = db.session.execute(
+        select(monday, *TOTAL_COLUMNS)
+        .where(match_analyzed_rides(user_id, first_day, last_day))
+        .group_by(monday)
+    )
+    return {row[0]: Totals(*row[1:]) for row in rows}
