@@ -1,0 +1,1 @@
+"""Ring readings, sleep, and the readiness that follows from them."""

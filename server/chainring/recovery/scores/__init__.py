@@ -1,0 +1,1 @@
+"""Sleep and readiness calculations. docs/recovery.md states the rules."""
