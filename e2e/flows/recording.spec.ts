@@ -1,7 +1,8 @@
 import {getData} from '../../src/services/apiClient';
 import {expect, type Rider, test} from '../support/fixtures';
 import type {Phone} from '../support/phone';
-import {finishRide, pressButton, startRide} from '../support/recorder';
+import {finishRide, startRide} from '../support/recorder';
+import {pressButton} from '../support/rides';
 
 /** Time passes only through `phone.ride`, so durations are exact. */
 const STOPPED_CLOCK = {timeMultiplier: 0};

@@ -1,10 +1,6 @@
 import {expect, test} from '../support/fixtures';
-import {
-  finishRide,
-  openRecorder,
-  pressButton,
-  startRide,
-} from '../support/recorder';
+import {finishRide, openRecorder, startRide} from '../support/recorder';
+import {pressButton} from '../support/rides';
 
 const STOPPED_CLOCK = {timeMultiplier: 0};
 

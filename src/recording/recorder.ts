@@ -176,14 +176,14 @@ export function createRecorder({
         publish();
       };
     },
-    async start({weightKg, bikeKg, cda, crr, ftpW, maxHr}, options = {}) {
+    async start(profile, options = {}) {
       await userChange;
       if (ride === null && userId !== null) {
         const header = {
           id: uuid.v4(),
           userId,
           startMs: clock.getTimeMs(),
-          profile: {weightKg, bikeKg, cda, crr, ftpW, maxHr},
+          profile,
           options,
         };
         const newRide = openRide({header, entries: [], nextSequence: 0});

@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {Banner, Button, Divider, ListRow} from '../../components';
 import {useAppServices} from '../../core/AppServicesContext';
 import {useUnits} from '../../hooks/useUnits';
+import type {RiderProfile} from '../../recording/metrics';
 import type {RideOptions} from '../../recording/pointLog';
-import {useUser} from '../../services/users.api';
+import {type User, useUser} from '../../services/users.api';
 import {formatQuantity} from '../../utils/format';
 import {RecorderPanel} from './RecorderPanel';
 import {RecordingSettings} from './RecordingSettings';
@@ -34,9 +35,18 @@ function GpsStatus(): ReactElement {
   );
 }
 
+/** Returns null before onboarding, which sets the nullable fields. */
+function getRiderProfile(user: User | undefined): RiderProfile | null {
+  if (!user?.weightKg || !user.ftpW || !user.maxHr) {
+    return null;
+  }
+  const {weightKg, bikeKg, cda, crr, ftpW, maxHr} = user;
+  return {weightKg, bikeKg, cda, crr, ftpW, maxHr};
+}
+
 function StartButton({options}: {options?: RideOptions}): ReactElement {
   const {recorder, platform} = useAppServices();
-  const {data: user} = useUser();
+  const profile = getRiderProfile(useUser().data);
   const hasSignal = useRecorder(
     ({gps}) => gps.signal === 'good' || gps.signal === 'weak',
   );
@@ -46,11 +56,11 @@ function StartButton({options}: {options?: RideOptions}): ReactElement {
       label={hasSignal ? 'Start' : 'Start without GPS'}
       variant={hasSignal ? 'primary' : 'secondary'}
       size="large"
-      isDisabled={!user}
+      isDisabled={profile === null}
       onPress={() => {
-        if (user) {
+        if (profile !== null) {
           platform.haptics.vibrate('short');
-          void recorder.start(user, options);
+          void recorder.start(profile, options);
         }
       }}
     />

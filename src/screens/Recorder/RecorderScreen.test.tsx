@@ -5,6 +5,11 @@ import {createTestUser, renderScreen} from '../../../dev/testing';
 import {createStraightRoad} from '../../recording/__tests__/recorderHarness';
 import {RecorderScreen} from './RecorderScreen';
 
+let stopServices = () => {};
+
+// A ride in progress has an interval timer, which would keep Jest from exiting.
+afterEach(() => stopServices());
+
 async function renderRecorder({
   platform = createFakePlatform(),
   user = createTestUser({ftpW: 250, weightKg: 75, bikeKg: 9}),
@@ -14,6 +19,7 @@ async function renderRecorder({
     user,
     routeNames: ['RideSummary'],
   });
+  stopServices = app.services.stop;
   const road = createStraightRoad(platform);
   const ride = (...parameters: Parameters<typeof road.ride>) =>
     act(async () => road.ride(...parameters));
