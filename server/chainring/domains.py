@@ -21,6 +21,7 @@ DOMAINS = (
     "auth",
     "rides",
     "media",
+    "recovery",
     "plan",
     "foods",
     "nutrition",

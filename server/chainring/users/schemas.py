@@ -16,7 +16,7 @@ WEIGHT_RANGE_KG = require_range(30, 250)
 _list_timezones = cache(available_timezones)
 
 
-def _validate_timezone(name: str) -> None:
+def validate_timezone(name: str) -> None:
     if name not in _list_timezones():
         raise ValidationError(f"must be an IANA timezone such as Europe/Zurich, got {name!r}")
 
@@ -73,7 +73,7 @@ class UserUpdateSchema(Schema):
     units = Choice(Units)
     food_unit = Choice(FoodUnit)
     theme = Choice(Theme)
-    timezone = Text(max_length=64, validate=_validate_timezone)
+    timezone = Text(max_length=64, validate=validate_timezone)
     ring_id = Text(max_length=100, allow_none=True)
 
 
