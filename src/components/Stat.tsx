@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {type ColorName, sizes, spacing} from '../theme';
 import {Explainable} from './Explainable';
 import type {GlossaryTerm} from './glossary';
+import {Row} from './Layout';
 import {Text} from './Text';
 
 export interface StatProps {
@@ -33,20 +34,24 @@ export function Stat({
       term={term}
       label={`${label}: ${value}${unitSuffix}`}
       style={styles.stat}>
-      <Text
-        variant={isLong ? 'title' : 'figure'}
-        color={isOnGradient ? 'onHeader' : color}
-        align={align}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.value}>
-        {value}
+      <Row
+        gap="none"
+        align="baseline"
+        justify={isOnGradient ? 'center' : 'flex-start'}>
+        <Text
+          variant={isLong ? 'title' : 'figure'}
+          color={isOnGradient ? 'onHeader' : color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.value}>
+          {value}
+        </Text>
         {unit ? (
-          <Text variant="caption" color={captionColor} style={styles.value}>
-            {unitSuffix}
+          <Text variant="caption" color={captionColor} style={styles.unit}>
+            {unit}
           </Text>
         ) : null}
-      </Text>
+      </Row>
       <Text variant="caption" color={captionColor} align={align}>
         {label}
       </Text>
@@ -77,7 +82,8 @@ export function StatGrid({
 const styles = StyleSheet.create({
   stat: {minHeight: sizes.touchTarget},
   // One line height for every size keeps the labels of a row on one baseline.
-  value: {lineHeight: 30},
+  value: {flexShrink: 1, lineHeight: 30},
+  unit: {marginLeft: 3},
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md},
   cell: {paddingRight: spacing.xs},
 });
