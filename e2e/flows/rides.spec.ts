@@ -2,8 +2,9 @@ import type {Page} from '@playwright/test';
 import type {LocationFix} from '../../src/platform/location';
 import {type ApiClient, getData} from '../../src/services/apiClient';
 import {offsetPosition} from '../../src/utils/geo';
+import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
-import {openRidesTab, pressButton, recordRide} from '../support/rides';
+import {openRidesTab, recordRide} from '../support/rides';
 
 // Solves v·(84·9.81·0.005 + 0.5·1.225·0.32·v²)/0.97 = 200 for a 75 kg rider on a 9 kg bike.
 const SPEED_AT_200_W_MS = 9.264;

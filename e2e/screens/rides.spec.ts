@@ -1,5 +1,6 @@
+import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
-import {openRidesTab, pressButton, recordRide} from '../support/rides';
+import {openRidesTab, recordRide} from '../support/rides';
 
 const RIDE_URL = /\/rides\/[\w-]{36}$/;
 const RIDE_LIST_URL = /\/rides(\?.*)?$/;

@@ -1,13 +1,7 @@
 import type {Page} from '@playwright/test';
+import {pressButton} from './accountActions';
 import {expect} from './fixtures';
 import type {Phone} from './phone';
-
-export async function pressButton(
-  page: Page,
-  name: string | RegExp,
-): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).click();
-}
 
 /** Records a ride from Today, with a lap for each duration, and ends on its summary. */
 export async function recordRide(
