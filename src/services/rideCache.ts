@@ -16,6 +16,9 @@ export const rideKeys = {
   lists: ['rides', 'list'],
   list: (filter: RideFilter) => ['rides', 'list', filter] as const,
   detail: (rideId: string) => ['rides', 'detail', rideId] as const,
+  /** Below `detail`, so that it is removed with the ride. A trim changes `durationS`. */
+  streams: (ride?: Pick<Ride, 'id' | 'durationS'> | null) =>
+    ['rides', 'detail', ride?.id, 'streams', ride?.durationS] as const,
 } as const;
 
 export function compareNewestFirst(
@@ -36,8 +39,8 @@ export function keepPhoneFigures<Item extends RideListItem>(
   if (serverRide.durationS !== null || phoneRide === undefined) {
     return serverRide;
   }
-  const {title, analysisState} = serverRide;
-  return {...phoneRide, title, analysisState};
+  const {title, effort, analysisState} = serverRide;
+  return {...phoneRide, title, effort, analysisState};
 }
 
 export function getCachedRide(

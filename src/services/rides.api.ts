@@ -1,14 +1,21 @@
 import {
   type QueryClient,
+  skipToken,
   useInfiniteQuery,
   useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useAppServices} from '../core/AppServicesContext';
-import {type ApiClient, getData, type Schemas} from './apiClient';
+import {
+  type ApiClient,
+  createTimeoutFetch,
+  getData,
+  type Schemas,
+} from './apiClient';
 import {ApiError} from './apiError';
 import {
   findListedRide,
@@ -20,21 +27,27 @@ import {
   type RideListItem,
   updateCachedRide,
 } from './rideCache';
+import type {Session} from './session';
+import {trainingKeys} from './training.api';
 import {
   applyQueuedChanges,
   deleteRide,
   isRideDeleted,
   mergeRideList,
-  renameRide,
+  type OwnedRide,
+  type RideChanges,
   selectQueuedRides,
   type SyncState,
+  updateRide,
 } from './uploads/rideItems';
 import {useUploads} from './uploads/useUploads';
 
 export type {Ride, RideFilter, RideListItem, SyncState};
+export type RideStreams = Schemas['RideStreams'];
 
 export const MAX_TITLE_LENGTH = 200;
 const FILTERED_LIST_GC_TIME_MS = 60_000;
+const EXPORT_TIMEOUT_MS = 60_000;
 const NO_FILTER: RideFilter = {};
 
 interface QueryState<Data> {
@@ -62,12 +75,16 @@ async function fetchRidePage(
   };
 }
 
+export function isFilterActive(filter: RideFilter): boolean {
+  return Object.values(filter).some(value => value !== undefined);
+}
+
 /** The server's rides with the queued changes applied. Unsynced rides join the unfiltered list. */
 export function useRideList(filter: RideFilter = NO_FILTER): RideListState {
   const {api} = useAppServices();
   const queryClient = useQueryClient();
   const items = useUploads();
-  const isFiltered = Object.values(filter).some(value => value !== undefined);
+  const isFiltered = isFilterActive(filter);
   const query = useInfiniteQuery({
     queryKey: rideKeys.list(filter),
     queryFn: ({pageParam}) =>
@@ -130,29 +147,92 @@ export function useUnsyncedRideCount(): number {
   return useUploads().filter(item => item.kind === 'ride').length;
 }
 
-function useQueuedRideChange(
-  enqueueChange: typeof renameRide,
-): UseMutationResult<void, Error, Pick<Ride, 'id' | 'title'>> {
+/** The chart samples, which exist once the server has analysed the ride. */
+export function useRideStreams(
+  ride: Ride | null | undefined,
+): UseQueryResult<RideStreams> {
+  const {api} = useAppServices();
+  return useQuery({
+    queryKey: rideKeys.streams(ride),
+    queryFn:
+      ride?.analysisState === 'complete'
+        ? () =>
+            getData(
+              api.GET('/rides/{id}/streams', {params: {path: {id: ride.id}}}),
+            )
+        : skipToken,
+  });
+}
+
+function addOwner({id, title}: Ride, session: Session): OwnedRide {
+  const {userId} = session.getState();
+  if (userId === null) {
+    throw new Error(`Changing ride ${id} requires a signed-in user`);
+  }
+  return {id, title, userId};
+}
+
+/** Works offline: it succeeds once the change is in the stored queue. */
+export function useUpdateRide(
+  ride: Ride,
+): UseMutationResult<void, Error, RideChanges> {
   const {session, uploadQueue} = useAppServices();
   return useMutation({
-    async mutationFn({id, title}) {
-      const {userId} = session.getState();
-      if (userId === null) {
-        throw new Error(`Changing ride ${id} requires a signed-in user`);
-      }
-      await enqueueChange(uploadQueue, {id, userId, title});
+    mutationFn: changes =>
+      updateRide(uploadQueue, addOwner(ride, session), changes),
+  });
+}
+
+/** Works offline: it succeeds once the deletion is in the stored queue. */
+export function useDeleteRide(
+  ride: Ride,
+): UseMutationResult<void, Error, void> {
+  const {session, uploadQueue} = useAppServices();
+  return useMutation({
+    mutationFn: () => deleteRide(uploadQueue, addOwner(ride, session)),
+  });
+}
+
+/** Resolves with the recalculated ride. It needs a connection, because the points are on the server. */
+export function useTrimRide(
+  id: string,
+): UseMutationResult<Ride, Error, Schemas['RideTrim']> {
+  const {api, queryClient} = useAppServices();
+  return useMutation({
+    mutationFn: body =>
+      getData(api.POST('/rides/{id}/trim', {params: {path: {id}}, body})),
+    onSuccess(ride) {
+      updateCachedRide(queryClient, ride);
+      void queryClient.invalidateQueries({queryKey: trainingKeys.all});
     },
   });
 }
 
-/** Works offline: it succeeds once the change is in the stored queue. */
-export function useRenameRide(): ReturnType<typeof useQueuedRideChange> {
-  return useQueuedRideChange(renameRide);
-}
-
-/** Works offline: it succeeds once the change is in the stored queue. */
-export function useDeleteRide(): ReturnType<typeof useQueuedRideChange> {
-  return useQueuedRideChange(deleteRide);
+/** Downloads the ride as GPX and opens the system share sheet. */
+export function useExportGpx({
+  id,
+  localDate,
+}: Ride): UseMutationResult<void, Error, void> {
+  const {api, platform} = useAppServices();
+  return useMutation({
+    async mutationFn() {
+      const text = await getData(
+        api.GET('/rides/{id}/gpx', {
+          params: {path: {id}},
+          parseAs: 'text',
+          fetch: createTimeoutFetch(EXPORT_TIMEOUT_MS),
+        }),
+      );
+      const name = `ride-${localDate}.gpx`;
+      const path = `${platform.files.cacheDirectory}/${name}`;
+      await platform.files.writeText(path, text);
+      await platform.sharing.shareFile({
+        path,
+        name,
+        mimeType: 'application/gpx+xml',
+      });
+    },
+  });
 }
 
 /** Saving a ride again restarts its failed analysis. */

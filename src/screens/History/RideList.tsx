@@ -1,35 +1,49 @@
-import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {
-  Banner,
-  EmptyState,
+  Column,
   QueryView,
-  Skeleton,
-  Text,
   usePagePadding,
   useRefreshControl,
 } from '../../components';
 import {useAppServices} from '../../core/AppServicesContext';
-import {useIsOnline} from '../../hooks/useIsOnline';
-import {getErrorText} from '../../services/apiError';
-import {useRideList} from '../../services/rides.api';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {isFilterActive, useRideList} from '../../services/rides.api';
 import {createStyles, radii, spacing} from '../../theme';
-import {createHistoryRows, formatWeek} from './historyRows';
+import {FilterBar} from './FilterBar';
+import {createRideFilter, type FilterSelection} from './historyFilter';
+import {createHistoryRows} from './historyRows';
+import {RecentWeeksCard} from './RecentWeeksCard';
+import {NoMatchingRides, NoRides, RideListFooter} from './RideListStates';
 import {RideRow} from './RideRow';
+import {WeekHeading} from './WeekHeading';
 
-export function RideList(): ReactElement {
+const SEARCH_DELAY_MS = 250;
+
+export function RideList({header}: {header: ReactNode}): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const {uploadQueue} = useAppServices();
-  const isOnline = useIsOnline();
-  const query = useRideList();
+  const {queryClient, uploadQueue} = useAppServices();
+  const [searchText, setSearchText] = useState('');
+  const [selection, setSelection] = useState<FilterSelection>({});
+  const filter = createRideFilter(
+    useDebouncedValue(searchText, SEARCH_DELAY_MS),
+    selection,
+  );
+  const isFiltered = isFilterActive(filter);
+  const query = useRideList(filter);
   const rows = useMemo(() => createHistoryRows(query.data ?? []), [query.data]);
+  const oldestRide = query.data?.at(-1);
   const refreshControl = useRefreshControl(() => {
     uploadQueue.retryPending();
-    return query.refetch();
+    return queryClient.refetchQueries({type: 'active'});
   });
+
+  function clearFilter(): void {
+    setSearchText('');
+    setSelection({});
+  }
+
   return (
     <FlashList
       data={rows}
@@ -37,15 +51,19 @@ export function RideList(): ReactElement {
       getItemType={row => row.type}
       contentContainerStyle={usePagePadding()}
       refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{disabled: true}}
       onEndReached={query.fetchNextPage}
       renderItem={({item: row}) =>
         row.type === 'week' ? (
           <View style={styles.week}>
-            <Text role="heading" variant="heading">
-              {formatWeek(row.weekStart)}
-            </Text>
+            <WeekHeading
+              weekStart={row.weekStart}
+              rides={row.rides}
+              isComplete={!query.hasNextPage || row.rides.at(-1) !== oldestRide}
+            />
           </View>
         ) : (
           <View style={[styles.ride, row.isLastOfWeek && styles.lastRide]}>
@@ -53,38 +71,42 @@ export function RideList(): ReactElement {
           </View>
         )
       }
-      ListEmptyComponent={
-        <QueryView query={query}>
-          {() => (
-            <EmptyState
-              icon="bike"
-              title="No rides yet"
-              message="Your rides will be here, with their routes and what each week added up to."
-              action={{
-                label: 'Start ride',
-                icon: 'play',
-                onPress: () => navigation.navigate('Recorder'),
-              }}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          {header}
+          {(isFiltered || query.data?.length !== 0) && (
+            <FilterBar
+              searchText={searchText}
+              selection={selection}
+              onSearchTextChange={setSearchText}
+              onSelectionChange={setSelection}
             />
           )}
+          {!isFiltered && <RecentWeeksCard />}
+        </Column>
+      }
+      ListEmptyComponent={
+        <QueryView query={query}>
+          {() =>
+            isFiltered ? (
+              <NoMatchingRides onClear={clearFilter} />
+            ) : (
+              <NoRides
+                icon="bike"
+                title="No rides yet"
+                message="Your rides will be here, with their routes and what each week added up to."
+              />
+            )
+          }
         </QueryView>
       }
-      ListFooterComponent={
-        rows.length === 0 || !isOnline ? null : query.error ? (
-          <Banner
-            tone="error"
-            message={getErrorText(query.error)}
-            action={{label: 'Retry', onPress: query.refetch}}
-          />
-        ) : query.hasNextPage ? (
-          <Skeleton cardCount={1} />
-        ) : null
-      }
+      ListFooterComponent={<RideListFooter query={query} />}
     />
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
+  header: {marginBottom: spacing.md},
   week: {
     padding: spacing.lg,
     paddingBottom: spacing.xs,

@@ -12,6 +12,7 @@ import {
   formatNumber,
   formatQuantity,
 } from '../../utils/format';
+import {RecordPill} from './RecordPill';
 import {RideStatusPill} from './RideStatusPill';
 import {SyncFailureBanner} from './SyncFailureBanner';
 
@@ -51,6 +52,7 @@ export function RideRow({
                 </Text>
               ))}
               <RideStatusPill ride={ride} />
+              <RecordPill rideId={ride.id} />
             </Row>
           </Column>
         </Row>

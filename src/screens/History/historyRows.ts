@@ -10,11 +10,11 @@ import type {RideListItem} from '../../services/rides.api';
 import {formatIsoDate} from '../../utils/format';
 
 export type HistoryRow<Item> =
-  | {type: 'week'; key: string; weekStart: string}
+  | {type: 'week'; key: string; weekStart: string; rides: Item[]}
   | {type: 'ride'; key: string; ride: Item; isLastOfWeek: boolean};
 
 /** The Monday of the week of `localDate`. */
-export function getWeekStart(localDate: string): string {
+function getWeekStart(localDate: string): string {
   return formatIsoDate(startOfISOWeek(parseISO(localDate)));
 }
 
@@ -32,7 +32,7 @@ export function createHistoryRows<
   }
   return [...ridesByWeekStart].flatMap(
     ([weekStart, weekRides]): HistoryRow<Item>[] => [
-      {type: 'week', key: weekStart, weekStart},
+      {type: 'week', key: weekStart, weekStart, rides: weekRides},
       ...weekRides.map((ride, index) => ({
         type: 'ride' as const,
         key: ride.id,

@@ -11,12 +11,12 @@ export function DeleteConfirmation({
   onClose: () => void;
 }): ReactElement {
   const navigation = useNavigation();
-  const deleteRide = useDeleteRide();
+  const deleteRide = useDeleteRide(ride);
 
   function confirmDeletion(): void {
     onClose();
     navigation.goBack();
-    deleteRide.mutateAsync(ride).then(
+    deleteRide.mutateAsync().then(
       () => showToast('Ride deleted'),
       () =>
         showToast('The ride couldn’t be deleted. Please try again.', 'error'),

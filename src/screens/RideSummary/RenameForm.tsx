@@ -5,7 +5,7 @@ import {Banner, Button, FormTextField} from '../../components';
 import {
   MAX_TITLE_LENGTH,
   type Ride,
-  useRenameRide,
+  useUpdateRide,
 } from '../../services/rides.api';
 
 const renameSchema = object({
@@ -22,16 +22,13 @@ export function RenameForm({
   ride: Ride;
   onDone: () => void;
 }): ReactElement {
-  const renameRide = useRenameRide();
+  const updateRide = useUpdateRide(ride);
   return (
     <Formik
       initialValues={{title: ride.title}}
       validationSchema={renameSchema}
       onSubmit={({title}) =>
-        renameRide.mutate(
-          {id: ride.id, title: title.trim()},
-          {onSuccess: onDone},
-        )
+        updateRide.mutate({title: title.trim()}, {onSuccess: onDone})
       }>
       {({submitForm}) => (
         <>
@@ -43,7 +40,7 @@ export function RenameForm({
             returnKeyType="done"
             onSubmitEditing={submitForm}
           />
-          {renameRide.isError && (
+          {updateRide.isError && (
             <Banner
               tone="error"
               message="The name couldn’t be saved. Free up some space on your phone and try again."
@@ -51,7 +48,7 @@ export function RenameForm({
           )}
           <Button
             label="Save"
-            isLoading={renameRide.isPending}
+            isLoading={updateRide.isPending}
             onPress={submitForm}
           />
         </>

@@ -1,7 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {IconButton, ListRow, Sheet} from '../../components';
 import type {Ride, SyncState} from '../../services/rides.api';
 import {DeleteConfirmation} from './DeleteConfirmation';
+import {GpxExportRow} from './GpxExportRow';
 import {RenameForm} from './RenameForm';
 
 const PAGE_TITLES = {
@@ -12,8 +14,15 @@ const PAGE_TITLES = {
 
 /** Its pages share one sheet, because iOS cannot present a modal while another is closing. */
 export function RideMenu({ride}: {ride: Ride & SyncState}): ReactElement {
+  const navigation = useNavigation();
   const [page, setPage] = useState<keyof typeof PAGE_TITLES | null>(null);
   const closeSheet = (): void => setPage(null);
+
+  function openTrimScreen(): void {
+    closeSheet();
+    navigation.navigate('RideTrim', {rideId: ride.id});
+  }
+
   return (
     <>
       <IconButton
@@ -33,6 +42,17 @@ export function RideMenu({ride}: {ride: Ride & SyncState}): ReactElement {
               title="Rename"
               onPress={() => setPage('rename')}
             />
+            {ride.analysisState === 'complete' && (
+              <>
+                <ListRow
+                  icon="content-cut"
+                  title="Trim"
+                  subtitle="Cut off the start or the end"
+                  onPress={openTrimScreen}
+                />
+                <GpxExportRow ride={ride} />
+              </>
+            )}
             <ListRow
               icon="delete-outline"
               tone="error"

@@ -1,14 +1,14 @@
-import {
-  type RouteProp,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
+import {type RouteProp, useRoute} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {EmptyState, QueryView, ScreenLayout} from '../../components';
+import {QueryView, ScreenLayout} from '../../components';
 import type {RootStackParams} from '../../navigation/types';
 import {type Ride, type SyncState, useRide} from '../../services/rides.api';
+import {AnalysisCard} from './AnalysisCard';
+import {DeletedRideState} from './DeletedRideState';
 import {DetailsCard} from './DetailsCard';
+import {EffortCard} from './EffortCard';
 import {LapsCard} from './LapsCard';
+import {RecordsCard} from './RecordsCard';
 import {RideMenu} from './RideMenu';
 import {RouteHeader} from './RouteHeader';
 import {TotalsCard} from './TotalsCard';
@@ -19,16 +19,18 @@ function RideCards({ride}: {ride: Ride & SyncState}): ReactElement {
     <>
       <RouteHeader ride={ride} />
       <TotalsCard ride={ride} />
+      <RecordsCard rideId={ride.id} />
+      <AnalysisCard ride={ride} />
       <PowerZonesCard ride={ride} />
       <HeartRateZonesCard ride={ride} />
       <DetailsCard ride={ride} />
       <LapsCard laps={ride.laps} />
+      <EffortCard ride={ride} />
     </>
   );
 }
 
 export function RideSummaryScreen(): ReactElement {
-  const navigation = useNavigation();
   const {rideId} = useRoute<RouteProp<RootStackParams, 'RideSummary'>>().params;
   const query = useRide(rideId);
   const ride = query.data;
@@ -39,19 +41,7 @@ export function RideSummaryScreen(): ReactElement {
       onRefresh={query.refetch}
       actions={ride && <RideMenu ride={ride} />}>
       <QueryView query={query}>
-        {data =>
-          data ? (
-            <RideCards ride={data} />
-          ) : (
-            <EmptyState
-              icon="delete-outline"
-              tone="neutral"
-              title="This ride was deleted"
-              message="It no longer counts towards your records or fitness."
-              action={{label: 'Go back', onPress: navigation.goBack}}
-            />
-          )
-        }
+        {data => (data ? <RideCards ride={data} /> : <DeletedRideState />)}
       </QueryView>
     </ScreenLayout>
   );

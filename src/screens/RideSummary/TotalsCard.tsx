@@ -11,6 +11,7 @@ import {
   getQuantity,
   MISSING_VALUE,
 } from '../../utils/format';
+import {RecordPill} from '../History/RecordPill';
 import {RideStatusPill} from '../History/RideStatusPill';
 import {RideProblemBanner} from './RideProblemBanner';
 
@@ -29,6 +30,7 @@ export function TotalsCard({ride}: {ride: Ride & SyncState}): ReactElement {
           </Text>
         </Explainable>
         <RideStatusPill ride={ride} />
+        <RecordPill rideId={ride.id} />
       </Row>
       <StatGrid>
         <Stat

@@ -1,14 +1,17 @@
 import uuid from 'react-native-uuid';
 import type {FinishedRide} from '../../recording/finishedRide';
 import {formatIsoDate} from '../../utils/format';
+import type {Schemas} from '../apiClient';
 import {compareNewestFirst, type Ride, type RideListItem} from '../rideCache';
 import type {UploadItem, UploadStatus} from './types';
 import type {UploadQueue} from './uploadQueue';
 
+export type RideChanges = Schemas['RideUpdate'];
+
 /** The payload of each kind of item. The group id of all three is the ride's id. */
 export interface RidePayloads {
   ride: FinishedRide;
-  rideRename: {rideId: string; title: string};
+  rideUpdate: {rideId: string; changes: RideChanges};
   rideDelete: {rideId: string};
 }
 
@@ -16,7 +19,7 @@ export interface SyncState {
   syncStatus: UploadStatus | 'synced';
 }
 
-interface OwnedRide {
+export interface OwnedRide {
   id: string;
   userId: string;
   title: string;
@@ -37,17 +40,18 @@ export function saveFinishedRide(
   });
 }
 
-export function renameRide(
+export function updateRide(
   queue: UploadQueue,
   {id, userId, title}: OwnedRide,
+  changes: RideChanges,
 ): Promise<void> {
   return queue.enqueue({
     id: uuid.v4(),
     userId,
-    kind: 'rideRename',
+    kind: 'rideUpdate',
     groupId: id,
-    label: `New ride name: ${title}`,
-    payload: {rideId: id, title} satisfies RidePayloads['rideRename'],
+    label: `Edited ride: ${changes.title ?? title}`,
+    payload: {rideId: id, changes} satisfies RidePayloads['rideUpdate'],
   });
 }
 
@@ -89,6 +93,8 @@ export function convertFinishedRide(ride: FinishedRide): Ride {
     state: 'saved',
     analysisState: 'pending',
     workoutId: ride.workoutId,
+    effort: null,
+    isVirtual: false,
     pointCount: ride.pointCount,
     powerSource: ride.powerSource,
     altitudeSource: ride.altitudeSource,
@@ -113,18 +119,17 @@ export function isRideDeleted(items: UploadItem[], rideId: string): boolean {
   );
 }
 
-/** Applies the ride's queued rename and adds the status of its next item. */
+/** Applies the ride's queued edits and adds the status of its next item. */
 export function applyQueuedChanges<Item extends RideListItem>(
   ride: Item,
   items: UploadItem[],
 ): Item & SyncState {
   const groupItems = items.filter(item => item.groupId === ride.id);
-  const lastRename = selectItems(groupItems, 'rideRename').pop();
-  return {
-    ...ride,
-    title: lastRename?.payload.title ?? ride.title,
-    syncStatus: groupItems[0]?.status ?? 'synced',
-  };
+  const editedRide = selectItems(groupItems, 'rideUpdate').reduce(
+    (result, item) => ({...result, ...item.payload.changes}),
+    ride,
+  );
+  return {...editedRide, syncStatus: groupItems[0]?.status ?? 'synced'};
 }
 
 /** The list as it will be once `items` have been sent, newest first. */

@@ -5,8 +5,8 @@ import {createRideHarness, type Fault} from './__tests__/rideHarness';
 import {
   deleteRide,
   mergeRideList,
-  renameRide,
   selectQueuedRides,
+  updateRide,
 } from './rideItems';
 import {BATCH_POINT_COUNT} from './rideUploads';
 
@@ -76,7 +76,7 @@ async function runStep(
     expectedRides.push({id, userId, title: 'Morning ride', pointCount});
   } else if (action === 'rename' && chosenRide) {
     chosenRide.title = `Title ${stepIndex}`;
-    await renameRide(test.getQueue(), chosenRide);
+    await updateRide(test.getQueue(), chosenRide, {title: chosenRide.title});
   } else if (action === 'delete' && chosenRide) {
     expectedRides.splice(expectedRides.indexOf(chosenRide), 1);
     await deleteRide(test.getQueue(), chosenRide);

@@ -1,9 +1,9 @@
 import {getCachedRide} from '../rideCache';
 import {createPoints, createUnanalysedRide} from './__tests__/rideFixtures';
 import {createRideHarness, REQUEST_DURATION_MS} from './__tests__/rideHarness';
-import {deleteRide, renameRide} from './rideItems';
+import {deleteRide, updateRide} from './rideItems';
 
-const RIDE = {id: 'ride-1', userId: 'anna', title: 'Col du Test'};
+const RIDE = {id: 'ride-1', userId: 'anna', title: 'Morning ride'};
 
 function getBatchSizes({server}: ReturnType<typeof createRideHarness>) {
   return server
@@ -89,7 +89,7 @@ it('applies a rename that was queued before the upload', async () => {
   const test = createRideHarness();
   test.setOnline(false);
   await test.finishRide();
-  await renameRide(test.getQueue(), RIDE);
+  await updateRide(test.getQueue(), RIDE, {title: 'Col du Test'});
 
   test.setOnline(true);
   await drainQueue();
@@ -100,7 +100,7 @@ it('applies a rename that was queued before the upload', async () => {
 it('drops the rename of a ride that another device deleted', async () => {
   const test = createRideHarness();
 
-  await renameRide(test.getQueue(), RIDE);
+  await updateRide(test.getQueue(), RIDE, {title: 'Col du Test'});
   await drainQueue();
 
   expect(test.getItems()).toEqual([]);

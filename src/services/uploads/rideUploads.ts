@@ -148,14 +148,14 @@ export function createRideUploadHandlers(
     removeSource: ride => deleteRideLog(files, ride.id),
   };
 
-  const renameHandler: UploadHandler<RidePayloads['rideRename']> = {
-    kind: 'rideRename',
-    async upload({rideId, title}, context) {
+  const updateHandler: UploadHandler<RidePayloads['rideUpdate']> = {
+    kind: 'rideUpdate',
+    async upload({rideId, changes}, context) {
       const ride = await catchDeletion(
         getData(
           api.PATCH('/rides/{id}', {
             params: {path: {id: rideId}},
-            body: {title},
+            body: changes,
           }),
         ),
         404,
@@ -176,5 +176,5 @@ export function createRideUploadHandlers(
     },
   };
 
-  return [rideHandler, renameHandler, deleteHandler];
+  return [rideHandler, updateHandler, deleteHandler];
 }

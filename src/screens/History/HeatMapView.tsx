@@ -1,0 +1,149 @@
+import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  Banner,
+  Card,
+  Column,
+  HEADER_OVERLAP,
+  QueryView,
+  Row,
+  Text,
+  usePagePadding,
+} from '../../components';
+import {BaseMap, MapButton} from '../../components/map';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import type {Bounds} from '../../platform/map';
+import {getErrorText} from '../../services/apiError';
+import {useHeatMap, useHeatMapLines} from '../../services/training.api';
+import {darkTheme, radii, spacing, ThemeContext} from '../../theme';
+import {formatCount} from '../../utils/format';
+import {createHeatOverlay, HEAT_STEPS} from './heatOverlay';
+import {NoRides} from './RideListStates';
+
+const LEGEND_INSET = 104;
+const FIT_PADDING = {
+  top: HEADER_OVERLAP + 72,
+  right: 24,
+  bottom: LEGEND_INSET + 24,
+  left: 24,
+};
+
+function HeatLegend({rideCount}: {rideCount: number}): ReactElement {
+  return (
+    <Card style={styles.legend}>
+      <Row justify="space-between" gap="sm">
+        <Text variant="bodyStrong">Times ridden</Text>
+        <Column isFlexible>
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="right"
+            numberOfLines={1}>
+            {formatCount(rideCount, 'ride')} · private
+          </Text>
+        </Column>
+      </Row>
+      <Row gap="xs">
+        {HEAT_STEPS.map(({minRideCount, color}) => (
+          <Column key={minRideCount} gap="none" isFlexible>
+            <View style={[styles.swatch, {backgroundColor: color}]} />
+            <Text variant="caption" color="textMuted" align="center">
+              {minRideCount === 1 ? '1' : `${minRideCount}+`}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+/** Dark in both appearances, so that a brighter line always means more rides. */
+function HeatMap({
+  bounds,
+  rideCount,
+}: {
+  bounds: Bounds;
+  rideCount: number;
+}): ReactElement {
+  const isOnline = useIsOnline();
+  const [viewBounds, setViewBounds] = useState<Bounds | null>(null);
+  const [hasUserMoved, setHasUserMoved] = useState(false);
+  const {data: lines, error, refetch} = useHeatMapLines(bounds, viewBounds);
+  const overlays = useMemo(
+    () => (lines ? [createHeatOverlay(lines)] : []),
+    [lines],
+  );
+  const camera = useMemo(() => ({bounds, padding: FIT_PADDING}), [bounds]);
+  return (
+    <ThemeContext value={darkTheme}>
+      <BaseMap
+        accessibilityLabel="Heat map of your rides"
+        camera={hasUserMoved ? null : camera}
+        overlays={overlays}
+        isInteractive
+        bottomInset={LEGEND_INSET}
+        onUserMove={() => setHasUserMoved(true)}
+        onViewportChange={viewport => setViewBounds(viewport.bounds)}
+        style={StyleSheet.absoluteFill}>
+        <Column gap="sm" style={styles.footer}>
+          {hasUserMoved && (
+            <View style={styles.recenter}>
+              <MapButton
+                icon="fit-to-screen-outline"
+                label="Recentre map"
+                onPress={() => setHasUserMoved(false)}
+              />
+            </View>
+          )}
+          {error && isOnline && (
+            <Banner
+              tone="error"
+              message={getErrorText(error)}
+              action={{label: 'Retry', onPress: refetch}}
+            />
+          )}
+          <HeatLegend rideCount={rideCount} />
+        </Column>
+      </BaseMap>
+    </ThemeContext>
+  );
+}
+
+export function HeatMapView({header}: {header: ReactNode}): ReactElement {
+  const query = useHeatMap();
+  const pagePadding = usePagePadding();
+  const {bounds, rideCount = 0} = query.data ?? {};
+  return (
+    <>
+      {bounds && <HeatMap bounds={bounds} rideCount={rideCount} />}
+      <Column style={[pagePadding, styles.header]}>
+        {header}
+        <QueryView query={query}>
+          {() =>
+            !bounds && (
+              <NoRides
+                icon="map-outline"
+                title="Nothing on the map yet"
+                message="Every outdoor ride is drawn here, brighter where you ride most. Only you can see it."
+              />
+            )
+          }
+        </QueryView>
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {pointerEvents: 'box-none'},
+  footer: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  recenter: {alignSelf: 'flex-end'},
+  legend: {gap: spacing.sm, paddingVertical: spacing.md},
+  swatch: {height: 6, marginBottom: 2, borderRadius: radii.pill},
+});
