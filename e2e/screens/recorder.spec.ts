@@ -19,9 +19,7 @@ test('recorder permissions', async ({
   await pressButton(page, 'Back');
   await phone.setPermission('location', 'requestable');
   await phone.setPermission('backgroundLocation', 'requestable');
-  await phone.evaluate(({platform}) =>
-    platform.foregroundService.setBatteryRestricted(true),
-  );
+  await phone.updateSettings({isBatteryRestricted: true});
   await pressButton(page, 'Start ride');
   await expect(page.getByText('Put your ride on the map')).toBeVisible();
   await captureScreen('recorder-location-request');
@@ -88,7 +86,7 @@ test('recorder during a ride', async ({
   await phone.setGpsSignal('good');
   await phone.setRiderMoving(false);
   await phone.ride(30);
-  await expect(page.getByText('Auto-paused')).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Auto-paused'})).toBeVisible();
   await captureScreen('recorder-auto-paused');
 
   await pressButton(page, 'Pause');

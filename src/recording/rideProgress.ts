@@ -15,13 +15,13 @@ import {
 
 /** A live value older than this is unknown, as in a tunnel. */
 const STALE_VALUE_MS = 5000;
+const NO_POWER = {sumW: 0, count: 0};
 
 export interface LiveLap {
   /** Starts at 1. */
   number: number;
   durationS: number;
   distanceM: number;
-  /** Mean of the live power values; null before the first one. */
   avgPowerW: number | null;
 }
 
@@ -34,6 +34,8 @@ export interface RideFigures {
   /** Null while paused or without a recent sample, like `powerW`. */
   speedMs: number | null;
   powerW: number | null;
+  /** Mean of the live power values; null before the first one. */
+  avgPowerW: number | null;
   powerSource: PowerSource;
   currentLap: LiveLap;
   previousLap: LiveLap | null;
@@ -62,8 +64,8 @@ export function createRideProgress(profile: RiderProfile): RideProgress {
   let latestTimeMs = 0;
   let speedTimeMs = -Infinity;
   let powerTimeMs = -Infinity;
-  let lapStart = {number: 1, timerS: 0, distanceM: 0};
-  let lapPower = {sumW: 0, count: 0};
+  let power = NO_POWER;
+  let lapStart = {number: 1, timerS: 0, distanceM: 0, power};
   let previousLap: LiveLap | null = null;
 
   function getTimerS(timeMs: number): number {
@@ -71,12 +73,17 @@ export function createRideProgress(profile: RiderProfile): RideProgress {
     return (completedTimerMs + runningMs) / 1000;
   }
 
+  function getAvgPowerW(startPower: typeof power): number | null {
+    const count = power.count - startPower.count;
+    return count > 0 ? (power.sumW - startPower.sumW) / count : null;
+  }
+
   function getLap(timerS: number, distanceM: number): LiveLap {
     return {
       number: lapStart.number,
       durationS: timerS - lapStart.timerS,
       distanceM: distanceM - lapStart.distanceM,
-      avgPowerW: lapPower.count > 0 ? lapPower.sumW / lapPower.count : null,
+      avgPowerW: getAvgPowerW(lapStart.power),
     };
   }
 
@@ -98,8 +105,8 @@ export function createRideProgress(profile: RiderProfile): RideProgress {
     }
     if (speedTimeMs === timestampMs || point.powerW !== null) {
       powerTimeMs = timestampMs;
-      lapPower.sumW += liveMetrics.getSnapshot().powerW;
-      lapPower.count += 1;
+      const {powerW} = liveMetrics.getSnapshot();
+      power = {sumW: power.sumW + powerW, count: power.count + 1};
     }
   }
 
@@ -118,8 +125,7 @@ export function createRideProgress(profile: RiderProfile): RideProgress {
     } else if (event.type === 'lap') {
       const {distanceM} = liveMetrics.getSnapshot();
       previousLap = getLap(timerS, distanceM);
-      lapStart = {number: lapStart.number + 1, timerS, distanceM};
-      lapPower = {sumW: 0, count: 0};
+      lapStart = {number: lapStart.number + 1, timerS, distanceM, power};
     }
   }
 
@@ -143,6 +149,7 @@ export function createRideProgress(profile: RiderProfile): RideProgress {
         altM: live.altM,
         speedMs: timeMs - speedTimeMs > STALE_VALUE_MS ? null : live.speedMs,
         powerW: timeMs - powerTimeMs > STALE_VALUE_MS ? null : live.powerW,
+        avgPowerW: getAvgPowerW(NO_POWER),
         powerSource: live.powerSource,
         currentLap: getLap(timerS, live.distanceM),
         previousLap,

@@ -4,12 +4,7 @@ import {Button, Sheet, Stat, StatGrid, Text} from '../../components';
 import {useAppServices} from '../../core/AppServicesContext';
 import {useUnits} from '../../hooks/useUnits';
 import {isShortRide} from '../../recording/saveRide';
-import {
-  formatDay,
-  formatTime,
-  formatTimer,
-  getQuantity,
-} from '../../utils/format';
+import {formatDayAndTime, formatTimer, getQuantity} from '../../utils/format';
 import {useRecorder} from './useRecorder';
 
 /** Offers to resume or save a ride after the app was killed. Closing it leaves the ride paused. */
@@ -40,14 +35,17 @@ export function InterruptedRidePrompt(): ReactElement | null {
     }
   }
 
-  const start = new Date(ride.startMs);
   return (
     <Sheet
       isVisible
       title="Your ride was interrupted"
       onClose={() => setDismissedRideId(ride.id)}>
       <Text color="textMuted">
-        {`Chainring closed during the ride you started at ${formatTime(start)} (${formatDay(start)}). What you rode until then is safe.`}
+        Chainring closed while you were recording. What you rode until then is
+        safe.
+      </Text>
+      <Text variant="bodyStrong">
+        {formatDayAndTime(new Date(ride.startMs))}
       </Text>
       <StatGrid>
         <Stat label="Time" value={formatTimer(ride.timerS)} />

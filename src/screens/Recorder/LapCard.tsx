@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Card, Stat, StatGrid} from '../../components';
 import {useUnits} from '../../hooks/useUnits';
+import {createStyles, spacing} from '../../theme';
 import {formatNumber, formatTimer, getQuantity} from '../../utils/format';
 import {useRecorder} from './useRecorder';
 
@@ -8,6 +9,7 @@ const VISIBLE_DURATION_S = 8;
 
 /** The figures of the lap that just ended. */
 export function LapCard(): ReactElement | null {
+  const styles = useStyles();
   const units = useUnits();
   const lap = useRecorder(({ride}) =>
     ride && ride.currentLap.durationS < VISIBLE_DURATION_S
@@ -16,7 +18,7 @@ export function LapCard(): ReactElement | null {
   );
   return (
     lap && (
-      <Card>
+      <Card style={styles.card}>
         <StatGrid>
           <Stat
             label={`Lap ${lap.number} time`}
@@ -37,3 +39,11 @@ export function LapCard(): ReactElement | null {
     )
   );
 }
+
+const useStyles = createStyles(({colors}) => ({
+  card: {
+    paddingVertical: spacing.md,
+    borderWidth: 2,
+    borderColor: colors.primary,
+  },
+}));

@@ -2,22 +2,30 @@ import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Row, Text} from '../../components';
 import {useUnits} from '../../hooks/useUnits';
-import type {RideSnapshot} from '../../recording/activeRide';
 import {spacing} from '../../theme';
 import {getQuantity, MISSING_VALUE} from '../../utils/format';
 
 /** Below this window height the map needs the space more than the digits do. */
 const MIN_HERO_WINDOW_HEIGHT = 640;
 
+interface PrimaryFiguresProps {
+  powerW: number | null;
+  powerLabel: string;
+  speedMs: number | null;
+  isDimmed: boolean;
+}
+
 /** Power and speed, large enough to read from the handlebar. */
-export function PrimaryFigures({ride}: {ride: RideSnapshot}): ReactElement {
+export function PrimaryFigures({
+  powerW,
+  powerLabel,
+  speedMs,
+  isDimmed,
+}: PrimaryFiguresProps): ReactElement {
   const isCompact = useWindowDimensions().height < MIN_HERO_WINDOW_HEIGHT;
-  const speed = getQuantity(ride.speedMs, 'speed', useUnits());
-  const power =
-    ride.powerW === null ? MISSING_VALUE : String(Math.round(ride.powerW));
-  const powerLabel =
-    ride.powerSource === 'measured' ? 'Measured power' : 'Estimated power';
-  const color = ride.status === 'recording' ? 'text' : 'textMuted';
+  const speed = getQuantity(speedMs, 'speed', useUnits());
+  const power = powerW === null ? MISSING_VALUE : String(Math.round(powerW));
+  const color = isDimmed ? 'textMuted' : 'text';
   return (
     <Row align="flex-end" justify="space-between">
       <View accessible role="group" aria-label={`${powerLabel}: ${power} W`}>

@@ -38,7 +38,8 @@ const useStyles = createStyles(({colors}) => ({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surface,
-    boxShadow: '0 -4px 16px rgba(0, 0, 0, 0.12)',
+    // The dark map and the dark surface are nearly the same colour.
+    boxShadow: `0 -2px 0 ${colors.border}, 0 -6px 20px rgba(0, 0, 0, 0.2)`,
   },
   content: {gap: spacing.md, paddingHorizontal: spacing.lg},
   controls: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},

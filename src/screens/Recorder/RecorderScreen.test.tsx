@@ -147,6 +147,17 @@ describe('during a ride', () => {
     expect(screen.getByLabelText('Lap 1 time: 1:15')).toBeOnTheScreen();
   });
 
+  it('shows the average power while paused', async () => {
+    const {ride} = await renderRide();
+    await ride(600);
+
+    await pressButton('Pause');
+
+    expect(
+      screen.getByLabelText('Average estimated power: 244 W'),
+    ).toBeOnTheScreen();
+  });
+
   it('warns a rider who moves while paused', async () => {
     const {ride} = await renderRide();
     await pressButton('Pause');

@@ -6,15 +6,34 @@ import {SecondaryFigures} from './SecondaryFigures';
 import {useRecorder} from './useRecorder';
 import {ZoneStrip} from './ZoneStrip';
 
+const POWER_LABELS = {measured: 'Measured power', estimated: 'Estimated power'};
+
+/** While the timer is stopped, the ride's average power replaces the live value. */
 export function RidePanel(): ReactElement | null {
   const ride = useRecorder(snapshot => snapshot.ride);
+  const gpsSpeedMs = useRecorder(({gps}) =>
+    gps.signal === 'good' ? (gps.lastFix?.speedMs ?? null) : null,
+  );
+  if (ride === null) {
+    return null;
+  }
+  const isRecording = ride.status === 'recording';
+  const powerW = isRecording ? ride.powerW : ride.avgPowerW;
+  const speedMs = isRecording ? ride.speedMs : gpsSpeedMs;
   return (
-    ride && (
-      <RecorderPanel controls={<RideControls ride={ride} />}>
-        <PrimaryFigures ride={ride} />
-        <ZoneStrip powerW={ride.powerW} ftpW={ride.profile.ftpW} />
-        <SecondaryFigures ride={ride} />
-      </RecorderPanel>
-    )
+    <RecorderPanel controls={<RideControls ride={ride} />}>
+      <PrimaryFigures
+        powerW={powerW}
+        powerLabel={
+          isRecording
+            ? POWER_LABELS[ride.powerSource]
+            : `Average ${ride.powerSource} power`
+        }
+        speedMs={speedMs}
+        isDimmed={!isRecording || powerW === null}
+      />
+      <ZoneStrip powerW={powerW} ftpW={ride.profile.ftpW} />
+      <SecondaryFigures ride={ride} />
+    </RecorderPanel>
   );
 }

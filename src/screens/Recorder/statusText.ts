@@ -37,7 +37,7 @@ export const GPS_DESCRIPTIONS: Record<GpsSignal, GpsDescription> = {
     shortLabel: 'Weak GPS',
     title: 'GPS is weak',
     advice: 'Move away from buildings and trees for a cleaner track.',
-    rideNotice: 'GPS is weak. Speed and power may be off for a while.',
+    rideNotice: 'GPS is weak. Speed and power may drop out.',
   },
   searching: {
     icon: 'crosshairs-question',
