@@ -6,7 +6,7 @@ import {spacing} from '../../theme';
 import {getQuantity, MISSING_VALUE} from '../../utils/format';
 
 /** Below this window height the map needs the space more than the digits do. */
-const MIN_HERO_WINDOW_HEIGHT = 640;
+const MIN_HERO_WINDOW_HEIGHT = 660;
 
 interface PrimaryFiguresProps {
   powerW: number | null;

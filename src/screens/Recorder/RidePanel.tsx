@@ -19,7 +19,9 @@ export function RidePanel(): ReactElement | null {
   }
   const isRecording = ride.status === 'recording';
   const powerW = isRecording ? ride.powerW : ride.avgPowerW;
-  const speedMs = isRecording ? ride.speedMs : gpsSpeedMs;
+  // During auto-pause, a GPS speed above 0 is noise.
+  const pausedSpeedMs = ride.status === 'autoPaused' ? 0 : gpsSpeedMs;
+  const speedMs = isRecording ? ride.speedMs : pausedSpeedMs;
   return (
     <RecorderPanel controls={<RideControls ride={ride} />}>
       <PrimaryFigures
