@@ -8,8 +8,11 @@ import type {ReactElement} from 'react';
 import {QueryView} from '../components';
 import {useSession} from '../hooks/useSession';
 import {useUserSync} from '../hooks/useUserSync';
+import {FitnessScreen} from '../screens/Fitness/FitnessScreen';
 import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen';
 import {RecorderScreen} from '../screens/Recorder/RecorderScreen';
+import {RideAnalysisScreen} from '../screens/RideAnalysis/RideAnalysisScreen';
+import {RideTrimScreen} from '../screens/RideAnalysis/RideTrimScreen';
 import {RideSummaryScreen} from '../screens/RideSummary/RideSummaryScreen';
 import {SettingsStack} from '../screens/Settings/SettingsStack';
 import {SignInScreen} from '../screens/SignIn/SignInScreen';
@@ -26,6 +29,9 @@ const RIDER_SCREENS = (
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="Recorder" component={RecorderScreen} />
     <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
+    <Stack.Screen name="RideAnalysis" component={RideAnalysisScreen} />
+    <Stack.Screen name="RideTrim" component={RideTrimScreen} />
+    <Stack.Screen name="Fitness" component={FitnessScreen} />
     <Stack.Screen name="Settings" component={SettingsStack} />
   </>
 );

@@ -4,6 +4,7 @@ import {format} from 'date-fns';
 import type {ReactElement} from 'react';
 import {IconButton, ScreenLayout} from '../../components';
 import {useToday} from '../../hooks/useToday';
+import {LoadCard} from '../Fitness/LoadCard';
 import {FuelCard} from './FuelCard';
 import {ReadinessHero} from './ReadinessHero';
 import {RideActions} from './RideActions';
@@ -30,6 +31,7 @@ export function TodayScreen(): ReactElement {
         <RideActions />
       </ReadinessHero>
       <SessionCard />
+      <LoadCard />
       <FuelCard />
     </ScreenLayout>
   );
