@@ -2,7 +2,7 @@ import {getData} from '../../src/services/apiClient';
 import {expect, type Rider, test} from '../support/fixtures';
 import type {Phone} from '../support/phone';
 import {finishRide, startRide} from '../support/recorder';
-import {pressButton} from '../support/rides';
+import {pressButton} from '../support/accountActions';
 
 /** Time passes only through `phone.ride`, so durations are exact. */
 const STOPPED_CLOCK = {timeMultiplier: 0};

@@ -1,6 +1,6 @@
 import {expect, test} from '../support/fixtures';
 import {finishRide, openRecorder, startRide} from '../support/recorder';
-import {pressButton} from '../support/rides';
+import {pressButton} from '../support/accountActions';
 
 const STOPPED_CLOCK = {timeMultiplier: 0};
 

@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 import type {Phone} from './phone';
-import {pressButton} from './rides';
+import {pressButton} from './accountActions';
 
 /** Goes from Today to the recorder and waits for a good GPS signal. */
 export async function openRecorder(page: Page, phone: Phone): Promise<void> {
