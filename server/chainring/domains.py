@@ -27,6 +27,7 @@ DOMAINS = (
     "nutrition",
     "training",
     "imports",
+    "routing",
 )
 
 
