@@ -1,17 +1,21 @@
-"""Rebuilds src/assets/maps. Needs npm and tilemaker; see docs/maps.md."""
+"""Rebuilds the sample region and src/assets/maps. Needs npm and tilemaker; see docs/maps.md."""
 
 import json
 import shutil
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+from chainring.routing.regions.catalog import (
+    GRAPH_DIRECTORY_NAME,
+    SAMPLE_DIRECTORY,
+    TILE_PACK_FILENAME,
+)
+from chainring.routing.regions.importer import RegionSource, build_region
 from chainring.routing.regions.programs import run_program
-from chainring.routing.regions.tile_pack import build_tile_pack
 from scripts.world_tiles import build_world_tiles
 
-SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
-SAMPLE_DIRECTORY = SERVER_DIRECTORY / "chainring/routing/regions/sample"
-OUTPUT_DIRECTORY = SERVER_DIRECTORY.parent / "src/assets/maps"
+SAMPLE = RegionSource("liechtenstein", "Liechtenstein", SAMPLE_DIRECTORY / "liechtenstein.osm.pbf")
+OUTPUT_DIRECTORY = Path(__file__).resolve().parents[2] / "src/assets/maps"
 
 
 def unpack_npm_package(name: str, version: str, directory: Path) -> Path:
@@ -21,8 +25,9 @@ def unpack_npm_package(name: str, version: str, directory: Path) -> Path:
 
 
 def main() -> None:
-    build_tile_pack(SAMPLE_DIRECTORY / "liechtenstein.osm.pbf", SAMPLE_DIRECTORY / "tiles.pmtiles")
-    shutil.copyfile(SAMPLE_DIRECTORY / "tiles.pmtiles", OUTPUT_DIRECTORY / "region.pmtiles")
+    shutil.rmtree(SAMPLE_DIRECTORY / GRAPH_DIRECTORY_NAME, ignore_errors=True)
+    build_region(SAMPLE, SAMPLE_DIRECTORY, print)
+    shutil.copyfile(SAMPLE_DIRECTORY / TILE_PACK_FILENAME, OUTPUT_DIRECTORY / "region.pmtiles")
     with TemporaryDirectory() as work_directory:
         atlas = unpack_npm_package("world-atlas", "2.0.2", Path(work_directory))
         topology = json.loads((atlas / "countries-50m.json").read_bytes())

@@ -5,6 +5,8 @@ from collections import deque
 from collections.abc import Sequence
 from pathlib import Path
 
+from tqdm import tqdm
+
 ERROR_LINE_COUNT = 5
 
 
@@ -13,7 +15,7 @@ class RegionBuildError(Exception):
 
 
 def run_program(arguments: Sequence[str | Path]) -> None:
-    """Raise `RegionBuildError` with the end of the output if the program fails."""
+    """Show the latest output line on a terminal; raise with the last lines on failure."""
     program_name = Path(arguments[0]).name
     try:
         process = subprocess.Popen(
@@ -21,8 +23,11 @@ def run_program(arguments: Sequence[str | Path]) -> None:
         )
     except FileNotFoundError as error:
         raise RegionBuildError(f"{program_name} is not installed or not on PATH") from error
-    with process:
-        last_lines = deque(process.stdout or (), maxlen=ERROR_LINE_COUNT)
+    last_lines: deque[str] = deque(maxlen=ERROR_LINE_COUNT)
+    with process, tqdm(bar_format="{elapsed} {desc}", leave=False, disable=None) as status:
+        for line in process.stdout or ():
+            last_lines.append(line)
+            status.set_description_str(line.strip())
     if process.returncode != 0:
         output = "".join(last_lines).strip()
         raise RegionBuildError(f"{program_name} exited with status {process.returncode}: {output}")

@@ -1,16 +1,31 @@
 """Builds and reads tile packs: PMTiles archives with the schema in docs/maps.md."""
 
+import gzip
+import math
+from collections.abc import Iterator
+from itertools import product
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import Any, NamedTuple
 
+import mapbox_vector_tile
 from pmtiles.convert import mbtiles_to_pmtiles
+from pmtiles.reader import MmapSource, Reader
 
+from chainring.routing.geometry import Bounds
 from chainring.routing.regions.programs import run_program
 
 PROFILE_DIRECTORY = Path(__file__).with_name("tilemaker")
+MIN_ZOOM = 7
+MAX_ZOOM = 14
 
-type Bounds = tuple[float, float, float, float]
-"""West, south, east and north, in degrees."""
+
+class VectorTile(NamedTuple):
+    zoom: int
+    x: int
+    y: int
+    layers: dict[str, Any]
+    """By name: `extent` and GeoJSON `features`, in tile coordinates whose y axis points down."""
 
 
 def build_tile_pack(extract_path: Path, output_path: Path, bounds: Bounds | None = None) -> None:
@@ -30,3 +45,36 @@ def build_tile_pack(extract_path: Path, output_path: Path, bounds: Bounds | None
             ]
         )
         mbtiles_to_pmtiles(mbtiles_path, output_path, maxzoom=None)
+
+
+def read_bounds(pack_path: Path) -> Bounds:
+    with pack_path.open("rb") as file:
+        header = Reader(MmapSource(file)).header()
+    west, south, east, north = (
+        header[f"{name}_e7"] / 1e7 for name in ("min_lon", "min_lat", "max_lon", "max_lat")
+    )
+    return west, south, east, north
+
+
+def read_tiles(pack_path: Path, bounds: Bounds, zoom: int) -> Iterator[VectorTile]:
+    """Yield the pack's tiles that intersect `bounds`."""
+    if not MIN_ZOOM <= zoom <= MAX_ZOOM:
+        raise ValueError(f"zoom must be between {MIN_ZOOM} and {MAX_ZOOM}, got {zoom}")
+    west, south, east, north = bounds
+    min_x, min_y = _get_tile_index(north, west, zoom)
+    max_x, max_y = _get_tile_index(south, east, zoom)
+    with pack_path.open("rb") as file:
+        reader = Reader(MmapSource(file))
+        for x, y in product(range(min_x, max_x + 1), range(min_y, max_y + 1)):
+            if data := reader.get(zoom, x, y):
+                layers = mapbox_vector_tile.decode(
+                    gzip.decompress(data), default_options={"y_coord_down": True}
+                )
+                yield VectorTile(zoom, x, y, layers)
+
+
+def _get_tile_index(lat: float, lon: float, zoom: int) -> tuple[int, int]:
+    x = lon / 360 + 0.5
+    y = 0.5 - math.asinh(math.tan(math.radians(lat))) / math.tau
+    tile_count = 1 << zoom
+    return min(int(x * tile_count), tile_count - 1), min(int(y * tile_count), tile_count - 1)

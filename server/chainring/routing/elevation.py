@@ -1,0 +1,42 @@
+"""The elevation profile of a route."""
+
+from typing import TypedDict
+
+import numpy as np
+from scipy.ndimage import uniform_filter1d
+
+from chainring.rides.metrics import FloatArray
+from chainring.rides.metrics.altitude import AltitudeSettings, calculate_ascent
+
+SAMPLE_INTERVAL_M = 30
+MAX_SAMPLE_COUNT = 200
+MIN_COVERAGE = 0.9
+# A terrain model puts a road on the slope beside it, so the profile is averaged over 270 m.
+SMOOTHING_SAMPLE_COUNT = 9
+ASCENT_SETTINGS = AltitudeSettings(
+    ascent_window_s=1, ascent_threshold_m=8, grade_window_s=1, grade_distance_m=0
+)
+
+
+class ElevationProfile(TypedDict):
+    altitudes_m: list[float]
+    """Evenly spaced from the start to the finish."""
+    gain_m: float
+
+
+def create_profile(distances_m: FloatArray, altitudes_m: FloatArray) -> ElevationProfile | None:
+    """Return None unless nearly all of `altitudes_m` are numbers."""
+    is_known = np.isfinite(altitudes_m)
+    if len(altitudes_m) < 2 or is_known.mean() < MIN_COVERAGE:
+        return None
+    sample_count = int(distances_m[-1] / SAMPLE_INTERVAL_M) + 2
+    sample_distances_m = np.linspace(0, distances_m[-1], sample_count)
+    samples_m = np.interp(sample_distances_m, distances_m[is_known], altitudes_m[is_known])
+    smoothed_m = uniform_filter1d(samples_m, SMOOTHING_SAMPLE_COUNT, mode="nearest")
+    profile_distances_m = np.linspace(0, distances_m[-1], min(sample_count, MAX_SAMPLE_COUNT))
+    return ElevationProfile(
+        altitudes_m=np.interp(profile_distances_m, sample_distances_m, smoothed_m)
+        .round(1)
+        .tolist(),
+        gain_m=round(float(calculate_ascent(smoothed_m, ASCENT_SETTINGS).sum()), 1),
+    )

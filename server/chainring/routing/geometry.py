@@ -1,0 +1,52 @@
+"""Lines are (n, 2) arrays of latitude and longitude."""
+
+from typing import NamedTuple
+
+import numpy as np
+import polyline
+
+from chainring.rides.metrics import FloatArray
+from chainring.rides.metrics.geometry import METERS_PER_DEGREE, calculate_steps
+
+type Bounds = tuple[float, float, float, float]
+"""West, south, east and north, in degrees."""
+
+
+class Waypoint(NamedTuple):
+    lat: float
+    lon: float
+    heading_deg: float | None = None
+
+
+def decode_line(encoded_line: str, precision: int = 5) -> FloatArray:
+    return np.array(polyline.decode(encoded_line, precision), dtype=float).reshape(-1, 2)
+
+
+def encode_line(line: FloatArray) -> str:
+    return str(polyline.encode(line.tolist()))
+
+
+def calculate_distances(line: FloatArray) -> FloatArray:
+    """Return the meters along `line` at each of its points."""
+    return np.concatenate([[0], np.hypot(*calculate_steps(line[:, 0], line[:, 1])).cumsum()])
+
+
+def interpolate_line(line: FloatArray, distances_m: FloatArray) -> FloatArray:
+    line_distances_m = calculate_distances(line)
+    return np.column_stack([np.interp(distances_m, line_distances_m, axis) for axis in line.T])
+
+
+def offset_waypoint(origin: Waypoint, east_m: float, north_m: float) -> Waypoint:
+    return Waypoint(
+        origin.lat + north_m / METERS_PER_DEGREE,
+        origin.lon + east_m / (METERS_PER_DEGREE * float(np.cos(np.radians(origin.lat)))),
+    )
+
+
+def do_bounds_intersect(first: Bounds, second: Bounds) -> bool:
+    return (
+        first[0] <= second[2]
+        and second[0] <= first[2]
+        and first[1] <= second[3]
+        and second[1] <= first[3]
+    )
