@@ -11,6 +11,9 @@ from chainring.rides.metrics.altitude import AltitudeSettings, calculate_ascent
 SAMPLE_INTERVAL_M = 30
 MAX_SAMPLE_COUNT = 200
 MIN_COVERAGE = 0.9
+# Valhalla reports -500 m where it has no data.
+MIN_ALTITUDE_M = -499
+MAX_ALTITUDE_M = 9000
 # A terrain model puts a road on the slope beside it, so the profile is averaged over 270 m.
 SMOOTHING_SAMPLE_COUNT = 9
 ASCENT_SETTINGS = AltitudeSettings(
@@ -25,8 +28,8 @@ class ElevationProfile(TypedDict):
 
 
 def create_profile(distances_m: FloatArray, altitudes_m: FloatArray) -> ElevationProfile | None:
-    """Return None unless nearly all of `altitudes_m` are numbers."""
-    is_known = np.isfinite(altitudes_m)
+    """Return None unless nearly all of `altitudes_m` are plausible."""
+    is_known = (altitudes_m >= MIN_ALTITUDE_M) & (altitudes_m <= MAX_ALTITUDE_M)
     if len(altitudes_m) < 2 or is_known.mean() < MIN_COVERAGE:
         return None
     sample_count = int(distances_m[-1] / SAMPLE_INTERVAL_M) + 2

@@ -20,6 +20,7 @@ from chainring.routing.regions.graph import MAX_ROUTE_DISTANCE_M, MIN_REACHABILI
 from chainring.routing.route_plan import Preference, RoutePlan
 from chainring.routing.valhalla_trip import Leg, decode_leg, parse_trip
 
+MAX_WAYPOINT_COUNT = 50
 MAX_SNAP_DISTANCE_M = 2000
 MAX_DISTANCE_ERROR_CODE = 154
 NO_ROAD_NEARBY_ERROR_CODE = 171
@@ -29,7 +30,8 @@ COSTING_OPTIONS: dict[Preference, dict[str, Any]] = {
     "quiet": {"bicycle_type": "hybrid", "use_roads": 0, "avoid_bad_surfaces": 0.7},
 }
 
-type FailureCode = Literal["waypoint_off_map", "no_route", "route_too_long", "no_loop"]
+type FailureCode = Literal[
+"waypoint_off_map", "no_route", "route_too_short", "route_too_long", "no_loop"]
 
 
 class RoutingError(Exception):

@@ -1,13 +1,15 @@
 """Round trips of a given length.
 
 A candidate is a route through points on an ellipse that touches the start. Its dead-end spurs are
-cut, and the ellipse is rescaled towards the target. Waypoints are then taken from the line,
-so that the loop can be edited like any other route.
+cut, and it is routed again through waypoints on what remains, so that it has turns and can be
+edited like any other route. The ellipse is then rescaled towards the target.
 """
 
+import cmath
 import math
-from collections.abc import Iterator
-from contextlib import suppress
+import time
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass
 from random import Random
 
 import numpy as np
@@ -18,37 +20,56 @@ from chainring.routing.geometry import Waypoint, calculate_distances, offset_way
 from chainring.routing.regions.catalog import Region
 from chainring.routing.route_plan import Preference, RoutePlan
 
-MAX_DISTANCE_ERROR = 0.15
-GOOD_COST = 0.18
-DIRECTION_COUNT = 10
+MAX_LENGTH_ERROR = 0.15
+# The cost of a loop is its length error plus its fraction of backtracking.
+GOOD_COST = 0.16
+# CPU time after which the best loop so far is returned, and after which the search fails.
+IMPROVEMENT_TIME_S = 0.5
+MAX_TIME_S = 5
+DIRECTION_COUNT = 16
 RESCALE_COUNT = 3
+MIN_RESCALE_EFFECT = 0.03
 LOOP_WAYPOINT_COUNT = 12
 GOLDEN_ANGLE = math.pi * (3 - math.sqrt(5))
-# The ratio of a loop's length on roads to the length of its ellipse's long axis.
+# The ratio of a loop's length on roads to the long axis of its ellipse.
 INITIAL_LENGTH_RATIO = 3.2
-# Each is (along, across) the long axis, as fractions of its length.
-ELLIPSE_POINTS = ((0.4, 0.28), (1, 0), (0.4, -0.28))
+# Points along and across the long axis, as fractions of its length. The start is at the tip of
+# the first ellipse, and on the side of the second, which suits a valley.
+ELLIPSES = (
+    (0.4 + 0.28j, 1 + 0j, 0.4 - 0.28j),
+    (0.6 + 0.08j, 0.3j, -0.6 + 0.08j),
+)
 
 
-def generate_loop(
-    region: Region, start: Waypoint, distance_m: float, preference: Preference, seed: int
-) -> RoutePlan:
-    """The same arguments give the same loop; another `seed` starts in another direction."""
+@dataclass(frozen=True)
+class LoopRequest:
+    start: Waypoint
+    preference: Preference
+    distance_m: float
+    """The target, or a first estimate when the target is a duration."""
+    calculate_length_ratio: Callable[[RoutePlan], float]
+    """A route's distance or duration, as a multiple of the target."""
+    seed: int
+    """Selects the direction in which the search begins."""
+
+
+def generate_loop(region: Region, request: LoopRequest) -> RoutePlan:
     # Raises waypoint_off_map for a start that is far from every road.
-    calculate_route(region, [start, start], preference)
-    plans = []
-    for line in _iterate_candidates(region, start, distance_m, preference, seed):
-        with suppress(RoutingError):
-            plan = calculate_route(region, _select_waypoints(line), preference)
-            if _calculate_distance_error(plan.line, distance_m) <= MAX_DISTANCE_ERROR:
-                plans.append(plan)
-                if _calculate_cost(plan.line, distance_m) < GOOD_COST:
-                    break
-    if plans:
-        return min(plans, key=lambda plan: _calculate_cost(plan.line, distance_m))
-    raise RoutingError(
-        "no_loop", f"No loop from start is within {MAX_DISTANCE_ERROR:.0%} of {distance_m:.0f} m"
-    )
+    calculate_route(region, [request.start] * 2, request.preference)
+    best_plan, best_cost = None, math.inf
+    start_time_s = time.thread_time()
+    for plan in _iterate_candidates(region, request):
+        length_error = abs(request.calculate_length_ratio(plan) - 1)
+        cost = length_error + calculate_backtracking(plan.line)
+        if length_error <= MAX_LENGTH_ERROR and cost < best_cost:
+            best_plan, best_cost = plan, cost
+        time_limit_s = IMPROVEMENT_TIME_S if best_plan else MAX_TIME_S
+        if best_cost < GOOD_COST or time.thread_time() - start_time_s > time_limit_s:
+            break
+    if best_plan is None:
+        message = f"No loop from start is within {MAX_LENGTH_ERROR:.0%} of the requested length"
+        raise RoutingError("no_loop", message)
+    return best_plan
 
 
 def calculate_backtracking(line: FloatArray) -> float:
@@ -70,38 +91,37 @@ def remove_spurs(line: FloatArray) -> FloatArray:
     return np.array(points)
 
 
-def _iterate_candidates(
-    region: Region, start: Waypoint, distance_m: float, preference: Preference, seed: int
-) -> Iterator[FloatArray]:
-    first_angle = Random(seed).uniform(0, math.tau)
-    for direction_index in range(DIRECTION_COUNT):
-        angle = first_angle + direction_index * GOLDEN_ANGLE
-        axis_m = distance_m / INITIAL_LENGTH_RATIO
+def _iterate_candidates(region: Region, request: LoopRequest) -> Iterator[RoutePlan]:
+    first_angle = Random(request.seed).uniform(0, math.tau)
+    for index in range(DIRECTION_COUNT):
+        ellipse = ELLIPSES[index % len(ELLIPSES)]
+        axis = cmath.rect(
+            request.distance_m / INITIAL_LENGTH_RATIO, first_angle + index * GOLDEN_ANGLE
+        )
+        previous_ratio = 0.0
         for _ in range(RESCALE_COUNT):
-            waypoints = [start, *_create_ellipse(start, angle, axis_m), start]
-            try:
-                line = remove_spurs(calculate_line(region, waypoints, preference, distance_m / 2))
-            except RoutingError:
+            plan = _route_around(region, request, [axis * point for point in ellipse])
+            if plan is None:
                 break
-            length_ratio = calculate_distances(line)[-1] / distance_m
-            if abs(length_ratio - 1) <= MAX_DISTANCE_ERROR:
-                yield line
+            yield plan
+            ratio = request.calculate_length_ratio(plan)
+            if abs(ratio - 1) < MAX_LENGTH_ERROR / 2 or abs(ratio - previous_ratio) < MIN_RESCALE_EFFECT:
                 break
-            axis_m /= np.clip(length_ratio, 0.6, 2)
+            previous_ratio = ratio
+            axis /= min(max(ratio, 0.6), 2)
 
 
-def _create_ellipse(start: Waypoint, angle: float, axis_m: float) -> list[Waypoint]:
-    axis = axis_m * complex(math.cos(angle), math.sin(angle))
-    offsets = [axis * complex(along, across) for along, across in ELLIPSE_POINTS]
-    return [offset_waypoint(start, offset.real, offset.imag) for offset in offsets]
-
-
-def _calculate_distance_error(line: FloatArray, distance_m: float) -> float:
-    return float(abs(calculate_distances(line)[-1] / distance_m - 1))
-
-
-def _calculate_cost(line: FloatArray, distance_m: float) -> float:
-    return _calculate_distance_error(line, distance_m) + calculate_backtracking(line)
+def _route_around(
+    region: Region, request: LoopRequest, offsets_m: list[complex]
+) -> RoutePlan | None:
+    start, preference = request.start, request.preference
+    points = [offset_waypoint(start, offset.real, offset.imag) for offset in offsets_m]
+    try:
+        line = calculate_line(region, [start, *points, start], preference, request.distance_m / 2)
+        line = remove_spurs(line)
+        return calculate_route(region, _select_waypoints(line), preference) if len(line) > 2 else None
+    except RoutingError:
+        return None
 
 
 def _select_waypoints(line: FloatArray) -> list[Waypoint]:

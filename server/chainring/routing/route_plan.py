@@ -44,6 +44,10 @@ class RoutePlan:
     waypoints: Sequence[Waypoint] = ()
     """The requested waypoints, moved onto the roads; none for an imported route."""
 
+    @property
+    def elev_gain_m(self) -> float | None:
+        return self.elevation["gain_m"] if self.elevation else None
+
 
 def create_arrival(distance_m: float) -> Turn:
     return Turn(

@@ -17,7 +17,6 @@ from chainring.routing.route_plan import Maneuver, RoutePlan, Turn, create_arriv
 type Leg = dict[str, Any]
 
 VALHALLA_PRECISION = 6
-VALHALLA_MISSING_ALTITUDE_M = -500
 # The values of DirectionsLeg.Maneuver.Type in Valhalla's directions.proto.
 VALHALLA_TYPES: dict[Maneuver, tuple[int, ...]] = {
     "depart": (1, 2, 3),
@@ -103,5 +102,4 @@ def _parse_elevation(
         for distances_m, altitudes_m in zip(leg_distances_m, leg_altitudes_m, strict=True)
     ]
     altitudes_m = np.concatenate(leg_altitudes_m, dtype=float)
-    altitudes_m[altitudes_m <= VALHALLA_MISSING_ALTITUDE_M] = np.nan
     return create_profile(np.concatenate(sample_distances_m), altitudes_m)
