@@ -6,6 +6,8 @@ from typing import NamedTuple
 import numpy as np
 from lxml import etree
 
+from chainring.rides.files import RideFileError
+from chainring.rides.files.xml_points import iterate_elements
 from chainring.rides.metrics import FloatArray
 
 NAMESPACE = "http://www.topografix.com/GPX/1/1"
@@ -32,11 +34,12 @@ class Cue(NamedTuple):
 
 def parse_gpx(data: bytes) -> GpxRoute:
     """Read the track points, or the route points of a file that has no track."""
-    parser = etree.XMLParser(resolve_entities=False, no_network=True)
     try:
-        root = etree.fromstring(data.lstrip(), parser)
-    except etree.XMLSyntaxError as error:
-        raise GpxError(f"file is not well-formed XML (line {error.lineno})") from error
+        root = next(iterate_elements(data, "gpx"), None)
+    except RideFileError as error:
+        raise GpxError("file is not well-formed XML") from error
+    if root is None:
+        raise GpxError("file has no gpx element")
     points = list(root.iter("{*}trkpt")) or list(root.iter("{*}rtept"))
     if not 2 <= len(points) <= MAX_POINT_COUNT:
         raise GpxError(f"file must have 2 to {MAX_POINT_COUNT} GPX points, got {len(points)}")

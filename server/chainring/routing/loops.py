@@ -18,13 +18,13 @@ from chainring.rides.metrics import FloatArray
 from chainring.routing.engine import RoutingError, calculate_line, calculate_route
 from chainring.routing.geometry import Waypoint, calculate_distances, offset_waypoint
 from chainring.routing.regions.catalog import Region
-from chainring.routing.route_plan import Preference, RoutePlan
+from chainring.routing.route_plan import Preference, RoutePlan, create_unmatched_plan
 
 MAX_LENGTH_ERROR = 0.15
 # The cost of a loop is its length error plus its fraction of backtracking.
 GOOD_COST = 0.16
 # CPU time after which the best loop so far is returned, and after which the search fails.
-IMPROVEMENT_TIME_S = 0.5
+IMPROVEMENT_TIME_S = 0.6
 MAX_TIME_S = 5
 DIRECTION_COUNT = 16
 RESCALE_COUNT = 3
@@ -118,8 +118,13 @@ def _route_around(
     points = [offset_waypoint(start, offset.real, offset.imag) for offset in offsets_m]
     try:
         line = calculate_line(region, [start, *points, start], preference, request.distance_m / 2)
-        line = remove_spurs(line)
-        return calculate_route(region, _select_waypoints(line), preference) if len(line) > 2 else None
+        draft = create_unmatched_plan(remove_spurs(line))
+        if draft.distance_m == 0:
+            return None
+        if abs(request.calculate_length_ratio(draft) - 1) > 2 * MAX_LENGTH_ERROR:
+            # It cannot become the result, and its length is all that the rescaling needs.
+            return draft
+        return calculate_route(region, _select_waypoints(draft.line), preference)
     except RoutingError:
         return None
 
