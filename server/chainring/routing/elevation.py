@@ -1,12 +1,13 @@
 """The elevation profile of a route."""
 
+from dataclasses import replace
 from typing import TypedDict
 
 import numpy as np
 from scipy.ndimage import uniform_filter1d
 
 from chainring.rides.metrics import FloatArray
-from chainring.rides.metrics.altitude import AltitudeSettings, calculate_ascent
+from chainring.rides.metrics.altitude import ALTITUDE_SETTINGS, calculate_ascent
 
 SAMPLE_INTERVAL_M = 30
 MAX_SAMPLE_COUNT = 200
@@ -16,9 +17,8 @@ MIN_ALTITUDE_M = -499
 MAX_ALTITUDE_M = 9000
 # A terrain model puts a road on the slope beside it, so the profile is averaged over 270 m.
 SMOOTHING_SAMPLE_COUNT = 9
-ASCENT_SETTINGS = AltitudeSettings(
-    ascent_window_s=1, ascent_threshold_m=8, grade_window_s=1, grade_distance_m=0
-)
+# calculate_ascent counts its window in samples, and the profile is smoothed already.
+ASCENT_SETTINGS = replace(ALTITUDE_SETTINGS["gps"], ascent_window_s=1)
 
 
 class ElevationProfile(TypedDict):

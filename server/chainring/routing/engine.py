@@ -31,7 +31,8 @@ COSTING_OPTIONS: dict[Preference, dict[str, Any]] = {
 }
 
 type FailureCode = Literal[
-"waypoint_off_map", "no_route", "route_too_short", "route_too_long", "no_loop"]
+    "waypoint_off_map", "no_route", "route_too_short", "route_too_long", "no_loop"
+]
 
 
 class RoutingError(Exception):

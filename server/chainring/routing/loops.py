@@ -105,7 +105,10 @@ def _iterate_candidates(region: Region, request: LoopRequest) -> Iterator[RouteP
                 break
             yield plan
             ratio = request.calculate_length_ratio(plan)
-            if abs(ratio - 1) < MAX_LENGTH_ERROR / 2 or abs(ratio - previous_ratio) < MIN_RESCALE_EFFECT:
+            if (
+                abs(ratio - 1) < MAX_LENGTH_ERROR / 2
+                or abs(ratio - previous_ratio) < MIN_RESCALE_EFFECT
+            ):
                 break
             previous_ratio = ratio
             axis /= min(max(ratio, 0.6), 2)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from chainring.database import db
 from chainring.errors import ApiError
@@ -73,13 +73,15 @@ def plan_loop(
 
 def get_pace(user_id: UUID) -> Pace:
     recent_rides = db.session.execute(
-        select(Ride.distance_m, func.coalesce(Ride.elev_gain_m, 0), Ride.duration_s)
+        select(Ride.distance_m, Ride.elev_gain_m, Ride.duration_s)
         .filter_by(user_id=user_id, state="saved")
         .where(Ride.distance_m >= MIN_PACE_RIDE_DISTANCE_M, Ride.duration_s > 0)
         .order_by(Ride.start.desc())
         .limit(PACE_RIDE_COUNT)
     )
-    return calculate_pace(map(tuple, recent_rides))
+    return calculate_pace(
+        (ride.distance_m, ride.elev_gain_m or 0, ride.duration_s) for ride in recent_rides
+    )
 
 
 def create_draft(plan: RoutePlan, preference: Preference, pace: Pace) -> RouteDraft:

@@ -47,7 +47,9 @@ def parse_trip(legs: Sequence[Leg]) -> RoutePlan:
     leg_lines = [decode_leg(leg) for leg in legs]
     line = np.concatenate(leg_lines)
     distances_m = calculate_distances(line)
-    leg_distances_m = np.split(distances_m, np.cumsum([len(part) for part in leg_lines[:-1]], dtype=int))
+    leg_distances_m = np.split(
+        distances_m, np.cumsum([len(part) for part in leg_lines[:-1]], dtype=int)
+    )
     line = line[np.diff(distances_m, prepend=-1) > 0]
 
     turns: list[Turn] = []
@@ -58,7 +60,9 @@ def parse_trip(legs: Sequence[Leg]) -> RoutePlan:
         first_turn = _create_waypoint_turn(line, departure) if turns else departure
         turns += [first_turn, *leg_turns] if first_turn else leg_turns
 
-    waypoints = [Waypoint(*point.tolist()) for point in (line[0], *(part[-1] for part in leg_lines))]
+    waypoints = [
+        Waypoint(*point.tolist()) for point in (line[0], *(part[-1] for part in leg_lines))
+    ]
     distance_m = float(distances_m[-1])
     elevation = _parse_elevation(legs, leg_distances_m)
     return RoutePlan(line, distance_m, [*turns, create_arrival(distance_m)], elevation, waypoints)

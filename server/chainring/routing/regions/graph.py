@@ -24,7 +24,7 @@ _DEFAULT_CONFIG = deepcopy(valhalla.get_config(tile_extract="", tile_dir=""))
 
 
 def create_config(graph_directory: Path) -> dict[str, Any]:
-    config = deepcopy(_DEFAULT_CONFIG)
+    config: dict[str, Any] = deepcopy(_DEFAULT_CONFIG)
     config["mjolnir"].update(tile_dir=str(graph_directory), max_cache_size=TILE_CACHE_BYTES)
     limits = config["service_limits"]
     limits["max_reachability"] = MIN_REACHABILITY
