@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "0004_routes"
-down_revision = "0003_media"
+revision = "0007_routes"
+down_revision = "0006_foods"
 
 
 def upgrade() -> None:
