@@ -25,6 +25,7 @@ DOMAINS = (
     "plan",
     "foods",
     "nutrition",
+    "coach",
     "training",
     "imports",
     "routing",

@@ -1,0 +1,1 @@
+"""The coach: a dialogue system that reads every other domain."""
