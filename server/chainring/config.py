@@ -15,6 +15,7 @@ SMTP_SECURITY_MODES = ("starttls", "tls", "none")
 DEFAULT_DATA_DIRECTORY = Path(__file__).parent.parent / "instance"
 DEFAULT_RATE_LIMITS = {
     "RATE_LIMIT_USER": "1200 per minute",
+    "RATE_LIMIT_MEAL_PHOTO": "20 per minute;300 per day",
     "RATE_LIMIT_SIGN_IN_IP": "100 per hour",
     "RATE_LIMIT_CODE_EMAIL": "5 per 15 minutes;20 per day",
 }

@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 /** The user fields that apply at once, also offline. */
 export interface Preferences {
+  foodUnit: 'g' | 'oz';
   theme: 'light' | 'dark' | 'system';
   units: 'metric' | 'imperial';
 }
@@ -32,6 +33,7 @@ const preferencesSlice = createSlice({
     confirmPreferences(state, {payload: {userId, changes}}: PreferencesAction) {
       const unsynced = state.unsyncedByUserId[userId];
       if (
+        unsynced?.foodUnit === changes.foodUnit &&
         unsynced?.theme === changes.theme &&
         unsynced?.units === changes.units
       ) {

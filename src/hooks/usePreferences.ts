@@ -15,6 +15,7 @@ export function usePreferences(): Preferences {
   const {data: user} = useUser();
   const unsynced = useUnsyncedPreferences();
   return {
+    foodUnit: unsynced?.foodUnit ?? user?.foodUnit ?? 'g',
     theme: unsynced?.theme ?? user?.theme ?? 'system',
     units: unsynced?.units ?? user?.units ?? 'metric',
   };

@@ -3,6 +3,7 @@ export type UnitSystem = 'metric' | 'imperial';
 export const METERS_PER_MILE = 1609.344;
 export const METERS_PER_FOOT = 0.3048;
 export const CENTIMETERS_PER_INCH = 2.54;
+export const GRAMS_PER_OUNCE = 28.3495;
 export const KILOGRAMS_PER_POUND = 0.45359237;
 
 export interface DisplayUnit {
