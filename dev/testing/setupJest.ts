@@ -1,4 +1,5 @@
 import {configure} from '@testing-library/react-native';
+import {runningServices} from './runningServices';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -9,3 +10,8 @@ jest.mock('socket.io-client', () => require('./fakeSocket'));
 
 // The first render of a screen transforms its modules, which exceeds the default of 1 s.
 configure({asyncUtilTimeout: 10_000});
+
+afterEach(() => {
+  runningServices.forEach(services => services.stop());
+  runningServices.clear();
+});

@@ -14,6 +14,7 @@ import {
   type FakeApi,
   installFakeApi,
 } from './fakeApi';
+import {runningServices} from './runningServices';
 import {createTestUser} from './testUser';
 
 export interface TestAppOptions {
@@ -62,6 +63,7 @@ export async function createTestApp({
   installFakeApi(api, platform.network);
 
   const services = createAppServices({platform, apiBaseUrl: FAKE_API_BASE_URL});
+  runningServices.add(services);
   // A retry delay would make every test of an error state wait for seconds.
   services.queryClient.setQueryDefaults([], {retry: false});
   await waitForRestore(services.session);

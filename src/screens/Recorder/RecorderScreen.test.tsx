@@ -5,11 +5,6 @@ import {createTestUser, renderScreen} from '../../../dev/testing';
 import {createStraightRoad} from '../../recording/__tests__/recorderHarness';
 import {RecorderScreen} from './RecorderScreen';
 
-let stopServices = () => {};
-
-// A ride in progress has an interval timer, which would keep Jest from exiting.
-afterEach(() => stopServices());
-
 async function renderRecorder({
   platform = createFakePlatform(),
   user = createTestUser({ftpW: 250, weightKg: 75, bikeKg: 9}),
@@ -19,7 +14,6 @@ async function renderRecorder({
     user,
     routeNames: ['RideSummary'],
   });
-  stopServices = app.services.stop;
   const road = createStraightRoad(platform);
   const ride = (...parameters: Parameters<typeof road.ride>) =>
     act(async () => road.ride(...parameters));
