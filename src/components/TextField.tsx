@@ -140,8 +140,5 @@ const useStyles = createStyles(({colors}) => ({
     fontSize: 16,
     includeFontPadding: false,
     color: colors.text,
-    // The box's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

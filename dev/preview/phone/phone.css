@@ -21,7 +21,8 @@ body,
   scrollbar-width: none;
 }
 
-/* A phone draws no focus ring around a text input. */
+/* A phone draws no focus ring around a text input or a sheet. */
+[aria-modal] *,
 input,
 textarea {
   outline: none;
