@@ -18,6 +18,7 @@ import {SettingsStack} from '../screens/Settings/SettingsStack';
 import {SignInScreen} from '../screens/SignIn/SignInScreen';
 import {useUser} from '../services/users.api';
 import {useTheme} from '../theme';
+import {STACK_OPTIONS} from './stackOptions';
 import {StandalonePage} from './StandalonePage';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParams} from './types';
@@ -59,7 +60,7 @@ export function RootNavigator(): ReactElement | null {
         ...baseTheme,
         colors: {...baseTheme.colors, background: colors.background},
       }}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {status === 'signedOut' ? (
           <Stack.Screen name="SignIn" component={SignInScreen} />
         ) : userQuery.data?.isOnboarded ? (

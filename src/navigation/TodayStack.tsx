@@ -1,13 +1,14 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {TodayScreen} from '../screens/Today/TodayScreen';
+import {STACK_OPTIONS} from './stackOptions';
 import type {TodayStackParams} from './types';
 
 const Stack = createNativeStackNavigator<TodayStackParams>();
 
 export function TodayStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Today" component={TodayScreen} />
     </Stack.Navigator>
   );

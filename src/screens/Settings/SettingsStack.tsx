@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {STACK_OPTIONS} from '../../navigation/stackOptions';
 import {AppearanceScreen} from './AppearanceScreen';
 import {BikeScreen} from './BikeScreen';
 import {FtpEntryScreen} from './FtpEntryScreen';
@@ -14,7 +15,7 @@ const Stack = createNativeStackNavigator<SettingsParamList>();
 
 export function SettingsStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="SettingsHome" component={SettingsScreen} />
       <Stack.Screen name="ProfileSettings" component={ProfileScreen} />
       <Stack.Screen name="BikeSettings" component={BikeScreen} />
