@@ -7,7 +7,8 @@ const Stack = createNativeStackNavigator<RidesStackParams>();
 
 export function RidesStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      screenOptions={{headerShown: false, fullScreenGestureEnabled: false}}>
       <Stack.Screen name="History" component={HistoryScreen} />
     </Stack.Navigator>
   );

@@ -47,6 +47,7 @@ export type RideStreams = Schemas['RideStreams'];
 
 export const MAX_TITLE_LENGTH = 200;
 const FILTERED_LIST_GC_TIME_MS = 60_000;
+const ANALYSIS_POLL_INTERVAL_MS = 5_000;
 const EXPORT_TIMEOUT_MS = 60_000;
 const NO_FILTER: RideFilter = {};
 
@@ -128,6 +129,9 @@ export function useRide(rideId: string): QueryState<(Ride & SyncState) | null> {
         getCachedRide(queryClient, rideId),
       ),
     enabled: queuedRide === undefined,
+    // Some networks block the WebSocket that announces the result.
+    refetchInterval: ({state}) =>
+      state.data?.analysisState === 'pending' && ANALYSIS_POLL_INTERVAL_MS,
   });
   const isMissing =
     query.error instanceof ApiError && query.error.status === 404;

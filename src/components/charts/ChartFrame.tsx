@@ -34,6 +34,16 @@ interface ChartFrameProps extends AxisProps {
   children: (scales: ChartScales) => ReactNode;
 }
 
+/** In a narrow domain, `format` would round neighbouring fractional ticks to the same label. */
+function selectDistinctTicks(
+  ticks: number[],
+  format: (value: number) => string,
+): number[] {
+  const hasDistinctLabels =
+    new Set(ticks.map(tick => format(tick))).size === ticks.length;
+  return hasDistinctLabels ? ticks : ticks.filter(Number.isInteger);
+}
+
 /** The measured drawing area, grid, axis labels and touch handling that every chart shares. */
 export function ChartFrame({
   accessibilityLabel,
@@ -53,7 +63,7 @@ export function ChartFrame({
     height - MARGIN.bottom,
     MARGIN.top,
   ]).nice(3);
-  const yValues = yTicks ?? yScale.ticks(3);
+  const yValues = yTicks ?? selectDistinctTicks(yScale.ticks(3), formatY);
   const left =
     Math.max(3, ...yValues.map(y => formatY(y).length)) *
       LABEL_CHARACTER_WIDTH +

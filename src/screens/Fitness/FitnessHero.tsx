@@ -1,10 +1,17 @@
 import type {ReactElement} from 'react';
 import {Column, Icon, RingHero, Row, Text} from '../../components';
 import type {LoadStatus, TrainingLoad} from '../../services/training.api';
+import {dataColors} from '../../theme';
 import {formatNumber, formatSigned} from '../../utils/format';
 import {getTrendLabel} from './trendText';
 
 const WEEK_DAY_COUNT = 7;
+const RING_COLORS = {
+  primary: dataColors.blue,
+  success: dataColors.green,
+  warning: dataColors.orange,
+  error: dataColors.red,
+};
 
 interface FitnessHeroProps {
   status: LoadStatus;
@@ -25,6 +32,7 @@ export function FitnessHero({status, days}: FitnessHeroProps): ReactElement {
         value: formatNumber(recentTss),
         label: 'TSS in 7 days',
         term: 'tss',
+        color: RING_COLORS[tone],
         fraction: recentTss && recentTss / maintenanceTss,
       }}
       leftStat={{label: 'Fitness', term: 'ctl', value: formatNumber(ctl)}}

@@ -12,7 +12,7 @@ import {
   useTrainingLoad,
   useTrainingWeeks,
 } from '../../services/training.api';
-import {NoRides} from '../History/RideListStates';
+import {NoRides} from '../History/NoRides';
 import {FitnessHero} from './FitnessHero';
 import {FtpSuggestionCard} from './FtpSuggestionCard';
 import {LoadChartCard} from './LoadChartCard';

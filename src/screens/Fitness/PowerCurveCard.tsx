@@ -10,7 +10,7 @@ import {
   Row,
   Text,
 } from '../../components';
-import {Legend, LineChart} from '../../components/charts';
+import {type Domain, Legend, LineChart} from '../../components/charts';
 import type {PowerCurve} from '../../services/training.api';
 import {dataColors} from '../../theme';
 import {formatDay, formatDuration, formatNumber} from '../../utils/format';
@@ -18,8 +18,8 @@ import {formatDay, formatDuration, formatNumber} from '../../utils/format';
 type CurvePoint = PowerCurve['items'][number];
 
 const INITIAL_DURATION_S = 300;
-const TICK_DURATIONS_S = [5, 60, 300, 1200, 7200];
-const RECENT = {label: 'Last 90 days', color: dataColors.purple};
+const TICK_DURATIONS_S = [5, 60, 600, 3600];
+const RECENT = {label: '90 days', color: dataColors.purple};
 const ALL_TIME = {label: 'All time', color: dataColors.grey};
 
 function EffortRow({
@@ -35,8 +35,8 @@ function EffortRow({
   }
   return (
     <ListRow
-      title={title}
-      subtitle={`${effort.rideTitle} · ${formatDay(parseISO(effort.date))} · ${effort.source}`}
+      title={`${title} · ${effort.source}`}
+      subtitle={`${effort.rideTitle} · ${formatDay(parseISO(effort.date))}`}
       onPress={() =>
         navigation.navigate('RideSummary', {rideId: effort.rideId})
       }
@@ -58,6 +58,16 @@ function createChartData(points: CurvePoint[]) {
     xTicks: TICK_DURATIONS_S.filter(durationS => durationS <= longestS).map(
       Math.log,
     ),
+    yDomain: [
+      0,
+      Math.max(
+        1,
+        ...points.flatMap(point => [
+          point.allTime.powerW,
+          point.recent?.powerW ?? 0,
+        ]),
+      ),
+    ] as Domain,
     series: [
       {
         values: points.map(point => point.allTime.powerW),

@@ -18,15 +18,9 @@ import {useHeatMap, useHeatMapLines} from '../../services/training.api';
 import {darkTheme, radii, spacing, ThemeContext} from '../../theme';
 import {formatCount} from '../../utils/format';
 import {createHeatOverlay, HEAT_STEPS} from './heatOverlay';
-import {NoRides} from './RideListStates';
+import {NoRides} from './NoRides';
 
-const LEGEND_INSET = 104;
-const FIT_PADDING = {
-  top: HEADER_OVERLAP + 72,
-  right: 24,
-  bottom: LEGEND_INSET + 24,
-  left: 24,
-};
+const TAB_INSET = HEADER_OVERLAP + 64;
 
 function HeatLegend({rideCount}: {rideCount: number}): ReactElement {
   return (
@@ -68,12 +62,24 @@ function HeatMap({
   const isOnline = useIsOnline();
   const [viewBounds, setViewBounds] = useState<Bounds | null>(null);
   const [hasUserMoved, setHasUserMoved] = useState(false);
+  const [bottomInset, setBottomInset] = useState(0);
   const {data: lines, error, refetch} = useHeatMapLines(bounds, viewBounds);
   const overlays = useMemo(
     () => (lines ? [createHeatOverlay(lines)] : []),
     [lines],
   );
-  const camera = useMemo(() => ({bounds, padding: FIT_PADDING}), [bounds]);
+  const camera = useMemo(
+    () => ({
+      bounds,
+      padding: {
+        top: TAB_INSET + spacing.xl,
+        right: spacing.xl,
+        bottom: bottomInset + spacing.xl,
+        left: spacing.xl,
+      },
+    }),
+    [bounds, bottomInset],
+  );
   return (
     <ThemeContext value={darkTheme}>
       <BaseMap
@@ -81,7 +87,7 @@ function HeatMap({
         camera={hasUserMoved ? null : camera}
         overlays={overlays}
         isInteractive
-        bottomInset={LEGEND_INSET}
+        bottomInset={bottomInset}
         onUserMove={() => setHasUserMoved(true)}
         onViewportChange={viewport => setViewBounds(viewport.bounds)}
         style={StyleSheet.absoluteFill}>
@@ -102,7 +108,12 @@ function HeatMap({
               action={{label: 'Retry', onPress: refetch}}
             />
           )}
-          <HeatLegend rideCount={rideCount} />
+          <View
+            onLayout={event =>
+              setBottomInset(event.nativeEvent.layout.height + spacing.md)
+            }>
+            <HeatLegend rideCount={rideCount} />
+          </View>
         </Column>
       </BaseMap>
     </ThemeContext>
@@ -144,6 +155,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   recenter: {alignSelf: 'flex-end'},
-  legend: {gap: spacing.sm, paddingVertical: spacing.md},
+  legend: {
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    backgroundColor: darkTheme.colors.header,
+  },
   swatch: {height: 6, marginBottom: 2, borderRadius: radii.pill},
 });

@@ -2,7 +2,10 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse, renderScreen} from '../../../dev/testing';
 import type {FakeApi} from '../../../dev/testing/fakeApi';
 import {finishRideOffline} from '../../services/uploads/__tests__/finishRideOffline';
-import {createRide} from '../../services/uploads/__tests__/rideFixtures';
+import {
+  createRecord,
+  createRide,
+} from '../../services/uploads/__tests__/rideFixtures';
 import {addRideServer} from '../../services/uploads/__tests__/rideServer';
 import {HistoryScreen} from './HistoryScreen';
 
@@ -92,4 +95,51 @@ it('syncs a refused ride on Retry', async () => {
   await waitFor(() =>
     expect(storedRides.get('ride-1')?.ride.state).toBe('saved'),
   );
+});
+
+it("adds up a week's rides", async () => {
+  await renderHistory(api =>
+    api.on('GET', '/rides', () => ({
+      items: [createRide(), createRide({id: 'ride-2'})],
+      nextCursor: null,
+    })),
+  );
+
+  expect(
+    await screen.findByText('58 km · 2h · 240 m up · 128 TSS'),
+  ).toBeOnTheScreen();
+});
+
+it('searches on the server', async () => {
+  await renderHistory(api =>
+    api.on('GET', '/rides', ({query}) => ({
+      items: [
+        createRide({title: query.q === 'col' ? 'Col du Test' : 'Morning ride'}),
+      ],
+      nextCursor: null,
+    })),
+  );
+  await screen.findByText('Morning ride');
+
+  fireEvent.changeText(screen.getByLabelText('Search rides'), 'col');
+
+  expect(await screen.findByText('Col du Test')).toBeOnTheScreen();
+});
+
+it('links a record to its ride', async () => {
+  const {navigation} = await renderHistory(api =>
+    api.on('GET', '/records', () => ({
+      items: [createRecord()],
+      nextCursor: null,
+    })),
+  );
+  fireEvent.press(screen.getByRole('radio', {name: 'Records'}));
+
+  fireEvent.press(
+    await screen.findByRole('button', {
+      name: /^20 min power: 200 W · estimated/,
+    }),
+  );
+
+  expect(navigation.getCurrentRoute()?.params).toEqual({rideId: 'ride-1'});
 });

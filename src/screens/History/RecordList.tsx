@@ -10,7 +10,7 @@ import {
 import {useRecords} from '../../services/training.api';
 import {RecordCard} from './RecordCard';
 import {isPowerRecord} from './recordText';
-import {NoRides} from './RideListStates';
+import {NoRides} from './NoRides';
 
 export function RecordList({header}: {header: ReactNode}): ReactElement {
   const query = useRecords();

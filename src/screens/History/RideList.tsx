@@ -7,15 +7,16 @@ import {
   usePagePadding,
   useRefreshControl,
 } from '../../components';
-import {useAppServices} from '../../core/AppServicesContext';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {isFilterActive, useRideList} from '../../services/rides.api';
+import {useSyncNow} from '../../services/uploads/useUploads';
 import {createStyles, radii, spacing} from '../../theme';
 import {FilterBar} from './FilterBar';
 import {createRideFilter, type FilterSelection} from './historyFilter';
 import {createHistoryRows} from './historyRows';
+import {NoRides} from './NoRides';
 import {RecentWeeksCard} from './RecentWeeksCard';
-import {NoMatchingRides, NoRides, RideListFooter} from './RideListStates';
+import {NoMatchingRides, RideListFooter} from './RideListStates';
 import {RideRow} from './RideRow';
 import {WeekHeading} from './WeekHeading';
 
@@ -23,7 +24,6 @@ const SEARCH_DELAY_MS = 250;
 
 export function RideList({header}: {header: ReactNode}): ReactElement {
   const styles = useStyles();
-  const {queryClient, uploadQueue} = useAppServices();
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<FilterSelection>({});
   const filter = createRideFilter(
@@ -34,10 +34,7 @@ export function RideList({header}: {header: ReactNode}): ReactElement {
   const query = useRideList(filter);
   const rows = useMemo(() => createHistoryRows(query.data ?? []), [query.data]);
   const oldestRide = query.data?.at(-1);
-  const refreshControl = useRefreshControl(() => {
-    uploadQueue.retryPending();
-    return queryClient.refetchQueries({type: 'active'});
-  });
+  const refreshControl = useRefreshControl(useSyncNow());
 
   function clearFilter(): void {
     setSearchText('');

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Banner, EmptyState, Skeleton} from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -17,29 +16,6 @@ export function NoMatchingRides({
       title="No rides match"
       message="Try another word, or fewer filters."
       action={{label: 'Show all rides', onPress: onClear}}
-    />
-  );
-}
-
-export function NoRides({
-  icon,
-  title,
-  message,
-}: Pick<
-  Parameters<typeof EmptyState>[0],
-  'icon' | 'title' | 'message'
->): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon={icon}
-      title={title}
-      message={message}
-      action={{
-        label: 'Start ride',
-        icon: 'play',
-        onPress: () => navigation.navigate('Recorder'),
-      }}
     />
   );
 }

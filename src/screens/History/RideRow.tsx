@@ -12,7 +12,6 @@ import {
   formatNumber,
   formatQuantity,
 } from '../../utils/format';
-import {RecordPill} from './RecordPill';
 import {RideStatusPill} from './RideStatusPill';
 import {SyncFailureBanner} from './SyncFailureBanner';
 
@@ -52,7 +51,6 @@ export function RideRow({
                 </Text>
               ))}
               <RideStatusPill ride={ride} />
-              <RecordPill rideId={ride.id} />
             </Row>
           </Column>
         </Row>

@@ -1,13 +1,16 @@
 import type {ReactElement} from 'react';
 import {Pill} from '../../components';
 import type {RideListItem, SyncState} from '../../services/rides.api';
+import {useRideRecords} from '../../services/training.api';
+import {formatCount} from '../../utils/format';
 
-/** Renders nothing for a ride that is synced and has its figures. */
+/** The ride's sync or analysis state; once both are complete, the records that it holds. */
 export function RideStatusPill({
   ride,
 }: {
   ride: RideListItem & SyncState;
 }): ReactElement | null {
+  const recordCount = useRideRecords(ride.id).length;
   if (ride.syncStatus === 'failed') {
     return <Pill label="Sync failed" icon="cloud-alert-outline" tone="error" />;
   }
@@ -21,7 +24,14 @@ export function RideStatusPill({
       <Pill label="Not analysed" icon="alert-circle-outline" tone="warning" />
     );
   }
-  return ride.durationS === null ? (
-    <Pill label="Analysing" icon="timer-sand" tone="primary" />
-  ) : null;
+  if (ride.durationS === null) {
+    return <Pill label="Analysing" icon="timer-sand" tone="primary" />;
+  }
+  return recordCount === 0 ? null : (
+    <Pill
+      label={formatCount(recordCount, 'record')}
+      icon="trophy"
+      tone="warning"
+    />
+  );
 }

@@ -43,7 +43,7 @@ function RideAnalysis({
       <Row>
         {cursorIndex === null ? (
           <Text variant="caption" color="textMuted" style={styles.readout}>
-            Drag along a chart to follow the ride
+            Drag along a chart
           </Text>
         ) : (
           <Text variant="bodyStrong" style={styles.readout}>

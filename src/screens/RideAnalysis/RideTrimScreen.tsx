@@ -7,7 +7,7 @@ import {
   Stat,
   StatGrid,
 } from '../../components';
-import {findNearestIndex, Sparkline} from '../../components/charts';
+import {findNearestIndex, Legend, Sparkline} from '../../components/charts';
 import {createLineOverlay, useMapPalette} from '../../components/map';
 import {useUnits} from '../../hooks/useUnits';
 import {getErrorText} from '../../services/apiError';
@@ -65,7 +65,9 @@ function RideTrim({
     (_, index) => (isKept(index) && getStreamPosition(streams, index)) || [],
   );
   // Speed shows a wait at the start or a drive home more plainly than elevation does.
-  const values = ride.distanceM ? streams.speedMs : streams.powerW;
+  const [valuesTitle, values] = ride.distanceM
+    ? ['Speed', streams.speedMs]
+    : ['Power', streams.powerW];
 
   function confirmTrim(): void {
     // Unlike the callbacks of `mutate`, the promise settles after the new streams unmount this view.
@@ -94,6 +96,7 @@ function RideTrim({
         />
       </StatGrid>
       <Sparkline
+        height={72}
         series={[
           {values, color: dataColors.grey, strokeWidth: 1},
           {
@@ -104,6 +107,12 @@ function RideTrim({
             isFilled: true,
             strokeWidth: 1.5,
           },
+        ]}
+      />
+      <Legend
+        items={[
+          {label: `${valuesTitle}, kept`, color: dataColors.blue},
+          {label: 'Cut off', color: dataColors.grey},
         ]}
       />
       <TrimSlider

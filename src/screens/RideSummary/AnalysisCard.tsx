@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Card, Icon, SkeletonLines} from '../../components';
-import {Legend, Sparkline} from '../../components/charts';
+import {Card, Icon, SkeletonLines, Text} from '../../components';
+import {Sparkline} from '../../components/charts';
 import {type Ride, useRideStreams} from '../../services/rides.api';
 import {
   STREAM_DESCRIPTIONS,
@@ -39,12 +39,9 @@ export function AnalysisCard({ride}: {ride: Ride}): ReactElement | null {
           ]}
         />
       ))}
-      <Legend
-        items={names.map(name => ({
-          label: STREAM_DESCRIPTIONS[name].title,
-          color: STREAM_DESCRIPTIONS[name].color,
-        }))}
-      />
+      <Text variant="caption" color="textMuted">
+        {names.map(name => STREAM_DESCRIPTIONS[name].title).join(' · ')}
+      </Text>
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../dev/testing';
 import type {Ride} from '../../services/rides.api';
 import {
+  createRecord,
   createRide,
   createUnanalysedRide,
 } from '../../services/uploads/__tests__/rideFixtures';
@@ -31,7 +32,7 @@ async function renderUnsyncedSummary() {
   return app;
 }
 
-async function openMenuItem(name: string) {
+async function openMenuItem(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', {name: 'Ride options'}));
   fireEvent.press(await screen.findByRole('button', {name}));
 }
@@ -154,4 +155,48 @@ it('says so when the ride was deleted elsewhere', async () => {
   await renderSummary(createErrorResponse(404, {code: 'not_found'}));
 
   expect(await screen.findByText('This ride was deleted')).toBeOnTheScreen();
+});
+
+it('shows a record once the server announces it', async () => {
+  const {api} = await renderSummary(createRide());
+  await screen.findByText('Power zones');
+  api.on('GET', '/records', () => ({
+    items: [createRecord()],
+    nextCursor: null,
+  }));
+
+  await act(async () =>
+    emitServerEvent('invalidate', {resources: ['training']}),
+  );
+
+  expect(await screen.findByText('20 min power')).toBeOnTheScreen();
+});
+
+it('syncs an effort rating that was given offline', async () => {
+  const {api, platform} = await renderUnsyncedSummary();
+  fireEvent.press(
+    await screen.findByRole('radio', {name: '7 of 10 · Very hard'}),
+  );
+  await screen.findByRole('radio', {checked: true});
+
+  await act(async () => platform.network.setOnline(true));
+
+  await waitFor(() =>
+    expect(api.getRequests('PATCH', '/rides/{id}')).toMatchObject([
+      {body: {effort: 7}},
+    ]),
+  );
+});
+
+it('shares the exported GPX file', async () => {
+  const {api, platform} = await renderSummary(createRide());
+  api.on('GET', '/rides/{id}/gpx', () => new Response('<gpx/>'));
+  const shareFile = jest.spyOn(platform.sharing, 'shareFile');
+
+  await openMenuItem(/^Export GPX/);
+
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  const [file] = shareFile.mock.calls[0];
+  expect(file.name).toBe('ride-2025-06-04.gpx');
+  expect(await platform.files.readText(file.path)).toBe('<gpx/>');
 });

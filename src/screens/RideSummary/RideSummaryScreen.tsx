@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {QueryView, ScreenLayout} from '../../components';
 import type {RootStackParams} from '../../navigation/types';
 import {type Ride, type SyncState, useRide} from '../../services/rides.api';
+import {useSyncNow} from '../../services/uploads/useUploads';
 import {AnalysisCard} from './AnalysisCard';
 import {DeletedRideState} from './DeletedRideState';
 import {DetailsCard} from './DetailsCard';
@@ -38,7 +39,7 @@ export function RideSummaryScreen(): ReactElement {
     <ScreenLayout
       title={ride?.title ?? 'Ride'}
       hasGradient={!ride?.polylines.length}
-      onRefresh={query.refetch}
+      onRefresh={useSyncNow()}
       actions={ride && <RideMenu ride={ride} />}>
       <QueryView query={query}>
         {data => (data ? <RideCards ride={data} /> : <DeletedRideState />)}

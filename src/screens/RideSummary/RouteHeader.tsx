@@ -1,6 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {HEADER_OVERLAP} from '../../components';
+import {HEADER_OVERLAP, Touchable} from '../../components';
 import {RideMap} from '../../components/map';
 import type {Ride} from '../../services/rides.api';
 import {spacing} from '../../theme';
@@ -11,6 +12,7 @@ const CARD_OVERLAP = 40;
 
 /** The map reaches the screen's edges and lies under the header and the first card. */
 export function RouteHeader({ride}: {ride: Ride}): ReactElement | null {
+  const navigation = useNavigation();
   const segments = useRouteSegments(ride);
   if (segments.length === 0) {
     return null;
@@ -22,8 +24,15 @@ export function RouteHeader({ride}: {ride: Ride}): ReactElement | null {
       cameraMode="fit"
       isInteractive={false}
       insets={{top: HEADER_OVERLAP, bottom: CARD_OVERLAP}}
-      style={styles.map}
-    />
+      style={styles.map}>
+      {ride.analysisState === 'complete' && (
+        <Touchable
+          aria-label="Explore the map"
+          onPress={() => navigation.navigate('RideAnalysis', {rideId: ride.id})}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </RideMap>
   );
 }
 

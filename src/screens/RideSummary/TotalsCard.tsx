@@ -11,7 +11,6 @@ import {
   getQuantity,
   MISSING_VALUE,
 } from '../../utils/format';
-import {RecordPill} from '../History/RecordPill';
 import {RideStatusPill} from '../History/RideStatusPill';
 import {RideProblemBanner} from './RideProblemBanner';
 
@@ -30,7 +29,6 @@ export function TotalsCard({ride}: {ride: Ride & SyncState}): ReactElement {
           </Text>
         </Explainable>
         <RideStatusPill ride={ride} />
-        <RecordPill rideId={ride.id} />
       </Row>
       <StatGrid>
         <Stat

@@ -1,7 +1,17 @@
 import {useMemo} from 'react';
+import {useAppServices} from '../../core/AppServicesContext';
 import {useAppSelector} from '../../core/hooks';
 import {useSession} from '../../hooks/useSession';
 import type {UploadItem} from './types';
+
+/** For pull to refresh: ends the uploads' backoff delays and refetches what is on screen. */
+export function useSyncNow(): () => Promise<void> {
+  const {queryClient, uploadQueue} = useAppServices();
+  return () => {
+    uploadQueue.retryPending();
+    return queryClient.refetchQueries({type: 'active'});
+  };
+}
 
 /** The signed-in user's queued items, oldest first. */
 export function useUploads(): UploadItem[] {

@@ -1,6 +1,7 @@
 import type {FinishedRide} from '../../../recording/finishedRide';
 import type {TrackPoint} from '../../../recording/metrics/types';
 import type {Ride} from '../../rideCache';
+import type {PersonalRecord} from '../../training.api';
 import {convertFinishedRide} from '../rideItems';
 
 const START_MS = Date.parse('2025-06-04T10:00:00Z');
@@ -85,4 +86,17 @@ export function createUnanalysedRide(overrides: Partial<Ride> = {}): Ride {
     thumbnailPolylines: [],
     ...overrides,
   });
+}
+
+/** The 20 minute record, held by `createRide`. */
+export function createRecord(): PersonalRecord {
+  return {
+    kind: 'power20m',
+    value: 200,
+    source: 'estimated',
+    rideId: 'ride-1',
+    rideTitle: 'Morning ride',
+    date: '2025-06-04',
+    runnersUp: [],
+  };
 }

@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {EmptyState, type IconName} from '../../components';
+
+interface NoRidesProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** The empty state of every view that is built from the rider's rides. */
+export function NoRides(props: NoRidesProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      {...props}
+      action={{
+        label: 'Start ride',
+        icon: 'play',
+        onPress: () => navigation.navigate('Recorder'),
+      }}
+    />
+  );
+}
