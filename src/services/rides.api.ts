@@ -2,20 +2,13 @@ import {
   type QueryClient,
   skipToken,
   useInfiniteQuery,
-  useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useAppServices} from '../core/AppServicesContext';
-import {
-  type ApiClient,
-  createTimeoutFetch,
-  getData,
-  type Schemas,
-} from './apiClient';
+import {type ApiClient, getData, type Schemas} from './apiClient';
 import {ApiError} from './apiError';
 import {
   findListedRide,
@@ -25,20 +18,13 @@ import {
   type RideFilter,
   rideKeys,
   type RideListItem,
-  updateCachedRide,
 } from './rideCache';
-import type {Session} from './session';
-import {trainingKeys} from './training.api';
 import {
   applyQueuedChanges,
-  deleteRide,
   isRideDeleted,
   mergeRideList,
-  type OwnedRide,
-  type RideChanges,
   selectQueuedRides,
   type SyncState,
-  updateRide,
 } from './uploads/rideItems';
 import {useUploads} from './uploads/useUploads';
 
@@ -48,7 +34,6 @@ export type RideStreams = Schemas['RideStreams'];
 export const MAX_TITLE_LENGTH = 200;
 const FILTERED_LIST_GC_TIME_MS = 60_000;
 const ANALYSIS_POLL_INTERVAL_MS = 5_000;
-const EXPORT_TIMEOUT_MS = 60_000;
 const NO_FILTER: RideFilter = {};
 
 interface QueryState<Data> {
@@ -165,95 +150,5 @@ export function useRideStreams(
               api.GET('/rides/{id}/streams', {params: {path: {id: ride.id}}}),
             )
         : skipToken,
-  });
-}
-
-function addOwner({id, title}: Ride, session: Session): OwnedRide {
-  const {userId} = session.getState();
-  if (userId === null) {
-    throw new Error(`Changing ride ${id} requires a signed-in user`);
-  }
-  return {id, title, userId};
-}
-
-/** Works offline: it succeeds once the change is in the stored queue. */
-export function useUpdateRide(
-  ride: Ride,
-): UseMutationResult<void, Error, RideChanges> {
-  const {session, uploadQueue} = useAppServices();
-  return useMutation({
-    mutationFn: changes =>
-      updateRide(uploadQueue, addOwner(ride, session), changes),
-  });
-}
-
-/** Works offline: it succeeds once the deletion is in the stored queue. */
-export function useDeleteRide(
-  ride: Ride,
-): UseMutationResult<void, Error, void> {
-  const {session, uploadQueue} = useAppServices();
-  return useMutation({
-    mutationFn: () => deleteRide(uploadQueue, addOwner(ride, session)),
-  });
-}
-
-/** Resolves with the recalculated ride. It needs a connection, because the points are on the server. */
-export function useTrimRide(
-  id: string,
-): UseMutationResult<Ride, Error, Schemas['RideTrim']> {
-  const {api, queryClient} = useAppServices();
-  return useMutation({
-    mutationFn: body =>
-      getData(api.POST('/rides/{id}/trim', {params: {path: {id}}, body})),
-    onSuccess(ride) {
-      updateCachedRide(queryClient, ride);
-      void queryClient.invalidateQueries({queryKey: trainingKeys.all});
-    },
-  });
-}
-
-/** Downloads the ride as GPX and opens the system share sheet. */
-export function useExportGpx({
-  id,
-  localDate,
-}: Ride): UseMutationResult<void, Error, void> {
-  const {api, platform} = useAppServices();
-  return useMutation({
-    async mutationFn() {
-      const text = await getData(
-        api.GET('/rides/{id}/gpx', {
-          params: {path: {id}},
-          parseAs: 'text',
-          fetch: createTimeoutFetch(EXPORT_TIMEOUT_MS),
-        }),
-      );
-      const name = `ride-${localDate}.gpx`;
-      const path = `${platform.files.cacheDirectory}/${name}`;
-      await platform.files.writeText(path, text);
-      await platform.sharing.shareFile({
-        path,
-        name,
-        mimeType: 'application/gpx+xml',
-      });
-    },
-  });
-}
-
-/** Saving a ride again restarts its failed analysis. */
-export function useRetryAnalysis(): UseMutationResult<Ride, Error, Ride> {
-  const {api} = useAppServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({id, title, start}) =>
-      getData(
-        api.PUT('/rides/{id}', {
-          params: {path: {id}},
-          body: {title, start, state: 'saved'},
-        }),
-      ),
-    onSuccess(ride) {
-      updateCachedRide(queryClient, ride);
-      void queryClient.invalidateQueries({queryKey: rideKeys.all});
-    },
   });
 }

@@ -11,11 +11,8 @@ import {findNearestIndex, Legend, Sparkline} from '../../components/charts';
 import {createLineOverlay, useMapPalette} from '../../components/map';
 import {useUnits} from '../../hooks/useUnits';
 import {getErrorText} from '../../services/apiError';
-import {
-  type Ride,
-  type RideStreams,
-  useTrimRide,
-} from '../../services/rides.api';
+import {useTrimRide} from '../../services/rideActions.api';
+import type {Ride, RideStreams} from '../../services/rides.api';
 import {dataColors} from '../../theme';
 import {formatTimer, getQuantity} from '../../utils/format';
 import {useRouteSegments} from '../RideSummary/useRouteSegments';

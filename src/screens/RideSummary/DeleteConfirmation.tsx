@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Button, showToast, Text} from '../../components';
-import {type Ride, useDeleteRide} from '../../services/rides.api';
+import {useDeleteRide} from '../../services/rideActions.api';
+import type {Ride} from '../../services/rides.api';
 
 export function DeleteConfirmation({
   ride,

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card, showToast, Text, Touchable} from '../../components';
-import {type Ride, useUpdateRide} from '../../services/rides.api';
+import {useUpdateRide} from '../../services/rideActions.api';
+import type {Ride} from '../../services/rides.api';
 import {
   createStyles,
   getZoneColor,

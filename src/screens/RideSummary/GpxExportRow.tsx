@@ -2,7 +2,8 @@ import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {Banner, ListRow} from '../../components';
 import {getErrorText} from '../../services/apiError';
-import {type Ride, useExportGpx} from '../../services/rides.api';
+import {useExportGpx} from '../../services/rideActions.api';
+import type {Ride} from '../../services/rides.api';
 import {useTheme} from '../../theme';
 
 export function GpxExportRow({ride}: {ride: Ride}): ReactElement | null {

@@ -2,11 +2,8 @@ import {Formik} from 'formik';
 import type {ReactElement} from 'react';
 import {object, string} from 'yup';
 import {Banner, Button, FormTextField} from '../../components';
-import {
-  MAX_TITLE_LENGTH,
-  type Ride,
-  useUpdateRide,
-} from '../../services/rides.api';
+import {useUpdateRide} from '../../services/rideActions.api';
+import {MAX_TITLE_LENGTH, type Ride} from '../../services/rides.api';
 
 const renameSchema = object({
   title: string()

@@ -1,11 +1,8 @@
 import type {ReactElement} from 'react';
 import {Banner, showToast} from '../../components';
 import {getErrorText} from '../../services/apiError';
-import {
-  type Ride,
-  type SyncState,
-  useRetryAnalysis,
-} from '../../services/rides.api';
+import {useRetryAnalysis} from '../../services/rideActions.api';
+import type {Ride, SyncState} from '../../services/rides.api';
 import {SyncFailureBanner} from '../History/SyncFailureBanner';
 
 export function RideProblemBanner({

@@ -15,12 +15,16 @@ import {finishRideOffline} from '../../services/uploads/__tests__/finishRideOffl
 import {addRideServer} from '../../services/uploads/__tests__/rideServer';
 import {RideSummaryScreen} from './RideSummaryScreen';
 
-function renderSummary(ride: Ride | Response, user = createTestUser()) {
-  return renderScreen(RideSummaryScreen, {
+async function renderSummary(ride: Ride | Response, user = createTestUser()) {
+  const app = await renderScreen(RideSummaryScreen, {
     user,
     params: {rideId: 'ride-1'},
     setUpApi: api => api.on('GET', '/rides/{id}', () => ride),
   });
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  // The fake server has no streams, so the Analysis card ends with its skeleton.
+  await waitFor(() => expect(screen.queryByText('Analysis')).toBeNull());
+  return app;
 }
 
 async function renderUnsyncedSummary() {
