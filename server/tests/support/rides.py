@@ -3,6 +3,14 @@
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
+import numpy as np
+
+from chainring.database import db
+from chainring.rides.files import ParsedRide
+from chainring.rides.imported import add_imported_ride
+from chainring.rides.metrics import Track
+from chainring.users.locking import lock_user
+
 START = datetime(2026, 6, 1, 8, tzinfo=UTC)
 METERS_PER_LATITUDE_DEGREE = 111_195
 
@@ -48,3 +56,26 @@ def save_ride(client, points=None, **fields):
     response = put_ride(client, ride_id, "saved", start=start, pointCount=len(points), **fields)
     assert response.status_code == 200, response.json
     return ride_id
+
+
+def add_ride(
+    client, start=START, duration_s=60, *, power_source="measured", is_virtual=False, **columns
+):
+    """Stores and analyses a ride like that of `create_points`, far faster than an upload.
+
+    `columns` are Track columns, each a constant or an array of `duration_s + 1` values.
+    """
+    seconds = np.arange(duration_s + 1)
+    lat = 47.1 + seconds * 8 / METERS_PER_LATITUDE_DEGREE
+    columns = {"lat": lat, "lon": 9.5, "alt_m": 450, "speed_ms": 8, "power_w": 200} | columns
+    track = Track.from_columns(
+        start.timestamp() + seconds,
+        **{name: np.broadcast_to(values, len(seconds)) for name, values in columns.items()},
+    )
+    parsed_ride = ParsedRide(
+        track, [], start.timestamp(), "Ride", None, is_virtual, "barometric", power_source
+    )
+    with client.application.app_context():
+        ride_id = add_imported_ride(lock_user(client.user_id), parsed_ride).id
+        db.session.commit()
+    return str(ride_id)
