@@ -1,6 +1,7 @@
 """The fitness and fatigue model: CTL, ATL, TSB, and what they mean."""
 
 import datetime as dt
+import math
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Literal
@@ -72,6 +73,12 @@ def decay_load(load: Load, rest_day_count: int) -> Load:
         load.ctl * (1 - 1 / CTL_DAY_COUNT) ** rest_day_count,
         load.atl * (1 - 1 / ATL_DAY_COUNT) ** rest_day_count,
     )
+
+
+def sample_days(days: list[DailyLoad], max_count: int) -> list[DailyLoad]:
+    """Return at most `max_count` evenly spaced days, which include the last."""
+    step = math.ceil(len(days) / max_count) or 1
+    return days[(len(days) - 1) % step :: step]
 
 
 def assess_load(week: Sequence[DailyLoad]) -> LoadStatus:

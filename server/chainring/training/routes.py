@@ -7,6 +7,7 @@ from chainring.rides.schemas import PeriodQuerySchema
 from chainring.training import load, power_curve, records, schemas, totals
 from chainring.training.heat_map import service as heat_map
 from chainring.training.heat_map.viewport import Bounds
+from chainring.training.load_model import sample_days
 from chainring.users.current import get_current_user
 
 blueprint = Blueprint("training", __name__)
@@ -27,12 +28,15 @@ def get_power_curve() -> power_curve.PowerCurve:
 
 
 @blueprint.get("/training-load")
-@blueprint.arguments(PeriodQuerySchema, location="query")
+@blueprint.arguments(schemas.TrainingLoadQuerySchema, location="query")
 @blueprint.response(200, schemas.TrainingLoadSchema)
-def get_training_load(period: dict[str, date]) -> dict[str, Any]:
+def get_training_load(query: dict[str, Any]) -> dict[str, Any]:
     """Get CTL, ATL and TSB for each day; by default from the first ride to today."""
     user = get_current_user()
-    return {"items": load.list_daily_loads(user, **period), "status": load.get_load_status(user)}
+    days = load.list_daily_loads(user, query.get("first_day"), query.get("last_day"))
+    if "max_count" in query:
+        days = sample_days(days, query["max_count"])
+    return {"items": days, "status": load.get_load_status(user)}
 
 
 @blueprint.get("/training-weeks")

@@ -5,6 +5,7 @@ from marshmallow import ValidationError, fields, post_load, validates_schema
 from chainring.api.pagination import PageSchema
 from chainring.api.schema import Choice, LocalDate, Schema, require_range
 from chainring.rides.metrics import PowerSource
+from chainring.rides.schemas import PeriodQuerySchema
 from chainring.training.heat_map.viewport import Bounds
 from chainring.training.load_model import Trend
 from chainring.training.records import RecordKind
@@ -54,6 +55,13 @@ class FtpSuggestionSchema(Schema):
 class PowerCurveSchema(Schema):
     items = fields.List(fields.Nested(CurvePointSchema), required=True)
     suggested_ftp = fields.Nested(FtpSuggestionSchema, required=True, allow_none=True)
+
+
+class TrainingLoadQuerySchema(PeriodQuerySchema):
+    max_count = fields.Integer(
+        validate=require_range(1, 1000),
+        metadata={"description": "Return only every nth day, to stay within this count."},
+    )
 
 
 class DailyLoadSchema(Schema):

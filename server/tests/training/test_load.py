@@ -38,6 +38,12 @@ def test_days_run_from_the_first_ride_to_today(client, create_ride):
     assert daily_tss == pytest.approx({"2026-06-08": 10, "2026-06-09": 0, "2026-06-10": 0})
 
 
+def test_max_count_spaces_days_back_from_today(client, create_ride):
+    create_ride("2026-06-01")
+
+    assert list(get_days(client, maxCount=3)) == ["2026-06-02", "2026-06-06", "2026-06-10"]
+
+
 def test_load_decays_without_a_write(client, create_ride, clock):
     create_ride("2026-06-10", **TEN_TSS)
 
