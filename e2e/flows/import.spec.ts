@@ -1,3 +1,4 @@
+import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
 import {
   chooseFiles,
@@ -5,7 +6,6 @@ import {
   createZip,
   openImportScreen,
 } from '../support/imports';
-import {pressButton} from '../support/rides';
 
 const RIDE_GPX = createGpx('Malbun climb', '2025-06-14T08:00:00Z');
 

@@ -1,3 +1,4 @@
+import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
 import {
   chooseFiles,
@@ -5,7 +6,6 @@ import {
   createZip,
   openImportScreen,
 } from '../support/imports';
-import {pressButton} from '../support/rides';
 
 const IMPORTS_URL = /\/rides\/imports(\/[\w-]+)?$/;
 

@@ -4,8 +4,9 @@ import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {getTrackPosition, TRACKS} from '../../dev/rider';
 import {PYTHON_PATH} from '../../dev/stack/python';
+import {pressButton} from './accountActions';
 import {test} from './fixtures';
-import {openRidesTab, pressButton} from './rides';
+import {openRidesTab} from './rides';
 
 const SPEED_MS = 7;
 const POINT_INTERVAL_S = 2;
