@@ -1,6 +1,10 @@
 import type {Persistor} from 'redux-persist';
 import type {PlatformServices} from '../platform/services';
 import {createRecorder, type Recorder} from '../recording/recorder';
+import {
+  createImportUploader,
+  type ImportUploader,
+} from '../services/importUploader';
 import {startLiveUpdates} from '../services/socket';
 import {saveFinishedRide} from '../services/uploads/rideItems';
 import {createRideUploadHandlers} from '../services/uploads/rideUploads';
@@ -17,6 +21,7 @@ import {type AppStore, createStore} from './store';
 /** The objects that outlive every screen. */
 export interface AppServices extends AccountServices {
   apiBaseUrl: string;
+  importUploader: ImportUploader;
   persistor: Persistor;
   platform: PlatformServices;
   recorder: Recorder;
@@ -46,6 +51,12 @@ export function createAppServices({
     session,
     handlers: createRideUploadHandlers({api, files, queryClient}),
   });
+  const importUploader = createImportUploader({
+    apiBaseUrl,
+    files,
+    queryClient,
+    session,
+  });
   const recorder = createRecorder({
     platform,
     session,
@@ -53,6 +64,7 @@ export function createAppServices({
     onRideFinished: ride => saveFinishedRide(uploadQueue, ride),
   });
   const stopFunctions = [
+    importUploader.stop,
     recorder.dispose,
     uploadQueue.start(),
     startLiveUpdates({apiBaseUrl, queryClient, session}),
@@ -61,6 +73,7 @@ export function createAppServices({
   return {
     ...account,
     apiBaseUrl,
+    importUploader,
     persistor,
     platform,
     recorder,

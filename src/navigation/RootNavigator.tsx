@@ -9,6 +9,8 @@ import {QueryView} from '../components';
 import {useSession} from '../hooks/useSession';
 import {useUserSync} from '../hooks/useUserSync';
 import {FitnessScreen} from '../screens/Fitness/FitnessScreen';
+import {ImportResultsScreen} from '../screens/Import/ImportResultsScreen';
+import {ImportScreen} from '../screens/Import/ImportScreen';
 import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen';
 import {RecorderScreen} from '../screens/Recorder/RecorderScreen';
 import {RideAnalysisScreen} from '../screens/RideAnalysis/RideAnalysisScreen';
@@ -33,6 +35,8 @@ const RIDER_SCREENS = (
     <Stack.Screen name="RideAnalysis" component={RideAnalysisScreen} />
     <Stack.Screen name="RideTrim" component={RideTrimScreen} />
     <Stack.Screen name="Fitness" component={FitnessScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="ImportResults" component={ImportResultsScreen} />
     <Stack.Screen name="Settings" component={SettingsStack} />
   </>
 );

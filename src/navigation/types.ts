@@ -23,6 +23,8 @@ export type RootStackParams = {
   RideAnalysis: {rideId: string};
   RideTrim: {rideId: string};
   Fitness: undefined;
+  Import: undefined;
+  ImportResults: {importId: string};
   Settings: undefined;
 };
 
