@@ -1,8 +1,11 @@
 import type {FileSystem} from '../files';
 import {convertPathToUri} from './fileUri';
 
-/** Without a timeout, Android waits forever on a stalled connection. */
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+/**
+ * The longest time without progress. Android would wait forever on a stalled connection, and a
+ * limit on the total time would fail a large archive on a slow uplink.
+ */
+const STALL_TIMEOUT_MS = 120_000;
 
 /** React Native streams a `{uri}` form part from disk. Unlike fetch, XMLHttpRequest reports progress. */
 export const upload: FileSystem['upload'] = ({
@@ -22,17 +25,26 @@ export const upload: FileSystem['upload'] = ({
     });
 
     const request = new XMLHttpRequest();
+    let stallTimer: ReturnType<typeof setTimeout> | undefined;
+    function restartStallTimer(): void {
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(() => request.abort(), STALL_TIMEOUT_MS);
+    }
+
     request.open('POST', url);
-    request.timeout = UPLOAD_TIMEOUT_MS;
     Object.entries(headers).forEach(([name, value]) =>
       request.setRequestHeader(name, value),
     );
-    request.upload.onprogress = ({loaded, total}) =>
+    request.upload.onprogress = ({loaded, total}) => {
+      restartStallTimer();
       onProgress?.(loaded / total);
+    };
     request.onload = () =>
       resolve({status: request.status, body: request.responseText});
     request.onerror = () => reject(new Error('Upload failed: network error'));
-    request.ontimeout = () =>
-      reject(new Error(`Upload timed out after ${UPLOAD_TIMEOUT_MS} ms`));
+    request.onabort = () =>
+      reject(new Error(`Upload made no progress for ${STALL_TIMEOUT_MS} ms`));
+    request.onloadend = () => clearTimeout(stallTimer);
+    restartStallTimer();
     request.send(form);
   });
