@@ -1,0 +1,187 @@
+"""When the plan should change, and how. Each rule returns a suggestion or None."""
+
+import datetime as dt
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+
+from chainring.plan import changes
+from chainring.plan.advice import MAXIMAL_EFFORT_RATING
+from chainring.plan.changes import Change
+from chainring.plan.library import choose_workout
+from chainring.plan.models import PlannedSession, ProposalKind, SessionState
+from chainring.plan.workouts import Purpose, get_reps
+from chainring.training.load_model import HOLE_TSB
+
+LOW_READINESS = 40
+RECOVERY_SPIN_S = 45 * 60
+MAX_EASY_TSS = 40
+EASY_DAY_COUNT = 3
+RECENT_DAY_COUNT = 7
+
+HARD_EFFORT_RATING = 7
+BREAK_MISSED_RIDE_COUNT = 3
+RETURN_DURATION_RATIO = 0.7
+RESCHEDULE_DAY_COUNT = 3
+
+
+@dataclass(frozen=True)
+class RiderState:
+    """`sessions` covers RECENT_DAY_COUNT days before and after `today`, in date order."""
+
+    today: dt.date
+    sessions: Sequence[PlannedSession]
+    readiness: int | None
+    tsb: float | None
+
+    def list_rides(
+        self, state: SessionState, first_offset: int, last_offset: int
+    ) -> list[PlannedSession]:
+        """The offsets are days from today, and both are included."""
+        return [
+            session
+            for session in self.sessions
+            if session.type == "ride"
+            and session.state == state
+            and first_offset <= (session.date - self.today).days <= last_offset
+        ]
+
+
+@dataclass(frozen=True)
+class Suggestion:
+    """Once a suggestion is answered, none with the same `kind` and `trigger` is proposed."""
+
+    kind: ProposalKind
+    trigger: object
+    title: str
+    reason: str
+    changes: Sequence[Change]
+
+
+def ease_session(session: PlannedSession, purpose: Purpose = "recovery") -> Change:
+    duration_s = session.duration_s or RECOVERY_SPIN_S
+    if purpose == "recovery":
+        duration_s = min(duration_s, RECOVERY_SPIN_S)
+    return changes.replace_workout(session, choose_workout(purpose, duration_s))
+
+
+def is_demanding(session: PlannedSession) -> bool:
+    return session.workout.is_high_intensity or (session.target_tss or 0) > MAX_EASY_TSS
+
+
+def _check_readiness(rider: RiderState) -> Suggestion | None:
+    hard_rides = _filter_hard(rider.list_rides("planned", 0, 0))
+    if rider.readiness is None or rider.readiness >= LOW_READINESS or not hard_rides:
+        return None
+    return Suggestion(
+        "low_readiness",
+        f"{rider.today}:{hard_rides[0].id}",
+        "Recover today",
+        f"Your readiness is {rider.readiness}, too low for hard work to pay off. "
+        "An easy spin today sets up your next hard session.",
+        [ease_session(ride) for ride in hard_rides],
+    )
+
+
+def _check_fatigue(rider: RiderState) -> Suggestion | None:
+    rides = list(filter(is_demanding, rider.list_rides("planned", 0, EASY_DAY_COUNT - 1)))
+    if rider.tsb is None or rider.tsb >= HOLE_TSB or not rides:
+        return None
+    return Suggestion(
+        "fatigue",
+        rider.today,
+        "Let fatigue clear",
+        f"Your form is −{-rider.tsb:.0f}: fatigue is piling up faster than you can absorb it. "
+        "A few easy days will turn it into fitness.",
+        [ease_session(ride) for ride in rides],
+    )
+
+
+def _check_effort(rider: RiderState) -> Suggestion | None:
+    done_rides = rider.list_rides("done", -RECENT_DAY_COUNT, 0)
+    rated_rides = [ride for ride in done_rides if ride.effort_rating]
+    hard_rides = _filter_hard(rider.list_rides("planned", 0, EASY_DAY_COUNT - 1))
+    if not rated_rides or not hard_rides:
+        return None
+    last_ride = rated_rides[-1]
+    ratings = [ride.effort_rating or 0 for ride in rated_rides[-2:]]
+    if len(ratings) == 2 and min(ratings) >= MAXIMAL_EFFORT_RATING:
+        cause = f"You rated your last two rides {ratings[0]} and {ratings[1]} out of 10"
+    elif ratings[-1] >= HARD_EFFORT_RATING and last_ride.purpose in ("recovery", "endurance"):
+        cause = f"You rated an easy ride {ratings[-1]} out of 10"
+    else:
+        return None
+    return Suggestion(
+        "high_effort",
+        last_ride.id,
+        "Back off the intensity",
+        f"{cause}, a sign that you have not recovered. Ride steadily before going hard again.",
+        [ease_session(hard_rides[0], "endurance")],
+    )
+
+
+def _check_break(rider: RiderState) -> Suggestion | None:
+    missed_rides = rider.list_rides("missed", -RECENT_DAY_COUNT, -1)
+    rides = list(filter(is_demanding, rider.list_rides("planned", 0, RECENT_DAY_COUNT)))[:2]
+    if len(missed_rides) < BREAK_MISSED_RIDE_COUNT or not rides:
+        return None
+    return Suggestion(
+        "missed",
+        missed_rides[-1].id,
+        "Ease back in",
+        f"You missed {len(missed_rides)} rides in the last week. Don’t try to make them up: "
+        "start again with shorter ones.",
+        [
+            changes.resize_session(ride, max(round(ride.duration_s * RETURN_DURATION_RATIO / 300), 1) * 300)
+            for ride in rides
+        ],
+    )
+
+
+def _check_missed_key_ride(rider: RiderState) -> Suggestion | None:
+    """A missed interval session takes the place of an easy ride, or else a free day."""
+    missed_rides = rider.list_rides("missed", -RESCHEDULE_DAY_COUNT, -1)
+    missed_ride = next(filter(_is_key_ride, reversed(missed_rides)), None)
+    if missed_ride is None or (rider.readiness is not None and rider.readiness < LOW_READINESS):
+        return None
+    options = []
+    for offset in range(RESCHEDULE_DAY_COUNT + 1):
+        neighbours = [
+            *rider.list_rides("planned", offset - 1, offset + 1),
+            *rider.list_rides("done", offset - 1, offset + 1),
+        ]
+        easy_rides = rider.list_rides("planned", offset, offset)
+        # A long ride or an event is a key session too, and keeps its day.
+        is_replaceable = all(0 < ride.duration_s <= 1.5 * missed_ride.duration_s for ride in easy_rides)
+        is_ridden = bool(rider.list_rides("done", offset, offset))
+        if is_replaceable and not is_ridden and not any(map(_is_key_ride, neighbours)):
+            options.append((offset, easy_rides))
+    if not options:
+        return None
+    offset, easy_rides = min(options, key=lambda option: not option[1])
+    day = rider.today + dt.timedelta(days=offset)
+    return Suggestion(
+        "missed",
+        missed_ride.id,
+        "Make up a key session",
+        f"You missed {missed_ride.title} on {missed_ride.date:%A}. It fits "
+        f"{f'on {day:%A}' if offset else 'today'} without two hard days in a row.",
+        [changes.move_session(missed_ride, day), *map(changes.skip_session, easy_rides)],
+    )
+
+
+def _filter_hard(sessions: Sequence[PlannedSession]) -> list[PlannedSession]:
+    return [session for session in sessions if session.workout.is_high_intensity]
+
+
+def _is_key_ride(session: PlannedSession) -> bool:
+    return session.workout.is_high_intensity or bool(get_reps(session.workout.intervals))
+
+
+# Most urgent first.
+RULES: Sequence[Callable[[RiderState], Suggestion | None]] = (
+    _check_readiness,
+    _check_fatigue,
+    _check_effort,
+    _check_break,
+    _check_missed_key_ride,
+)

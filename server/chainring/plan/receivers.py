@@ -1,0 +1,40 @@
+from sqlalchemy import select, update
+
+from chainring.database import db
+from chainring.plan.matching import match_rides
+from chainring.plan.models import PlannedSession
+from chainring.plan.reports import store_report
+from chainring.plan.sessions import announce_change
+from chainring.rides.metrics import RideStreams
+from chainring.rides.models import Ride
+from chainring.rides.signals import ride_analyzed, ride_deleted, ride_deleting
+from chainring.users.models import User
+
+
+@ride_analyzed.connect
+def complete_session(ride: Ride, *, user: User, streams: RideStreams) -> None:
+    dates = {ride.local_date}
+    if ride.workout_id is not None:
+        session = db.session.scalar(
+            select(PlannedSession).filter_by(id=ride.workout_id, user_id=user.id, type="ride")
+        )
+        store_report(user, ride, session, streams)
+        # A session that is ridden early or late moves to the day of its ride.
+        if session is not None and session.ride_id is None:
+            dates.add(session.date)
+            session.date = ride.local_date
+    match_rides(user.id, ride.local_date)
+    announce_change(user, dates)
+
+
+@ride_deleting.connect
+def reopen_session(ride: Ride, *, user: User) -> None:
+    db.session.execute(
+        update(PlannedSession).filter_by(ride_id=ride.id).values(ride_id=None, effort_rating=None)
+    )
+
+
+@ride_deleted.connect
+def match_remaining_rides(ride: Ride, *, user: User) -> None:
+    match_rides(user.id, ride.local_date)
+    announce_change(user, {ride.local_date})
