@@ -21,6 +21,7 @@ from chainring.plan.dates import ONE_DAY
 from chainring.plan.models import Proposal
 from chainring.plan.proposals import add_proposal, refresh_pending_proposals
 from chainring.plan.sessions import list_open_sessions, list_sessions
+from chainring.recovery.service import get_readiness
 from chainring.training.load import get_load_status
 from chainring.users.locking import lock_user
 from chainring.users.models import User
@@ -95,7 +96,7 @@ def _get_rider_state(user: User) -> RiderState:
     return RiderState(
         today,
         list_sessions(user.id, today - period, today + period),
-        readiness=None,
+        readiness=get_readiness(user.id, today).score,
         tsb=load_status.today.tsb if load_status else None,
     )
 
