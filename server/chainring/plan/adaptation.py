@@ -17,10 +17,11 @@ from chainring.plan.adaptation_rules import (
     ease_session,
     is_demanding,
 )
+from chainring.plan.calendar import get_calendar
 from chainring.plan.dates import ONE_DAY
 from chainring.plan.models import Proposal
 from chainring.plan.proposals import add_proposal, refresh_pending_proposals
-from chainring.plan.sessions import list_open_sessions, list_sessions
+from chainring.plan.sessions import list_open_sessions
 from chainring.recovery.service import get_readiness
 from chainring.training.load import get_load_status
 from chainring.users.locking import lock_user
@@ -84,7 +85,9 @@ def propose_time_off(
             for session in next_sessions
             if session.type == "strength" or is_demanding(session)
         ]
-    proposal = add_proposal(user, cause, title, reason, planned_changes) if planned_changes else None
+    proposal = (
+        add_proposal(user, cause, title, reason, planned_changes) if planned_changes else None
+    )
     db.session.commit()
     return proposal
 
@@ -92,10 +95,12 @@ def propose_time_off(
 def _get_rider_state(user: User) -> RiderState:
     today = user.get_today()
     period = RECENT_DAY_COUNT * ONE_DAY
+    calendar = get_calendar(user.id, today - period, today + period)
     load_status = get_load_status(user)
     return RiderState(
         today,
-        list_sessions(user.id, today - period, today + period),
+        calendar.sessions,
+        calendar.rides,
         readiness=get_readiness(user.id, today).score,
         tsb=load_status.today.tsb if load_status else None,
     )

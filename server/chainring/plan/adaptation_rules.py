@@ -10,26 +10,31 @@ from chainring.plan.changes import Change
 from chainring.plan.library import choose_workout
 from chainring.plan.models import PlannedSession, ProposalKind, SessionState
 from chainring.plan.workouts import Purpose, get_reps
+from chainring.rides.models import Ride
 from chainring.training.load_model import HOLE_TSB
 
 LOW_READINESS = 40
 RECOVERY_SPIN_S = 45 * 60
 MAX_EASY_TSS = 40
+MAX_EASY_INTENSITY_FACTOR = 0.72
+MAX_EASY_RIDE_S = 2 * 3600
 EASY_DAY_COUNT = 3
 RECENT_DAY_COUNT = 7
 
 HARD_EFFORT_RATING = 7
 BREAK_MISSED_RIDE_COUNT = 3
 RETURN_DURATION_RATIO = 0.7
+DURATION_STEP_S = 300
 RESCHEDULE_DAY_COUNT = 3
 
 
 @dataclass(frozen=True)
 class RiderState:
-    """`sessions` covers RECENT_DAY_COUNT days before and after `today`, in date order."""
+    """`sessions` and `rides` cover at least RECENT_DAY_COUNT days around `today`, in order."""
 
     today: dt.date
     sessions: Sequence[PlannedSession]
+    rides: Sequence[Ride]
     readiness: int | None
     tsb: float | None
 
@@ -97,16 +102,16 @@ def _check_fatigue(rider: RiderState) -> Suggestion | None:
 
 
 def _check_effort(rider: RiderState) -> Suggestion | None:
-    done_rides = rider.list_rides("done", -RECENT_DAY_COUNT, 0)
-    rated_rides = [ride for ride in done_rides if ride.effort_rating]
+    first_day = rider.today - dt.timedelta(days=RECENT_DAY_COUNT)
+    rated_rides = [ride for ride in rider.rides if ride.effort and ride.local_date >= first_day]
     hard_rides = _filter_hard(rider.list_rides("planned", 0, EASY_DAY_COUNT - 1))
     if not rated_rides or not hard_rides:
         return None
     last_ride = rated_rides[-1]
-    ratings = [ride.effort_rating or 0 for ride in rated_rides[-2:]]
+    ratings = [ride.effort or 0 for ride in rated_rides[-2:]]
     if len(ratings) == 2 and min(ratings) >= MAXIMAL_EFFORT_RATING:
         cause = f"You rated your last two rides {ratings[0]} and {ratings[1]} out of 10"
-    elif ratings[-1] >= HARD_EFFORT_RATING and last_ride.purpose in ("recovery", "endurance"):
+    elif ratings[-1] >= HARD_EFFORT_RATING and _is_easy_ride(last_ride):
         cause = f"You rated an easy ride {ratings[-1]} out of 10"
     else:
         return None
@@ -130,10 +135,7 @@ def _check_break(rider: RiderState) -> Suggestion | None:
         "Ease back in",
         f"You missed {len(missed_rides)} rides in the last week. Don’t try to make them up: "
         "start again with shorter ones.",
-        [
-            changes.resize_session(ride, max(round(ride.duration_s * RETURN_DURATION_RATIO / 300), 1) * 300)
-            for ride in rides
-        ],
+        [_shorten_session(ride) for ride in rides],
     )
 
 
@@ -151,7 +153,9 @@ def _check_missed_key_ride(rider: RiderState) -> Suggestion | None:
         ]
         easy_rides = rider.list_rides("planned", offset, offset)
         # A long ride or an event is a key session too, and keeps its day.
-        is_replaceable = all(0 < ride.duration_s <= 1.5 * missed_ride.duration_s for ride in easy_rides)
+        is_replaceable = all(
+            0 < ride.duration_s <= 1.5 * missed_ride.duration_s for ride in easy_rides
+        )
         is_ridden = bool(rider.list_rides("done", offset, offset))
         if is_replaceable and not is_ridden and not any(map(_is_key_ride, neighbours)):
             options.append((offset, easy_rides))
@@ -169,8 +173,18 @@ def _check_missed_key_ride(rider: RiderState) -> Suggestion | None:
     )
 
 
+def _shorten_session(session: PlannedSession) -> Change:
+    step_count = round(session.duration_s * RETURN_DURATION_RATIO / DURATION_STEP_S)
+    return changes.resize_session(session, max(step_count, 1) * DURATION_STEP_S)
+
+
 def _filter_hard(sessions: Sequence[PlannedSession]) -> list[PlannedSession]:
     return [session for session in sessions if session.workout.is_high_intensity]
+
+
+def _is_easy_ride(ride: Ride) -> bool:
+    is_gentle = (ride.intensity_factor or 0) <= MAX_EASY_INTENSITY_FACTOR
+    return is_gentle and (ride.duration_s or 0) <= MAX_EASY_RIDE_S
 
 
 def _is_key_ride(session: PlannedSession) -> bool:

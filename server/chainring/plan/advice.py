@@ -120,7 +120,7 @@ def _advise_on_estimated(execution: Execution, ratios: Sequence[float]) -> Advic
             "Estimated power was well under target, which a headwind can cause. "
             "Repeat this session, on a climb if you can.",
         )
-    fade = 1 - ratios[-1] / earlier_ratio
+    fade = 1 - ratios[-1] / earlier_ratio if earlier_ratio else 0
     if fade > HIT_TOLERANCE:
         summary = f"By estimated power, your last rep was {fade:.0%} down on the early ones."
         if fade > MAX_ESTIMATED_FADE:

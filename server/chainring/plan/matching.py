@@ -36,7 +36,6 @@ def match_rides(user_id: UUID, day: dt.date) -> None:
         if session.ride_id != ride_ids.get(session.id):
             session.ride_id = ride_ids.get(session.id)
             session.marked_state = "planned"
-            session.effort_rating = None
 
 
 def _can_match(session: PlannedSession, ride: Ride) -> bool:

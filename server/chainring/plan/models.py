@@ -31,7 +31,6 @@ class PlannedSession(Base):
     ride_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("rides.id", ondelete="SET NULL"), index=True
     )
-    effort_rating: Mapped[int | None]
 
     # The fields of Workout.
     type: Mapped[SessionType] = mapped_column(Text)
@@ -54,7 +53,9 @@ class PlannedSession(Base):
 
     @property
     def workout(self) -> Workout:
-        return Workout.from_json({field.name: getattr(self, field.name) for field in fields(Workout)})
+        return Workout.from_json(
+            {field.name: getattr(self, field.name) for field in fields(Workout)}
+        )
 
     @workout.setter
     def workout(self, workout: Workout) -> None:

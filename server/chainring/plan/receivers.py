@@ -1,4 +1,4 @@
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from chainring.database import db
 from chainring.plan.matching import match_rides
@@ -7,7 +7,7 @@ from chainring.plan.reports import store_report
 from chainring.plan.sessions import announce_change
 from chainring.rides.metrics import RideStreams
 from chainring.rides.models import Ride
-from chainring.rides.signals import ride_analyzed, ride_deleted, ride_deleting
+from chainring.rides.signals import ride_analyzed, ride_deleted
 from chainring.users.models import User
 
 
@@ -27,14 +27,8 @@ def complete_session(ride: Ride, *, user: User, streams: RideStreams) -> None:
     announce_change(user, dates)
 
 
-@ride_deleting.connect
-def reopen_session(ride: Ride, *, user: User) -> None:
-    db.session.execute(
-        update(PlannedSession).filter_by(ride_id=ride.id).values(ride_id=None, effort_rating=None)
-    )
-
-
 @ride_deleted.connect
 def match_remaining_rides(ride: Ride, *, user: User) -> None:
+    """The foreign key has already reopened the ride's session."""
     match_rides(user.id, ride.local_date)
     announce_change(user, {ride.local_date})

@@ -68,7 +68,7 @@ def get_ride_report(user_id: UUID, ride_id: UUID) -> RideReport:
         report.purpose,
         is_power_measured=ride.power_source == "measured",
         max_hr=ride.rider_max_hr,
-        effort_rating=session.effort_rating if session else None,
+        effort_rating=ride.effort,
     )
     return RideReport(session, reps, report.samples, get_advice(execution))
 

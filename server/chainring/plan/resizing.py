@@ -73,7 +73,9 @@ def _shorten(intervals: Sequence[Interval], duration_s: int) -> list[Interval]:
     warmup, cooldown = intervals[:first_index], intervals[last_index + 1 :]
     if sum_duration_s(warmup) > MIN_WARMUP_S:
         warmup = _scale(warmup, MIN_WARMUP_S)
-    cooldown = [replace(last, duration_s=min(last.duration_s, MIN_EASY_S)) for last in cooldown[-1:]]
+    cooldown = [
+        replace(last, duration_s=min(last.duration_s, MIN_EASY_S)) for last in cooldown[-1:]
+    ]
 
     for end_index in reversed(rep_indices):
         main_set = intervals[first_index : end_index + 1]
@@ -81,7 +83,9 @@ def _shorten(intervals: Sequence[Interval], duration_s: int) -> list[Interval]:
         spare_s = duration_s - sum_duration_s(shortened)
         if spare_s >= 0:
             trimmed_s = sum_duration_s(intervals[:first_index]) - sum_duration_s(warmup)
-            warmup = _scale(intervals[:first_index], sum_duration_s(warmup) + min(spare_s, trimmed_s))
+            warmup = _scale(
+                intervals[:first_index], sum_duration_s(warmup) + min(spare_s, trimmed_s)
+            )
             return _add_endurance([*warmup, *main_set, *cooldown], duration_s)
     return _scale(shortened, duration_s)
 

@@ -19,7 +19,6 @@ from chainring.plan.schemas.proposals import (
 from chainring.plan.schemas.reports import IntervalReportSchema
 from chainring.plan.schemas.sessions import (
     CalendarSchema,
-    EffortRatingSchema,
     LibrarySchema,
     PlannedSessionInputSchema,
     PlannedSessionPageSchema,
@@ -52,14 +51,6 @@ def get_session(id: UUID) -> PlannedSession:
 def save_session(snapshot: SessionSnapshot, id: UUID) -> PlannedSession:
     """Create or replace a session. 409 `session_completed`."""
     return sessions.save_session(get_current_user().id, id, snapshot)
-
-
-@blueprint.patch("/planned-sessions/<uuid:id>")
-@blueprint.arguments(EffortRatingSchema)
-@blueprint.response(200, PlannedSessionSchema)
-def rate_effort(rating: dict[str, Any], id: UUID) -> PlannedSession:
-    """Rate how hard a session felt, from 1 to 10."""
-    return sessions.rate_effort(get_current_user().id, id, **rating)
 
 
 @blueprint.delete("/planned-sessions/<uuid:id>")

@@ -79,19 +79,10 @@ def save_session(user_id: UUID, session_id: UUID, snapshot: SessionSnapshot) -> 
     session = find_session(user_id, session_id)
     if session is not None and session.ride_id is not None:
         _ensure_same_ride(session, snapshot)
-    before = session and SessionSnapshot.from_session(session)
+    before = SessionSnapshot.from_session(session) if session else None
     apply_changes(user, [Change(session_id, before, snapshot)])
     db.session.commit()
     return get_session(user_id, session_id)
-
-
-def rate_effort(user_id: UUID, session_id: UUID, effort_rating: int | None) -> PlannedSession:
-    user = lock_user(user_id)
-    session = get_session(user_id, session_id)
-    session.effort_rating = effort_rating
-    announce_change(user, {session.date})
-    db.session.commit()
-    return session
 
 
 def delete_session(user_id: UUID, session_id: UUID) -> None:

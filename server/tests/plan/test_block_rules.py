@@ -125,7 +125,9 @@ def test_taper_lasts_up_to_two_weeks(blocks):
 def test_taper_cuts_volume_by_41_to_60_percent(blocks):
     for block in blocks:
         peak_sessions = find_peak_week(block).sessions
-        peak_s = {s.date.weekday(): s.workout.duration_s for s in peak_sessions if s.workout.intervals}
+        peak_s = {
+            s.date.weekday(): s.workout.duration_s for s in peak_sessions if s.workout.intervals
+        }
         for week in (week for week in block.weeks if week.phase == "taper"):
             dates = {day.date for day in week.days} - {block.request.event_date}
             usual_s = sum(peak_s.get(date.weekday(), 0) for date in dates)

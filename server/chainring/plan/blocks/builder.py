@@ -78,7 +78,9 @@ def build_block(request: BlockRequest, start: StartingPoint) -> Block:
             purposes = KEY_PURPOSES[request.goal][index >= len(phases) / 2]
             key_rides = [(purpose, max(levels[purpose], 1)) for purpose in purposes]
             max_min = int(request.weekly_hours * 60) - _sum_minutes(routines)
-            rides = peak_rides = _plan_build_week(ranked_days, key_rides, max_min, load)
+            first_weekday = max(monday, start.date).weekday()
+            rides = _plan_build_week(ranked_days, key_rides, max_min, load, first_weekday)
+            peak_rides = rides
             for purpose, level in key_rides:
                 levels[purpose] = level + 1
         elif phase == "recovery":
@@ -119,6 +121,7 @@ def _plan_build_week(
     key_rides: Sequence[tuple[Purpose, int]],
     max_min: int,
     load: Load,
+    first_weekday: int,
 ) -> RidesByWeekday:
     """Use the least riding time that reaches TARGET_CTL_PER_WEEK, or else all of `max_min`."""
 
@@ -126,8 +129,12 @@ def _plan_build_week(
         return _limit_fatigue(_choose_rides(ranked_days, total_min, key_rides), load)
 
     def calculate_ctl_gain(total_min: int) -> float:
-        days = project_load(load, dt.date.min, _list_daily_tss(plan_rides(total_min), range(7)))
-        return days[-1].ctl - load.ctl
+        # A week that starts late can gain more than the whole one, by omitting rest days.
+        daily_tss = _list_daily_tss(plan_rides(total_min), range(7))
+        projections = (
+            project_load(load, dt.date.min, daily_tss[day:]) for day in {0, first_weekday}
+        )
+        return max(days[-1].ctl for days in projections) - load.ctl
 
     totals_min = range(MIN_RIDE_MIN, max_min + 1, STEP_MIN)
     index = bisect_left(totals_min, TARGET_CTL_PER_WEEK, key=calculate_ctl_gain)
@@ -223,7 +230,7 @@ def _schedule_week(
     routine_days = _rank_routine_days(request.weekdays.intersection(training_days), rides)
     for index, routine in enumerate(reversed(routines) if routine_days else []):
         sessions.append(BlockSession(dates[routine_days[index % len(routine_days)]], routine))
-    if event_date in dates.values():
+    if event_date is not None and event_date in dates.values():
         sessions.append(BlockSession(event_date, EVENT))
     sessions.sort(key=lambda session: session.date)
     days = project_load(load, dates[weekdays[0]], _list_daily_tss(rides, weekdays))

@@ -31,7 +31,9 @@ MAX_PERIOD_DAY_COUNT = 366
 
 
 class IntervalInputSchema(Schema):
-    duration_s = fields.Integer(required=True, strict=True, validate=require_range(5, MAX_DURATION_S))
+    duration_s = fields.Integer(
+        required=True, strict=True, validate=require_range(5, MAX_DURATION_S)
+    )
     target_pct_ftp = fields.Float(required=True, validate=require_range(20, 400))
     kind = Choice(IntervalKind, metadata={"description": "By default, work above 75% of FTP."})
 
@@ -73,7 +75,6 @@ class PlannedSessionSchema(WorkoutSchema):
     date = LocalDate(required=True)
     state = Choice(SessionState, required=True)
     ride_id = fields.UUID(required=True, allow_none=True)
-    effort_rating = fields.Integer(required=True, allow_none=True)
 
 
 class PlannedSessionInputSchema(Schema):
@@ -142,12 +143,6 @@ def _link_to_library(workout: Workout, workout_key: str | None) -> Workout:
     ):
         return workout
     return replace(workout, workout_key=workout_key, purpose=entry.workout.purpose)
-
-
-class EffortRatingSchema(Schema):
-    effort_rating = fields.Integer(
-        required=True, allow_none=True, strict=True, validate=require_range(1, 10)
-    )
 
 
 class PlanPeriodSchema(Schema):
