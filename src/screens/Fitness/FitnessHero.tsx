@@ -46,8 +46,9 @@ export function FitnessHero({status, days}: FitnessHeroProps): ReactElement {
         </Row>
         <Text align="center">{status.summary}</Text>
         <Text variant="caption" color="textMuted" align="center">
-          Fitness {formatSigned(status.ctlChangePerWeek, 1)} in 7 days ·{' '}
-          {formatNumber(maintenanceTss)} TSS a week holds it
+          Fitness {formatSigned(status.ctlChangePerWeek, 1)} in the last 7 days.
+          {'\n'}
+          {formatNumber(maintenanceTss)} TSS a week keeps it level.
         </Text>
       </Column>
     </RingHero>

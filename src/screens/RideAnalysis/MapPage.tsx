@@ -47,6 +47,9 @@ const useStyles = createStyles(({colors}) => ({
   map: {marginBottom: -radii.card},
   panel: {
     flex: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surface,

@@ -35,18 +35,10 @@ export function DetailsCard({ride}: {ride: Ride}): ReactElement | null {
           unit="kJ"
         />
         {ride.avgHr !== null && (
-          <Stat
-            label="Avg heart rate"
-            value={formatNumber(ride.avgHr)}
-            unit="bpm"
-          />
+          <Stat label="Avg HR" value={formatNumber(ride.avgHr)} unit="bpm" />
         )}
         {ride.maxHr !== null && (
-          <Stat
-            label="Max heart rate"
-            value={formatNumber(ride.maxHr)}
-            unit="bpm"
-          />
+          <Stat label="Max HR" value={formatNumber(ride.maxHr)} unit="bpm" />
         )}
         {ride.avgCadence !== null && (
           <Stat

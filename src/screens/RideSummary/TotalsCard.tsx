@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {Card, Explainable, Row, Stat, StatGrid, Text} from '../../components';
 import {useUnits} from '../../hooks/useUnits';
 import type {Ride, SyncState} from '../../services/rides.api';
-import {sizes, spacing} from '../../theme';
+import {createStyles, sizes, spacing} from '../../theme';
 import {
   formatDayAndTime,
   formatNumber,
@@ -15,11 +14,12 @@ import {RideStatusPill} from '../History/RideStatusPill';
 import {RideProblemBanner} from './RideProblemBanner';
 
 export function TotalsCard({ride}: {ride: Ride & SyncState}): ReactElement {
+  const styles = useStyles();
   const units = useUnits();
   const caption = `${formatDayAndTime(new Date(ride.start))} · ${ride.powerSource} power`;
   return (
-    <Card>
-      <Row gap="none" justify="space-between" style={styles.header}>
+    <Card style={styles.card}>
+      <Row gap="sm" justify="space-between" style={styles.header}>
         <Explainable
           label={caption}
           term={ride.powerSource === 'estimated' ? 'estimatedPower' : undefined}
@@ -65,11 +65,13 @@ export function TotalsCard({ride}: {ride: Ride & SyncState}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  header: {flexWrap: 'wrap', marginTop: -spacing.sm, marginBottom: -spacing.sm},
+const useStyles = createStyles(({colors}) => ({
+  // The dark map has nearly the colour of the card.
+  card: {borderWidth: 1, borderColor: colors.border},
+  header: {marginVertical: -spacing.sm},
   caption: {
     minHeight: sizes.touchTarget,
     flexShrink: 1,
     justifyContent: 'center',
   },
-});
+}));
