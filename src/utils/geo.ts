@@ -82,6 +82,10 @@ export function calculateBounds(positions: readonly LatLon[]): Bounds | null {
   return bounds;
 }
 
+export function getBoundsCenter([west, south, east, north]: Bounds): LatLon {
+  return {lat: (south + north) / 2, lon: (west + east) / 2};
+}
+
 export function isInBounds(
   {lat, lon}: LatLon,
   [west, south, east, north]: Bounds,

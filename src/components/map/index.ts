@@ -3,6 +3,8 @@ export {BUNDLED_REGION_BOUNDS, createFitCamera, resolveInsets} from './camera';
 export {MapButton} from './MapButton';
 export {LAYER_SLOTS} from './mapStyle';
 export * from './overlays';
+export {TEXT_FONT} from './styleExpressions';
+export type {MapPalette} from './mapPalette';
 export {RideMap} from './RideMap';
 export {RouteThumbnail} from './RouteThumbnail';
 export {DownloadedTilesContext, useMapPalette} from './useMapStyle';

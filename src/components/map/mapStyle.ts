@@ -7,11 +7,13 @@ import {interpolateByZoom} from './styleExpressions';
 
 /** Invisible layers that fix the order of overlays, whenever these are added. */
 export const LAYER_SLOTS = {
-  /** Above the roads: planned routes and heat maps. */
+  /** Above the roads: heat maps. */
   belowTrack: 'slot-below-track',
   /** Below the labels: the recorded track. */
   trackCasing: 'slot-track-casing',
   track: 'slot-track',
+  /** Above the track, so that the way back along a ridden road is visible. */
+  route: 'slot-route',
   /** Above the labels, and below the rider. */
   markers: 'slot-markers',
 };
@@ -51,6 +53,7 @@ export function createMapStyle(
       createSlot(LAYER_SLOTS.belowTrack),
       createSlot(LAYER_SLOTS.trackCasing),
       createSlot(LAYER_SLOTS.track),
+      createSlot(LAYER_SLOTS.route),
       ...repeatForRegions(createLabelLayers(palette)),
       createSlot(LAYER_SLOTS.markers),
     ],

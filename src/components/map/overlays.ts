@@ -1,8 +1,8 @@
 import type {Feature, Point, Position} from 'geojson';
-import type {LatLon, MapOverlay} from '../../platform/map';
+import type {LatLon, MapOverlay, OverlayLayer} from '../../platform/map';
 import type {MapPalette} from './mapPalette';
 import {LAYER_SLOTS} from './mapStyle';
-import {interpolateByZoom, ROUND_LINE} from './styleExpressions';
+import {interpolateByZoom, ROUND_LINE, TEXT_FONT} from './styleExpressions';
 
 export type Segments = readonly (readonly LatLon[])[];
 
@@ -21,14 +21,11 @@ export function createPointFeature(
   };
 }
 
-/** Draws a recorded track, or a planned route below it. */
 export function createLineOverlay(
   id: string,
   segments: Segments,
   palette: MapPalette,
-  kind: 'track' | 'route' = 'track',
 ): MapOverlay {
-  const isTrack = kind === 'track';
   return {
     id,
     data: {
@@ -48,7 +45,7 @@ export function createLineOverlay(
       {
         id: `${id}-casing`,
         type: 'line',
-        beforeId: isTrack ? LAYER_SLOTS.trackCasing : LAYER_SLOTS.belowTrack,
+        beforeId: LAYER_SLOTS.trackCasing,
         layout: ROUND_LINE,
         paint: {
           'line-color': palette.trackCasing,
@@ -58,14 +55,48 @@ export function createLineOverlay(
       {
         id: `${id}-line`,
         type: 'line',
-        beforeId: isTrack ? LAYER_SLOTS.track : LAYER_SLOTS.belowTrack,
+        beforeId: LAYER_SLOTS.track,
         layout: ROUND_LINE,
         paint: {
-          'line-color': palette[kind],
+          'line-color': palette.track,
           'line-width': interpolateByZoom([10, 3.5], [16, 6]),
         },
       },
     ],
+  };
+}
+
+/** Draws a planned route, with chevrons in its direction. */
+export function createRouteOverlay(
+  positions: readonly LatLon[],
+  palette: MapPalette,
+): MapOverlay {
+  const line = createLineOverlay('route', [positions], {
+    ...palette,
+    track: palette.route,
+  });
+  const chevrons: OverlayLayer = {
+    id: 'route-direction',
+    type: 'symbol',
+    layout: {
+      'symbol-placement': 'line',
+      'symbol-spacing': 70,
+      'text-field': '›',
+      'text-font': TEXT_FONT,
+      'text-size': interpolateByZoom([10, 13], [16, 20]),
+      'text-offset': [0, -0.1],
+      'text-keep-upright': false,
+      'text-allow-overlap': true,
+      'text-ignore-placement': true,
+    },
+    paint: {'text-color': palette.trackCasing},
+  };
+  return {
+    ...line,
+    layers: [...line.layers, chevrons].map(layer => ({
+      ...layer,
+      beforeId: LAYER_SLOTS.route,
+    })),
   };
 }
 

@@ -1,5 +1,9 @@
 import type {LatLon} from '../../platform/map';
-import {calculateBounds, calculateOffsetM} from '../../utils/geo';
+import {
+  calculateBounds,
+  calculateOffsetM,
+  getBoundsCenter,
+} from '../../utils/geo';
 
 const MIN_STEP = 0.75;
 
@@ -13,8 +17,8 @@ export function createThumbnailPath(
   if (bounds === null) {
     return '';
   }
-  const [west, south, east, north] = bounds;
-  const center = {lat: (south + north) / 2, lon: (west + east) / 2};
+  const [, , east, north] = bounds;
+  const center = getBoundsCenter(bounds);
   const corner = calculateOffsetM(center, {lat: north, lon: east});
   const scale = (size / 2 - margin) / Math.max(corner.eastM, corner.northM, 1);
   let path = '';

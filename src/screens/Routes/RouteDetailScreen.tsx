@@ -1,0 +1,131 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {
+  Button,
+  Card,
+  HEADER_OVERLAP,
+  QueryView,
+  ScreenLayout,
+} from '../../components';
+import {
+  BaseMap,
+  createEndpointOverlay,
+  createFitCamera,
+  createRiderOverlay,
+  createRouteOverlay,
+  resolveInsets,
+  useMapPalette,
+} from '../../components/map';
+import {useAppServices} from '../../core/AppServicesContext';
+import {createRouteLine, getPointAt} from '../../recording/guidance/routeLine';
+import {type Route, useSavedRoute} from '../../services/routes.api';
+import {spacing} from '../../theme';
+import {decodePolyline} from '../../utils/geo';
+import {ElevationCard} from './ElevationCard';
+import {RegionOffer} from './offlineMaps/RegionOffer';
+import {RouteMenu} from './RouteMenu';
+import {RouteStats} from './RouteStats';
+import {TurnsCard} from './TurnsCard';
+import type {RoutesScreenProps} from './types';
+
+const MAP_HEIGHT = 340;
+const CARD_OVERLAP = 40;
+const MAP_INSETS = resolveInsets({top: HEADER_OVERLAP, bottom: CARD_OVERLAP});
+
+function RouteCards({route}: {route: Route}): ReactElement {
+  const palette = useMapPalette();
+  const [cursorM, setCursorM] = useState<number | null>(null);
+  const line = useMemo(
+    () => createRouteLine(decodePolyline(route.polyline)),
+    [route.polyline],
+  );
+  const camera = useMemo(
+    () => createFitCamera(line.positions, MAP_INSETS),
+    [line],
+  );
+  const overlays = useMemo(
+    () => [
+      createRouteOverlay(line.positions, palette),
+      createEndpointOverlay([line.positions], palette),
+    ],
+    [line, palette],
+  );
+  const cursorOverlays =
+    cursorM === null
+      ? []
+      : [createRiderOverlay(getPointAt(line, cursorM), palette)];
+  return (
+    <>
+      <BaseMap
+        accessibilityLabel="Map of the route"
+        camera={camera}
+        overlays={[...overlays, ...cursorOverlays]}
+        isInteractive={false}
+        bottomInset={CARD_OVERLAP}
+        style={styles.map}
+      />
+      <Card>
+        <RouteStats route={route} />
+        <RegionOffer position={getPointAt(line, 0)} />
+      </Card>
+      {route.elevation && (
+        <ElevationCard
+          altitudesM={route.elevation.altitudesM}
+          lengthM={route.distanceM}
+          onCursorChange={setCursorM}
+        />
+      )}
+      <TurnsCard route={route} />
+    </>
+  );
+}
+
+function StartButton({route}: {route: Route}): ReactElement {
+  const navigation = useNavigation();
+  const {guidance} = useAppServices();
+  return (
+    <Button
+      icon="navigation-variant"
+      label="Ride this route"
+      onPress={() => {
+        guidance.setRoute(route);
+        navigation.navigate('Recorder', undefined, {pop: true, merge: true});
+      }}
+    />
+  );
+}
+
+export function RouteDetailScreen({
+  route: {params},
+  navigation,
+}: RoutesScreenProps<'RouteDetail'>): ReactElement {
+  const query = useSavedRoute(params.routeId);
+  const route = query.data;
+  return (
+    <ScreenLayout
+      title={route?.name ?? 'Route'}
+      hasGradient={!route}
+      onRefresh={query.refetch}
+      actions={
+        route && (
+          <RouteMenu
+            route={route}
+            onEdit={() => navigation.navigate('RoutePlanner', params)}
+          />
+        )
+      }
+      footer={route && <StartButton route={route} />}>
+      <QueryView query={query}>{data => <RouteCards route={data} />}</QueryView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: {
+    height: MAP_HEIGHT,
+    marginTop: -HEADER_OVERLAP - spacing.md,
+    marginHorizontal: -spacing.md,
+    marginBottom: -CARD_OVERLAP - spacing.md,
+  },
+});
