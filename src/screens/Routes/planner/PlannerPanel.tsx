@@ -62,7 +62,7 @@ function PlanSummary({planner}: {planner: Planner}): ReactElement {
     );
   }
   if (!draft) {
-    return <SkeletonLines lineCount={2} />;
+    return <SkeletonLines />;
   }
   return (
     <View
