@@ -21,10 +21,12 @@ export function createPointFeature(
   };
 }
 
+/** `slot` is one of `LAYER_SLOTS`. By default, lines merge with the track where they meet it. */
 export function createLineOverlay(
   id: string,
   segments: Segments,
   palette: MapPalette,
+  slot?: string,
 ): MapOverlay {
   return {
     id,
@@ -45,7 +47,7 @@ export function createLineOverlay(
       {
         id: `${id}-casing`,
         type: 'line',
-        beforeId: LAYER_SLOTS.trackCasing,
+        beforeId: slot ?? LAYER_SLOTS.trackCasing,
         layout: ROUND_LINE,
         paint: {
           'line-color': palette.trackCasing,
@@ -55,7 +57,7 @@ export function createLineOverlay(
       {
         id: `${id}-line`,
         type: 'line',
-        beforeId: LAYER_SLOTS.track,
+        beforeId: slot ?? LAYER_SLOTS.track,
         layout: ROUND_LINE,
         paint: {
           'line-color': palette.track,
