@@ -14,7 +14,6 @@ export type ImportListItem = Schemas['ImportListItem'];
 export type ImportResult = Schemas['ImportResult'];
 
 const POLL_INTERVAL_MS = 2000;
-const DETAIL_GC_TIME_MS = 60_000;
 
 const importKeys = {
   list: [IMPORTS_QUERY_KEY, 'list'],
@@ -61,8 +60,8 @@ export function useImport(importId: string): UseQueryResult<ImportDetail> {
     queryKey: importKeys.detail(importId),
     queryFn: () =>
       getData(api.GET('/rides/imports/{id}', {params: {path: {id: importId}}})),
-    gcTime: DETAIL_GC_TIME_MS,
-    staleTime: 0,
+    // An archive's results would crowd rides out of the offline cache.
+    gcTime: 0,
     refetchInterval: ({state}) =>
       state.data && isPending(state.data) ? POLL_INTERVAL_MS : false,
   });

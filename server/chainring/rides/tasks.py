@@ -37,6 +37,7 @@ def analyze_ride(user_id: UUID, ride_id: UUID) -> None:
     if ride.analysis_state != "pending":
         return
 
+    had_figures = ride.duration_s is not None
     try:
         with db.session.begin_nested():
             update_figures(user, ride)
@@ -45,7 +46,9 @@ def analyze_ride(user_id: UUID, ride_id: UUID) -> None:
     except Exception:
         logger.exception("Analysis of ride %s failed", ride_id)
         ride.analysis_state = "failed"
-    invalidate_ride(ride)
+    # An FTP change can have thousands of rides analysed again. Only the last one sends an event.
+    if not (had_figures and _has_pending_reanalysis(user_id)):
+        invalidate_ride(ride)
     db.session.commit()
 
 
@@ -72,3 +75,12 @@ def requeue_pending_rides() -> None:
 
 
 schedule_periodic_task(requeue_pending_rides, timedelta(minutes=1))
+
+
+def _has_pending_reanalysis(user_id: UUID) -> bool:
+    pending_rides = (
+        select(Ride.id)
+        .filter_by(user_id=user_id, state="saved", analysis_state="pending")
+        .where(Ride.duration_s.is_not(None))
+    )
+    return bool(db.session.scalar(select(pending_rides.exists())))

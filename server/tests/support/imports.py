@@ -1,12 +1,12 @@
 """Builds and uploads imports."""
 
 from io import BytesIO
-from zipfile import ZipFile
+from zipfile import ZIP_DEFLATED, ZipFile
 
 
-def create_zip(files):
+def create_zip(files, compression=ZIP_DEFLATED):
     output = BytesIO()
-    with ZipFile(output, "w") as archive:
+    with ZipFile(output, "w", compression) as archive:
         for filename, data in files.items():
             archive.writestr(filename, data)
     return output.getvalue()

@@ -1,5 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {Column, RingHero, Text} from '../../components';
+import {Button, Column, RingHero, Text} from '../../components';
 import type {ImportDetail} from '../../services/imports.api';
 import {formatNumber} from '../../utils/format';
 import {STOPPED_TEXT} from './importText';
@@ -19,6 +20,7 @@ export function ImportHero({
   rideImport,
   children,
 }: ImportHeroProps): ReactElement {
+  const navigation = useNavigation();
   const {filename, state, progress, importedCount} = rideImport;
   return (
     <RingHero
@@ -45,6 +47,14 @@ export function ImportHero({
           {STATE_TEXT[state]}
         </Text>
       </Column>
+      {state === 'complete' && importedCount > 0 && (
+        <Button
+          label="See your fitness"
+          icon="chart-line"
+          variant="secondary"
+          onPress={() => navigation.navigate('Fitness')}
+        />
+      )}
       {children}
     </RingHero>
   );

@@ -33,7 +33,7 @@ function Introduction(): ReactElement {
       <EmptyState
         icon="history"
         title="Bring your rides with you"
-        message="See your real fitness, records and heat map from day one. No ride is ever added twice."
+        message="See your real fitness, records and heat map from day one. Rides that are already here won’t be added twice."
       />
       <Card title={GUIDE_TITLE}>
         <SourceGuide />
