@@ -10,6 +10,7 @@ import {AppServicesContext} from './core/AppServicesContext';
 import type {AppServices} from './core/createAppServices';
 import {usePreferences} from './hooks/usePreferences';
 import {PlatformContext} from './platform/PlatformContext';
+import {DownloadedTilesProvider} from './screens/Routes/offlineMaps/DownloadedTilesProvider';
 import {darkTheme, lightColors, lightTheme, ThemeContext} from './theme';
 
 function ThemeProvider({children}: {children: ReactNode}): ReactElement {
@@ -39,7 +40,9 @@ export function AppProviders({
               <StoreProvider store={services.store}>
                 <PersistGate persistor={services.persistor}>
                   <ThemeProvider>
-                    {children}
+                    <DownloadedTilesProvider>
+                      {children}
+                    </DownloadedTilesProvider>
                     <ToastHost />
                   </ThemeProvider>
                 </PersistGate>

@@ -3,9 +3,10 @@ import {type Account, signIn} from '../stack/signIn';
 import {DEMO_EMAIL} from './demoAccount';
 import {seedProfile} from './profile';
 import {seedRides} from './rides';
+import {seedRoutes} from './routes';
 
 /** Each step uses only the public API, and adds only what the account lacks. */
-const SEED_STEPS = [seedProfile, seedRides];
+const SEED_STEPS = [seedProfile, seedRides, seedRoutes];
 
 export async function seedDemoAccount(
   urls: BackendUrls,

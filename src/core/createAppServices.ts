@@ -16,10 +16,14 @@ import {
   type AccountServices,
   createAccountServices,
 } from './createAccountServices';
+import {
+  createRoutingServices,
+  type RoutingServices,
+} from './createRoutingServices';
 import {type AppStore, createStore} from './store';
 
 /** The objects that outlive every screen. */
-export interface AppServices extends AccountServices {
+export interface AppServices extends AccountServices, RoutingServices {
   apiBaseUrl: string;
   importUploader: ImportUploader;
   persistor: Persistor;
@@ -63,8 +67,17 @@ export function createAppServices({
     store,
     onRideFinished: ride => saveFinishedRide(uploadQueue, ride),
   });
+  const routing = createRoutingServices({
+    ...account,
+    apiBaseUrl,
+    platform,
+    recorder,
+    store,
+  });
   const stopFunctions = [
     importUploader.stop,
+    routing.guidance.dispose,
+    routing.tilePacks.dispose,
     recorder.dispose,
     uploadQueue.start(),
     startLiveUpdates({apiBaseUrl, queryClient, session}),
@@ -72,6 +85,7 @@ export function createAppServices({
 
   return {
     ...account,
+    ...routing,
     apiBaseUrl,
     importUploader,
     persistor,

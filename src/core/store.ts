@@ -11,6 +11,7 @@ import {
   persistStore,
 } from 'redux-persist';
 import type {KeyValueStorage} from '../platform/storage';
+import {guidanceReducer} from '../recording/guidance/guidanceSlice';
 import {recordingReducer} from '../recording/recordingSlice';
 import {uploadsReducer} from '../services/uploads/uploadsSlice';
 import {preferencesReducer} from './preferencesSlice';
@@ -22,6 +23,7 @@ const STATE_VERSION = 1;
 const MIGRATIONS: MigrationManifest = {};
 
 const rootReducer = combineReducers({
+  guidance: guidanceReducer,
   preferences: preferencesReducer,
   recording: recordingReducer,
   uploads: uploadsReducer,

@@ -16,6 +16,7 @@ import {RecorderScreen} from '../screens/Recorder/RecorderScreen';
 import {RideAnalysisScreen} from '../screens/RideAnalysis/RideAnalysisScreen';
 import {RideTrimScreen} from '../screens/RideAnalysis/RideTrimScreen';
 import {RideSummaryScreen} from '../screens/RideSummary/RideSummaryScreen';
+import {RoutesStack} from '../screens/Routes/RoutesStack';
 import {SettingsStack} from '../screens/Settings/SettingsStack';
 import {SignInScreen} from '../screens/SignIn/SignInScreen';
 import {useUser} from '../services/users.api';
@@ -31,6 +32,7 @@ const RIDER_SCREENS = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="Recorder" component={RecorderScreen} />
+    <Stack.Screen name="Routes" component={RoutesStack} />
     <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
     <Stack.Screen name="RideAnalysis" component={RideAnalysisScreen} />
     <Stack.Screen name="RideTrim" component={RideTrimScreen} />

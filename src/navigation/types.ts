@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {RideOptions} from '../recording/pointLog';
+import type {RoutesStackParams} from '../screens/Routes/types';
 
 export type TodayStackParams = {
   Today: undefined;
@@ -19,6 +20,7 @@ export type RootStackParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Recorder: RideOptions | undefined;
+  Routes: NavigatorScreenParams<RoutesStackParams> | undefined;
   RideSummary: {rideId: string};
   RideAnalysis: {rideId: string};
   RideTrim: {rideId: string};

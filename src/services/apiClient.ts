@@ -48,7 +48,9 @@ export function createTimeoutFetch(
   };
 }
 
-async function parseErrorResponse(response: Response): Promise<ApiError> {
+export async function parseErrorResponse(
+  response: Response,
+): Promise<ApiError> {
   // A proxy's error page is not JSON.
   const body = await response.json().catch(() => null);
   return new ApiError({

@@ -22,12 +22,20 @@ export function HistoryScreen(): ReactElement {
       hasBackButton={false}
       isScrollable={false}
       actions={
-        <IconButton
-          icon="chart-line"
-          label="Fitness"
-          variant="header"
-          onPress={() => navigation.navigate('Fitness')}
-        />
+        <>
+          <IconButton
+            icon="map-marker-path"
+            label="Routes"
+            variant="header"
+            onPress={() => navigation.navigate('Routes')}
+          />
+          <IconButton
+            icon="chart-line"
+            label="Fitness"
+            variant="header"
+            onPress={() => navigation.navigate('Fitness')}
+          />
+        </>
       }>
       <TabView
         header={

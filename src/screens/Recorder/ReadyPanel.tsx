@@ -6,6 +6,7 @@ import type {RiderProfile} from '../../recording/metrics';
 import type {RideOptions} from '../../recording/pointLog';
 import {type User, useUser} from '../../services/users.api';
 import {formatQuantity} from '../../utils/format';
+import {RouteChoiceRow} from '../Routes/guidance/RouteChoiceRow';
 import {RecorderPanel} from './RecorderPanel';
 import {RecordingSettings} from './RecordingSettings';
 import {GPS_DESCRIPTIONS} from './statusText';
@@ -82,6 +83,7 @@ export function ReadyPanel({
     <RecorderPanel controls={<StartButton options={options} />}>
       <GpsStatus />
       <Divider />
+      <RouteChoiceRow />
       <RecordingSettings />
       {isBatteryRestricted && (
         <Banner

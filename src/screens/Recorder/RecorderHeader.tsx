@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {HeaderBar, IconButton, Pill, Row, Text} from '../../components';
 import {spacing} from '../../theme';
+import {TurnBanner} from '../Routes/guidance/TurnBanner';
+import {useGuidance} from '../Routes/guidance/useGuidance';
 import {GPS_DESCRIPTIONS, RIDE_STATUS_LABELS} from './statusText';
 import {useRecorder} from './useRecorder';
 
@@ -30,6 +32,11 @@ function StatusTitle(): ReactElement {
 /** Going back leaves the ride recording. */
 export function RecorderHeader(): ReactElement {
   const navigation = useNavigation();
+  const guidance = useGuidance();
+  const status = useRecorder(({ride}) => ride?.status);
+  if (guidance && (status === 'recording' || status === 'autoPaused')) {
+    return <TurnBanner snapshot={guidance} />;
+  }
   return (
     <HeaderBar>
       <Row gap="none" style={styles.row}>

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {HEADER_OVERLAP} from '../../components';
 import {useAppServices} from '../../core/AppServicesContext';
 import {createStyles, spacing} from '../../theme';
+import {RiderRegionOffer} from '../Routes/guidance/RiderRegionOffer';
 import {LapCard} from './LapCard';
 import {RecorderHeader} from './RecorderHeader';
 import {RecorderMap} from './RecorderMap';
@@ -33,6 +34,7 @@ export function RecorderLayout({
         <RecorderMap />
         <View style={styles.notices}>
           <RideNotice />
+          <RiderRegionOffer />
           <LapCard />
         </View>
       </View>

@@ -8,7 +8,11 @@ import {
   StatGrid,
 } from '../../components';
 import {findNearestIndex, Legend, Sparkline} from '../../components/charts';
-import {createLineOverlay, useMapPalette} from '../../components/map';
+import {
+  createLineOverlay,
+  LAYER_SLOTS,
+  useMapPalette,
+} from '../../components/map';
 import {useUnits} from '../../hooks/useUnits';
 import {getErrorText} from '../../services/apiError';
 import {useTrimRide} from '../../services/rideActions.api';
@@ -52,8 +56,8 @@ function RideTrim({
       createLineOverlay(
         'untrimmed',
         segments,
-        {...palette, route: dataColors.grey},
-        'route',
+        {...palette, track: dataColors.grey},
+        LAYER_SLOTS.belowTrack,
       ),
     ],
     [segments, palette],

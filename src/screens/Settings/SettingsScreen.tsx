@@ -46,6 +46,12 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('RecordingSettings')}
         />
         <SettingsTile
+          icon="map-outline"
+          title="Offline maps"
+          summary="Regions to ride"
+          onPress={() => navigation.navigate('OfflineMaps')}
+        />
+        <SettingsTile
           icon="ruler"
           title="Units"
           summary={UNIT_LABELS[units]}

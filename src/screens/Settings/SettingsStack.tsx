@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {STACK_OPTIONS} from '../../navigation/stackOptions';
+import {OfflineMapsScreen} from '../Routes/offlineMaps/OfflineMapsScreen';
 import {AppearanceScreen} from './AppearanceScreen';
 import {BikeScreen} from './BikeScreen';
 import {FtpEntryScreen} from './FtpEntryScreen';
@@ -23,6 +24,7 @@ export function SettingsStack(): ReactElement {
       <Stack.Screen name="FtpEntry" component={FtpEntryScreen} />
       <Stack.Screen name="UnitSettings" component={UnitsScreen} />
       <Stack.Screen name="AppearanceSettings" component={AppearanceScreen} />
+      <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
       <Stack.Screen name="RecordingSettings" component={RecordingScreen} />
     </Stack.Navigator>
   );

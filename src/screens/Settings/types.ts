@@ -9,6 +9,7 @@ export type SettingsParamList = {
   FtpEntry: {entry: FtpEntry; isDeletable: boolean} | undefined;
   UnitSettings: undefined;
   AppearanceSettings: undefined;
+  OfflineMaps: undefined;
   RecordingSettings: undefined;
 };
 
