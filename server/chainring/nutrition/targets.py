@@ -1,0 +1,81 @@
+"""A day's target, and what was eaten against it.
+
+A target is calculated from that day's rides and sessions on each read, so it is right after any
+deletion and costs the same however long the history is.
+"""
+
+import datetime as dt
+from dataclasses import dataclass
+
+from chainring.errors import ConflictError
+from chainring.foods.types import Macros
+from chainring.nutrition import formulas
+from chainring.nutrition.meals import list_meals_between, sum_items
+from chainring.nutrition.models import Meal
+from chainring.plan.sessions import get_planned_work
+from chainring.training.totals import sum_rides
+from chainring.users import history
+from chainring.users.models import User
+
+
+@dataclass(frozen=True)
+class FuelTarget(Macros):
+    """The target, and the figures that it was calculated from."""
+
+    date: dt.date
+    weight_kg: float
+    base_kcal: int
+    carb_g_per_kg: float
+    completed_kj: int
+    completed_tss: int
+    planned_kj: int
+    planned_tss: int
+    # For the riding that is still planned; None without any.
+    ride_fuel: formulas.RideFuel | None
+
+
+@dataclass(frozen=True)
+class FuelDay:
+    date: dt.date
+    target: FuelTarget
+    eaten: Macros
+    meals: list[Meal]
+
+
+def get_fuel_target(user: User, day: dt.date) -> FuelTarget:
+    weight_kg = history.find_value(history.list_entries(user, "weight_kg"), day)
+    if weight_kg is None or user.height_cm is None or user.birth_year is None or user.sex is None:
+        raise ConflictError(
+            "profile_incomplete", "A fuel target needs weightKg, heightCm, birthYear and sex"
+        )
+    age_years = day.year - user.birth_year
+    base_kcal = round(formulas.calculate_base_kcal(weight_kg, user.height_cm, age_years, user.sex))
+    completed = sum_rides(user.id, day, day)
+    planned = get_planned_work(user, day)
+    # Rounded before they are added, so that the parts on screen add up to the target.
+    completed_kj, planned_kj = round(completed.work_kj), round(planned.work_kj)
+    tss = completed.tss + planned.tss
+    return FuelTarget(
+        **vars(formulas.calculate_macros(weight_kg, base_kcal, completed_kj + planned_kj, tss)),
+        date=day,
+        weight_kg=weight_kg,
+        base_kcal=base_kcal,
+        carb_g_per_kg=formulas.calculate_carb_g_per_kg(tss),
+        completed_kj=completed_kj,
+        completed_tss=round(completed.tss),
+        planned_kj=planned_kj,
+        planned_tss=round(planned.tss),
+        ride_fuel=formulas.calculate_ride_fuel(planned.duration_s) if planned.duration_s else None,
+    )
+
+
+def list_fuel_days(user: User, first_day: dt.date, last_day: dt.date) -> list[FuelDay]:
+    """Return both days and those between them, oldest first."""
+    meals = list_meals_between(user.id, first_day, last_day)
+    fuel_days = []
+    for day_index in range((last_day - first_day).days + 1):
+        day = first_day + dt.timedelta(days=day_index)
+        day_meals = [meal for meal in meals if meal.local_date == day]
+        eaten = sum_items(item for meal in day_meals for item in meal.items)
+        fuel_days.append(FuelDay(day, get_fuel_target(user, day), eaten, day_meals))
+    return fuel_days
