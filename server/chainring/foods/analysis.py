@@ -3,14 +3,27 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from chainring.foods.search import search_foods
-from chainring.foods.types import Analysis, ConfirmedItem, create_usual_item
+from chainring.foods.description.parser import parse_description
+from chainring.foods.ranking import Match, select_best_matches
+from chainring.foods.search import find_bundled_matches, find_product_matches, list_user_foods_with_any_term
+from chainring.foods.terms import extract_terms
+from chainring.foods.types import Analysis, ConfirmedItem
 from chainring.media.service import get_media
+
+MATCH_CANDIDATE_COUNT = 25
 
 
 def analyze_description(user_id: UUID, text: str) -> Analysis:
-    items = [create_usual_item(food, "low") for food in search_foods(user_id, text, 1)]
-    return Analysis("description", "low", items, unmatched=[] if items else [text])
+    user_foods = list_user_foods_with_any_term(user_id, extract_terms(text))
+    return parse_description(text, user_foods, _find_matches)
+
+
+def _find_matches(terms: list[str]) -> list[Match]:
+    matches = find_bundled_matches([{term: 1.0} for term in terms], MATCH_CANDIDATE_COUNT)
+    # Among so many products, one word alone matches nearly anything.
+    if not matches and len(terms) > 1:
+        matches = find_product_matches(terms)
+    return select_best_matches(matches, MATCH_CANDIDATE_COUNT)
 
 
 def analyze_photo(user_id: UUID, media_id: UUID) -> Analysis:

@@ -7,9 +7,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from chainring.database import Base, UserId
-from chainring.foods.types import Food, FoodSource, Macros, Portion
+from chainring.foods.types import DEFAULT_PORTION, Food, FoodSource, Macros, Portion
 
-DEFAULT_PORTION = Portion("serving", 100)
 
 
 class FoodColumns:

@@ -94,8 +94,12 @@ class UserFoodSchema(Schema):
 
 class AnalyzedItemSchema(Schema):
     food = fields.Nested(FoodSchema, required=True)
+    name = fields.String(required=True, attribute="food.name")
     grams = fields.Float(required=True)
-    macros = fields.Nested(MacrosSchema, required=True)
+    kcal = fields.Float(required=True, attribute="macros.kcal")
+    carb_g = fields.Float(required=True, attribute="macros.carb_g")
+    protein_g = fields.Float(required=True, attribute="macros.protein_g")
+    fat_g = fields.Float(required=True, attribute="macros.fat_g")
     portion = fields.Nested(
         PortionSchema,
         required=True,

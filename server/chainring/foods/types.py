@@ -31,6 +31,9 @@ class Portion:
     grams: float
 
 
+DEFAULT_PORTION = Portion("serving", 100)
+
+
 @dataclass(frozen=True)
 class Food:
     """`portions` is never empty, and starts with the usual one."""

@@ -1,0 +1,1 @@
+"""Parses a meal's description. `tokens`, `mentions`, `dishes` and `amounts` run in that order."""
