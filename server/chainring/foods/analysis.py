@@ -5,7 +5,11 @@ from uuid import UUID
 
 from chainring.foods.description.parser import parse_description
 from chainring.foods.ranking import Match, select_best_matches
-from chainring.foods.search import find_bundled_matches, find_product_matches, list_user_foods_with_any_term
+from chainring.foods.search import (
+    find_bundled_matches,
+    find_product_matches,
+    list_user_foods_with_any_term,
+)
 from chainring.foods.terms import extract_terms
 from chainring.foods.types import Analysis, ConfirmedItem
 from chainring.media.service import get_media

@@ -19,7 +19,9 @@ MAX_USUAL_PORTION_GRAMS = 450
 MAX_USUAL_PORTION_KCAL = 800
 # Plain weights, and the yield of an amount as bought, are not household measures.
 UNUSABLE_PORTION = re.compile(r"^(?:oz|lb|cubic inch|quart|gram)|yield|refuse|recipe")
-PORTION_NOISE = re.compile(r" ?\(.*|NLEA |(?<=^serving).*|(?<=^cracker)s|(?<=^cookie)s|(?<=^piece)s")
+PORTION_NOISE = re.compile(
+    r" ?\(.*|NLEA |(?<=^serving).*|(?<=^cracker)s|(?<=^cookie)s|(?<=^piece)s"
+)
 RARELY_MEANT = re.compile(
     r"baby|toddler|formula|alaska|ingredient|for use|school|usda commodity|imitation|unprepared"
     r"|dry mix|not reconstituted|by-products|separable fat|industrial|dehydrated|condensed"
@@ -27,7 +29,9 @@ RARELY_MEANT = re.compile(
     re.IGNORECASE,
 )
 BRANDED = re.compile(r"[A-Z]{4}")
-RAW_STAPLE = re.compile(r"^(?:Beef|Pork|Lamb|Poultry|Finfish|Legumes|Cereal Grains).*\b(?:raw|dry)\b")
+RAW_STAPLE = re.compile(
+    r"^(?:Beef|Pork|Lamb|Poultry|Finfish|Legumes|Cereal Grains).*\b(?:raw|dry)\b"
+)
 
 type UsdaRow = dict[str, str]
 

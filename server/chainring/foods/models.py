@@ -10,7 +10,6 @@ from chainring.database import Base, UserId
 from chainring.foods.types import DEFAULT_PORTION, Food, FoodSource, Macros, Portion
 
 
-
 class FoodColumns:
     """Nutrients are per 100 g. `portions` holds `[label, grams]` pairs."""
 

@@ -43,7 +43,9 @@ def search_foods(user_id: UUID, query: str, limit: int = 25) -> list[Food]:
     return [match.food for match in select_best_matches(matches, limit)]
 
 
-def find_bundled_matches(query: Sequence[QueryTerm], candidate_count: int = BUNDLED_CANDIDATE_COUNT) -> list[Match]:
+def find_bundled_matches(
+    query: Sequence[QueryTerm], candidate_count: int = BUNDLED_CANDIDATE_COUNT
+) -> list[Match]:
     rows = db.session.scalars(
         select(BundledFood)
         .where(_match_terms(BundledFood, _format_query(query)))
@@ -108,9 +110,7 @@ def _find_corrected_products(terms: list[str], query: list[QueryTerm]) -> list[M
 
 def _interpret_words(words: list[str]) -> list[QueryTerm]:
     """The first entry of each query term is the word itself, or its correction."""
-    completions = [
-        terms[0] for word in complete_word(words[-1]) if (terms := extract_terms(word))
-    ]
+    completions = [terms[0] for word in complete_word(words[-1]) if (terms := extract_terms(word))]
     corrected = [part for word in words for part in correct_word(word)]
     query = [{term: 1.0} for term in extract_terms(" ".join(corrected))]
     if completions and not is_known_word(words[-1]):
