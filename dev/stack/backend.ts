@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {startMailbox} from '../mailbox/server';
+import {fillFoodTables} from './foodTables';
 import {SERVER_DIRECTORY} from './directories';
 import {type RunningProcess, startProcess} from './processes';
 import {assertServerInstalled, PYTHON_PATH, runPython} from './python';
@@ -128,14 +129,16 @@ export function removeDatastores(options: BackendOptions): Promise<void> {
   return runPython([DATASTORES_SCRIPT, 'remove'], createServerEnv(options));
 }
 
-/** Migrates the database and runs the mailbox, the API and the Celery worker. */
+/** Migrates and fills the database, and runs the mailbox, the API and the Celery worker. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const {smtp, mailbox: http} = options.ports;
   const urls = getBackendUrls(options);
-  await runPython(
-    ['-m', 'flask', '--app=chainring.wsgi', 'db', 'upgrade'],
-    createServerEnv(options),
-  );
+  const runFlask = (args: string[]): Promise<void> =>
+    runPython(
+      ['-m', 'flask', '--app=chainring.wsgi', ...args],
+      createServerEnv(options),
+    );
+  await runFlask(['db', 'upgrade']);
   const mailbox = await startMailbox({smtp, http});
   const api = startApi(options);
   const worker = startWorker(options);
@@ -146,7 +149,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   try {
     await Promise.race([
-      waitUntilHealthy(urls.apiUrl),
+      Promise.all([waitUntilHealthy(urls.apiUrl), fillFoodTables(runFlask)]),
       api.failure,
       worker.failure,
     ]);

@@ -1,1 +1,6 @@
-pytest_plugins = ["tests.support.application", "tests.support.accounts", "tests.support.background"]
+pytest_plugins = [
+    "tests.support.application",
+    "tests.support.accounts",
+    "tests.support.background",
+    "tests.support.foods",
+]
