@@ -2,6 +2,6 @@
 
 from celery import Celery
 
-from chainring.app import create_app
+from chainring.app import create_worker_app
 
-celery: Celery = create_app().extensions["celery"]
+celery: Celery = create_worker_app().extensions["celery"]

@@ -1,21 +1,14 @@
 import gzip
 from io import BytesIO
-from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
+from zipfile import ZIP_STORED
 
 import pytest
 
 from chainring.rides.files import RideFileError, limits, read_upload
+from tests.support.imports import create_zip
 from tests.support.ride_files import create_fit, create_gpx, create_tcx
 
 STRAVA_INDEX = "Activity Name,Activity Type,Filename\r\n{},{},activities/1.gpx.gz\r\n"
-
-
-def create_zip(files, compression=ZIP_DEFLATED):
-    output = BytesIO()
-    with ZipFile(output, "w", compression) as archive:
-        for filename, data in files.items():
-            archive.writestr(filename, data)
-    return output.getvalue()
 
 
 def create_strava_export(title, sport):
