@@ -21,14 +21,16 @@ test('acceptance check 12: deleting the ride that holds the 20 min record recomp
   await openAppAs(rider);
   await openRidesTab(page);
   await selectOption(page, 'Records');
-  await pressButton(page, /^20 min power: 280 W · measured, Time trial/);
+  await pressButton(page, /^20 min power: 280 W · measured, .*Time trial/);
 
   await pressButton(page, 'Ride options');
   await pressButton(page, 'Delete');
   await pressButton(page, 'Delete ride');
 
   await expect(
-    page.getByRole('button', {name: /^20 min power: 220 W · measured, Steady/}),
+    page.getByRole('button', {
+      name: /^20 min power: 220 W · measured, .*Steady/,
+    }),
   ).toBeVisible();
 });
 

@@ -35,6 +35,27 @@ test('ride list and summary', async ({
   await captureScreen('ride-delete');
 });
 
+test('second page of the ride list', async ({
+  page,
+  signInDemoRider,
+  captureScreen,
+}) => {
+  await signInDemoRider();
+  await openRidesTab(page);
+  let hasLoadedNextPage = false;
+  page.on('requestfinished', request => {
+    hasLoadedNextPage ||= request.url().includes('cursor=');
+  });
+  await page.getByLabel('Search rides').hover();
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 2000);
+      return hasLoadedNextPage;
+    })
+    .toBe(true);
+  await captureScreen('rides-list-paged');
+});
+
 test('unsynced ride', async ({page, phone, signInNewRider, captureScreen}) => {
   await signInNewRider();
   await openRidesTab(page);

@@ -17,6 +17,8 @@ export type PowerCurve = Schemas['PowerCurve'];
 export type HeatMapLines = Schemas['HeatMapLines'];
 export type LoadStatus = Schemas['LoadStatus'];
 
+/** A longer period comes as every nth day. */
+const MAX_CHART_DAY_COUNT = 400;
 const PANNED_VIEW_GC_TIME_MS = 30_000;
 
 /** The first element is the resource name of the server's `invalidate` event. */
@@ -62,7 +64,12 @@ export function useTrainingLoad(
     queryFn: () =>
       getData(
         api.GET('/training-load', {
-          params: {query: createRangeQuery(dayCount)},
+          params: {
+            query: {
+              ...createRangeQuery(dayCount),
+              maxCount: MAX_CHART_DAY_COUNT,
+            },
+          },
         }),
       ),
     placeholderData: keepPreviousData,

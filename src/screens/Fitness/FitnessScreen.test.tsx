@@ -40,7 +40,7 @@ describe('FitnessScreen', () => {
     await renderWithStatus(FitnessScreen, BUILDING);
 
     expect(
-      await screen.findByText(/350 TSS a week holds it/),
+      await screen.findByText(/350 TSS a week keeps it level/),
     ).toBeOnTheScreen();
   });
 
@@ -50,9 +50,9 @@ describe('FitnessScreen', () => {
     fireEvent.press(await screen.findByRole('radio', {name: 'All'}));
 
     await waitFor(() =>
-      expect(api.getRequests('GET', '/training-load').at(-1)?.query).toEqual(
-        {},
-      ),
+      expect(api.getRequests('GET', '/training-load').at(-1)?.query).toEqual({
+        maxCount: '400',
+      }),
     );
   });
 

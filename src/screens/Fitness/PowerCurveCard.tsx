@@ -36,7 +36,7 @@ function EffortRow({
   return (
     <ListRow
       title={`${title} · ${effort.source}`}
-      subtitle={`${effort.rideTitle} · ${formatDay(parseISO(effort.date))}`}
+      subtitle={`${formatDay(parseISO(effort.date))} · ${effort.rideTitle}`}
       onPress={() =>
         navigation.navigate('RideSummary', {rideId: effort.rideId})
       }

@@ -128,7 +128,7 @@ export function HeatMapView({header}: {header: ReactNode}): ReactElement {
     <>
       {bounds && <HeatMap bounds={bounds} rideCount={rideCount} />}
       <Column style={[pagePadding, styles.header]}>
-        {header}
+        <View style={bounds && styles.tabs}>{header}</View>
         <QueryView query={query}>
           {() =>
             !bounds && (
@@ -153,6 +153,12 @@ const styles = StyleSheet.create({
     right: spacing.md,
     bottom: spacing.md,
     pointerEvents: 'box-none',
+  },
+  tabs: {
+    borderRadius: radii.pill,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: darkTheme.colors.border,
   },
   recenter: {alignSelf: 'flex-end'},
   legend: {

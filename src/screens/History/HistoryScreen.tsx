@@ -35,6 +35,12 @@ export function HistoryScreen(): ReactElement {
             variant="header"
             onPress={() => navigation.navigate('Fitness')}
           />
+          <IconButton
+            icon="tray-arrow-down"
+            label="Import rides"
+            variant="header"
+            onPress={() => navigation.navigate('Import')}
+          />
         </>
       }>
       <TabView

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {EmptyState, type IconName} from '../../components';
+import {Button, EmptyState, type IconName} from '../../components';
 
 interface NoRidesProps {
   icon: IconName;
@@ -18,7 +18,13 @@ export function NoRides(props: NoRidesProps): ReactElement {
         label: 'Start ride',
         icon: 'play',
         onPress: () => navigation.navigate('Recorder'),
-      }}
-    />
+      }}>
+      <Button
+        label="Import past rides"
+        icon="tray-arrow-down"
+        variant="secondary"
+        onPress={() => navigation.navigate('Import')}
+      />
+    </EmptyState>
   );
 }

@@ -32,7 +32,7 @@ export function RecordCard({record}: {record: PersonalRecord}): ReactElement {
   const {title, icon} = RECORD_DESCRIPTIONS[kind];
   const {value, unit} = getRecordQuantity(kind, record.value, units);
   const source = isPowerRecord(kind) ? ` · ${record.source}` : '';
-  const origin = `${record.rideTitle} · ${formatDay(parseISO(record.date))}`;
+  const origin = `${formatDay(parseISO(record.date))} · ${record.rideTitle}`;
   return (
     <Card style={runnersUp.length > 0 && styles.cardWithRunnersUp}>
       <Touchable
@@ -51,7 +51,7 @@ export function RecordCard({record}: {record: PersonalRecord}): ReactElement {
               {value}
               <Text variant="caption" color="textMuted">{` ${unit}`}</Text>
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
               {origin}
             </Text>
           </Column>
