@@ -111,7 +111,7 @@ it("adds up a week's rides", async () => {
 });
 
 it('searches on the server', async () => {
-  await renderHistory(api =>
+  const {services} = await renderHistory(api =>
     api.on('GET', '/rides', ({query}) => ({
       items: [
         createRide({title: query.q === 'col' ? 'Col du Test' : 'Morning ride'}),
@@ -124,6 +124,9 @@ it('searches on the server', async () => {
   fireEvent.changeText(screen.getByLabelText('Search rides'), 'col');
 
   expect(await screen.findByText('Col du Test')).toBeOnTheScreen();
+  // The filtered list's garbage collection timer would keep Jest running.
+  await screen.unmountAsync();
+  services.queryClient.clear();
 });
 
 it('links a record to its ride', async () => {
