@@ -73,6 +73,21 @@ export function parseLiveHeartRate(frame: Uint8Array): number | null {
   }
 }
 
+/** Stops a workout that outlived its ride, as it does when the ride ends out of range. */
+export function stopOrphanedWorkouts(
+  channel: RingChannel,
+  isStreaming: () => boolean,
+): void {
+  channel.onFrame(frame => {
+    const isRunning =
+      frame[0] === OPCODES.workoutSample && frame[2] === WORKOUT_RUNNING;
+    if (isRunning && !isStreaming()) {
+      // After a failed write, the next sample causes another.
+      channel.send(encodeWorkoutAction('stop')).catch(() => {});
+    }
+  });
+}
+
 /** Streams until the returned function is called, which resolves once the stop is written. */
 export function streamHeartRate(
   channel: RingChannel,

@@ -15,6 +15,13 @@ export interface RingClock {
   changedAtMs: number | null;
 }
 
+export function readPhoneTimezone(): Timezone {
+  return {
+    name: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    utcOffsetMs: -new Date().getTimezoneOffset() * MINUTE_MS,
+  };
+}
+
 /** Returns the ring's wall-clock time as if it were UTC. */
 export function convertToRingTime(timeMs: number, clock: RingClock): number {
   return timeMs + clock.timezone.utcOffsetMs;

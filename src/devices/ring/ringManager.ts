@@ -1,7 +1,7 @@
 import type {PairedRing} from '../devicesSlice';
 import {inspectDevice, type Link, openLink} from '../link';
 import {createObservable} from '../observable';
-import {streamHeartRate} from './liveHeartRate';
+import {stopOrphanedWorkouts, streamHeartRate} from './liveHeartRate';
 import {type RingSession, startRingSession} from './ringSession';
 import type {
   RingManager,
@@ -117,6 +117,7 @@ export function createRingManager({
         const {ring} = pairings.getDevices();
         if (ring !== null) {
           session = await startRingSession(connection, ring, clock, updateRing);
+ stopOrphanedWorkouts(session.channel, () => heartRateListeners.size > 0);
         }
       },
       onStatusChange(linkStatus) {

@@ -7,6 +7,7 @@ import {
 import {createRevolutionRate} from './revolutionRate';
 
 const NOTIFICATION_TIMEOUT_MS = 5000;
+const MAX_HEART_RATE_BPM = 300;
 const MAX_CADENCE_RPM = 250;
 const MAX_SPEED_MS = 40;
 
@@ -64,7 +65,7 @@ export function createProfileDecoder(
       const wheelHz =
         isCurrent('wheel') && hasWheelTurned ? wheelRate.getRateHz(timeMs) : null;
       return {
-        hr: latest.bpm ?? null,
+        hr: latest.bpm && latest.bpm <= MAX_HEART_RATE_BPM ? latest.bpm : null,
         cadence: crankHz === null ? null : Math.round(crankHz * 60),
         powerW: latest.powerW === undefined ? null : Math.max(0, latest.powerW),
         wheelSpeedMs: wheelHz === null ? null : wheelHz * getWheelCircumferenceM(),
