@@ -76,7 +76,9 @@ function getStrain(date: Date): number {
   if (!ride || differenceInCalendarDays(date, ride.start) !== 1) {
     return 0;
   }
-  return (ride.intensity - 0.45) * 1.7 * ride.lapCount + (ride.intervals ? 0.3 : 0);
+  return (
+    (ride.intensity - 0.45) * 1.7 * ride.lapCount + (ride.intervals ? 0.3 : 0)
+  );
 }
 
 function createProfile(date: Date, random: Random): NightProfile {
@@ -105,7 +107,9 @@ function createReadings(
   const getValue: Record<Measurement, (progress: number) => number> = {
     // Heart rate falls to its lowest point about 60% into the night.
     hr: progress =>
-      Math.round(profile.restingHr + 32 * (progress - 0.6) ** 2 + getNoise(0.9)),
+      Math.round(
+        profile.restingHr + 32 * (progress - 0.6) ** 2 + getNoise(0.9),
+      ),
     hrv: () => Math.round(profile.hrvMs + getNoise(1.5)),
     spo2: () => Math.min(99, Math.round(97 + getNoise(0.9))),
     temp: () => Math.round(10 * (profile.tempC + getNoise(0.08))) / 10,
@@ -123,7 +127,9 @@ function createReadings(
 }
 
 function createNight(date: Date, now: Date, isBad: boolean): SimulatedNight {
-  const random = createRandom(differenceInCalendarDays(date, REFERENCE_DATE) + 5000);
+  const random = createRandom(
+    differenceInCalendarDays(date, REFERENCE_DATE) + 5000,
+  );
   const profile = isBad ? BAD_NIGHT : createProfile(date, random);
   const wakeMinute = 25 + Math.floor(50 * random.getUniform());
   // Before the usual wake time, the rider got up early, so that last night is always complete.

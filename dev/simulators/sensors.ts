@@ -103,7 +103,12 @@ export function createSpeedSimulator(): SensorSimulator {
   const advance = createRevolutionCounter();
   return createSensor('Speed 19C4', 'speedCadence', 15, ({speedMs}) => {
     const {count, eventTime} = advance(speedMs / WHEEL_CIRCUMFERENCE_M);
-    return [0x01, ...encodeUint16(count), ...encodeUint16(count >> 16), ...eventTime];
+    return [
+      0x01,
+      ...encodeUint16(count),
+      ...encodeUint16(count >> 16),
+      ...eventTime,
+    ];
   });
 }
 

@@ -8,7 +8,10 @@ import {pressButton} from './accountActions';
  * Gives the rider nights up to this morning through the API, without a ring.
  * `{nightCount: 7, isLastNightBad: true}` gives today a readiness near 30.
  */
-export function uploadNights({api}: Account, options: NightOptions): Promise<void> {
+export function uploadNights(
+  {api}: Account,
+  options: NightOptions,
+): Promise<void> {
   return uploadSimulatedNights(api, createNights(new Date(), options));
 }
 

@@ -59,13 +59,19 @@ export function createFirmware({
   let stream: {opcode: number; elapsedS: number} | null = null;
 
   function getContext(): HistoryContext {
-    const todayNumber = Math.floor((clock.getTimeMs() + clockOffsetMs) / DAY_MS);
+    const todayNumber = Math.floor(
+      (clock.getTimeMs() + clockOffsetMs) / DAY_MS,
+    );
     return {memory, variant, todayNumber};
   }
 
   function setTime(request: Uint8Array): Uint8Array[] {
-    const [year = 0, month = 1, ...rest] = Array.from(request.subarray(1, 7), decodeBcd);
-    const offsetMs = Date.UTC(2000 + year, month - 1, ...rest) - clock.getTimeMs();
+    const [year = 0, month = 1, ...rest] = Array.from(
+      request.subarray(1, 7),
+      decodeBcd,
+    );
+    const offsetMs =
+      Date.UTC(2000 + year, month - 1, ...rest) - clock.getTimeMs();
     clockOffsetMs = Math.round(offsetMs / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
     return [
       encodeCommand(0x2f, variant.fragmentLength),
@@ -103,7 +109,14 @@ export function createFirmware({
     if (stream.opcode === 0x69) {
       return [encodeCommand(0x69, 0x01, 0, value)];
     }
-    const frame = encodeCommand(0x78, 0x09, 0x01, elapsedS >> 8, elapsedS, value);
+    const frame = encodeCommand(
+      0x78,
+      0x09,
+      0x01,
+      elapsedS >> 8,
+      elapsedS,
+      value,
+    );
     return elapsedS > 0 && elapsedS % 10 === 0 ? [frame, frame] : [frame];
   }
 
@@ -114,7 +127,10 @@ export function createFirmware({
     const isWorkout = opcode === 0x77;
     if (action === 0x01) {
       stream = {opcode, elapsedS: 0};
-      return [...stepStream(0), ...(isWorkout ? [encodeCommand(0x77, 0x01)] : [])];
+      return [
+        ...stepStream(0),
+        ...(isWorkout ? [encodeCommand(0x77, 0x01)] : []),
+      ];
     }
     if (action === (isWorkout ? 0x04 : 0x02)) {
       stream = null;

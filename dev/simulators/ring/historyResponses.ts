@@ -35,7 +35,10 @@ function encodeBlock(opcode: number, slotMinutes: number, data: number[]) {
       encodeCommand(
         opcode,
         index + 1,
-        ...data.slice(index * FRAME_DATA_LENGTH, (index + 1) * FRAME_DATA_LENGTH),
+        ...data.slice(
+          index * FRAME_DATA_LENGTH,
+          (index + 1) * FRAME_DATA_LENGTH,
+        ),
       ),
   );
   return [encodeCommand(opcode, 0, frames.length + 1, slotMinutes), ...frames];
@@ -49,7 +52,10 @@ export function answerHeartRateHistory(
   const daysAgo = context.todayNumber - dayNumber;
   const [day] = listDays(context, 'hr', daysAgo, daysAgo);
   return day
-    ? encodeBlock(0x15, SLOT_MINUTES.hr, [...request.subarray(1, 5), ...day.slots])
+    ? encodeBlock(0x15, SLOT_MINUTES.hr, [
+        ...request.subarray(1, 5),
+        ...day.slots,
+      ])
     : [encodeCommand(0x15, 0xff)];
 }
 
@@ -70,12 +76,15 @@ export function answerHrvHistory(
 }
 
 function answerTemperature(dayCount: number, context: HistoryContext) {
-  const lastDaysAgo = dayCount > 0 && context.variant.omitsTodaysTemperature ? 1 : 0;
+  const lastDaysAgo =
+    dayCount > 0 && context.variant.omitsTodaysTemperature ? 1 : 0;
   const frames = listDays(context, 'temp', dayCount, lastDaysAgo).map(
     ({daysAgo, slots}) =>
       encodeBulkFrame(0x25, [daysAgo, SLOT_MINUTES.temp, ...slots]),
   );
-  return frames.length > 0 ? frames : [encodeBulkFrame(0x25, [0, SLOT_MINUTES.temp])];
+  return frames.length > 0
+    ? frames
+    : [encodeBulkFrame(0x25, [0, SLOT_MINUTES.temp])];
 }
 
 function answerSleep({memory, todayNumber, variant}: HistoryContext) {

@@ -47,14 +47,18 @@ export function createRingMemory(): RingMemory {
       slotsByKey.clear();
       nightByStart.clear();
     },
-    getSlots: (kind, dayNumber) => slotsByKey.get(`${kind}:${dayNumber}`) ?? null,
+    getSlots: (kind, dayNumber) =>
+      slotsByKey.get(`${kind}:${dayNumber}`) ?? null,
     getSleepRecords: todayNumber =>
       [...nightByStart.values()].flatMap(({startMs, endMs, segments}) => {
         const daysAgo = todayNumber - Math.floor(endMs / DAY_MS);
         const body = [
           ...encodeUint16(getMinute(startMs)),
           ...encodeUint16(getMinute(endMs)),
-          ...segments.flatMap(({stage, minutes}) => [STAGE_CODES[stage], minutes]),
+          ...segments.flatMap(({stage, minutes}) => [
+            STAGE_CODES[stage],
+            minutes,
+          ]),
         ];
         return daysAgo >= 0 && daysAgo < RETAINED_DAY_COUNT
           ? [[daysAgo, body.length, ...body]]

@@ -25,7 +25,10 @@ export interface RingFault {
 export interface RingSimulator
   extends
     SimulatedPeripheral,
-    Pick<Firmware, 'clearHistory' | 'getClockOffsetMs' | 'isStreaming' | 'record'> {
+    Pick<
+      Firmware,
+      'clearHistory' | 'getClockOffsetMs' | 'isStreaming' | 'record'
+    > {
   setFault(fault: RingFault | null): void;
   /** Call it once a simulated second, with the wearer's heart rate. */
   step(bpm: number): void;
@@ -38,12 +41,16 @@ interface RingSimulatorOptions extends FirmwareOptions {
 function splitFrame(frame: Uint8Array, fragmentLength: number): Uint8Array[] {
   return Array.from(
     {length: Math.ceil(frame.length / fragmentLength)},
-    (_, index) => frame.slice(index * fragmentLength, (index + 1) * fragmentLength),
+    (_, index) =>
+      frame.slice(index * fragmentLength, (index + 1) * fragmentLength),
   );
 }
 
 /** Damages the notification in the middle of a response. */
-function applyFault(values: Uint8Array[], kind: RingFault['kind']): Uint8Array[] {
+function applyFault(
+  values: Uint8Array[],
+  kind: RingFault['kind'],
+): Uint8Array[] {
   const index = Math.floor(values.length / 2);
   switch (kind) {
     case 'noResponse':
@@ -55,14 +62,18 @@ function applyFault(values: Uint8Array[], kind: RingFault['kind']): Uint8Array[]
     case 'corruptFrame':
       return values.map((value, valueIndex) =>
         valueIndex === index
-          ? value.map((byte, offset) => (offset === value.length - 1 ? ~byte : byte))
+          ? value.map((byte, offset) =>
+              offset === value.length - 1 ? ~byte : byte,
+            )
           : value,
       );
   }
 }
 
 /** A QRing ring that exchanges only bytes with the driver. */
-export function createRingSimulator(options: RingSimulatorOptions): RingSimulator {
+export function createRingSimulator(
+  options: RingSimulatorOptions,
+): RingSimulator {
   const {variant, responseDelayMs = 0} = options;
   const firmware = createFirmware(options);
   let activeLink: PeripheralLink | null = null;
@@ -70,7 +81,11 @@ export function createRingSimulator(options: RingSimulatorOptions): RingSimulato
 
   function takeFault(target: number | undefined): RingFault['kind'] | null {
     const activeFault = fault;
-    if (!activeFault || activeFault.target !== target || activeFault.count === 0) {
+    if (
+      !activeFault ||
+      activeFault.target !== target ||
+      activeFault.count === 0
+    ) {
       return null;
     }
     fault = {...activeFault, count: activeFault.count - 1};
@@ -96,7 +111,10 @@ export function createRingSimulator(options: RingSimulatorOptions): RingSimulato
     const values = faultKind ? applyFault(response, faultKind) : response;
     values.forEach((value, index) => {
       if (variant.interleavesEvents && index === 1) {
-        link.notify(commandResponse, encodeCommand(0x73, 0x0c, BATTERY_PERCENT));
+        link.notify(
+          commandResponse,
+          encodeCommand(0x73, 0x0c, BATTERY_PERCENT),
+        );
       }
       link.notify(isBulk ? bulkResponse : commandResponse, value);
     });
@@ -120,7 +138,9 @@ export function createRingSimulator(options: RingSimulatorOptions): RingSimulato
       activeLink = link;
       return {
         onRead: () =>
-          Uint8Array.from(variant.firmware, character => character.charCodeAt(0)),
+          Uint8Array.from(variant.firmware, character =>
+            character.charCodeAt(0),
+          ),
         onWrite(_, request) {
           if (delayMs > 0) {
             setTimeout(() => respond(link, request), delayMs);

@@ -21,7 +21,10 @@ export interface RingBattery {
 export type Measurement = 'hr' | 'hrv' | 'spo2' | 'temp';
 
 /** `prefix` precedes the read or write selector, and `values` follow it. */
-const SETTINGS: Record<Measurement, {prefix: [number, ...number[]]; values: number[]}> = {
+const SETTINGS: Record<
+  Measurement,
+  {prefix: [number, ...number[]]; values: number[]}
+> = {
   hr: {
     prefix: [OPCODES.heartRateSetting],
     values: [ENABLED, HEART_RATE_INTERVAL_MINUTES],
@@ -31,7 +34,9 @@ const SETTINGS: Record<Measurement, {prefix: [number, ...number[]]; values: numb
   temp: {prefix: [OPCODES.temperatureSetting, 0x03], values: [ENABLED]},
 };
 
-export function listMeasurements(capabilities: RingCapabilities): Measurement[] {
+export function listMeasurements(
+  capabilities: RingCapabilities,
+): Measurement[] {
   const isSupported = {
     hr: true,
     hrv: capabilities.hasHrv,
@@ -52,7 +57,7 @@ export function createCommandExchange<Result>(
 }
 
 function encodeBcd(value: number): number {
-  return (Math.floor(value / 10) << 4) | value % 10;
+  return (Math.floor(value / 10) << 4) | (value % 10);
 }
 
 /** `ringTimeMs` is the wall-clock time, read as UTC. */

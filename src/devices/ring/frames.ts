@@ -58,7 +58,10 @@ function calculateChecksum(frame: Uint8Array): number {
   return sum & 0xff;
 }
 
-export function encodeCommand(opcode: number, ...payload: number[]): Uint8Array {
+export function encodeCommand(
+  opcode: number,
+  ...payload: number[]
+): Uint8Array {
   const frame = new Uint8Array(CHECKSUM_OFFSET + 1);
   frame.set([opcode, ...payload]);
   frame[CHECKSUM_OFFSET] = calculateChecksum(frame);

@@ -77,7 +77,9 @@ function getBlockIdleTimeoutMs(
   if (lastIndex === END_INDEX) {
     return 0;
   }
-  const frameCount = frames.filter(frame => frame[1] === HEADER_INDEX).at(-1)?.[2];
+  const frameCount = frames
+    .filter(frame => frame[1] === HEADER_INDEX)
+    .at(-1)?.[2];
   return frameCount !== undefined && lastIndex === frameCount - 1
     ? afterBlockMs
     : null;

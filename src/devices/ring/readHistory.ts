@@ -71,7 +71,10 @@ export async function readHistory(
         // An earlier response can have included this day.
         if (!dayByKey.has(`${measurement}:${daysAgo}`)) {
           for (const day of await readDays(measurement, daysAgo)) {
-            dayByKey.set(`${measurement}:${day.daysAgo}`, {...day, measurement});
+            dayByKey.set(`${measurement}:${day.daysAgo}`, {
+              ...day,
+              measurement,
+            });
           }
         }
       },

@@ -117,7 +117,10 @@ export function createRingManager({
         const {ring} = pairings.getDevices();
         if (ring !== null) {
           session = await startRingSession(connection, ring, clock, updateRing);
- stopOrphanedWorkouts(session.channel, () => heartRateListeners.size > 0);
+          stopOrphanedWorkouts(
+            session.channel,
+            () => heartRateListeners.size > 0,
+          );
         }
       },
       onStatusChange(linkStatus) {
@@ -135,7 +138,8 @@ export function createRingManager({
   function updateLink(): void {
     const userId = pairings.getUserId();
     const bleId = pairings.getDevices().ring?.bleId;
-    const nextOwner = userId !== null && bleId && !isStopped ? {userId, bleId} : null;
+    const nextOwner =
+      userId !== null && bleId && !isStopped ? {userId, bleId} : null;
     if (
       nextOwner?.userId !== owner?.userId ||
       nextOwner?.bleId !== owner?.bleId

@@ -8,7 +8,10 @@ import {createStandardAddress, createView} from '../gatt';
 export const SENSOR_PROFILES = ['power', 'speedCadence', 'heartRate'] as const;
 export type SensorProfile = (typeof SENSOR_PROFILES)[number];
 
-export const MEASUREMENT_ADDRESSES: Record<SensorProfile, CharacteristicAddress> = {
+export const MEASUREMENT_ADDRESSES: Record<
+  SensorProfile,
+  CharacteristicAddress
+> = {
   heartRate: createStandardAddress('180d', '2a37'),
   speedCadence: createStandardAddress('1816', '2a5b'),
   power: createStandardAddress('1818', '2a63'),
@@ -38,7 +41,9 @@ export function getAdvertisedProfiles({
   );
 }
 
-export function getConnectedProfiles(connection: BleConnection): SensorProfile[] {
+export function getConnectedProfiles(
+  connection: BleConnection,
+): SensorProfile[] {
   return SENSOR_PROFILES.filter(profile =>
     connection.hasCharacteristic(MEASUREMENT_ADDRESSES[profile]),
   );
@@ -112,11 +117,21 @@ function readPower(reader: Reader): SensorMeasurement {
   const flags = reader.readUint16();
   const powerW = reader.readInt16();
   // Pedal balance and accumulated torque.
-  skipFields(reader, flags, [[0, 1], [2, 2]]);
+  skipFields(reader, flags, [
+    [0, 1],
+    [2, 2],
+  ]);
   const wheel = hasBit(flags, 4) ? reader.readWheel() : undefined;
   const crank = hasBit(flags, 5) ? reader.readCrank() : undefined;
   // Extreme forces, torques and angles, both dead spots, and accumulated energy.
-  skipFields(reader, flags, [[6, 4], [7, 4], [8, 3], [9, 2], [10, 2], [11, 2]]);
+  skipFields(reader, flags, [
+    [6, 4],
+    [7, 4],
+    [8, 3],
+    [9, 2],
+    [10, 2],
+    [11, 2],
+  ]);
   return {powerW, wheel, crank};
 }
 

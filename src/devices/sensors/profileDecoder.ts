@@ -63,12 +63,15 @@ export function createProfileDecoder(
       const crankHz = isCurrent('crank') ? crankRate.getRateHz(timeMs) : null;
       // A combined sensor without a wheel magnet must not override GPS with a speed of 0.
       const wheelHz =
-        isCurrent('wheel') && hasWheelTurned ? wheelRate.getRateHz(timeMs) : null;
+        isCurrent('wheel') && hasWheelTurned
+          ? wheelRate.getRateHz(timeMs)
+          : null;
       return {
         hr: latest.bpm && latest.bpm <= MAX_HEART_RATE_BPM ? latest.bpm : null,
         cadence: crankHz === null ? null : Math.round(crankHz * 60),
         powerW: latest.powerW === undefined ? null : Math.max(0, latest.powerW),
-        wheelSpeedMs: wheelHz === null ? null : wheelHz * getWheelCircumferenceM(),
+        wheelSpeedMs:
+          wheelHz === null ? null : wheelHz * getWheelCircumferenceM(),
       };
     },
   };

@@ -25,7 +25,9 @@ export interface SensorStatus {
 }
 
 /** Its state holds the status of each sensor by `bleId`, while readings are monitored. */
-export interface SensorManager extends Observable<Partial<Record<string, SensorStatus>>> {
+export interface SensorManager extends Observable<
+  Partial<Record<string, SensorStatus>>
+> {
   /** Rejects if the sensor is unreachable, or with UnsupportedDeviceError. */
   pair(advertisement: Advertisement): Promise<void>;
   forget(bleId: string): void;
@@ -85,7 +87,8 @@ export function createSensorManager({
     decodersByBleId.set(bleId, decoders);
     if (connection.hasCharacteristic(BATTERY_LEVEL)) {
       connection.read(BATTERY_LEVEL).then(
-        bytes => updateStatus(bleId, {batteryPercent: parseBatteryLevel(bytes)}),
+        bytes =>
+          updateStatus(bleId, {batteryPercent: parseBatteryLevel(bytes)}),
         () => updateStatus(bleId, {batteryPercent: null}),
       );
     }
@@ -153,7 +156,9 @@ export function createSensorManager({
     },
     getReadings: () =>
       mergeReadings(
-        pairings.getDevices().sensors.map(({bleId}) => getSensorReadings(bleId)),
+        pairings
+          .getDevices()
+          .sensors.map(({bleId}) => getSensorReadings(bleId)),
       ),
     getSensorReadings,
     stop() {

@@ -36,7 +36,9 @@ export function AddSensorScreen({
           advice="Wake it up, and disconnect it from any bike computer or other app."
           unsupportedText="That sensor doesn’t send heart rate, speed, cadence or power."
           isMatch={isNewSensor}
-          describe={advertisement => describeSensor(getAdvertisedProfiles(advertisement))}
+          describe={advertisement =>
+            describeSensor(getAdvertisedProfiles(advertisement))
+          }
           connect={pairSensor}
         />
       </Card>

@@ -12,7 +12,10 @@ export function DevicesScreen({
 }: DevicesScreenProps<'DevicesHome'>): ReactElement {
   const {ring, sensors} = useAppServices().devices;
   const {linkStatus} = useRingStatus();
-  const sensorStatuses = useSyncExternalStore(sensors.subscribe, sensors.getState);
+  const sensorStatuses = useSyncExternalStore(
+    sensors.subscribe,
+    sensors.getState,
+  );
   const sensorStatus = Object.values(sensorStatuses).find(Boolean);
   return (
     <ScreenLayout title="Devices" onRefresh={ring.sync}>

@@ -19,7 +19,13 @@ import {formatLastSync, RingNotice} from './RingNotice';
 import {UnpairSheet} from './UnpairSheet';
 import {useRingStatus} from './useDevices';
 
-function DetailRow({label, value}: {label: string; value: string}): ReactElement {
+function DetailRow({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactElement {
   return (
     <Row>
       <Text color="textMuted">{label}</Text>
@@ -70,7 +76,9 @@ export function RingCard({onPair}: {onPair: () => void}): ReactElement {
             {ring?.name ?? 'Smart ring'}
           </Text>
           <Text variant="caption" color="textMuted">
-            {ring ? formatLastSync(ring) : 'For readiness, sleep, HRV and heart rate on rides.'}
+            {ring
+              ? formatLastSync(ring)
+              : 'For readiness, sleep, HRV and heart rate on rides.'}
           </Text>
           {ring && <Pill {...LINK_DESCRIPTIONS[linkStatus ?? 'connecting']} />}
         </Column>
@@ -87,7 +95,9 @@ export function RingCard({onPair}: {onPair: () => void}): ReactElement {
             <Column isFlexible>
               <Button
                 label="Sync now"
-                isDisabled={syncProgress !== null || linkStatus === 'connecting'}
+                isDisabled={
+                  syncProgress !== null || linkStatus === 'connecting'
+                }
                 onPress={devices.ring.sync}
               />
             </Column>

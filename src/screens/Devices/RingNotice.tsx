@@ -33,8 +33,14 @@ export function RingNotice({
 }): ReactElement | null {
   const {devices, uploadQueue} = useAppServices();
   const isOnline = useIsOnline();
-  const {ring, linkStatus, syncProgress, failedKinds, hasSaveFailed, queuedUpload} =
-    useRingStatus();
+  const {
+    ring,
+    linkStatus,
+    syncProgress,
+    failedKinds,
+    hasSaveFailed,
+    queuedUpload,
+  } = useRingStatus();
   const disconnectionText = DISCONNECTION_TEXTS[linkStatus ?? ''];
   const syncAction = {label: 'Retry', onPress: devices.ring.sync};
 
@@ -103,7 +109,9 @@ export function RingNotice({
     );
   }
   const {battery} = ring;
-  return battery && !battery.isCharging && battery.percent <= LOW_BATTERY_PERCENT ? (
+  return battery &&
+    !battery.isCharging &&
+    battery.percent <= LOW_BATTERY_PERCENT ? (
     <Banner
       tone="warning"
       icon="battery-alert-variant-outline"

@@ -56,7 +56,9 @@ export function ScanResults({
         icon="magnify"
         tone="neutral"
         title={hasFailed ? 'The search didn’t start' : `No ${noun} found`}
-        message={hasFailed ? 'Switch Bluetooth off and on, then search again.' : advice}
+        message={
+          hasFailed ? 'Switch Bluetooth off and on, then search again.' : advice
+        }
         action={{label: 'Search again', onPress: onScanAgain}}
       />
     );
@@ -73,7 +75,9 @@ export function ScanResults({
             key={device.bleId}
             icon={icon}
             title={name}
-            subtitle={isConnecting ? 'Connecting…' : label + describeSignal(device)}
+            subtitle={
+              isConnecting ? 'Connecting…' : label + describeSignal(device)
+            }
             accessory={
               <Button
                 label="Connect"
@@ -102,7 +106,9 @@ export function ScanResults({
         <Row gap="sm" justify="center" style={styles.progress}>
           <ActivityIndicator aria-hidden color={colors.primary} />
           <Text color="textMuted">
-            {devices.length > 0 ? 'Still looking…' : `Looking for your ${noun}…`}
+            {devices.length > 0
+              ? 'Still looking…'
+              : `Looking for your ${noun}…`}
           </Text>
         </Row>
       ) : (

@@ -48,23 +48,32 @@ export function SensorsCard({onAdd}: {onAdd: () => void}): ReactElement {
   const {sensors, wheelCircumferenceMm} = useUserDevices();
   const statuses = useSyncExternalStore(manager.subscribe, manager.getState);
   const [, renderAgain] = useReducer((count: number) => count + 1, 0);
-  const [selectedSensor, setSelectedSensor] = useState<PairedSensor | null>(null);
+  const [selectedSensor, setSelectedSensor] = useState<PairedSensor | null>(
+    null,
+  );
   const [isEditingWheel, setIsEditingWheel] = useState(false);
-  useFocusEffect(useCallback(() => manager.monitorReadings(renderAgain), [manager]));
+  useFocusEffect(
+    useCallback(() => manager.monitorReadings(renderAgain), [manager]),
+  );
 
   function renderSensor(sensor: PairedSensor): ReactElement {
     const {icon, label} = describeSensor(sensor.profiles);
-    const {linkStatus = 'connecting', batteryPercent = null} = statuses[sensor.bleId] ?? {};
+    const {linkStatus = 'connecting', batteryPercent = null} =
+      statuses[sensor.bleId] ?? {};
     const readings =
       linkStatus === 'connected' &&
       formatReadings(manager.getSensorReadings(sensor.bleId), units);
-    const isBatteryLow = batteryPercent !== null && batteryPercent <= LOW_BATTERY_PERCENT;
+    const isBatteryLow =
+      batteryPercent !== null && batteryPercent <= LOW_BATTERY_PERCENT;
     return (
       <DeviceRow
         key={sensor.bleId}
         icon={icon}
         name={sensor.name}
-        subtitle={(readings || label) + (isBatteryLow ? `\nBattery low, ${batteryPercent}%` : '')}
+        subtitle={
+          (readings || label) +
+          (isBatteryLow ? `\nBattery low, ${batteryPercent}%` : '')
+        }
         linkStatus={linkStatus}
         onPress={() => setSelectedSensor(sensor)}
       />
@@ -80,7 +89,9 @@ export function SensorsCard({onAdd}: {onAdd: () => void}): ReactElement {
         </Text>
       )}
       {sensors.map(renderSensor)}
-      {sensors.some(({profiles}) => profiles.some(profile => profile !== 'heartRate')) && (
+      {sensors.some(({profiles}) =>
+        profiles.some(profile => profile !== 'heartRate'),
+      ) && (
         <>
           <Divider />
           <ListRow
@@ -92,7 +103,12 @@ export function SensorsCard({onAdd}: {onAdd: () => void}): ReactElement {
           />
         </>
       )}
-      <Button label="Add sensor" icon="plus" variant="secondary" onPress={onAdd} />
+      <Button
+        label="Add sensor"
+        icon="plus"
+        variant="secondary"
+        onPress={onAdd}
+      />
       {selectedSensor && (
         <ConfirmSheet
           isVisible
@@ -106,7 +122,9 @@ export function SensorsCard({onAdd}: {onAdd: () => void}): ReactElement {
           onCancel={() => setSelectedSensor(null)}
         />
       )}
-      {isEditingWheel && <WheelSheet onClose={() => setIsEditingWheel(false)} />}
+      {isEditingWheel && (
+        <WheelSheet onClose={() => setIsEditingWheel(false)} />
+      )}
     </Card>
   );
 }

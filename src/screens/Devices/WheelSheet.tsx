@@ -38,14 +38,16 @@ export function WheelSheet({onClose}: {onClose: () => void}): ReactElement {
         {({values, setValues, submitForm}) => (
           <>
             <Row gap="sm" style={styles.tyres}>
-              {Object.entries(TYRE_CIRCUMFERENCES_MM).map(([tyre, circumferenceMm]) => (
-                <Chip
-                  key={tyre}
-                  label={tyre}
-                  isSelected={values.circumferenceMm === circumferenceMm}
-                  onPress={() => setValues({circumferenceMm})}
-                />
-              ))}
+              {Object.entries(TYRE_CIRCUMFERENCES_MM).map(
+                ([tyre, circumferenceMm]) => (
+                  <Chip
+                    key={tyre}
+                    label={tyre}
+                    isSelected={values.circumferenceMm === circumferenceMm}
+                    onPress={() => setValues({circumferenceMm})}
+                  />
+                ),
+              )}
             </Row>
             <FormTextField
               name="circumferenceMm"

@@ -3,7 +3,10 @@ import type {LinkStatus} from '../../devices/link';
 import type {HistoryKind} from '../../devices/ring/readHistory';
 import type {SensorProfile} from '../../devices/sensors/measurements';
 
-export const LINK_DESCRIPTIONS: Record<LinkStatus, {label: string; tone: Tone}> = {
+export const LINK_DESCRIPTIONS: Record<
+  LinkStatus,
+  {label: string; tone: Tone}
+> = {
   connecting: {label: 'Connecting…', tone: 'primary'},
   connected: {label: 'Connected', tone: 'success'},
   outOfRange: {label: 'Out of range', tone: 'neutral'},
@@ -19,7 +22,10 @@ export const HISTORY_NAMES: Record<HistoryKind, string> = {
   temp: 'temperature',
 };
 
-const PROFILE_DESCRIPTIONS: Record<SensorProfile, {icon: IconName; label: string}> = {
+const PROFILE_DESCRIPTIONS: Record<
+  SensorProfile,
+  {icon: IconName; label: string}
+> = {
   power: {icon: 'lightning-bolt-outline', label: 'Power meter'},
   speedCadence: {icon: 'speedometer', label: 'Speed or cadence'},
   heartRate: {icon: 'heart-pulse', label: 'Heart rate'},

@@ -17,7 +17,10 @@ export function useDeviceScan(
   isMatch: (advertisement: Advertisement) => boolean,
 ): ScanState {
   const {bluetooth} = usePlatform();
-  const [scan, setScan] = useState<ScanState>({status: 'scanning', devices: []});
+  const [scan, setScan] = useState<ScanState>({
+    status: 'scanning',
+    devices: [],
+  });
   useFocusEffect(
     useCallback(
       () => scanForDevices(bluetooth, isMatch, setScan),

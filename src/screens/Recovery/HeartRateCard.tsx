@@ -12,7 +12,10 @@ interface HeartRateCardProps {
 }
 
 /** The cursor starts on the lowest sample. */
-export function HeartRateCard({samples, timezone}: HeartRateCardProps): ReactElement {
+export function HeartRateCard({
+  samples,
+  timezone,
+}: HeartRateCardProps): ReactElement {
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const {timesMs, values, series} = useMemo(() => {
     const bpmValues = samples.map(({value}) => value);

@@ -13,7 +13,11 @@ interface NightSwitcherProps {
   onChange: (date: string) => void;
 }
 
-export function NightSwitcher({date, today, onChange}: NightSwitcherProps): ReactElement {
+export function NightSwitcher({
+  date,
+  today,
+  onChange,
+}: NightSwitcherProps): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
   const label = formatDay(parseISO(date));
   const moveByDays = (dayCount: number) =>
@@ -43,7 +47,10 @@ export function NightSwitcher({date, today, onChange}: NightSwitcherProps): Reac
         isDisabled={date >= today}
         onPress={() => moveByDays(1)}
       />
-      <Sheet isVisible={isPicking} title="The night before" onClose={() => setIsPicking(false)}>
+      <Sheet
+        isVisible={isPicking}
+        title="The night before"
+        onClose={() => setIsPicking(false)}>
         <DatePicker
           value={date}
           maxDate={today}

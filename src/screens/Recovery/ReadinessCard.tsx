@@ -28,7 +28,11 @@ const CONTRIBUTORS: Record<
   ContributorKind,
   {label: string; term: GlossaryTerm; formatValue(readiness: Readiness): string}
 > = {
-  hrv: {label: 'HRV', term: 'hrv', formatValue: ({hrvMs}) => `${formatNumber(hrvMs)} ms`},
+  hrv: {
+    label: 'HRV',
+    term: 'hrv',
+    formatValue: ({hrvMs}) => `${formatNumber(hrvMs)} ms`,
+  },
   rhr: {
     label: 'Resting heart rate',
     term: 'restingHr',
@@ -64,7 +68,9 @@ function Contributors({readiness}: {readiness: Readiness}): ReactElement[] {
         <ProgressBar
           label={label}
           fraction={score / 100}
-          color={isContributorWeak(contributor) ? dataColors.orange : dataColors.blue}
+          color={
+            isContributorWeak(contributor) ? dataColors.orange : dataColors.blue
+          }
         />
       </Explainable>
     );
@@ -77,16 +83,23 @@ interface ReadinessCardProps {
   isCurrent: boolean;
 }
 
-export function ReadinessCard({readiness, isCurrent}: ReadinessCardProps): ReactElement {
+export function ReadinessCard({
+  readiness,
+  isCurrent,
+}: ReadinessCardProps): ReactElement {
   const {title, message} = summarizeNight(readiness, isCurrent);
-  const {score, band, state, baselineNightCount, requiredNightCount} = readiness;
+  const {score, band, state, baselineNightCount, requiredNightCount} =
+    readiness;
   const partialInputsText = describePartialInputs(readiness);
 
   if (!band) {
     return (
       <Card title={title}>
         {state === 'calibrating' && (
-          <ProgressBar label="Nights recorded" fraction={baselineNightCount / requiredNightCount} />
+          <ProgressBar
+            label="Nights recorded"
+            fraction={baselineNightCount / requiredNightCount}
+          />
         )}
         <Text color="textMuted">{message}</Text>
       </Card>
@@ -94,7 +107,9 @@ export function ReadinessCard({readiness, isCurrent}: ReadinessCardProps): React
   }
   return (
     <Card>
-      <Explainable term="readiness" label={`Readiness: ${score}, ${BANDS[band].label}`}>
+      <Explainable
+        term="readiness"
+        label={`Readiness: ${score}, ${BANDS[band].label}`}>
         <Row>
           <Text variant="display">{score}</Text>
           <Column gap="none" isFlexible>

@@ -20,11 +20,17 @@ const DEFAULT_TREND_DAY_COUNT = 7;
 
 function describeEmptyNight(isCurrent: boolean, status: RingStatus): Summary {
   if (!isCurrent) {
-    return {title: 'No sleep recorded', message: 'Your ring has nothing for this night.'};
+    return {
+      title: 'No sleep recorded',
+      message: 'Your ring has nothing for this night.',
+    };
   }
   return status.ring
     ? describeMissingNight(status)
-    : {title: 'Pair a ring to track your sleep', message: 'No ring is paired with this phone.'};
+    : {
+        title: 'Pair a ring to track your sleep',
+        message: 'No ring is paired with this phone.',
+      };
 }
 
 function DetailsCard({naps, settings}: Recovery): ReactElement {
@@ -44,8 +50,16 @@ function DetailsCard({naps, settings}: Recovery): ReactElement {
       <ListRow
         icon="circle-double"
         title={ring?.name ?? 'Pair ring'}
-        subtitle={ring ? formatLastSync(ring) : 'To record your next nights on this phone'}
-        onPress={() => navigation.navigate('Devices', {screen: ring ? 'DevicesHome' : 'PairRing'})}
+        subtitle={
+          ring
+            ? formatLastSync(ring)
+            : 'To record your next nights on this phone'
+        }
+        onPress={() =>
+          navigation.navigate('Devices', {
+            screen: ring ? 'DevicesHome' : 'PairRing',
+          })
+        }
       />
     </Card>
   );
@@ -83,17 +97,28 @@ export function RecoveryScreen(): ReactElement {
               {isCurrent && <RingNotice />}
             </SleepHero>
             {recovery.sleep && (
-              <ReadinessCard readiness={recovery.readiness} isCurrent={isCurrent} />
+              <ReadinessCard
+                readiness={recovery.readiness}
+                isCurrent={isCurrent}
+              />
             )}
             {recovery.trend.some(day => day.sleepScore !== null) && (
-              <TrendTiles recovery={recovery} dayCount={dayCount} onDayCountChange={setDayCount} />
+              <TrendTiles
+                recovery={recovery}
+                dayCount={dayCount}
+                onDayCountChange={setDayCount}
+              />
             )}
             {recovery.sleep && recovery.heartRate.length > 1 && (
-              <HeartRateCard samples={recovery.heartRate} timezone={recovery.sleep.timezone} />
+              <HeartRateCard
+                samples={recovery.heartRate}
+                timezone={recovery.sleep.timezone}
+              />
             )}
             <DetailsCard {...recovery} />
             <Text variant="caption" color="textMuted" align="center">
-              These are your ring’s estimates, for training and not for medical use.
+              These are your ring’s estimates, for training and not for medical
+              use.
             </Text>
           </Fragment>
         )}

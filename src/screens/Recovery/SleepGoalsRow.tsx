@@ -12,7 +12,10 @@ import {
   Text,
 } from '../../components';
 import {getErrorText} from '../../services/apiError';
-import {type SleepSettings, useUpdateSleepSettings} from '../../services/recovery.api';
+import {
+  type SleepSettings,
+  useUpdateSleepSettings,
+} from '../../services/recovery.api';
 import {formatMinutes} from './sleepTime';
 
 const STEP_MINUTES = 15;
@@ -45,7 +48,11 @@ function Stepper({label, value, onStep}: StepperProps): ReactElement {
           variant="secondary"
           onPress={() => onStep(-STEP_MINUTES)}
         />
-        <Text aria-live="polite" variant="figure" align="center" style={styles.value}>
+        <Text
+          aria-live="polite"
+          variant="figure"
+          align="center"
+          style={styles.value}>
           {value}
         </Text>
         <IconButton
@@ -67,20 +74,29 @@ function SleepGoalsSheet({
   onClose: () => void;
 }): ReactElement {
   const update = useUpdateSleepSettings();
-  const [targetWakeMinute, setTargetWakeMinute] = useState(settings.targetWakeMinute);
+  const [targetWakeMinute, setTargetWakeMinute] = useState(
+    settings.targetWakeMinute,
+  );
   const [needMinutes, setNeedMinutes] = useState(settings.needMinutes);
   return (
     <Sheet isVisible title="Sleep goals" onClose={onClose}>
       <Stepper
         label="Target wake time"
         value={formatMinuteOfDay(targetWakeMinute)}
-        onStep={step => setTargetWakeMinute(wrapMinute(targetWakeMinute + step))}
+        onStep={step =>
+          setTargetWakeMinute(wrapMinute(targetWakeMinute + step))
+        }
       />
       <Stepper
         label="Sleep need"
         value={formatMinutes(needMinutes)}
         onStep={step =>
-          setNeedMinutes(Math.min(MAX_NEED_MINUTES, Math.max(MIN_NEED_MINUTES, needMinutes + step)))
+          setNeedMinutes(
+            Math.min(
+              MAX_NEED_MINUTES,
+              Math.max(MIN_NEED_MINUTES, needMinutes + step),
+            ),
+          )
         }
       />
       <Banner
@@ -88,17 +104,25 @@ function SleepGoalsSheet({
         icon="weather-night"
         message={`Be asleep by ${formatMinuteOfDay(wrapMinute(targetWakeMinute - needMinutes))}. Your sleep need also sets your past scores.`}
       />
-      {update.error && <Banner tone="error" message={getErrorText(update.error)} />}
+      {update.error && (
+        <Banner tone="error" message={getErrorText(update.error)} />
+      )}
       <Button
         label="Save"
         isLoading={update.isPending}
-        onPress={() => update.mutate({targetWakeMinute, needMinutes}, {onSuccess: onClose})}
+        onPress={() =>
+          update.mutate({targetWakeMinute, needMinutes}, {onSuccess: onClose})
+        }
       />
     </Sheet>
   );
 }
 
-export function SleepGoalsRow({settings}: {settings: SleepSettings}): ReactElement {
+export function SleepGoalsRow({
+  settings,
+}: {
+  settings: SleepSettings;
+}): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
@@ -108,7 +132,12 @@ export function SleepGoalsRow({settings}: {settings: SleepSettings}): ReactEleme
         subtitle={`Wake at ${formatMinuteOfDay(settings.targetWakeMinute)} after ${formatMinutes(settings.needMinutes)} of sleep`}
         onPress={() => setIsEditing(true)}
       />
-      {isEditing && <SleepGoalsSheet settings={settings} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <SleepGoalsSheet
+          settings={settings}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </>
   );
 }

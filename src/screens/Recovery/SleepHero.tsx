@@ -13,7 +13,11 @@ interface SleepHeroProps {
   children: ReactNode;
 }
 
-export function SleepHero({sleep, emptySummary, children}: SleepHeroProps): ReactElement {
+export function SleepHero({
+  sleep,
+  emptySummary,
+  children,
+}: SleepHeroProps): ReactElement {
   const {wakeWindowStart, wakeWindowEnd, timezone = ''} = sleep ?? {};
   return (
     <RingHero
@@ -47,7 +51,7 @@ export function SleepHero({sleep, emptySummary, children}: SleepHeroProps): Reac
           </Text>
         </Column>
       )}
-{children}
-</RingHero>
+      {children}
+    </RingHero>
   );
 }

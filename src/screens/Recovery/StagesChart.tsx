@@ -5,7 +5,12 @@ import {Column, Row, Text} from '../../components';
 import {ChartFrame} from '../../components/charts';
 import type {SleepSession} from '../../services/recovery.api';
 import {dataColors, radii, useTheme} from '../../theme';
-import {formatClockRange, formatClockTime, formatMinutes, getClockTicks} from './sleepTime';
+import {
+  formatClockRange,
+  formatClockTime,
+  formatMinutes,
+  getClockTicks,
+} from './sleepTime';
 
 const BAR_HEIGHT = 22;
 const MIN_BAR_WIDTH = 2.5;
@@ -21,7 +26,8 @@ const STAGES = [
 
 /** Joins neighbours of one stage. A segment of unknown stage leaves a gap. */
 function layOutBars({start, segments}: SleepSession) {
-  const bars: ((typeof STAGES)[number] & {startMs: number; endMs: number})[] = [];
+  const bars: ((typeof STAGES)[number] & {startMs: number; endMs: number})[] =
+    [];
   let endMs = Date.parse(start);
   for (const {stage, minutes} of segments) {
     const startMs = endMs;
@@ -67,7 +73,8 @@ export function StagesChart({sleep}: {sleep: SleepSession}): ReactElement {
   const bars = layOutBars(sleep);
   const [startMs, endMs] = [Date.parse(sleep.start), Date.parse(sleep.end)];
   const selectedBar = bars.find(
-    bar => cursorMs !== null && cursorMs >= bar.startMs && cursorMs <= bar.endMs,
+    bar =>
+      cursorMs !== null && cursorMs >= bar.startMs && cursorMs <= bar.endMs,
   );
   const period = selectedBar ?? {startMs, endMs};
   const range = formatClockRange(period.startMs, period.endMs, sleep.timezone);
@@ -80,7 +87,9 @@ export function StagesChart({sleep}: {sleep: SleepSession}): ReactElement {
           {formatMinutes((period.endMs - period.startMs) / 60_000)}
         </Text>
         <Text variant="caption" color="textMuted">
-          {selectedBar ? range : `${Math.round(sleep.efficiency * 100)}% of it asleep`}
+          {selectedBar
+            ? range
+            : `${Math.round(sleep.efficiency * 100)}% of it asleep`}
         </Text>
       </Row>
       <ChartFrame
@@ -112,7 +121,10 @@ export function StagesChart({sleep}: {sleep: SleepSession}): ReactElement {
               );
             })}
             {bars.map(bar => {
-              const width = Math.max(MIN_BAR_WIDTH, xScale(bar.endMs) - xScale(bar.startMs) + 1);
+              const width = Math.max(
+                MIN_BAR_WIDTH,
+                xScale(bar.endMs) - xScale(bar.startMs) + 1,
+              );
               return (
                 <Rect
                   key={bar.startMs}
@@ -122,7 +134,9 @@ export function StagesChart({sleep}: {sleep: SleepSession}): ReactElement {
                   height={BAR_HEIGHT}
                   rx={Math.min(5, width / 2)}
                   fill={bar.color}
-                  opacity={selectedBar && selectedBar !== bar ? DIMMED_OPACITY : 1}
+                  opacity={
+                    selectedBar && selectedBar !== bar ? DIMMED_OPACITY : 1
+                  }
                 />
               );
             })}

@@ -20,18 +20,31 @@ export function TrendSheet({trend, onClose}: TrendSheetProps): ReactElement {
   const isWeek = values.length <= WEEK_DAY_COUNT;
   const indexes = values.map((_, index) => index);
   const knownValues = values.filter(value => value !== null);
-  const mean = knownValues.reduce((sum, value) => sum + value, 0) / knownValues.length;
+  const mean =
+    knownValues.reduce((sum, value) => sum + value, 0) / knownValues.length;
   const getDate = (index: number) => parseISO(dates[index] ?? '');
 
   return (
-    <Sheet isVisible title={unit ? `${label} (${unit})` : label} onClose={onClose}>
+    <Sheet
+      isVisible
+      title={unit ? `${label} (${unit})` : label}
+      onClose={onClose}>
       {knownValues.length > 0 && (
         <>
           <StatGrid>
-            <Stat label={formatDay(getDate(cursorIndex))} value={formatValue(values[cursorIndex])} />
-            <Stat label={`${values.length}-day average`} value={formatValue(mean)} />
+            <Stat
+              label={formatDay(getDate(cursorIndex))}
+              value={formatValue(values[cursorIndex])}
+            />
+            <Stat
+              label={`${values.length}-day average`}
+              value={formatValue(mean)}
+            />
             {normalRange && (
-              <Stat label="Your normal" value={formatRange(trend, normalRange)} />
+              <Stat
+                label="Your normal"
+                value={formatRange(trend, normalRange)}
+              />
             )}
           </StatGrid>
           <LineChart
@@ -41,10 +54,14 @@ export function TrendSheet({trend, onClose}: TrendSheetProps): ReactElement {
             series={[{values, color, strokeWidth: 2.5}]}
             band={normalRange ? {range: normalRange, color} : undefined}
             xTicks={indexes.filter(
-              index => isWeek || (values.length - 1 - index) % LONG_TICK_INTERVAL === 0,
+              index =>
+                isWeek ||
+                (values.length - 1 - index) % LONG_TICK_INTERVAL === 0,
             )}
             formatX={index => format(getDate(index), isWeek ? 'EEE' : 'd MMM')}
-            formatY={value => formatNumber(value, Number.isInteger(value) ? 0 : 1)}
+            formatY={value =>
+              formatNumber(value, Number.isInteger(value) ? 0 : 1)
+            }
             cursorIndex={cursorIndex}
             onCursorChange={setCursorIndex}
           />
@@ -56,7 +73,10 @@ export function TrendSheet({trend, onClose}: TrendSheetProps): ReactElement {
 }
 
 /** "41–52", or "±0.3" for a range around 0. */
-function formatRange({formatValue}: Trend, [low, high]: [number, number]): string {
+function formatRange(
+  {formatValue}: Trend,
+  [low, high]: [number, number],
+): string {
   return low < 0
     ? formatValue(high).replace('+', '±')
     : `${formatValue(low)}–${formatValue(high)}`;

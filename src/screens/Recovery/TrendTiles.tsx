@@ -14,7 +14,13 @@ const PERIODS = [
   {value: 42, label: '42 days'},
 ];
 
-function TrendTile({trend, onPress}: {trend: Trend; onPress: () => void}): ReactElement {
+function TrendTile({
+  trend,
+  onPress,
+}: {
+  trend: Trend;
+  onPress: () => void;
+}): ReactElement {
   const {label, color, values, normalRange, status} = trend;
   const value = values.at(-1) ?? null;
   const unit = value !== null && trend.unit ? ` ${trend.unit}` : '';
@@ -54,7 +60,11 @@ interface TrendTilesProps {
   onDayCountChange: (dayCount: number) => void;
 }
 
-export function TrendTiles({recovery, dayCount, onDayCountChange}: TrendTilesProps): ReactElement {
+export function TrendTiles({
+  recovery,
+  dayCount,
+  onDayCountChange,
+}: TrendTilesProps): ReactElement {
   const units = useUnits();
   const capabilities = useUserDevices().ring?.capabilities;
   const [openLabel, setOpenLabel] = useState<string | null>(null);
@@ -71,10 +81,16 @@ export function TrendTiles({recovery, dayCount, onDayCountChange}: TrendTilesPro
       />
       <Row align="stretch" style={styles.grid}>
         {trends.map(trend => (
-          <TrendTile key={trend.label} trend={trend} onPress={() => setOpenLabel(trend.label)} />
+          <TrendTile
+            key={trend.label}
+            trend={trend}
+            onPress={() => setOpenLabel(trend.label)}
+          />
         ))}
       </Row>
-      {openTrend && <TrendSheet trend={openTrend} onClose={() => setOpenLabel(null)} />}
+      {openTrend && (
+        <TrendSheet trend={openTrend} onClose={() => setOpenLabel(null)} />
+      )}
     </>
   );
 }

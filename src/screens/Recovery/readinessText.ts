@@ -48,7 +48,10 @@ export function isContributorWeak({
   kind,
   score,
 }: Readiness['contributors'][number]): boolean {
-  return score < (kind === 'sleep' ? MIN_GOOD_SLEEP_SCORE : MIN_NORMAL_CONTRIBUTOR_SCORE);
+  return (
+    score <
+    (kind === 'sleep' ? MIN_GOOD_SLEEP_SCORE : MIN_NORMAL_CONTRIBUTOR_SCORE)
+  );
 }
 
 function describeWeakness(kind: ContributorKind, readiness: Readiness): string {
@@ -121,18 +124,26 @@ export function describeMissingNight({
 }
 
 /** Summarises a date that has a night. Only today's summary gives advice. */
-export function summarizeNight(readiness: Readiness, isCurrent: boolean): Summary {
+export function summarizeNight(
+  readiness: Readiness,
+  isCurrent: boolean,
+): Summary {
   if (readiness.band) {
     const {title, advice} = BANDS[readiness.band];
-    return {title, message: explainScore(readiness) + (isCurrent ? ` ${advice}` : '')};
+    return {
+      title,
+      message: explainScore(readiness) + (isCurrent ? ` ${advice}` : ''),
+    };
   }
   if (readiness.state === 'vitals_missing') {
     return {
       title: 'No readiness score',
-      message: 'Your ring recorded sleep, but too little heart rate and HRV. Wear it snug, with the sensor on your palm side.',
+      message:
+        'Your ring recorded sleep, but too little heart rate and HRV. Wear it snug, with the sensor on your palm side.',
     };
   }
-  const remainingCount = readiness.requiredNightCount - readiness.baselineNightCount;
+  const remainingCount =
+    readiness.requiredNightCount - readiness.baselineNightCount;
   return {
     title: `Calibrating ${formatCalibration(readiness)}`,
     message: `Learning what’s normal for you. Readiness starts after ${formatCount(remainingCount, 'more night')}.`,

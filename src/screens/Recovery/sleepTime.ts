@@ -6,10 +6,17 @@ const HOUR_MS = 3_600_000;
 const clockFormats = new Map<string, Intl.DateTimeFormat>();
 
 /** "06:41" on the clock of the place where the rider slept. */
-export function formatClockTime(time: number | string, timeZone: string): string {
+export function formatClockTime(
+  time: number | string,
+  timeZone: string,
+): string {
   const clockFormat =
     clockFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {hour: '2-digit', minute: '2-digit', timeZone});
+    new Intl.DateTimeFormat('en-GB', {
+      hour: '2-digit',
+      minute: '2-digit',
+      timeZone,
+    });
   clockFormats.set(timeZone, clockFormat);
   return clockFormat.format(new Date(time));
 }
@@ -33,5 +40,7 @@ export function getClockTicks(startMs: number, endMs: number): number[] {
   const innerTicks = [1, 2].map(
     index => Math.round((startMs + index * stepMs) / HOUR_MS) * HOUR_MS,
   );
-  return stepMs < 2 * HOUR_MS ? [startMs, endMs] : [startMs, ...innerTicks, endMs];
+  return stepMs < 2 * HOUR_MS
+    ? [startMs, endMs]
+    : [startMs, ...innerTicks, endMs];
 }

@@ -20,16 +20,64 @@ interface Metric {
 }
 
 const METRICS: Metric[] = [
-  {key: 'hrvMs', label: 'HRV', unit: 'ms', term: 'hrv', color: dataColors.blue, concern: 'below', capability: 'hasHrv'},
-  {key: 'rhr', label: 'Resting heart rate', unit: 'bpm', term: 'restingHr', color: dataColors.red, concern: 'above'},
-  {key: 'tempDeviationC', label: 'Skin temperature', unit: '°C', term: 'temperature', color: dataColors.orange, concern: 'above', capability: 'hasTemperature'},
-  {key: 'spo2Pct', label: 'Blood oxygen', unit: '%', term: 'spo2', color: dataColors.cyan, concern: 'below', capability: 'hasSpo2'},
-  {key: 'readinessScore', label: 'Readiness', unit: '', term: 'readiness', color: dataColors.green, concern: 'below'},
-  {key: 'sleepScore', label: 'Sleep score', unit: '', term: 'sleepScore', color: dataColors.indigo, concern: 'below'},
+  {
+    key: 'hrvMs',
+    label: 'HRV',
+    unit: 'ms',
+    term: 'hrv',
+    color: dataColors.blue,
+    concern: 'below',
+    capability: 'hasHrv',
+  },
+  {
+    key: 'rhr',
+    label: 'Resting heart rate',
+    unit: 'bpm',
+    term: 'restingHr',
+    color: dataColors.red,
+    concern: 'above',
+  },
+  {
+    key: 'tempDeviationC',
+    label: 'Skin temperature',
+    unit: '°C',
+    term: 'temperature',
+    color: dataColors.orange,
+    concern: 'above',
+    capability: 'hasTemperature',
+  },
+  {
+    key: 'spo2Pct',
+    label: 'Blood oxygen',
+    unit: '%',
+    term: 'spo2',
+    color: dataColors.cyan,
+    concern: 'below',
+    capability: 'hasSpo2',
+  },
+  {
+    key: 'readinessScore',
+    label: 'Readiness',
+    unit: '',
+    term: 'readiness',
+    color: dataColors.green,
+    concern: 'below',
+  },
+  {
+    key: 'sleepScore',
+    label: 'Sleep score',
+    unit: '',
+    term: 'sleepScore',
+    color: dataColors.indigo,
+    concern: 'below',
+  },
 ];
 
 /** One metric over the shown days, in the rider's units. The last day is the selected one. */
-export interface Trend extends Pick<Metric, 'label' | 'unit' | 'term' | 'color'> {
+export interface Trend extends Pick<
+  Metric,
+  'label' | 'unit' | 'term' | 'color'
+> {
   dates: string[];
   values: (number | null)[];
   normalRange: [low: number, high: number] | null;
@@ -51,24 +99,38 @@ function describeAbsence(
   if (metric.capability && capabilities?.[metric.capability] === false) {
     return 'Not on this ring';
   }
-  const needsBaseline = metric.key === 'tempDeviationC' || metric.key === 'readinessScore';
-  return needsBaseline && readiness.state === 'calibrating' ? 'Calibrating' : 'No data';
+  const needsBaseline =
+    metric.key === 'tempDeviationC' || metric.key === 'readinessScore';
+  return needsBaseline && readiness.state === 'calibrating'
+    ? 'Calibrating'
+    : 'No data';
 }
 
-function createTrend(metric: Metric, recovery: Recovery, options: TrendOptions): Trend {
+function createTrend(
+  metric: Metric,
+  recovery: Recovery,
+  options: TrendOptions,
+): Trend {
   const {key} = metric;
   const {band, normalRanges} = recovery.readiness;
   const isTemperature = key === 'tempDeviationC';
   const isFahrenheit = isTemperature && options.units === 'imperial';
   const scale = isFahrenheit ? FAHRENHEIT_PER_CELSIUS : 1;
   const days = recovery.trend.slice(-options.dayCount);
-  const values = days.map(day => day[key]).map(value => (value === null ? null : value * scale));
+  const values = days
+    .map(day => day[key])
+    .map(value => (value === null ? null : value * scale));
   const range = key === 'readinessScore' ? undefined : normalRanges[key];
-  const normalRange: Trend['normalRange'] = range ? [range.low * scale, range.high * scale] : null;
+  const normalRange: Trend['normalRange'] = range
+    ? [range.low * scale, range.high * scale]
+    : null;
 
   function getStatus(value: number | null): Trend['status'] {
     if (value === null) {
-      return {text: describeAbsence(metric, recovery, options), isConcern: false};
+      return {
+        text: describeAbsence(metric, recovery, options),
+        isConcern: false,
+      };
     }
     if (key === 'readinessScore' && band) {
       return {text: BANDS[band].label, isConcern: band === 'low'};
@@ -100,6 +162,9 @@ function createTrend(metric: Metric, recovery: Recovery, options: TrendOptions):
   };
 }
 
-export function createTrends(recovery: Recovery, options: TrendOptions): Trend[] {
+export function createTrends(
+  recovery: Recovery,
+  options: TrendOptions,
+): Trend[] {
   return METRICS.map(metric => createTrend(metric, recovery, options));
 }

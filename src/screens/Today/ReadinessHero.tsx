@@ -51,7 +51,12 @@ const PAIRING_CONTENT: HeroContent = {
 function describeRing(readiness: Readiness): HeroContent['ring'] {
   const {score, band, state} = readiness;
   if (score !== null && band) {
-    return {...EMPTY_RING, value: String(score), fraction: score / 100, color: BANDS[band].color};
+    return {
+      ...EMPTY_RING,
+      value: String(score),
+      fraction: score / 100,
+      color: BANDS[band].color,
+    };
   }
   if (state !== 'calibrating' && state !== 'no_nights') {
     return EMPTY_RING;
@@ -81,7 +86,10 @@ function getContent(
   if (!data) {
     const summary = isOnline
       ? {title: 'Readiness didn’t load', message: getErrorText(error)}
-      : {title: 'No readiness yet', message: 'It appears as soon as you’re back online.'};
+      : {
+          title: 'No readiness yet',
+          message: 'It appears as soon as you’re back online.',
+        };
     return {ring: EMPTY_RING, summary};
   }
   return {ring: describeRing(data), summary: describeMissingNight(status)};
@@ -98,9 +106,14 @@ export function ReadinessHero({children}: {children: ReactNode}): ReactElement {
   const hrvMs = query.data?.hrvMs;
 
   const openRecovery = () =>
-    navigation.navigate('Tabs', {screen: 'TodayTab', params: {screen: 'Recovery'}});
-  const openPairing = () => navigation.navigate('Devices', {screen: 'PairRing'});
-  const hasNights = query.data !== undefined && query.data.state !== 'no_nights';
+    navigation.navigate('Tabs', {
+      screen: 'TodayTab',
+      params: {screen: 'Recovery'},
+    });
+  const openPairing = () =>
+    navigation.navigate('Devices', {screen: 'PairRing'});
+  const hasNights =
+    query.data !== undefined && query.data.state !== 'no_nights';
 
   let action = {label: 'Recovery', onPress: openRecovery};
   if (content === PAIRING_CONTENT) {

@@ -23,7 +23,9 @@ export function DevicesSection(): ReactElement {
     }
     const now = new Date(platform.clock.getTimeMs());
     const nights = createNights(now, RING_SCENARIOS[ringScenario]);
-    const olderNights = nights.filter(({endMs}) => differenceInCalendarDays(now, endMs) >= RETAINED_DAY_COUNT);
+    const olderNights = nights.filter(
+      ({endMs}) => differenceInCalendarDays(now, endMs) >= RETAINED_DAY_COUNT,
+    );
     await services.api.DELETE('/ring-data');
     await uploadNights(services.api, olderNights);
     await services.devices.ring.sync();
@@ -44,7 +46,11 @@ export function DevicesSection(): ReactElement {
           ['notWornLastNight', 'Not worn'],
         ]}
       />
-      <SettingChoice label="Ring" name="isRingInRange" options={RANGE_OPTIONS} />
+      <SettingChoice
+        label="Ring"
+        name="isRingInRange"
+        options={RANGE_OPTIONS}
+      />
       <SettingChoice
         label="Model"
         name="ringVariant"
@@ -65,7 +71,11 @@ export function DevicesSection(): ReactElement {
           ['droppedLink', 'Dropped link'],
         ]}
       />
-      <SettingChoice label="Sensors" name="areSensorsInRange" options={RANGE_OPTIONS} />
+      <SettingChoice
+        label="Sensors"
+        name="areSensorsInRange"
+        options={RANGE_OPTIONS}
+      />
     </Section>
   );
 }
