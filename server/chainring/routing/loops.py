@@ -24,7 +24,7 @@ MAX_LENGTH_ERROR = 0.15
 # The cost of a loop is its length error plus its fraction of backtracking.
 GOOD_COST = 0.16
 # CPU time after which the best loop so far is returned, and after which the search fails.
-IMPROVEMENT_TIME_S = 0.6
+IMPROVEMENT_TIME_S = 0.5
 MAX_TIME_S = 5
 DIRECTION_COUNT = 16
 RESCALE_COUNT = 3

@@ -28,8 +28,8 @@ MIN_LOOP_DISTANCE_M = 2000
 MAX_LOOP_DISTANCE_M = 250_000
 MIN_LOOP_DURATION_S = 15 * 60
 MAX_LOOP_DURATION_S = 10 * 3600
-# Two or more pairs of numbers, each up to six continuation characters and a final one.
-POLYLINE = re.compile(r"(?:(?:[_-~]{0,6}[?-^]){2}){2,}")
+# Two or more pairs of numbers, each up to five continuation characters and a final one.
+POLYLINE = re.compile(r"(?:(?:[_-~]{0,5}[?-^]){2}){2,}")
 
 
 def _validate_polyline(polyline: str) -> None:

@@ -61,7 +61,7 @@ def test_another_users_route_is_not_found(client, other_client):
     assert {response.status_code for response in responses} == {404}
 
 
-@pytest.mark.parametrize("polyline", ["", "_p~iF~ps|U", "_p~iF~ps|U_", "é", "~~~~~~?" * 4])
+@pytest.mark.parametrize("polyline", ["", "_p~iF~ps|U", "_p~iF~ps|U_", "é", "~~~~~?" * 4])
 def test_invalid_polyline_is_refused(client, polyline):
     body = {"name": "Route", "polyline": polyline, "turns": []}
 

@@ -14,6 +14,8 @@ import {
 import {useMapPalette} from './useMapStyle';
 
 const FOLLOW_ZOOM = 15.5;
+/** A turned map puts the rider below its centre, to show more of the road ahead. */
+const LOOKAHEAD_PADDING = 80;
 const NO_SEGMENTS: Segments = [];
 
 export interface RideMapProps {
@@ -57,8 +59,14 @@ export function RideMap({
 
   const camera = useMemo(() => {
     const padding = {top, right, bottom, left};
+    const lookahead = typeof bearingDeg === 'number' ? LOOKAHEAD_PADDING : 0;
     return center
-      ? {center, zoom: FOLLOW_ZOOM, bearingDeg: bearingDeg ?? 0, padding}
+      ? {
+          center,
+          zoom: FOLLOW_ZOOM,
+          bearingDeg: bearingDeg ?? 0,
+          padding: {...padding, top: top + lookahead},
+        }
       : createFitCamera(segments.flat(), padding);
   }, [center, bearingDeg, segments, top, right, bottom, left]);
   const trackOverlays = useMemo(

@@ -1,4 +1,4 @@
-import type {Feature, Point, Position} from 'geojson';
+import type {Feature, FeatureCollection, Point, Position} from 'geojson';
 import type {LatLon, MapOverlay, OverlayLayer} from '../../platform/map';
 import type {MapPalette} from './mapPalette';
 import {LAYER_SLOTS} from './mapStyle';
@@ -30,19 +30,7 @@ export function createLineOverlay(
 ): MapOverlay {
   return {
     id,
-    data: {
-      type: 'FeatureCollection',
-      features: segments
-        .filter(segment => segment.length > 1)
-        .map(segment => ({
-          type: 'Feature',
-          properties: {},
-          geometry: {
-            type: 'LineString',
-            coordinates: segment.map(toCoordinates),
-          },
-        })),
-    },
+    data: createLineData(segments),
     layers: [
       {
         id: `${id}-casing`,
@@ -73,9 +61,21 @@ export function createRouteOverlay(
   positions: readonly LatLon[],
   palette: MapPalette,
 ): MapOverlay {
-  const line = createLineOverlay('route', [positions], {
-    ...palette,
-    track: palette.route,
+  const createLine = (
+    id: string,
+    color: string,
+    extraWidth: number,
+  ): OverlayLayer => ({
+    id,
+    type: 'line',
+    layout: ROUND_LINE,
+    paint: {
+      'line-color': color,
+      'line-width': interpolateByZoom(
+        [10, 5.5 + extraWidth],
+        [16, 9 + extraWidth],
+      ),
+    },
   });
   const chevrons: OverlayLayer = {
     id: 'route-direction',
@@ -85,7 +85,7 @@ export function createRouteOverlay(
       'symbol-spacing': 70,
       'text-field': '›',
       'text-font': TEXT_FONT,
-      'text-size': interpolateByZoom([10, 13], [16, 20]),
+      'text-size': interpolateByZoom([10, 11], [16, 18]),
       'text-offset': [0, -0.1],
       'text-keep-upright': false,
       'text-allow-overlap': true,
@@ -94,11 +94,13 @@ export function createRouteOverlay(
     paint: {'text-color': palette.trackCasing},
   };
   return {
-    ...line,
-    layers: [...line.layers, chevrons].map(layer => ({
-      ...layer,
-      beforeId: LAYER_SLOTS.route,
-    })),
+    id: 'route',
+    data: createLineData([positions]),
+    layers: [
+      createLine('route-casing', palette.trackCasing, 3),
+      createLine('route-line', palette.route, 0),
+      chevrons,
+    ].map(layer => ({...layer, beforeId: LAYER_SLOTS.route})),
   };
 }
 
@@ -165,5 +167,21 @@ export function createRiderOverlay(
         },
       },
     ],
+  };
+}
+
+function createLineData(segments: Segments): FeatureCollection {
+  return {
+    type: 'FeatureCollection',
+    features: segments
+      .filter(segment => segment.length > 1)
+      .map(segment => ({
+        type: 'Feature',
+        properties: {},
+        geometry: {
+          type: 'LineString',
+          coordinates: segment.map(toCoordinates),
+        },
+      })),
   };
 }

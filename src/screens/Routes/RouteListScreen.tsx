@@ -8,7 +8,6 @@ import {
   Column,
   EmptyState,
   Icon,
-  IconButton,
   QueryView,
   Row,
   ScreenLayout,
@@ -91,9 +90,10 @@ export function RouteListScreen({
       title="Routes"
       isScrollable={false}
       actions={
-        <IconButton
-          icon="file-import-outline"
-          label="Import a GPX file"
+        <Button
+          label="Import"
+          size="small"
+          accessibilityLabel="Import a GPX file"
           variant="header"
           isDisabled={importRoute.isPending}
           onPress={pickGpxFile}
