@@ -23,7 +23,9 @@ class Waypoint(NamedTuple):
 
 
 def decode_line(encoded_line: str, precision: int = PRECISION) -> FloatArray:
-    return np.array(decode_polyline(encoded_line, precision, "latlng")).reshape(-1, 2)
+    return (
+        np.array(decode_polyline(encoded_line, precision, "latlng")).reshape(-1, 2).round(precision)
+    )
 
 
 def encode_line(line: FloatArray) -> str:
