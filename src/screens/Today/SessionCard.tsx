@@ -1,14 +1,128 @@
+import {useNavigation} from '@react-navigation/native';
+import {parseISO} from 'date-fns';
 import type {ReactElement} from 'react';
-import {Card, ListRow} from '../../components';
+import {
+  Banner,
+  Card,
+  Column,
+  Divider,
+  ListRow,
+  Pill,
+  Row,
+  SkeletonLines,
+  Text,
+  Touchable,
+} from '../../components';
+import {useToday} from '../../hooks/useToday';
+import {
+  selectDaySessions,
+  useCalendar,
+  useTodaysRide,
+} from '../../services/plan.api';
+import {usePlanReview} from '../../services/proposals.api';
+import {useUser} from '../../services/users.api';
+import {formatDay, formatIsoDate} from '../../utils/format';
+import {SessionRow} from '../Plan/SessionRow';
+import {describeWorkout} from '../Plan/sessions';
+import {WorkoutProfile} from '../Plan/WorkoutProfile';
 
-export function SessionCard(): ReactElement {
+function useOpenPlan(): () => void {
+  const navigation = useNavigation();
+  return () => navigation.navigate('Tabs', {screen: 'PlanTab'});
+}
+
+/** The ride that is still to do today, for the first card, above its start button. */
+export function TodaysRide(): ReactElement | null {
+  const navigation = useNavigation();
+  const openPlan = useOpenPlan();
+  const session = useTodaysRide();
+  const ftpW = useUser().data?.ftpW;
+  const proposal = usePlanReview().data?.proposals.find(({changes}) =>
+    changes.some(({sessionId}) => sessionId === session?.id),
+  );
+  if (!session) {
+    return null;
+  }
+  const {id: sessionId, date} = session;
   return (
+    <>
+      <Divider />
+      <Touchable
+        onPress={() => navigation.navigate('PlannedSession', {sessionId, date})}>
+        <Column gap="sm">
+          <Row>
+            <Column gap="none" isFlexible>
+              <Text variant="heading">{session.title}</Text>
+              <Text variant="caption" color="textMuted">
+                {describeWorkout(session, ftpW)}
+              </Text>
+            </Column>
+            <Pill label="Today" />
+          </Row>
+          <WorkoutProfile intervals={session.intervals} />
+        </Column>
+      </Touchable>
+      {proposal && (
+        <Banner
+          tone="primary"
+          icon="auto-fix"
+          message={`Suggested: ${proposal.title.toLowerCase()}`}
+          action={{label: 'Review', onPress: openPlan}}
+        />
+      )}
+    </>
+  );
+}
+
+/** Today's sessions other than the one in `TodaysRide`. */
+export function SessionCard(): ReactElement | null {
+  const openPlan = useOpenPlan();
+  const today = useToday();
+  const {data: calendar, error, refetch} = useCalendar(today);
+  const todaysRide = useTodaysRide();
+  if (!calendar) {
+    return (
+      <Card>
+        {error ? (
+          <ListRow
+            icon="calendar-alert"
+            tone="neutral"
+            title="Your plan didn’t load"
+            subtitle="Tap to try again"
+            onPress={refetch}
+          />
+        ) : (
+          <SkeletonLines />
+        )}
+      </Card>
+    );
+  }
+  const sessions = selectDaySessions(calendar, today);
+  if (sessions.length === 0) {
+    const [next] = calendar.sessions
+      .filter(({state, date}) => state === 'planned' && date > formatIsoDate(today))
+      .sort((first, second) => first.date.localeCompare(second.date));
+    return (
+      <Card>
+        <ListRow
+          icon="calendar-blank-outline"
+          title={next ? 'Rest day' : 'Nothing planned'}
+          subtitle={
+            next
+              ? `${formatDay(parseISO(next.date))}: ${next.title}`
+              : 'Build your first weeks of training'
+          }
+          onPress={openPlan}
+        />
+      </Card>
+    );
+  }
+  const otherSessions = sessions.filter(({id}) => id !== todaysRide?.id);
+  return otherSessions.length === 0 ? null : (
     <Card>
-      <ListRow
-        icon="calendar-blank-outline"
-        title="Nothing planned"
-        subtitle="Ride as you feel today"
-      />
+      {otherSessions.map(session => (
+        <SessionRow key={session.id} session={session} />
+      ))}
     </Card>
   );
 }

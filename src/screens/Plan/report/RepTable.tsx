@@ -1,0 +1,111 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Column, Explainable, Icon, Row, Text} from '../../../components';
+import type {IntervalResult} from '../../../services/workouts.api';
+import {createStyles, radii, sizes, spacing} from '../../../theme';
+import {formatNumber} from '../../../utils/format';
+
+const MISSED = {label: 'Missed', icon: 'close-circle', color: 'error'} as const;
+const OUTCOMES = {
+  hit: {label: 'Hit', icon: 'check-circle', color: 'success'},
+  under: MISSED,
+  over: MISSED,
+  cut_short: {label: 'Cut short', icon: 'alert-circle', color: 'warning'},
+  not_ridden: {label: 'Not ridden', icon: 'minus-circle', color: 'textMuted'},
+} as const;
+
+function describeRep(rep: IntervalResult): string {
+  const parts = [
+    `Rep ${rep.rep}: ${OUTCOMES[rep.outcome].label}`,
+    `target ${rep.targetW} W`,
+    rep.actualAvgW !== null && `actual ${rep.actualAvgW} W`,
+    rep.avgHr !== null && `${rep.avgHr} bpm`,
+    rep.complianceScore !== null && `compliance ${rep.complianceScore}`,
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+export function RepTable({reps}: {reps: IntervalResult[]}): ReactElement {
+  const styles = useStyles();
+  const hasHr = reps.some(({avgHr}) => avgHr !== null);
+  const columns = [
+    {label: 'Target', name: 'targetW'},
+    {label: 'Actual', name: 'actualAvgW'},
+    ...(hasHr ? ([{label: 'bpm', name: 'avgHr'}] as const) : []),
+    {label: 'Score', name: 'complianceScore'},
+  ] as const;
+  return (
+    <Column gap="xs">
+      <Explainable term="compliance" label="How reps are scored">
+        <Row gap="none" align="flex-end" style={styles.header}>
+          <Text variant="caption" color="textMuted" style={styles.result}>
+            Rep
+          </Text>
+          {columns.map(({label}) => (
+            <Text
+              key={label}
+              variant="caption"
+              color="textMuted"
+              align="right"
+              maxFontSizeMultiplier={1.1}
+              style={styles.figure}>
+              {label}
+            </Text>
+          ))}
+        </Row>
+      </Explainable>
+      {reps.map(rep => {
+        const {label, icon, color} = OUTCOMES[rep.outcome];
+        return (
+          <View
+            key={rep.rep}
+            accessible
+            role="group"
+            aria-label={describeRep(rep)}
+            style={styles.row}>
+            <Row gap="xs" style={styles.result}>
+              <Text variant="bodyStrong" style={styles.number}>
+                {rep.rep}
+              </Text>
+              <Icon name={icon} size={16} color={color} />
+              <Text variant="captionStrong" color={color} style={styles.label}>
+                {label}
+              </Text>
+            </Row>
+            {columns.map(({name}) => (
+              <Text
+                key={name}
+                variant={name === 'actualAvgW' ? 'heading' : 'body'}
+                color={name === 'actualAvgW' ? 'text' : 'textMuted'}
+                align="right"
+                maxFontSizeMultiplier={1.2}
+                style={styles.figure}>
+                {formatNumber(rep[name])}
+              </Text>
+            ))}
+          </View>
+        );
+      })}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  header: {
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.lg,
+    paddingHorizontal: spacing.md,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceMuted,
+  },
+  result: {flex: 2},
+  number: {minWidth: 16},
+  label: {flexShrink: 1},
+  figure: {flex: 1},
+}));
