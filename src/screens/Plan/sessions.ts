@@ -26,7 +26,10 @@ export const SESSION_STATES: Record<
 };
 
 /** "52 min · 68 TSS", and with `ftpW` also the reps' highest target. */
-export function describeWorkout(workout: Workout, ftpW?: number | null): string {
+export function describeWorkout(
+  workout: Workout,
+  ftpW?: number | null,
+): string {
   const {durationS, targetTss, exercises, intervals} = workout;
   const repTargetsW = intervals
     .filter(({kind}) => kind === 'work')

@@ -48,7 +48,9 @@ export function TodaysRide(): ReactElement | null {
     <>
       <Divider />
       <Touchable
-        onPress={() => navigation.navigate('PlannedSession', {sessionId, date})}>
+        onPress={() =>
+          navigation.navigate('PlannedSession', {sessionId, date})
+        }>
         <Column gap="sm">
           <Row>
             <Column gap="none" isFlexible>
@@ -100,7 +102,9 @@ export function SessionCard(): ReactElement | null {
   const sessions = selectDaySessions(calendar, today);
   if (sessions.length === 0) {
     const [next] = calendar.sessions
-      .filter(({state, date}) => state === 'planned' && date > formatIsoDate(today))
+      .filter(
+        ({state, date}) => state === 'planned' && date > formatIsoDate(today),
+      )
       .sort((first, second) => first.date.localeCompare(second.date));
     return (
       <Card>

@@ -53,7 +53,8 @@ export function BlockBuilderScreen(): ReactElement {
     validationSchema: requestSchema,
     onSubmit: request =>
       preview.mutate(request, {
-        onSuccess: block => navigation.navigate('BlockPreview', {request, block}),
+        onSuccess: block =>
+          navigation.navigate('BlockPreview', {request, block}),
       }),
   });
   const update = (changes: Partial<BlockRequest>) =>
@@ -66,7 +67,9 @@ export function BlockBuilderScreen(): ReactElement {
       title="Build a block"
       footer={
         <>
-          {errorText ? <Banner tone="error" message={String(errorText)} /> : null}
+          {errorText ? (
+            <Banner tone="error" message={String(errorText)} />
+          ) : null}
           <Button
             label="Preview"
             isLoading={preview.isPending}

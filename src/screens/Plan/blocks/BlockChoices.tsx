@@ -11,12 +11,40 @@ import type {BlockRequest} from '../../../services/plan.api';
 import {createStyles, radii, sizes, spacing} from '../../../theme';
 
 const GOALS = [
-  {goal: 'fitness', icon: 'heart-pulse', title: 'Get fitter', hint: 'A bit of everything'},
-  {goal: 'endurance', icon: 'map-marker-distance', title: 'Go further', hint: 'Stamina for long days'},
-  {goal: 'climbing', icon: 'image-filter-hdr', title: 'Climb faster', hint: 'Raise your FTP'},
-  {goal: 'racing', icon: 'flag-checkered', title: 'Race', hint: 'Attacks and sprints'},
+  {
+    goal: 'fitness',
+    icon: 'heart-pulse',
+    title: 'Get fitter',
+    hint: 'A bit of everything',
+  },
+  {
+    goal: 'endurance',
+    icon: 'map-marker-distance',
+    title: 'Go further',
+    hint: 'Stamina for long days',
+  },
+  {
+    goal: 'climbing',
+    icon: 'image-filter-hdr',
+    title: 'Climb faster',
+    hint: 'Raise your FTP',
+  },
+  {
+    goal: 'racing',
+    icon: 'flag-checkered',
+    title: 'Race',
+    hint: 'Attacks and sprints',
+  },
 ] as const;
-const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
 
 interface ChoiceProps<Value> {
   value: Value;
@@ -72,7 +100,9 @@ export function WeekdayChoice({
             role="checkbox"
             aria-label={name}
             aria-checked={isSelected}
-            onPress={() => onChange(isSelected ? otherDays : [...value, weekday])}
+            onPress={() =>
+              onChange(isSelected ? otherDays : [...value, weekday])
+            }
             style={[styles.weekday, isSelected && styles.selectedWeekday]}>
             <Text
               variant="bodyStrong"

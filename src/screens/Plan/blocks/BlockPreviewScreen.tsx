@@ -55,7 +55,10 @@ function WeekCard({week, number, maxTss}: WeekCardProps) {
             </Text>
           </Column>
           <Pill {...phase} />
-          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="textMuted" />
+          <Icon
+            name={isOpen ? 'chevron-up' : 'chevron-down'}
+            color="textMuted"
+          />
         </Row>
         <ProgressBar label="Load" fraction={week.tss / maxTss} color={color} />
       </Touchable>
@@ -95,7 +98,10 @@ export function BlockPreviewScreen({
       footer={
         <>
           {save.error && (
-            <Banner tone="error" message={`Not saved. ${getErrorText(save.error)}`} />
+            <Banner
+              tone="error"
+              message={`Not saved. ${getErrorText(save.error)}`}
+            />
           )}
           {block.replacedSessionCount > 0 && (
             <Banner
@@ -103,7 +109,11 @@ export function BlockPreviewScreen({
               message={`This replaces ${formatCount(block.replacedSessionCount, 'planned session')} in these weeks.`}
             />
           )}
-          <Button label="Add to my plan" isLoading={save.isPending} onPress={saveBlock} />
+          <Button
+            label="Add to my plan"
+            isLoading={save.isPending}
+            onPress={saveBlock}
+          />
         </>
       }>
       <Card title="Where this takes you">
@@ -111,7 +121,12 @@ export function BlockPreviewScreen({
         <ProjectionChart days={block.days} />
       </Card>
       {block.weeks.map((week, index) => (
-        <WeekCard key={week.startDate} week={week} number={index + 1} maxTss={maxTss} />
+        <WeekCard
+          key={week.startDate}
+          week={week}
+          number={index + 1}
+          maxTss={maxTss}
+        />
       ))}
     </ScreenLayout>
   );

@@ -26,8 +26,16 @@ export function ProjectionChart({
         xValues={indices}
         xTicks={indices.filter(index => index % tickStep === 0)}
         series={[
-          {values: days.map(({ctl}) => ctl), color: dataColors.blue, strokeWidth: 3},
-          {values: days.map(({tsb}) => tsb), color: dataColors.orange, strokeWidth: 1.5},
+          {
+            values: days.map(({ctl}) => ctl),
+            color: dataColors.blue,
+            strokeWidth: 3,
+          },
+          {
+            values: days.map(({tsb}) => tsb),
+            color: dataColors.orange,
+            strokeWidth: 1.5,
+          },
         ]}
         formatX={formatDate}
         formatY={formatNumber}
@@ -39,8 +47,14 @@ export function ProjectionChart({
           <Text variant="captionStrong">{formatDate(cursorIndex)}</Text>
           <Legend
             items={[
-              {label: `Fitness ${formatNumber(cursorDay.ctl)}`, color: dataColors.blue},
-              {label: `Form ${formatSigned(cursorDay.tsb)}`, color: dataColors.orange},
+              {
+                label: `Fitness ${formatNumber(cursorDay.ctl)}`,
+                color: dataColors.blue,
+              },
+              {
+                label: `Form ${formatSigned(cursorDay.tsb)}`,
+                color: dataColors.orange,
+              },
             ]}
           />
         </Row>

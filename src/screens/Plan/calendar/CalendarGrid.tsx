@@ -45,7 +45,9 @@ function NoHeader() {
 
 export function CalendarGrid(props: CalendarGridProps): ReactElement {
   const monday = startOfISOWeek(props.day);
-  const weekDays = Array.from({length: 7}, (_, index) => addDays(monday, index));
+  const weekDays = Array.from({length: 7}, (_, index) =>
+    addDays(monday, index),
+  );
   return (
     <GridContext value={props}>
       <Column gap="xs" style={styles.grid}>

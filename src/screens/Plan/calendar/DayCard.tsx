@@ -85,9 +85,11 @@ export function DayCard({
           {session.state !== 'skipped' && (
             <WorkoutProfile intervals={session.intervals} />
           )}
-          {isToday && session.type === 'ride' && session.state === 'planned' && (
-            <StartSessionButton session={session} />
-          )}
+          {isToday &&
+            session.type === 'ride' &&
+            session.state === 'planned' && (
+              <StartSessionButton session={session} />
+            )}
         </Fragment>
       ))}
       {rides.map(ride => (

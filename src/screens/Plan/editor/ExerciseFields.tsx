@@ -1,7 +1,13 @@
 import {useFormikContext} from 'formik';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, Card, FormTextField, IconButton, Row} from '../../../components';
+import {
+  Button,
+  Card,
+  FormTextField,
+  IconButton,
+  Row,
+} from '../../../components';
 import {MAX_EXERCISE_COUNT, type SessionValues} from './sessionForm';
 
 const NEW_EXERCISE: SessionValues['exercises'][number] = {

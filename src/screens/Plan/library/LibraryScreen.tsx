@@ -96,12 +96,16 @@ export function LibraryScreen({
       <QueryView query={query}>
         {({items, levels}) =>
           items
-            .filter(({workout}) => (workout.purpose ?? workout.type) === category.key)
+            .filter(
+              ({workout}) => (workout.purpose ?? workout.type) === category.key,
+            )
             .map(entry => (
               <EntryCard
                 key={entry.workout.workoutKey}
                 entry={entry}
-                riderLevel={category.hasLevels ? levels[category.key] : undefined}
+                riderLevel={
+                  category.hasLevels ? levels[category.key] : undefined
+                }
                 onPress={() => setOpenWorkout(entry.workout)}
               />
             ))

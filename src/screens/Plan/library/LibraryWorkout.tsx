@@ -66,13 +66,20 @@ export function LibraryWorkout({
       ))}
       <Divider />
       <DateField label="Day" value={date} onChange={setDate} />
-      {write.error && <Banner tone="error" message={getErrorText(write.error)} />}
+      {write.error && (
+        <Banner tone="error" message={getErrorText(write.error)} />
+      )}
       <Button
         label="Add to plan"
         isLoading={write.isPending}
         onPress={addToPlan}
       />
-      <Button label="Customise first" variant="plain" size="small" onPress={customize} />
+      <Button
+        label="Customise first"
+        variant="plain"
+        size="small"
+        onPress={customize}
+      />
     </>
   );
 }

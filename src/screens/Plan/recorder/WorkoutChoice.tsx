@@ -1,4 +1,8 @@
-import {type RouteProp, useNavigation, useRoute} from '@react-navigation/native';
+import {
+  type RouteProp,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import {type ReactElement, useState} from 'react';
 import {Divider, SwitchRow} from '../../../components';

@@ -23,7 +23,11 @@ const TARGET_PILLS = {
 } as const;
 
 /** The current step of the ride's workout, if it has one. */
-export function WorkoutPanel({ride}: {ride: RideSnapshot}): ReactElement | null {
+export function WorkoutPanel({
+  ride,
+}: {
+  ride: RideSnapshot;
+}): ReactElement | null {
   const {recorder} = useAppServices();
   const progress = getWorkoutProgress(ride);
   if (progress === null) {

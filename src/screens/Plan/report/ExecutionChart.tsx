@@ -24,7 +24,12 @@ export function ExecutionChart({
         xValues={samples.map(({timeS}) => timeS / 60)}
         yDomain={[0, Math.max(...powersW, ...targetsW)]}
         series={[
-          {values: targetsW, color: dataColors.blue, isFilled: true, strokeWidth: 1},
+          {
+            values: targetsW,
+            color: dataColors.blue,
+            isFilled: true,
+            strokeWidth: 1,
+          },
           {values: powersW, color: dataColors.orange, strokeWidth: 2},
         ]}
         formatX={minutes => `${minutes} min`}
@@ -35,11 +40,19 @@ export function ExecutionChart({
       <Row justify="space-between">
         <Legend
           items={[
-            {label: `Target${formatValue(sample?.targetW)}`, color: dataColors.blue},
-            {label: `Power${formatValue(sample?.powerW)}`, color: dataColors.orange},
+            {
+              label: `Target${formatValue(sample?.targetW)}`,
+              color: dataColors.blue,
+            },
+            {
+              label: `Power${formatValue(sample?.powerW)}`,
+              color: dataColors.orange,
+            },
           ]}
         />
-        {sample && <Text variant="captionStrong">{formatTimer(sample.timeS)}</Text>}
+        {sample && (
+          <Text variant="captionStrong">{formatTimer(sample.timeS)}</Text>
+        )}
       </Row>
     </>
   );

@@ -23,7 +23,8 @@ export function SessionMenu({
 }: SessionMenuProps): ReactElement {
   const navigation = useNavigation();
   const [page, setPage] = useState<keyof typeof TITLES | null>(null);
-  const isOpenSession = session.state === 'planned' || session.state === 'missed';
+  const isOpenSession =
+    session.state === 'planned' || session.state === 'missed';
 
   function applyChanges(changes: Partial<PlannedSession>): void {
     setPage(null);
@@ -116,7 +117,11 @@ export function SessionMenu({
                 onDelete();
               }}
             />
-            <Button label="Cancel" variant="plain" onPress={() => setPage(null)} />
+            <Button
+              label="Cancel"
+              variant="plain"
+              onPress={() => setPage(null)}
+            />
           </>
         )}
       </Sheet>

@@ -32,7 +32,10 @@ import {SessionMenu} from './SessionMenu';
 import {StepList} from './StepList';
 import {WorkoutFigures} from './WorkoutFigures';
 
-function sumSets(exercises: Exercise[], name: 'setCount' | 'completedSetCount') {
+function sumSets(
+  exercises: Exercise[],
+  name: 'setCount' | 'completedSetCount',
+) {
   return exercises.reduce((total, exercise) => total + exercise[name], 0);
 }
 
