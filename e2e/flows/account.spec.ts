@@ -22,6 +22,7 @@ test('acceptance check 1: a new account sees "Pair ring" and an empty plan and m
   await getField(page, 'Weight').fill('64,5');
   await getField(page, 'Height').fill('171');
   await pressButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await pressButton(page, 'Finish');
 
   await expect(page.getByLabel(/Pair ring/).first()).toBeVisible();

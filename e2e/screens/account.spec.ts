@@ -79,6 +79,12 @@ test('onboarding', async ({page, phone, mailbox, captureScreen}) => {
   await pressButton(page, 'Continue');
   await captureScreen('onboarding-fitness');
 
+  await pressButton(page, 'Continue');
+  await captureScreen('onboarding-ring');
+  await pressButton(page, 'Pair ring');
+  await expect(page.getByRole('button', {name: /^Connect /})).toBeVisible();
+  await captureScreen('onboarding-ring-found');
+
   await phone.setOnline(false);
   await pressButton(page, 'Finish');
   await page.getByText(/Can’t reach Chainring/).waitFor();

@@ -1,4 +1,7 @@
+import {focusManager} from '@tanstack/react-query';
 import type {Persistor} from 'redux-persist';
+import {createDevices, type Devices} from '../devices/createDevices';
+import {readPhoneTimezone} from '../devices/ring/ringClock';
 import type {PlatformServices} from '../platform/services';
 import {createRecorder, type Recorder} from '../recording/recorder';
 import {
@@ -8,6 +11,10 @@ import {
 import {startLiveUpdates} from '../services/socket';
 import {saveFinishedRide} from '../services/uploads/rideItems';
 import {createRideUploadHandlers} from '../services/uploads/rideUploads';
+import {
+  createRingUploadHandlers,
+  createRingUploads,
+} from '../services/uploads/ringUploads';
 import {
   createUploadQueue,
   type UploadQueue,
@@ -26,6 +33,7 @@ import {type AppStore, createStore} from './store';
 export interface AppServices extends AccountServices, RoutingServices {
   apiBaseUrl: string;
   importUploader: ImportUploader;
+  devices: Devices;
   persistor: Persistor;
   platform: PlatformServices;
   recorder: Recorder;
@@ -53,7 +61,10 @@ export function createAppServices({
     storage,
     network,
     session,
-    handlers: createRideUploadHandlers({api, files, queryClient}),
+    handlers: [
+      ...createRideUploadHandlers({api, files, queryClient}),
+      ...createRingUploadHandlers({api, files, queryClient}),
+    ],
   });
   const importUploader = createImportUploader({
     apiBaseUrl,
@@ -61,10 +72,19 @@ export function createAppServices({
     queryClient,
     session,
   });
+  const devices = createDevices({
+    platform,
+    session,
+    store,
+    appFocus: focusManager,
+    getTimezone: readPhoneTimezone,
+    uploads: createRingUploads(uploadQueue, files),
+  });
   const recorder = createRecorder({
     platform,
     session,
     store,
+    sensors: devices.rideSensors,
     onRideFinished: ride => saveFinishedRide(uploadQueue, ride),
   });
   const routing = createRoutingServices({
@@ -79,6 +99,7 @@ export function createAppServices({
     routing.guidance.dispose,
     routing.tilePacks.dispose,
     recorder.dispose,
+    devices.stop,
     uploadQueue.start(),
     startLiveUpdates({apiBaseUrl, queryClient, session}),
   ];
@@ -87,6 +108,7 @@ export function createAppServices({
     ...account,
     ...routing,
     apiBaseUrl,
+    devices,
     importUploader,
     persistor,
     platform,

@@ -10,6 +10,7 @@ import {
   persistReducer,
   persistStore,
 } from 'redux-persist';
+import {devicesReducer} from '../devices/devicesSlice';
 import type {KeyValueStorage} from '../platform/storage';
 import {guidanceReducer} from '../recording/guidance/guidanceSlice';
 import {recordingReducer} from '../recording/recordingSlice';
@@ -23,6 +24,7 @@ const STATE_VERSION = 1;
 const MIGRATIONS: MigrationManifest = {};
 
 const rootReducer = combineReducers({
+  devices: devicesReducer,
   guidance: guidanceReducer,
   preferences: preferencesReducer,
   recording: recordingReducer,

@@ -8,6 +8,7 @@ import type {ReactElement} from 'react';
 import {QueryView} from '../components';
 import {useSession} from '../hooks/useSession';
 import {useUserSync} from '../hooks/useUserSync';
+import {DevicesStack} from '../screens/Devices/DevicesStack';
 import {FitnessScreen} from '../screens/Fitness/FitnessScreen';
 import {ImportResultsScreen} from '../screens/Import/ImportResultsScreen';
 import {ImportScreen} from '../screens/Import/ImportScreen';
@@ -39,6 +40,7 @@ const RIDER_SCREENS = (
     <Stack.Screen name="Fitness" component={FitnessScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="ImportResults" component={ImportResultsScreen} />
+    <Stack.Screen name="Devices" component={DevicesStack} />
     <Stack.Screen name="Settings" component={SettingsStack} />
   </>
 );

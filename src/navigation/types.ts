@@ -1,9 +1,11 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {RideOptions} from '../recording/pointLog';
+import type {DevicesParamList} from '../screens/Devices/types';
 import type {RoutesStackParams} from '../screens/Routes/types';
 
 export type TodayStackParams = {
   Today: undefined;
+  Recovery: undefined;
 };
 
 export type RidesStackParams = {
@@ -27,6 +29,7 @@ export type RootStackParams = {
   Fitness: undefined;
   Import: undefined;
   ImportResults: {importId: string};
+  Devices: NavigatorScreenParams<DevicesParamList> | undefined;
   Settings: undefined;
 };
 

@@ -1,7 +1,13 @@
 import type {LocationFix} from '../../../src/platform/location';
 import {offsetPosition} from '../../../src/utils/geo';
 import type {FakeLocationProvider} from '../../fakes/location';
-import {createRandom, createRider, createTrack, TRACKS} from '../../rider';
+import {
+  createRandom,
+  createRider,
+  createTrack,
+  type RiderSample,
+  TRACKS,
+} from '../../rider';
 import type {SimulatorSettings} from './settings';
 
 const WEAK_SIGNAL_ACCURACY_M = 65;
@@ -13,6 +19,8 @@ export interface Gps {
   /** Puts the rider on the track and at the distance that the settings name. */
   resetRider(): void;
   getRiderDistanceM(): number;
+  /** The rider's latest second; null before the first. */
+  getRiderSample(): RiderSample | null;
   /** Replaces the rider until `fixes` end. Their intervals are kept; `[]` cancels. */
   replay(fixes: LocationFix[]): void;
   getRemainingFixCount(): number;
@@ -32,14 +40,15 @@ export function createGps(
   const random = createRandom(1);
   let rider = createRiderFromSettings(getSettings());
   let riderDistanceM = getSettings().riderDistanceM;
+  let riderSample: RiderSample | null = null;
   let replayFixes: LocationFix[] = [];
   let replayOffsetMs: number | null = null;
 
   function stepRider(timestampMs: number): LocationFix {
     const {isRiderMoving, riderPowerW} = getSettings();
-    const sample = rider.step(timestampMs, isRiderMoving ? riderPowerW : 0);
-    riderDistanceM = sample.distanceM;
-    return sample.fix;
+    riderSample = rider.step(timestampMs, isRiderMoving ? riderPowerW : 0);
+    riderDistanceM = riderSample.distanceM;
+    return riderSample.fix;
   }
 
   function stepReplay(timestampMs: number, nextFix: LocationFix) {
@@ -87,6 +96,7 @@ export function createGps(
       riderDistanceM = getSettings().riderDistanceM;
     },
     getRiderDistanceM: () => riderDistanceM,
+    getRiderSample: () => riderSample,
     replay(fixes) {
       replayFixes = [...fixes];
       replayOffsetMs = null;

@@ -3,6 +3,7 @@ import type {LatLon} from '../../../src/platform/map';
 import type {PermissionStatus} from '../../../src/platform/permissions';
 import type {PermissionStatuses} from '../../fakes/permissions';
 import type {TRACKS} from '../../rider';
+import {DEFAULT_DEVICE_SETTINGS, type DeviceSettings} from './deviceSettings';
 
 export const SETTINGS_STORAGE_KEY = 'simulator';
 
@@ -12,7 +13,7 @@ export type TrackName = keyof typeof TRACKS;
 export type GpsSignal = 'good' | 'weak' | 'none' | 'disabled';
 
 /** The state of the phone and its surroundings, which outlives the app's process. */
-export interface SimulatorSettings {
+export interface SimulatorSettings extends DeviceSettings {
   bluetoothState: BluetoothState;
   /** Simulated time minus real time. */
   clockOffsetMs: number;
@@ -32,6 +33,7 @@ export interface SimulatorSettings {
 }
 
 const DEFAULT_SETTINGS: SimulatorSettings = {
+  ...DEFAULT_DEVICE_SETTINGS,
   bluetoothState: 'on',
   clockOffsetMs: 0,
   gpsSignal: 'good',

@@ -6,6 +6,7 @@ import type {
 import type {Unsubscribe} from '../../../src/platform/types';
 import type {FakePlatform} from '../../fakes/createFakePlatform';
 import {createEmitter} from '../../fakes/emitter';
+import type {RiderSample} from '../../rider';
 import {createGps} from './gps';
 import {loadSettings, saveSettings, type SimulatorSettings} from './settings';
 
@@ -25,6 +26,7 @@ export interface Simulator {
   fastForward(durationS: number): Promise<void>;
   /** Calls `listener` once every simulated second. Device simulators use it as their timer. */
   onStep(listener: (timestampMs: number) => void): Unsubscribe;
+  getRiderSample(): RiderSample | null;
   replayFixes(fixes: LocationFix[]): void;
   getRemainingFixCount(): number;
 }
@@ -109,6 +111,8 @@ export function createSimulator(platform: FakePlatform): Simulator {
     for (let stepCount = 1; stepCount <= durationS; stepCount++) {
       clock.advance(STEP_MS);
       runDueSteps();
+      // Bluetooth notifications arrive in microtasks, and must do so before the next step.
+      await Promise.resolve();
       if (stepCount % STEPS_PER_YIELD === 0) {
         await new Promise(resolve => setTimeout(resolve));
       }
@@ -139,6 +143,7 @@ export function createSimulator(platform: FakePlatform): Simulator {
     },
     fastForward,
     onStep: steps.subscribe,
+    getRiderSample: gps.getRiderSample,
     replayFixes(fixes) {
       gps.replay(fixes);
       publishState();

@@ -3,12 +3,14 @@ import {App} from '../../../src/App';
 import {createAppServices} from '../../../src/core/createAppServices';
 import type {FakeNetwork} from '../../fakes/network';
 import {createBrowserPlatform} from './browserPlatform';
+import {startDeviceSimulators} from './devices';
 import {createSimulator} from './simulator';
 import {PHONE_READY_EVENT} from './phoneHandle';
 
 export async function startApp(network: FakeNetwork): Promise<void> {
   const platform = await createBrowserPlatform(network);
   const simulator = createSimulator(platform);
+  startDeviceSimulators(platform, simulator);
   const services = createAppServices({platform, apiBaseUrl: location.origin});
   createRoot(document.getElementById('root')!).render(
     <App services={services} />,

@@ -76,6 +76,7 @@ it('previews the default FTP and max heart rate', async () => {
 it('saves the profile and leaves skipped values to the server', async () => {
   const {api} = await renderOnboarding();
   await openFitnessStep();
+  await pressButton('Continue');
   await pressButton('Finish');
   expect(await waitForUpdate(api)).toEqual({
     displayName: 'Sam',
@@ -92,8 +93,10 @@ it('keeps the answers when saving fails', async () => {
   await openFitnessStep();
   await fillField('FTP (optional)', '210');
   act(() => platform.network.setOnline(false));
+  await pressButton('Continue');
   await pressButton('Finish');
   await screen.findByText(/Can’t reach Chainring/);
+  await pressButton('Back');
   expect(screen.getByLabelText('FTP (optional)')).toHaveDisplayValue('210');
 });
 

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {IconName} from '../../components';
+import {OnboardingRingSection} from '../Devices/OnboardingRingSection';
 import {
   BikeWeightField,
   BirthYearField,
@@ -49,5 +50,14 @@ export const ONBOARDING_STEPS: OnboardingStepDefinition[] = [
     description: 'Skip what you don’t know. You can change it in Settings.',
     fieldNames: ['ftpW', 'maxHr', 'usualWeeklyHours'],
     sections: [FtpField, MaxHrField, WeeklyHoursField],
+  },
+  {
+    routeName: 'OnboardingRing',
+    icon: 'weather-night',
+    title: 'Got a smart ring?',
+    description:
+      'A Colmi R09 or another QRing ring adds sleep and readiness. Everything else works without one, and you can pair it later.',
+    fieldNames: [],
+    sections: [OnboardingRingSection],
   },
 ];

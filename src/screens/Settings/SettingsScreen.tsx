@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {QueryView, Row, ScreenLayout, Skeleton} from '../../components';
@@ -13,6 +14,7 @@ import {UNIT_LABELS} from './UnitsScreen';
 export function SettingsScreen({
   navigation,
 }: SettingsScreenProps<'SettingsHome'>): ReactElement {
+  const rootNavigation = useNavigation();
   const userQuery = useUser();
   const {theme, units} = usePreferences();
   return (
@@ -38,6 +40,12 @@ export function SettingsScreen({
           title="Bike"
           summary="Weight, drag, tyres"
           onPress={() => navigation.navigate('BikeSettings')}
+        />
+        <SettingsTile
+          icon="bluetooth"
+          title="Devices"
+          summary="Ring, sensors"
+          onPress={() => rootNavigation.navigate('Devices')}
         />
         <SettingsTile
           icon="record-circle-outline"

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useQueryClient} from '@tanstack/react-query';
 import {format} from 'date-fns';
 import type {ReactElement} from 'react';
 import {IconButton, ScreenLayout} from '../../components';
+import {useAppServices} from '../../core/AppServicesContext';
 import {useToday} from '../../hooks/useToday';
 import {LoadCard} from '../Fitness/LoadCard';
 import {FuelCard} from './FuelCard';
@@ -12,20 +12,31 @@ import {SessionCard} from './SessionCard';
 
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
+  const {devices, queryClient} = useAppServices();
   const today = useToday();
   return (
     <ScreenLayout
       title={format(today, 'EEEE d MMMM')}
       hasBackButton={false}
-      onRefresh={() => queryClient.refetchQueries({type: 'active'})}
+      onRefresh={() => {
+        void devices.ring.sync();
+        return queryClient.refetchQueries({type: 'active'});
+      }}
       actions={
-        <IconButton
-          icon="account-circle-outline"
-          label="Settings"
-          variant="header"
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <IconButton
+            icon="bluetooth"
+            label="Devices"
+            variant="header"
+            onPress={() => navigation.navigate('Devices')}
+          />
+          <IconButton
+            icon="account-circle-outline"
+            label="Settings"
+            variant="header"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }>
       <ReadinessHero>
         <RideActions />

@@ -1,4 +1,5 @@
 import {CameraSection} from './CameraSection';
+import {DevicesSection} from './DevicesSection';
 import {GpsSection} from './GpsSection';
 import {MailboxSection} from './MailboxSection';
 import {OutputSection} from './OutputSection';
@@ -10,6 +11,7 @@ export const SECTIONS = [
   MailboxSection,
   RiderSection,
   GpsSection,
+  DevicesSection,
   CameraSection,
   PhoneSection,
   PermissionsSection,
