@@ -2,12 +2,20 @@ import type {BackendUrls} from '../stack/backend';
 import {type Account, signIn} from '../stack/signIn';
 import {DEMO_EMAIL} from './demoAccount';
 import {seedNights} from './nights';
+import {seedPastSessions, seedTrainingBlock} from './plan';
 import {seedProfile} from './profile';
 import {seedRides} from './rides';
 import {seedRoutes} from './routes';
 
 /** Each step uses only the public API, and adds only what the account lacks. */
-const SEED_STEPS = [seedProfile, seedRides, seedNights, seedRoutes];
+const SEED_STEPS = [
+  seedProfile,
+  seedPastSessions,
+  seedRides,
+  seedNights,
+  seedTrainingBlock,
+  seedRoutes,
+];
 
 export async function seedDemoAccount(
   urls: BackendUrls,

@@ -6,6 +6,7 @@ import {
 import {ApiError} from '../../src/services/apiError';
 import type {Account} from '../stack/signIn';
 import {waitUntil} from '../stack/waitUntil';
+import {getSessionSeedId} from './plan';
 import {simulatePoints} from './ridePoints';
 import {type ScheduledRide, scheduleRides} from './rideSchedule';
 import {createSeedId} from './seedId';
@@ -25,12 +26,14 @@ async function uploadRide(
   api: ApiClient,
   id: string,
   ride: ScheduledRide,
+  workoutId: string | null,
 ): Promise<void> {
   const params = {path: {id}};
   const body = {
     title: ride.title,
     start: ride.start.toISOString(),
     powerSource: 'measured',
+    workoutId,
   } as const;
   await api.PUT('/rides/{id}', {params, body: {...body, state: 'recording'}});
   const points = simulatePoints(ride);
@@ -55,7 +58,8 @@ export async function seedRides({api, userId}: Account): Promise<void> {
   for (const ride of scheduleRides(new Date())) {
     const id = createSeedId(userId, `ride:${ride.seed}`);
     if (!existingIds.has(id)) {
-      await uploadRide(api, id, ride).catch(ignoreDeletedRide);
+      const workoutId = ride.intervals ? getSessionSeedId(userId, ride) : null;
+      await uploadRide(api, id, ride, workoutId).catch(ignoreDeletedRide);
     }
   }
   await waitUntil('the analysis of the seeded rides', async () =>

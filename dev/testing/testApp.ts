@@ -40,6 +40,7 @@ function addDefaultHandlers(api: FakeApi, initialUser: Schemas['User']): void {
   });
   api.on('POST', '/auth/logout', () => undefined);
   api.on('GET', '/rides', () => ({items: [], nextCursor: null}));
+  api.on('GET', '/plan/calendar', () => ({sessions: [], rides: [], weeks: []}));
 }
 
 function waitForRestore(session: Session): Promise<void> {

@@ -54,12 +54,14 @@ function MonthHeader({month, addMonth}: MonthHeaderProps): ReactElement {
 /** Dates are written as in the API: "2027-01-12". */
 interface DatePickerProps {
   value: string;
-  maxDate: string;
+  minDate?: string;
+  maxDate?: string;
   onChange: (date: string) => void;
 }
 
 export function DatePicker({
   value,
+  minDate,
   maxDate,
   onChange,
 }: DatePickerProps): ReactElement {
@@ -78,7 +80,10 @@ export function DatePicker({
             role="radio"
             aria-label={format(parseISO(date.dateString), 'd MMMM yyyy')}
             aria-checked={date.dateString === value}
-            disabled={date.dateString > maxDate}
+            disabled={
+              (minDate !== undefined && date.dateString < minDate) ||
+              (maxDate !== undefined && date.dateString > maxDate)
+            }
             onPress={() => onChange(date.dateString)}
             style={[
               styles.day,

@@ -4,6 +4,7 @@ import {createDevices, type Devices} from '../devices/createDevices';
 import {readPhoneTimezone} from '../devices/ring/ringClock';
 import type {PlatformServices} from '../platform/services';
 import {createRecorder, type Recorder} from '../recording/recorder';
+import {startWorkoutCues} from '../recording/workout/workoutCues';
 import {
   createImportUploader,
   type ImportUploader,
@@ -11,6 +12,7 @@ import {
 import {startLiveUpdates} from '../services/socket';
 import {saveFinishedRide} from '../services/uploads/rideItems';
 import {createRideUploadHandlers} from '../services/uploads/rideUploads';
+import {createSessionUploadHandler} from '../services/uploads/sessionUploads';
 import {
   createRingUploadHandlers,
   createRingUploads,
@@ -64,6 +66,7 @@ export function createAppServices({
     handlers: [
       ...createRideUploadHandlers({api, files, queryClient}),
       ...createRingUploadHandlers({api, files, queryClient}),
+      createSessionUploadHandler({api, queryClient}),
     ],
   });
   const importUploader = createImportUploader({
@@ -98,6 +101,7 @@ export function createAppServices({
     importUploader.stop,
     routing.guidance.dispose,
     routing.tilePacks.dispose,
+    startWorkoutCues(recorder, platform),
     recorder.dispose,
     devices.stop,
     uploadQueue.start(),

@@ -13,6 +13,11 @@ import {FitnessScreen} from '../screens/Fitness/FitnessScreen';
 import {ImportResultsScreen} from '../screens/Import/ImportResultsScreen';
 import {ImportScreen} from '../screens/Import/ImportScreen';
 import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen';
+import {BlockBuilderScreen} from '../screens/Plan/blocks/BlockBuilderScreen';
+import {BlockPreviewScreen} from '../screens/Plan/blocks/BlockPreviewScreen';
+import {SessionEditorScreen} from '../screens/Plan/editor/SessionEditorScreen';
+import {LibraryScreen} from '../screens/Plan/library/LibraryScreen';
+import {SessionScreen} from '../screens/Plan/session/SessionScreen';
 import {RecorderScreen} from '../screens/Recorder/RecorderScreen';
 import {RideAnalysisScreen} from '../screens/RideAnalysis/RideAnalysisScreen';
 import {RideTrimScreen} from '../screens/RideAnalysis/RideTrimScreen';
@@ -37,6 +42,11 @@ const RIDER_SCREENS = (
     <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
     <Stack.Screen name="RideAnalysis" component={RideAnalysisScreen} />
     <Stack.Screen name="RideTrim" component={RideTrimScreen} />
+    <Stack.Screen name="PlannedSession" component={SessionScreen} />
+    <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
+    <Stack.Screen name="WorkoutLibrary" component={LibraryScreen} />
+    <Stack.Screen name="BlockBuilder" component={BlockBuilderScreen} />
+    <Stack.Screen name="BlockPreview" component={BlockPreviewScreen} />
     <Stack.Screen name="Fitness" component={FitnessScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="ImportResults" component={ImportResultsScreen} />

@@ -8,6 +8,7 @@ import type {TabParams} from './types';
 const TABS: Record<keyof TabParams, {label: string; icon: IconName}> = {
   TodayTab: {label: 'Today', icon: 'circle-double'},
   RidesTab: {label: 'Rides', icon: 'bike'},
+  PlanTab: {label: 'Plan', icon: 'calendar-blank-outline'},
 };
 
 export function TabBar({

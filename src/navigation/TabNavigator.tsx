@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {ActiveRideBar} from '../screens/Recorder/ActiveRideBar';
 import {InterruptedRidePrompt} from '../screens/Recorder/InterruptedRidePrompt';
+import {PlanStack} from './PlanStack';
 import {RidesStack} from './RidesStack';
 import {TabBar} from './TabBar';
 import {TodayStack} from './TodayStack';
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
         )}>
         <Tab.Screen name="TodayTab" component={TodayStack} />
         <Tab.Screen name="RidesTab" component={RidesStack} />
+        <Tab.Screen name="PlanTab" component={PlanStack} />
       </Tab.Navigator>
       <InterruptedRidePrompt />
     </>

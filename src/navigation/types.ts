@@ -2,6 +2,11 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {RideOptions} from '../recording/pointLog';
 import type {DevicesParamList} from '../screens/Devices/types';
 import type {RoutesStackParams} from '../screens/Routes/types';
+import type {
+  BlockPreview,
+  BlockRequest,
+  PlannedSession,
+} from '../services/plan.api';
 
 export type TodayStackParams = {
   Today: undefined;
@@ -12,9 +17,14 @@ export type RidesStackParams = {
   History: undefined;
 };
 
+export type PlanStackParams = {
+  Plan: undefined;
+};
+
 export type TabParams = {
   TodayTab: NavigatorScreenParams<TodayStackParams> | undefined;
   RidesTab: NavigatorScreenParams<RidesStackParams> | undefined;
+  PlanTab: NavigatorScreenParams<PlanStackParams> | undefined;
 };
 
 export type RootStackParams = {
@@ -26,6 +36,12 @@ export type RootStackParams = {
   RideSummary: {rideId: string};
   RideAnalysis: {rideId: string};
   RideTrim: {rideId: string};
+  PlannedSession: {sessionId: string; date: string};
+  /** A new session has an empty title. */
+  SessionEditor: {session: PlannedSession};
+  WorkoutLibrary: {date: string};
+  BlockBuilder: undefined;
+  BlockPreview: {request: BlockRequest; block: BlockPreview};
   Fitness: undefined;
   Import: undefined;
   ImportResults: {importId: string};

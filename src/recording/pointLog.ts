@@ -1,5 +1,6 @@
 import type {FileSystem} from '../platform/files';
 import type {RideEvent, RiderProfile, TrackPoint} from './metrics/types';
+import type {RideWorkout} from './workout/types';
 
 const FORMAT_VERSION = 1;
 const LOG_EXTENSION = '.jsonl';
@@ -7,6 +8,7 @@ const LOG_EXTENSION = '.jsonl';
 /** What the rider chose before Start. It is logged, so it survives a restart of the app. */
 export interface RideOptions {
   workoutId?: string;
+  workout?: RideWorkout;
 }
 
 export interface RideHeader {

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {WorkoutPanel} from '../Plan/recorder/WorkoutPanel';
 import {PrimaryFigures} from './PrimaryFigures';
 import {RecorderPanel} from './RecorderPanel';
 import {RideControls} from './RideControls';
@@ -24,6 +25,7 @@ export function RidePanel(): ReactElement | null {
   const speedMs = isRecording ? ride.speedMs : pausedSpeedMs;
   return (
     <RecorderPanel controls={<RideControls ride={ride} />}>
+      <WorkoutPanel ride={ride} />
       <PrimaryFigures
         powerW={powerW}
         powerLabel={

@@ -4,6 +4,7 @@ import {QueryView, ScreenLayout} from '../../components';
 import type {RootStackParams} from '../../navigation/types';
 import {type Ride, type SyncState, useRide} from '../../services/rides.api';
 import {useSyncNow} from '../../services/uploads/useUploads';
+import {IntervalReportCard} from '../Plan/report/IntervalReportCard';
 import {AnalysisCard} from './AnalysisCard';
 import {DeletedRideState} from './DeletedRideState';
 import {DetailsCard} from './DetailsCard';
@@ -20,6 +21,7 @@ function RideCards({ride}: {ride: Ride & SyncState}): ReactElement {
     <>
       <RouteHeader ride={ride} />
       <TotalsCard ride={ride} />
+      <IntervalReportCard ride={ride} />
       <RecordsCard rideId={ride.id} />
       <AnalysisCard ride={ride} />
       <PowerZonesCard ride={ride} />

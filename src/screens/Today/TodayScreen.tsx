@@ -8,7 +8,7 @@ import {LoadCard} from '../Fitness/LoadCard';
 import {FuelCard} from './FuelCard';
 import {ReadinessHero} from './ReadinessHero';
 import {RideActions} from './RideActions';
-import {SessionCard} from './SessionCard';
+import {SessionCard, TodaysRide} from './SessionCard';
 
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
@@ -39,6 +39,7 @@ export function TodayScreen(): ReactElement {
         </>
       }>
       <ReadinessHero>
+        <TodaysRide />
         <RideActions />
       </ReadinessHero>
       <SessionCard />
