@@ -1,14 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Card, ListRow} from '../../components';
+import {Button, Card, Column, ListRow, ProgressBar, Row, SkeletonLines} from '../../components';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useToday} from '../../hooks/useToday';
+import {type ListedDay, useFuelWeek} from '../../services/fuel.api';
+import {useRecents} from '../../services/meals.api';
+import {dataColors} from '../../theme';
+import {formatIsoDate, formatNumber} from '../../utils/format';
+
+function describeDay({target, eaten, meals}: ListedDay): {title: string; subtitle: string} {
+  if (!target) {
+    return {
+      title: meals.length > 0 ? `${formatNumber(eaten.kcal)} kcal logged` : 'Fuel',
+      subtitle: 'Today’s target hasn’t loaded',
+    };
+  }
+  if (meals.length === 0) {
+    return {title: 'No meals yet', subtitle: `Today’s target is ${formatNumber(target.kcal)} kcal`};
+  }
+  const remainingKcal = Math.round(target.kcal - eaten.kcal);
+  return {
+    title: remainingKcal > 0 ? `${formatNumber(remainingKcal)} kcal to go` : 'Energy target reached',
+    subtitle: `${formatNumber(eaten.kcal)} of ${formatNumber(target.kcal)} kcal`,
+  };
+}
 
 export function FuelCard(): ReactElement {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const date = formatIsoDate(useToday());
+  const {query, day} = useFuelWeek(date);
+  // Loaded here, so that the usual meals are cached before the rider logs one offline.
+  useRecents();
+
+  if (query.isPending && isOnline) {
+    return (
+      <Card>
+        <SkeletonLines />
+      </Card>
+    );
+  }
+  const fraction = day.target ? day.eaten.kcal / day.target.kcal : 0;
   return (
     <Card>
-      <ListRow
-        icon="food-apple-outline"
-        title="No meals yet"
-        subtitle="Nothing logged today"
-      />
+      <Row gap="sm">
+        <Column isFlexible>
+          <ListRow
+            icon="food-apple-outline"
+            {...describeDay(day)}
+            accessory={null}
+            onPress={() => navigation.navigate('Tabs', {screen: 'FuelTab', params: {screen: 'Fuel', params: {date: undefined}, pop: true}})}
+          />
+        </Column>
+        <Button label="Log meal" variant="secondary" size="small" onPress={() => navigation.navigate('MealLog', {date, method: 'Search'})} />
+      </Row>
+      {fraction > 0 && <ProgressBar label="Energy eaten" fraction={fraction} color={fraction < 1 ? dataColors.blue : dataColors.green} />}
     </Card>
   );
 }

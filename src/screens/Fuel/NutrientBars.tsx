@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {Column, ProgressBar, Row, Text} from '../../components';
+import type {Macros} from '../../services/fuel.api';
+import {formatNumber} from '../../utils/format';
+import {NUTRIENTS} from './macros';
+
+export function NutrientBars({eaten, target}: {eaten: Macros; target: Macros}): ReactElement {
+  return (
+    <Column>
+      {NUTRIENTS.map(({key, label, unit, color}) => (
+        <Column key={key} gap="xs">
+          <Row aria-hidden justify="space-between">
+            <Text variant="bodyStrong">{label}</Text>
+            <Text variant="caption" color="textMuted">
+              <Text variant="captionStrong">{formatNumber(eaten[key])}</Text>
+              {` / ${formatNumber(target[key])} ${unit}`}
+            </Text>
+          </Row>
+          <ProgressBar
+            label={`${label}: ${formatNumber(eaten[key])} of ${formatNumber(target[key])} ${unit}`}
+            fraction={eaten[key] / target[key]}
+            color={color}
+          />
+        </Column>
+      ))}
+    </Column>
+  );
+}

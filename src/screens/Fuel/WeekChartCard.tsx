@@ -1,0 +1,47 @@
+import {format, parseISO} from 'date-fns';
+import {type ReactElement, useState} from 'react';
+import {Card, ListRow, SegmentedControl, Text} from '../../components';
+import {BarChart} from '../../components/charts';
+import type {ListedDay} from '../../services/fuel.api';
+import {formatNumber} from '../../utils/format';
+import {ENERGY, NUTRIENTS} from './macros';
+
+interface WeekChartCardProps {
+  days: ListedDay[];
+  selectedDay: ListedDay;
+  onSelectDate: (date: string) => void;
+  onOpenDay: () => void;
+}
+
+export function WeekChartCard({days, selectedDay, onSelectDate, onOpenDay}: WeekChartCardProps): ReactElement {
+  const [key, setKey] = useState(ENERGY.key);
+  const {label, unit, color} = NUTRIENTS.find(nutrient => nutrient.key === key) ?? ENERGY;
+  const getDate = (index: number): string => days[index]?.date ?? selectedDay.date;
+  const {date, eaten, target} = selectedDay;
+  const workKj = target ? target.completedKj + target.plannedKj : 0;
+  const work = workKj > 0 ? `${formatNumber(workKj)} kJ of riding` : 'rest day';
+  return (
+    <Card>
+      <SegmentedControl label="Nutrient" options={NUTRIENTS.map(nutrient => ({value: nutrient.key, label: nutrient.label}))} value={key} onChange={setKey} />
+      <BarChart
+        accessibilityLabel={`${label} eaten each day against its target, in ${unit}`}
+        height={200}
+        bars={days.map(day => ({value: day.eaten[key], target: day.target?.[key], color}))}
+        xTicks={days.map((_, index) => index)}
+        formatX={index => format(parseISO(getDate(index)), 'EEE')}
+        formatY={value => formatNumber(value)}
+        cursorIndex={days.findIndex(day => day.date === date)}
+        onCursorChange={index => onSelectDate(getDate(index))}
+      />
+      <Text variant="caption" color="textMuted" align="center">
+        {`Bars: ${unit} eaten · Lines: the day’s target`}
+      </Text>
+      <ListRow
+        icon={workKj > 0 ? 'bike' : 'sofa-outline'}
+        title={format(parseISO(date), 'EEEE d MMMM')}
+        subtitle={`${formatNumber(eaten[key])} of ${formatNumber(target?.[key])} ${unit} · ${work}`}
+        onPress={onOpenDay}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+  eachDayOfInterval,
+  endOfISOWeek,
+  getISODay,
+  parseISO,
+  startOfISOWeek,
+} from 'date-fns';
+import {useAppServices} from '../core/AppServicesContext';
+import {formatIsoDate} from '../utils/format';
+import {getData, type Schemas} from './apiClient';
+import {type FuelDay, fuelKeys} from './mealCache';
+import {type ListedMeal, mergeMeals} from './uploads/mealItems';
+import {useUploads} from './uploads/useUploads';
+
+export type FuelTarget = Schemas['FuelTarget'];
+export type Macros = Schemas['Macros'];
+
+/** A day including the changes that are still in the upload queue. */
+export interface ListedDay {
+  date: string;
+  /** Undefined until the day's week has loaded. */
+  target: FuelTarget | undefined;
+  meals: ListedMeal[];
+  eaten: Macros;
+}
+
+export function sumMacros(values: readonly Macros[]): Macros {
+  const sum = (name: keyof Macros): number =>
+    values.reduce((total, value) => total + value[name], 0);
+  return {
+    kcal: sum('kcal'),
+    carbG: sum('carbG'),
+    proteinG: sum('proteinG'),
+    fatG: sum('fatG'),
+  };
+}
+
+interface FuelWeek {
+  query: UseQueryResult<FuelDay[]>;
+  /** Monday to Sunday. */
+  days: ListedDay[];
+  /** The day that was asked for. */
+  day: ListedDay;
+}
+
+/** Loads a whole week at once, so that its other days open offline too. */
+export function useFuelWeek(date: string): FuelWeek {
+  const {api} = useAppServices();
+  const start = startOfISOWeek(parseISO(date));
+  const end = endOfISOWeek(start);
+  const range = {from: formatIsoDate(start), to: formatIsoDate(end)};
+  const query = useQuery({
+    queryKey: fuelKeys.week(range.from),
+    queryFn: async () =>
+      (await getData(api.GET('/fuel-days', {params: {query: range}}))).items,
+  });
+  const serverDays = query.data ?? [];
+  const weekMeals = mergeMeals(
+    serverDays.flatMap(day => day.meals),
+    useUploads(),
+  );
+
+  function createDay(dayStart: Date): ListedDay {
+    const isoDate = formatIsoDate(dayStart);
+    const meals = weekMeals.filter(meal => meal.localDate === isoDate);
+    return {
+      date: isoDate,
+      target: serverDays[getISODay(dayStart) - 1]?.target,
+      meals,
+      eaten: sumMacros(meals.flatMap(meal => meal.items)),
+    };
+  }
+
+  return {
+    query,
+    days: eachDayOfInterval({start, end}).map(createDay),
+    day: createDay(parseISO(date)),
+  };
+}

@@ -1,0 +1,95 @@
+import type {FileSystem} from '../../platform/files';
+import type {LocalFile} from '../../platform/types';
+import {createAuthHeaders} from '../apiClient';
+import {ApiError} from '../apiError';
+import type {UploadHandler} from './types';
+import type {UploadQueue} from './uploadQueue';
+
+export interface MediaDependencies {
+  apiBaseUrl: string;
+  files: FileSystem;
+  session: {getState(): {token: string | null}};
+}
+
+interface MediaFields {
+  /** Client-generated. It is also the id of the queue item. */
+  id: string;
+  /** The server deletes the file with this ride. */
+  rideId?: string;
+}
+
+type MediaPayload = MediaFields & Omit<LocalFile, 'path'>;
+
+/** Payloads hold no path, because iOS moves the document directory when the app is updated. */
+export function getQueuedMediaPath(files: FileSystem, mediaId: string): string {
+  return `${files.documentDirectory}/media/${mediaId}`;
+}
+
+export function getMediaHeaders({
+  session,
+}: MediaDependencies): Record<string, string> {
+  const {token} = session.getState();
+  return token === null ? {} : createAuthHeaders(token);
+}
+
+/** Sends `file` to `POST /media` now. Throws `ApiError`, like any other call. */
+export async function uploadMedia(
+  dependencies: MediaDependencies,
+  file: LocalFile,
+  {id, rideId}: MediaFields,
+): Promise<void> {
+  const {status, body} = await dependencies.files
+    .upload({
+      url: `${dependencies.apiBaseUrl}/media`,
+      headers: getMediaHeaders(dependencies),
+      file,
+      fields: rideId === undefined ? {id} : {id, rideId},
+    })
+    .catch(error => {
+      const message = String(error);
+      throw new ApiError({status: null, code: 'network_error', message});
+    });
+  if (status >= 300) {
+    throw new ApiError({status, code: 'http_error', message: body});
+  }
+}
+
+interface NewMedia extends MediaFields {
+  userId: string;
+  groupId: string;
+  label: string;
+  file: LocalFile;
+}
+
+/** Moves `file` out of the cache and queues it. If that fails, `file` stays where it was. */
+export async function enqueueMedia(
+  queue: UploadQueue,
+  files: FileSystem,
+  {file: {path, ...fileFields}, rideId, ...upload}: NewMedia,
+): Promise<void> {
+  const queuedPath = getQueuedMediaPath(files, upload.id);
+  const payload: MediaPayload = {...fileFields, id: upload.id, rideId};
+  await files.move(path, queuedPath);
+  try {
+    await queue.enqueue({...upload, kind: 'media', payload});
+  } catch (error) {
+    await files.move(queuedPath, path);
+    throw error;
+  }
+}
+
+export function createMediaUploadHandler(
+  dependencies: MediaDependencies,
+): UploadHandler<MediaPayload> {
+  const {files} = dependencies;
+  return {
+    kind: 'media',
+    upload: ({name, mimeType, ...fields}) =>
+      uploadMedia(
+        dependencies,
+        {name, mimeType, path: getQueuedMediaPath(files, fields.id)},
+        fields,
+      ),
+    removeSource: ({id}) => files.remove(getQueuedMediaPath(files, id)),
+  };
+}
