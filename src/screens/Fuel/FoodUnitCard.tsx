@@ -12,7 +12,12 @@ export function FoodUnitCard(): ReactElement {
   const changePreferences = useChangePreferences();
   return (
     <Card title="Food">
-      <SegmentedControl label="Food unit" options={OPTIONS} value={foodUnit} onChange={value => changePreferences({foodUnit: value})} />
+      <SegmentedControl
+        label="Food unit"
+        options={OPTIONS}
+        value={foodUnit}
+        onChange={value => changePreferences({foodUnit: value})}
+      />
     </Card>
   );
 }

@@ -10,43 +10,77 @@ import {TargetSheet} from './TargetSheet';
 function summarizeTarget({completedKj, plannedKj}: FuelTarget): string {
   const workKcal = formatNumber(completedKj + plannedKj);
   if (plannedKj === 0) {
-    return completedKj === 0 ? 'A rest-day target' : `Includes ${workKcal} kcal for your riding`;
+    return completedKj === 0
+      ? 'A rest-day target'
+      : `Includes ${workKcal} kcal for your riding`;
   }
   return `Includes ${workKcal} kcal for ${completedKj === 0 ? 'planned riding' : 'riding done and planned'}`;
 }
 
 /** Energy is a target to reach, never a budget that can be overspent. */
-export function FuelHero({eaten, target}: {eaten: Macros; target: FuelTarget}): ReactElement {
+export function FuelHero({
+  eaten,
+  target,
+}: {
+  eaten: Macros;
+  target: FuelTarget;
+}): ReactElement {
   const [isExplaining, setIsExplaining] = useState(false);
   const remainingKcal = Math.round(target.kcal - eaten.kcal);
   const isOnlyPlanned = target.completedKj === 0 && target.plannedKj > 0;
   const ringContent =
     remainingKcal > 0
       ? {value: formatNumber(remainingKcal), label: 'kcal to go'}
-      : {value: formatNumber(target.kcal), label: 'kcal reached', color: dataColors.green};
+      : {
+          value: formatNumber(target.kcal),
+          label: 'kcal reached',
+          color: dataColors.green,
+        };
   return (
     <RingHero
-      ring={{...ringContent, fraction: eaten.kcal / target.kcal, onPress: () => setIsExplaining(true)}}
+      ring={{
+        ...ringContent,
+        fraction: eaten.kcal / target.kcal,
+        onPress: () => setIsExplaining(true),
+      }}
       leftStat={{label: 'Eaten', value: formatNumber(eaten.kcal)}}
       rightStat={{
         label: isOnlyPlanned ? 'Planned work' : 'Ride work',
-        value: formatNumber(isOnlyPlanned ? target.plannedKj : target.completedKj),
+        value: formatNumber(
+          isOnlyPlanned ? target.plannedKj : target.completedKj,
+        ),
         unit: 'kJ',
       }}>
       <NutrientBars eaten={eaten} target={target} />
-      <Touchable aria-label="Why this target?" onPress={() => setIsExplaining(true)} style={styles.summary}>
+      <Touchable
+        aria-label="Why this target?"
+        onPress={() => setIsExplaining(true)}
+        style={styles.summary}>
         <Text variant="caption" color="textMuted" style={styles.summaryText}>
           {summarizeTarget(target)}
         </Text>
-        <Text variant="captionStrong" color="primary">Why?</Text>
+        <Text variant="captionStrong" color="primary">
+          Why?
+        </Text>
         <Icon name="information-outline" size={18} color="primary" />
       </Touchable>
-      <TargetSheet isVisible={isExplaining} target={target} onClose={() => setIsExplaining(false)} />
+      <TargetSheet
+        isVisible={isExplaining}
+        target={target}
+        onClose={() => setIsExplaining(false)}
+      />
     </RingHero>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.touchTarget, marginTop: -spacing.sm, marginBottom: -spacing.md},
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
   summaryText: {flex: 1},
 });

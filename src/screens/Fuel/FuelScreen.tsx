@@ -2,7 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {parseISO} from 'date-fns';
 import {type ReactElement, useState} from 'react';
-import {Card, ListRow, QueryView, ScreenLayout, Sheet, Skeleton} from '../../components';
+import {
+  Card,
+  ListRow,
+  QueryView,
+  ScreenLayout,
+  Sheet,
+  Skeleton,
+} from '../../components';
 import {DatePicker} from '../../components/DatePicker';
 import {useOwnFoods} from '../../services/food.api';
 import {useFuelWeek} from '../../services/fuel.api';
@@ -17,7 +24,10 @@ import {RideFuelCard} from './RideFuelCard';
 import type {FuelStackParams} from './types';
 import {UsualMealsCard} from './UsualMealsCard';
 
-export function FuelScreen({navigation, route}: NativeStackScreenProps<FuelStackParams, 'Fuel'>): ReactElement {
+export function FuelScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<FuelStackParams, 'Fuel'>): ReactElement {
   const rootNavigation = useNavigation();
   const {today, lastDate} = useDateLimits();
   const date = route.params?.date ?? today;
@@ -49,14 +59,26 @@ export function FuelScreen({navigation, route}: NativeStackScreenProps<FuelStack
       <QueryView query={query} skeleton={<Skeleton cardCount={2} />}>
         {() => day.target && <FuelHero eaten={day.eaten} target={day.target} />}
       </QueryView>
-      <LogMethodsCard onSelect={method => rootNavigation.navigate('MealLog', {date, method})} />
+      <LogMethodsCard
+        onSelect={method => rootNavigation.navigate('MealLog', {date, method})}
+      />
       {(day.target || day.meals.length > 0) && <MealsCard meals={day.meals} />}
-      <UsualMealsCard onSelect={items => rootNavigation.navigate('MealLog', {date, items})} />
+      <UsualMealsCard
+        onSelect={items => rootNavigation.navigate('MealLog', {date, items})}
+      />
       {day.target?.rideFuel && <RideFuelCard rideFuel={day.target.rideFuel} />}
       <Card>
-        <ListRow icon="chart-bar" title="Week view" subtitle="How your eating kept up with your riding" onPress={() => navigation.navigate('FuelWeek', {date})} />
+        <ListRow
+          icon="chart-bar"
+          title="Week view"
+          subtitle="How your eating kept up with your riding"
+          onPress={() => navigation.navigate('FuelWeek', {date})}
+        />
       </Card>
-      <Sheet isVisible={isPickingDate} title="Choose a date" onClose={() => setIsPickingDate(false)}>
+      <Sheet
+        isVisible={isPickingDate}
+        title="Choose a date"
+        onClose={() => setIsPickingDate(false)}>
         <DatePicker value={date} maxDate={lastDate} onChange={showDate} />
       </Sheet>
     </ScreenLayout>

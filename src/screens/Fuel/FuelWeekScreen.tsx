@@ -17,12 +17,15 @@ function AverageCard({average}: {average: WeekAverage | null}): ReactElement {
   if (average === null) {
     return (
       <Card title="Daily average">
-        <Text color="textMuted">This appears once a day with meals has ended.</Text>
+        <Text color="textMuted">
+          This appears once a day with meals has ended.
+        </Text>
       </Card>
     );
   }
   const {dayCount, eaten, target} = average;
-  const formatShare = (key: 'kcal' | 'carbG'): string => `${formatNumber((100 * eaten[key]) / target[key])}%`;
+  const formatShare = (key: 'kcal' | 'carbG'): string =>
+    `${formatNumber((100 * eaten[key]) / target[key])}%`;
   return (
     <Card title="Daily average" accessory={formatCount(dayCount, 'logged day')}>
       <Text color="textMuted">
@@ -33,7 +36,10 @@ function AverageCard({average}: {average: WeekAverage | null}): ReactElement {
   );
 }
 
-export function FuelWeekScreen({navigation, route}: NativeStackScreenProps<FuelStackParams, 'FuelWeek'>): ReactElement {
+export function FuelWeekScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<FuelStackParams, 'FuelWeek'>): ReactElement {
   const {date} = route.params;
   const {today, lastDate} = useDateLimits();
   const {query, days, day} = useFuelWeek(date);
@@ -45,9 +51,17 @@ export function FuelWeekScreen({navigation, route}: NativeStackScreenProps<FuelS
       actions={
         <PeriodStepper
           period="week"
-          label={isCurrentWeek ? 'This week' : format(startOfISOWeek(parseISO(date)), "'From' d MMM")}
+          label={
+            isCurrentWeek
+              ? 'This week'
+              : format(startOfISOWeek(parseISO(date)), "'From' d MMM")
+          }
           hasNext={shiftDate(date, DAYS_PER_WEEK) <= lastDate}
-          onStep={direction => navigation.setParams({date: shiftDate(date, direction * DAYS_PER_WEEK)})}
+          onStep={direction =>
+            navigation.setParams({
+              date: shiftDate(date, direction * DAYS_PER_WEEK),
+            })
+          }
         />
       }>
       <QueryView query={query}>
@@ -57,7 +71,11 @@ export function FuelWeekScreen({navigation, route}: NativeStackScreenProps<FuelS
               days={days}
               selectedDay={day}
               onSelectDate={nextDate => navigation.setParams({date: nextDate})}
-              onOpenDay={() => navigation.popTo('Fuel', {date: date === today ? undefined : date})}
+              onOpenDay={() =>
+                navigation.popTo('Fuel', {
+                  date: date === today ? undefined : date,
+                })
+              }
             />
             <AverageCard average={calculateWeekAverage(days, today)} />
           </>

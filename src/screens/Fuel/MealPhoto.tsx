@@ -10,11 +10,20 @@ interface MealPhotoProps {
   size: number;
 }
 
-export function MealPhoto({mediaId, localPath, size}: MealPhotoProps): ReactElement {
+export function MealPhoto({
+  mediaId,
+  localPath,
+  size,
+}: MealPhotoProps): ReactElement {
   const uri = useMediaUri(mediaId, localPath);
   return uri === null ? (
     <IconDisc name="camera-outline" size={size} />
   ) : (
-    <Image aria-hidden source={{uri}} resizeMethod="resize" style={{width: size, height: size, borderRadius: radii.tile}} />
+    <Image
+      aria-hidden
+      source={{uri}}
+      resizeMethod="resize"
+      style={{width: size, height: size, borderRadius: radii.tile}}
+    />
   );
 }

@@ -1,6 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Column, IconDisc, type IconName, Text, Touchable} from '../../components';
+import {
+  Column,
+  IconDisc,
+  type IconName,
+  Text,
+  Touchable,
+} from '../../components';
 import type {Meal} from '../../services/mealCache';
 import {formatMealTitle} from '../../services/uploads/mealItems';
 import {sizes, spacing} from '../../theme';
@@ -21,13 +27,26 @@ interface MealRowProps {
   onPress: () => void;
 }
 
-export function MealRow({meal, subtitle, accessory, onPress}: MealRowProps): ReactElement {
+export function MealRow({
+  meal,
+  subtitle,
+  accessory,
+  onPress,
+}: MealRowProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      {meal.photoRef ? <MealPhoto mediaId={meal.photoRef} size={sizes.touchTarget} /> : <IconDisc name={getMealtimeIcon(meal)} />}
+      {meal.photoRef ? (
+        <MealPhoto mediaId={meal.photoRef} size={sizes.touchTarget} />
+      ) : (
+        <IconDisc name={getMealtimeIcon(meal)} />
+      )}
       <Column gap="none" isFlexible>
-        <Text variant="bodyStrong" numberOfLines={2}>{formatMealTitle(meal)}</Text>
-        <Text variant="caption" color="textMuted">{subtitle}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {formatMealTitle(meal)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {subtitle}
+        </Text>
       </Column>
       {accessory}
     </Touchable>

@@ -8,7 +8,8 @@ import {formatNumber, formatTime} from '../../utils/format';
 import {MealRow} from './MealRow';
 
 function formatSubtitle(meal: ListedMeal): string {
-  const isPending = meal.syncStatus === 'pending' || meal.syncStatus === 'uploading';
+  const isPending =
+    meal.syncStatus === 'pending' || meal.syncStatus === 'uploading';
   const carbs = `${formatNumber(sumMacros(meal.items).carbG)} g carbs`;
   return `${formatTime(new Date(meal.ts))} · ${carbs}${isPending ? ' · Pending sync' : ''}`;
 }
@@ -19,18 +20,34 @@ export function MealsCard({meals}: {meals: ListedMeal[]}): ReactElement {
   return (
     <Card title="Meals" accessory={meals.length > 0 ? 'kcal' : undefined}>
       {meals.length === 0 && (
-        <ListRow icon="food-apple-outline" tone="neutral" title="Nothing logged" subtitle="Add what you ate with one of the buttons above." />
+        <ListRow
+          icon="food-apple-outline"
+          tone="neutral"
+          title="Nothing logged"
+          subtitle="Add what you ate with one of the buttons above."
+        />
       )}
       {meals.map(meal => (
         <Fragment key={meal.id}>
           <MealRow
             meal={meal}
             subtitle={formatSubtitle(meal)}
-            accessory={<Text variant="bodyStrong">{formatNumber(sumMacros(meal.items).kcal)}</Text>}
+            accessory={
+              <Text variant="bodyStrong">
+                {formatNumber(sumMacros(meal.items).kcal)}
+              </Text>
+            }
             onPress={() => navigation.navigate('MealLog', {meal})}
           />
           {meal.syncStatus === 'failed' && (
-            <Banner tone="error" message={`Sync failed. ${meal.syncErrorText}`} action={{label: 'Retry', onPress: () => uploadQueue.retryGroup(meal.id)}} />
+            <Banner
+              tone="error"
+              message={`Sync failed. ${meal.syncErrorText}`}
+              action={{
+                label: 'Retry',
+                onPress: () => uploadQueue.retryGroup(meal.id),
+              }}
+            />
           )}
         </Fragment>
       ))}

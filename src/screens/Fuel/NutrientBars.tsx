@@ -4,7 +4,13 @@ import type {Macros} from '../../services/fuel.api';
 import {formatNumber} from '../../utils/format';
 import {NUTRIENTS} from './macros';
 
-export function NutrientBars({eaten, target}: {eaten: Macros; target: Macros}): ReactElement {
+export function NutrientBars({
+  eaten,
+  target,
+}: {
+  eaten: Macros;
+  target: Macros;
+}): ReactElement {
   return (
     <Column>
       {NUTRIENTS.map(({key, label, unit, color}) => (

@@ -12,7 +12,13 @@ interface PeriodStepperProps {
 }
 
 /** The header's previous and next buttons around the name of a day or week. */
-export function PeriodStepper({period, label, hasNext, onStep, onPressLabel}: PeriodStepperProps): ReactElement {
+export function PeriodStepper({
+  period,
+  label,
+  hasNext,
+  onStep,
+  onPressLabel,
+}: PeriodStepperProps): ReactElement {
   const text = (
     <Text variant="bodyStrong" color="onHeader" maxFontSizeMultiplier={1.2}>
       {label}
@@ -20,19 +26,38 @@ export function PeriodStepper({period, label, hasNext, onStep, onPressLabel}: Pe
   );
   return (
     <Row gap="none">
-      <IconButton icon="chevron-left" label={`Previous ${period}`} variant="header" onPress={() => onStep(-1)} />
+      <IconButton
+        icon="chevron-left"
+        label={`Previous ${period}`}
+        variant="header"
+        onPress={() => onStep(-1)}
+      />
       {onPressLabel ? (
-        <Touchable aria-label={`${label}, choose a date`} onPress={() => onPressLabel()} style={styles.label}>
+        <Touchable
+          aria-label={`${label}, choose a date`}
+          onPress={() => onPressLabel()}
+          style={styles.label}>
           {text}
         </Touchable>
       ) : (
         text
       )}
-      <IconButton icon="chevron-right" label={`Next ${period}`} variant="header" isDisabled={!hasNext} onPress={() => onStep(1)} />
+      <IconButton
+        icon="chevron-right"
+        label={`Next ${period}`}
+        variant="header"
+        isDisabled={!hasNext}
+        onPress={() => onStep(1)}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  label: {minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
+  label: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -4,7 +4,11 @@ import type {FuelTarget} from '../../services/fuel.api';
 import {formatDuration} from '../../utils/format';
 
 /** What to eat during the riding that is still planned. */
-export function RideFuelCard({rideFuel}: {rideFuel: NonNullable<FuelTarget['rideFuel']>}): ReactElement {
+export function RideFuelCard({
+  rideFuel,
+}: {
+  rideFuel: NonNullable<FuelTarget['rideFuel']>;
+}): ReactElement {
   const {durationS, carbGPerHour, carbG, needsFructose} = rideFuel;
   const duration = formatDuration(durationS);
   const advice = needsFructose ? ', from glucose and fructose together' : '';
@@ -12,8 +16,16 @@ export function RideFuelCard({rideFuel}: {rideFuel: NonNullable<FuelTarget['ride
     <Card>
       <ListRow
         icon="bottle-soda-outline"
-        title={carbG === 0 ? 'On the bike: water is enough' : `On the bike: up to ${carbGPerHour} g carbs an hour`}
-        subtitle={carbG === 0 ? `Your own stores cover ${duration}` : `Pack ${carbG} g for ${duration}${advice}`}
+        title={
+          carbG === 0
+            ? 'On the bike: water is enough'
+            : `On the bike: up to ${carbGPerHour} g carbs an hour`
+        }
+        subtitle={
+          carbG === 0
+            ? `Your own stores cover ${duration}`
+            : `Pack ${carbG} g for ${duration}${advice}`
+        }
       />
     </Card>
   );

@@ -9,7 +9,11 @@ import {sortByMealtime} from './usualMeals';
 
 const VISIBLE_MEAL_COUNT = 3;
 
-export function UsualMealsCard({onSelect}: {onSelect: (items: MealItem[]) => void}): ReactElement | null {
+export function UsualMealsCard({
+  onSelect,
+}: {
+  onSelect: (items: MealItem[]) => void;
+}): ReactElement | null {
   const {data: recents} = useRecents();
   if (!recents?.meals.length) {
     return null;

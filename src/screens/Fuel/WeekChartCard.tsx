@@ -13,20 +13,39 @@ interface WeekChartCardProps {
   onOpenDay: () => void;
 }
 
-export function WeekChartCard({days, selectedDay, onSelectDate, onOpenDay}: WeekChartCardProps): ReactElement {
+export function WeekChartCard({
+  days,
+  selectedDay,
+  onSelectDate,
+  onOpenDay,
+}: WeekChartCardProps): ReactElement {
   const [key, setKey] = useState(ENERGY.key);
-  const {label, unit, color} = NUTRIENTS.find(nutrient => nutrient.key === key) ?? ENERGY;
-  const getDate = (index: number): string => days[index]?.date ?? selectedDay.date;
+  const {label, unit, color} =
+    NUTRIENTS.find(nutrient => nutrient.key === key) ?? ENERGY;
+  const getDate = (index: number): string =>
+    days[index]?.date ?? selectedDay.date;
   const {date, eaten, target} = selectedDay;
   const workKj = target ? target.completedKj + target.plannedKj : 0;
   const work = workKj > 0 ? `${formatNumber(workKj)} kJ of riding` : 'rest day';
   return (
     <Card>
-      <SegmentedControl label="Nutrient" options={NUTRIENTS.map(nutrient => ({value: nutrient.key, label: nutrient.label}))} value={key} onChange={setKey} />
+      <SegmentedControl
+        label="Nutrient"
+        options={NUTRIENTS.map(nutrient => ({
+          value: nutrient.key,
+          label: nutrient.label,
+        }))}
+        value={key}
+        onChange={setKey}
+      />
       <BarChart
         accessibilityLabel={`${label} eaten each day against its target, in ${unit}`}
         height={200}
-        bars={days.map(day => ({value: day.eaten[key], target: day.target?.[key], color}))}
+        bars={days.map(day => ({
+          value: day.eaten[key],
+          target: day.target?.[key],
+          color,
+        }))}
         xTicks={days.map((_, index) => index)}
         formatX={index => format(parseISO(getDate(index)), 'EEE')}
         formatY={value => formatNumber(value)}

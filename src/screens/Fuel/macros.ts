@@ -9,7 +9,12 @@ export interface Nutrient {
   color: string;
 }
 
-export const ENERGY: Nutrient = {key: 'kcal', label: 'Energy', unit: 'kcal', color: dataColors.blue};
+export const ENERGY: Nutrient = {
+  key: 'kcal',
+  label: 'Energy',
+  unit: 'kcal',
+  color: dataColors.blue,
+};
 
 export const MACRONUTRIENTS: Nutrient[] = [
   {key: 'carbG', label: 'Carbs', unit: 'g', color: dataColors.orange},

@@ -23,7 +23,9 @@ export function useCameraAccess(): CameraAccess {
   return {
     isDenied: status === null ? null : status === 'blocked' || isRefused,
     async request() {
-      const isGranted = status === 'granted' || (await permissions.request('camera')) === 'granted';
+      const isGranted =
+        status === 'granted' ||
+        (await permissions.request('camera')) === 'granted';
       setIsRefused(!isGranted);
       return isGranted;
     },

@@ -1,6 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Button, Card, Column, ListRow, ProgressBar, Row, SkeletonLines} from '../../components';
+import {
+  Button,
+  Card,
+  Column,
+  ListRow,
+  ProgressBar,
+  Row,
+  SkeletonLines,
+} from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useToday} from '../../hooks/useToday';
 import {type ListedDay, useFuelWeek} from '../../services/fuel.api';
@@ -8,19 +16,29 @@ import {useRecents} from '../../services/meals.api';
 import {dataColors} from '../../theme';
 import {formatIsoDate, formatNumber} from '../../utils/format';
 
-function describeDay({target, eaten, meals}: ListedDay): {title: string; subtitle: string} {
+function describeDay({target, eaten, meals}: ListedDay): {
+  title: string;
+  subtitle: string;
+} {
   if (!target) {
     return {
-      title: meals.length > 0 ? `${formatNumber(eaten.kcal)} kcal logged` : 'Fuel',
+      title:
+        meals.length > 0 ? `${formatNumber(eaten.kcal)} kcal logged` : 'Fuel',
       subtitle: 'Today’s target hasn’t loaded',
     };
   }
   if (meals.length === 0) {
-    return {title: 'No meals yet', subtitle: `Today’s target is ${formatNumber(target.kcal)} kcal`};
+    return {
+      title: 'No meals yet',
+      subtitle: `Today’s target is ${formatNumber(target.kcal)} kcal`,
+    };
   }
   const remainingKcal = Math.round(target.kcal - eaten.kcal);
   return {
-    title: remainingKcal > 0 ? `${formatNumber(remainingKcal)} kcal to go` : 'Energy target reached',
+    title:
+      remainingKcal > 0
+        ? `${formatNumber(remainingKcal)} kcal to go`
+        : 'Energy target reached',
     subtitle: `${formatNumber(eaten.kcal)} of ${formatNumber(target.kcal)} kcal`,
   };
 }
@@ -49,12 +67,30 @@ export function FuelCard(): ReactElement {
             icon="food-apple-outline"
             {...describeDay(day)}
             accessory={null}
-            onPress={() => navigation.navigate('Tabs', {screen: 'FuelTab', params: {screen: 'Fuel', params: {date: undefined}, pop: true}})}
+            onPress={() =>
+              navigation.navigate('Tabs', {
+                screen: 'FuelTab',
+                params: {screen: 'Fuel', params: {date: undefined}, pop: true},
+              })
+            }
           />
         </Column>
-        <Button label="Log meal" variant="secondary" size="small" onPress={() => navigation.navigate('MealLog', {date, method: 'Search'})} />
+        <Button
+          label="Log meal"
+          variant="secondary"
+          size="small"
+          onPress={() =>
+            navigation.navigate('MealLog', {date, method: 'Search'})
+          }
+        />
       </Row>
-      {fraction > 0 && <ProgressBar label="Energy eaten" fraction={fraction} color={fraction < 1 ? dataColors.blue : dataColors.green} />}
+      {fraction > 0 && (
+        <ProgressBar
+          label="Energy eaten"
+          fraction={fraction}
+          color={fraction < 1 ? dataColors.blue : dataColors.green}
+        />
+      )}
     </Card>
   );
 }
