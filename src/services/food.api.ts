@@ -14,9 +14,6 @@ export type Food = Schemas['Food'];
 export type Portion = Schemas['Portion'];
 export type OwnFoodUpload = Schemas['UserFood'] & {id: string};
 
-/** Each pause in typing makes a query, and those must not fill the persisted cache. */
-const SEARCH_CACHE_TIME_MS = 60_000;
-
 const foodKeys = {
   all: ['foods'],
   own: ['foods', 'own'],
@@ -31,7 +28,8 @@ export function useFoodSearch(text: string): UseQueryResult<Food[]> {
     queryFn: async () =>
       (await getData(api.GET('/food/search', {params}))).items,
     enabled: text !== '',
-    gcTime: SEARCH_CACHE_TIME_MS,
+    // Each pause in typing makes a query, and those must not fill the persisted cache.
+    gcTime: 0,
     placeholderData: keepPreviousData,
   });
 }

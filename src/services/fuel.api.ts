@@ -9,12 +9,12 @@ import {
 import {useAppServices} from '../core/AppServicesContext';
 import {formatIsoDate} from '../utils/format';
 import {getData, type Schemas} from './apiClient';
+import {type Macros, sumMacros} from './macros';
 import {type FuelDay, fuelKeys} from './mealCache';
 import {type ListedMeal, mergeMeals} from './uploads/mealItems';
 import {useUploads} from './uploads/useUploads';
 
 export type FuelTarget = Schemas['FuelTarget'];
-export type Macros = Schemas['Macros'];
 
 /** A day including the changes that are still in the upload queue. */
 export interface ListedDay {
@@ -23,17 +23,6 @@ export interface ListedDay {
   target: FuelTarget | undefined;
   meals: ListedMeal[];
   eaten: Macros;
-}
-
-export function sumMacros(values: readonly Macros[]): Macros {
-  const sum = (name: keyof Macros): number =>
-    values.reduce((total, value) => total + value[name], 0);
-  return {
-    kcal: sum('kcal'),
-    carbG: sum('carbG'),
-    proteinG: sum('proteinG'),
-    fatG: sum('fatG'),
-  };
 }
 
 interface FuelWeek {

@@ -1,7 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Icon, RingHero, Text, Touchable} from '../../components';
-import type {FuelTarget, Macros} from '../../services/fuel.api';
+import type {FuelTarget} from '../../services/fuel.api';
+import type {Macros} from '../../services/macros';
 import {dataColors, sizes, spacing} from '../../theme';
 import {formatNumber} from '../../utils/format';
 import {NutrientBars} from './NutrientBars';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 import {Banner, Card, ListRow, Text} from '../../components';
 import {useAppServices} from '../../core/AppServicesContext';
-import {sumMacros} from '../../services/fuel.api';
+import {sumMacros} from '../../services/macros';
 import type {ListedMeal} from '../../services/uploads/mealItems';
 import {formatNumber, formatTime} from '../../utils/format';
 import {MealRow} from './MealRow';

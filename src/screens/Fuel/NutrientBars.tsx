@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {Column, ProgressBar, Row, Text} from '../../components';
-import type {Macros} from '../../services/fuel.api';
+import type {Macros} from '../../services/macros';
 import {formatNumber} from '../../utils/format';
-import {NUTRIENTS} from './macros';
+import {NUTRIENTS} from './nutrients';
 
 export function NutrientBars({
   eaten,

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Card, Icon} from '../../components';
-import {sumMacros} from '../../services/fuel.api';
+import {sumMacros} from '../../services/macros';
 import type {MealItem} from '../../services/mealCache';
 import {useRecents} from '../../services/meals.api';
 import {formatNumber} from '../../utils/format';

@@ -4,7 +4,7 @@ import {Card, ListRow, SegmentedControl, Text} from '../../components';
 import {BarChart} from '../../components/charts';
 import type {ListedDay} from '../../services/fuel.api';
 import {formatNumber} from '../../utils/format';
-import {ENERGY, NUTRIENTS} from './macros';
+import {ENERGY, NUTRIENTS} from './nutrients';
 
 interface WeekChartCardProps {
   days: ListedDay[];

@@ -1,5 +1,5 @@
-import {type ListedDay, type Macros, sumMacros} from '../../services/fuel.api';
-import {scaleMacros} from './macros';
+import type {ListedDay} from '../../services/fuel.api';
+import {type Macros, scaleMacros, sumMacros} from '../../services/macros';
 
 export interface WeekAverage {
   dayCount: number;

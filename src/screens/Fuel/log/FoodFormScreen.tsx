@@ -17,7 +17,7 @@ import {FormLayout} from '../../../components/FormLayout';
 import {usePreferences} from '../../../hooks/usePreferences';
 import {getErrorText} from '../../../services/apiError';
 import {useDeleteOwnFood, useSaveOwnFood} from '../../../services/food.api';
-import {NUTRIENTS} from '../macros';
+import {NUTRIENTS} from '../nutrients';
 import {convertFood} from './draftItem';
 import {
   createFoodSchema,

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Column, IconButton, Row, Text, Touchable} from '../../../components';
 import {usePreferences} from '../../../hooks/usePreferences';
-import {sumMacros} from '../../../services/fuel.api';
+import {sumMacros} from '../../../services/macros';
 import {sizes} from '../../../theme';
 import {formatCount, formatNumber} from '../../../utils/format';
 import {createMealItem, describeAmount, type DraftItem} from './draftItem';

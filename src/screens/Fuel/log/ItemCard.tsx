@@ -16,7 +16,7 @@ import {
 import type {Portion} from '../../../services/food.api';
 import {spacing} from '../../../theme';
 import {formatNumber} from '../../../utils/format';
-import {formatMacronutrients} from '../macros';
+import {formatMacronutrients} from '../nutrients';
 import {
   changeAmount,
   changeUnit,

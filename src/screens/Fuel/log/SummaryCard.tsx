@@ -9,9 +9,9 @@ import {
   Stat,
   StatGrid,
 } from '../../../components';
-import {sumMacros} from '../../../services/fuel.api';
+import {sumMacros} from '../../../services/macros';
 import {formatDay, formatNumber, formatTime} from '../../../utils/format';
-import {MACRONUTRIENTS} from '../macros';
+import {MACRONUTRIENTS} from '../nutrients';
 import {MealPhoto} from '../MealPhoto';
 import {createMealItem} from './draftItem';
 import {useMealLog} from './MealLogContext';

@@ -2,12 +2,11 @@ import uuid from 'react-native-uuid';
 import type {Preferences} from '../../../core/preferencesSlice';
 import type {Schemas} from '../../../services/apiClient';
 import type {Food, Portion} from '../../../services/food.api';
-import type {Macros} from '../../../services/fuel.api';
+import {type Macros, scaleMacros} from '../../../services/macros';
 import type {MealItem} from '../../../services/mealCache';
 import {formatNumber} from '../../../utils/format';
 import {formatDecimalInput, parseDecimal} from '../../../utils/numberInput';
 import {GRAMS_PER_OUNCE} from '../../../utils/units';
-import {scaleMacros} from '../macros';
 
 export type FoodUnit = Preferences['foodUnit'];
 

@@ -1,14 +1,13 @@
 import {type AnyObjectSchema, object, string} from 'yup';
 import type {Schemas} from '../../../services/apiClient';
 import type {Food, OwnFoodUpload} from '../../../services/food.api';
-import {type Macros, sumMacros} from '../../../services/fuel.api';
+import {type Macros, scaleMacros, sumMacros} from '../../../services/macros';
 import {formatMealTitle} from '../../../services/uploads/mealItems';
 import {
   createNumberSchema,
   formatDecimalInput,
   parseDecimal,
 } from '../../../utils/numberInput';
-import {scaleMacros} from '../macros';
 import {
   createMealItem,
   type DraftItem,

@@ -1,4 +1,4 @@
-import type {Macros} from '../../services/fuel.api';
+import type {Macros} from '../../services/macros';
 import {dataColors} from '../../theme';
 import {formatNumber} from '../../utils/format';
 
@@ -23,15 +23,6 @@ export const MACRONUTRIENTS: Nutrient[] = [
 ];
 
 export const NUTRIENTS = [ENERGY, ...MACRONUTRIENTS];
-
-export function scaleMacros(macros: Macros, factor: number): Macros {
-  return {
-    kcal: macros.kcal * factor,
-    carbG: macros.carbG * factor,
-    proteinG: macros.proteinG * factor,
-    fatG: macros.fatG * factor,
-  };
-}
 
 /** "68 g carbs · 13 g protein · 7 g fat" */
 export function formatMacronutrients(macros: Macros): string {
