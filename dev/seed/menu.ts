@@ -64,3 +64,6 @@ export const RIDE_FOOD = [
   createItem('Sports drink', [26, 6.4, 0, 0], 1, 'bottle', 600),
   BANANA,
 ];
+
+/** A valid EAN-13 that neither a demo product nor a real one has. */
+export const UNKNOWN_BARCODE = '2000000000008';

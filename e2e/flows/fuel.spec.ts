@@ -1,16 +1,14 @@
-import {PORRIDGE} from '../../dev/seed/menu';
+import {PORRIDGE, UNKNOWN_BARCODE} from '../../dev/seed/menu';
 import {getData} from '../../src/services/apiClient';
+import {getField, pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
 import {
-  getField,
   getVisibleText,
   logMeal,
   openFuelTab,
   scanBarcode,
   showBowlToCamera,
-  UNKNOWN_BARCODE,
 } from '../support/fuel';
-import {pressButton} from '../support/rides';
 
 const OATS = {
   name: 'Oats',
@@ -87,7 +85,9 @@ test('a described food is saved under its unknown barcode', async ({
   await pressButton(page, 'Scan barcode');
   await scanBarcode(page, phone, UNKNOWN_BARCODE);
   await pressButton(page, 'Describe the food');
-  await getField(page, /^What is it/).fill('40 g dates');
+  await getField(page, 'What is it, and how big is a serving?').fill(
+    '40 g dates',
+  );
   await pressButton(page, 'Find foods');
   await getField(page, 'Name').fill('Date bar');
   await pressButton(page, 'Save');

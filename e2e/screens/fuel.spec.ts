@@ -1,19 +1,17 @@
 import type {Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
-import {CHICKEN_AND_RICE, PORRIDGE} from '../../dev/seed/menu';
+import {CHICKEN_AND_RICE, PORRIDGE, UNKNOWN_BARCODE} from '../../dev/seed/menu';
 import {getData, type Schemas} from '../../src/services/apiClient';
 import {formatIsoDate} from '../../src/utils/format';
+import {getField, pressButton, selectOption} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
 import {
-  getField,
   getVisibleText,
   logMeal,
   openFuelTab,
   scanBarcode,
   showBowlToCamera,
-  UNKNOWN_BARCODE,
 } from '../support/fuel';
-import {pressButton} from '../support/rides';
 
 const SERVER_ERROR = {status: 500, json: {code: 'internal', message: 'Failed'}};
 
@@ -55,10 +53,10 @@ test('fuel history', async ({page, signInDemoRider, captureScreen}) => {
   await pressButton(page, 'Search');
   await waitForText(page, 'Usual meals');
   await captureScreen('fuel-search-recent');
-  await page.getByRole('radio', {name: 'Saved meals'}).click();
+  await selectOption(page, 'Saved meals');
   await pressButton(page, 'Add Pre-ride porridge');
   await captureScreen('fuel-search-saved');
-  await page.getByRole('radio', {name: 'My foods'}).click();
+  await selectOption(page, 'My foods');
   await captureScreen('fuel-search-own-empty');
   await pressButton(page, 'Back');
   await captureScreen('fuel-discard');
@@ -187,7 +185,7 @@ test('fuel barcode', async ({page, phone, signInNewRider, captureScreen}) => {
   await getField(page, 'Protein').fill('3,5');
   await pressButton(page, 'Save');
   await pressButton(page, 'Search');
-  await page.getByRole('radio', {name: 'My foods'}).click();
+  await selectOption(page, 'My foods');
   await captureScreen('fuel-search-own');
 });
 

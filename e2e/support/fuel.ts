@@ -5,15 +5,8 @@ import type {MealItem} from '../../src/services/mealCache';
 import {expect} from './fixtures';
 import type {Phone} from './phone';
 
-/** A valid EAN-13 from the range that is never assigned to a product. */
-export const UNKNOWN_BARCODE = '2000000000008';
-
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({visible: true}).first();
-}
-
-export function getField(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('textbox', {name, exact: true});
 }
 
 export async function openFuelTab(page: Page): Promise<void> {

@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
 import {readFileContent} from '../../../fakes/cacheFile';
+import {UNKNOWN_BARCODE} from '../../../seed/menu';
+import {DEMO_PRODUCTS} from '../../../seed/products';
 import {FileButton, Section} from '../controls';
 import {usePhone} from '../PhoneContext';
 
@@ -28,6 +30,25 @@ export function CameraSection(): ReactElement {
         />
         <button>Scan</button>
       </form>
+      <div className="row">
+        <span>Demo product</span>
+        <select
+          aria-label="Scan a demo product"
+          value=""
+          onChange={({target}) => camera.emitBarcode(target.value)}>
+          <option value="">Scan…</option>
+          {DEMO_PRODUCTS.map(({barcode, name}) => (
+            <option key={barcode} value={barcode}>
+              {name}
+            </option>
+          ))}
+          <option value={UNKNOWN_BARCODE}>An unknown code</option>
+        </select>
+      </div>
+      <div className="row">
+        <span>Failure</span>
+        <button onClick={() => camera.emitError()}>Stop the camera</button>
+      </div>
     </Section>
   );
 }
