@@ -1,6 +1,7 @@
 import type {BackendUrls} from '../stack/backend';
 import {type Account, signIn} from '../stack/signIn';
 import {DEMO_EMAIL} from './demoAccount';
+import {seedMeals} from './meals';
 import {seedNights} from './nights';
 import {seedPastSessions, seedTrainingBlock} from './plan';
 import {seedProfile} from './profile';
@@ -15,6 +16,7 @@ const SEED_STEPS = [
   seedNights,
   seedTrainingBlock,
   seedRoutes,
+  seedMeals,
 ];
 
 export async function seedDemoAccount(

@@ -10,6 +10,8 @@ import {
   type ImportUploader,
 } from '../services/importUploader';
 import {startLiveUpdates} from '../services/socket';
+import {createMealUploadHandlers} from '../services/uploads/mealUploads';
+import {createMediaUploadHandler} from '../services/uploads/mediaUploads';
 import {saveFinishedRide} from '../services/uploads/rideItems';
 import {createRideUploadHandlers} from '../services/uploads/rideUploads';
 import {createSessionUploadHandler} from '../services/uploads/sessionUploads';
@@ -64,6 +66,8 @@ export function createAppServices({
     network,
     session,
     handlers: [
+      ...createMealUploadHandlers({api, queryClient}),
+      createMediaUploadHandler({apiBaseUrl, files, session}),
       ...createRideUploadHandlers({api, files, queryClient}),
       ...createRingUploadHandlers({api, files, queryClient}),
       createSessionUploadHandler({api, queryClient}),

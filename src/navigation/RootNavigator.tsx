@@ -10,6 +10,7 @@ import {useSession} from '../hooks/useSession';
 import {useUserSync} from '../hooks/useUserSync';
 import {DevicesStack} from '../screens/Devices/DevicesStack';
 import {FitnessScreen} from '../screens/Fitness/FitnessScreen';
+import {MealLogStack} from '../screens/Fuel/log/MealLogStack';
 import {ImportResultsScreen} from '../screens/Import/ImportResultsScreen';
 import {ImportScreen} from '../screens/Import/ImportScreen';
 import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen';
@@ -51,6 +52,7 @@ const RIDER_SCREENS = (
     <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="ImportResults" component={ImportResultsScreen} />
     <Stack.Screen name="Devices" component={DevicesStack} />
+    <Stack.Screen name="MealLog" component={MealLogStack} />
     <Stack.Screen name="Settings" component={SettingsStack} />
   </>
 );

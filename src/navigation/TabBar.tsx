@@ -9,6 +9,7 @@ const TABS: Record<keyof TabParams, {label: string; icon: IconName}> = {
   TodayTab: {label: 'Today', icon: 'circle-double'},
   RidesTab: {label: 'Rides', icon: 'bike'},
   PlanTab: {label: 'Plan', icon: 'calendar-blank-outline'},
+  FuelTab: {label: 'Fuel', icon: 'food-apple-outline'},
 };
 
 export function TabBar({

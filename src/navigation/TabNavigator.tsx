@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {ActiveRideBar} from '../screens/Recorder/ActiveRideBar';
 import {InterruptedRidePrompt} from '../screens/Recorder/InterruptedRidePrompt';
+import {FuelStack} from './FuelStack';
 import {PlanStack} from './PlanStack';
 import {RidesStack} from './RidesStack';
 import {TabBar} from './TabBar';
@@ -24,6 +25,7 @@ export function TabNavigator(): ReactElement {
         <Tab.Screen name="TodayTab" component={TodayStack} />
         <Tab.Screen name="RidesTab" component={RidesStack} />
         <Tab.Screen name="PlanTab" component={PlanStack} />
+        <Tab.Screen name="FuelTab" component={FuelStack} />
       </Tab.Navigator>
       <InterruptedRidePrompt />
     </>

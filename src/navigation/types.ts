@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {RideOptions} from '../recording/pointLog';
+import type {FuelStackParams, MealLogParams} from '../screens/Fuel/types';
 import type {DevicesParamList} from '../screens/Devices/types';
 import type {RoutesStackParams} from '../screens/Routes/types';
 import type {
@@ -25,6 +26,7 @@ export type TabParams = {
   TodayTab: NavigatorScreenParams<TodayStackParams> | undefined;
   RidesTab: NavigatorScreenParams<RidesStackParams> | undefined;
   PlanTab: NavigatorScreenParams<PlanStackParams> | undefined;
+  FuelTab: NavigatorScreenParams<FuelStackParams> | undefined;
 };
 
 export type RootStackParams = {
@@ -46,6 +48,7 @@ export type RootStackParams = {
   Import: undefined;
   ImportResults: {importId: string};
   Devices: NavigatorScreenParams<DevicesParamList> | undefined;
+  MealLog: MealLogParams;
   Settings: undefined;
 };
 

@@ -3,6 +3,7 @@ import {Card, Column, Row, ScreenLayout, Text} from '../../components';
 import {useChangePreferences, usePreferences} from '../../hooks/usePreferences';
 import {createStyles, radii, spacing} from '../../theme';
 import {getDisplayUnit, type UnitSystem} from '../../utils/units';
+import {FoodUnitCard} from '../Fuel/FoodUnitCard';
 import {OptionTile} from './OptionTile';
 
 export const UNIT_LABELS: Record<UnitSystem, string> = {
@@ -46,6 +47,7 @@ export function UnitsScreen(): ReactElement {
           exactly as recorded.
         </Text>
       </Card>
+      <FoodUnitCard />
     </ScreenLayout>
   );
 }
