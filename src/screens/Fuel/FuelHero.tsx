@@ -5,6 +5,7 @@ import type {FuelTarget} from '../../services/fuel.api';
 import type {Macros} from '../../services/macros';
 import {dataColors, sizes, spacing} from '../../theme';
 import {formatNumber} from '../../utils/format';
+import {useDateLimits} from './dates';
 import {NutrientBars} from './NutrientBars';
 import {TargetSheet} from './TargetSheet';
 
@@ -27,11 +28,15 @@ export function FuelHero({
   target: FuelTarget;
 }): ReactElement {
   const [isExplaining, setIsExplaining] = useState(false);
+  const isPast = target.date < useDateLimits().today;
   const remainingKcal = Math.round(target.kcal - eaten.kcal);
   const isOnlyPlanned = target.completedKj === 0 && target.plannedKj > 0;
   const ringContent =
     remainingKcal > 0
-      ? {value: formatNumber(remainingKcal), label: 'kcal to go'}
+      ? {
+          value: formatNumber(remainingKcal),
+          label: isPast ? 'kcal short' : 'kcal to go',
+        }
       : {
           value: formatNumber(target.kcal),
           label: 'kcal reached',

@@ -76,7 +76,7 @@ export function LogMethodsCard({
             onPress={() => void selectOption(option)}
             style={styles.option}>
             <IconDisc name={option.icon} size={48} />
-            <Text variant="captionStrong" align="center">
+            <Text variant="caption" align="center">
               {option.label}
             </Text>
           </Touchable>

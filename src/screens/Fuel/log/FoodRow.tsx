@@ -37,9 +37,12 @@ export function FoodRow({
   const draftItems = items.flatMap(({name}) =>
     draft.items.filter(item => item.name === name).slice(-1),
   );
+  const isAdded = draftItems.length === items.length;
   return (
     <Row gap="xs">
-      <Touchable onPress={() => onAdd(items, true)} style={styles.text}>
+      <Touchable
+        onPress={() => onAdd(isAdded ? [] : items, true)}
+        style={styles.text}>
         <Column gap="none">
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
@@ -50,7 +53,7 @@ export function FoodRow({
         </Column>
       </Touchable>
       {action}
-      {draftItems.length === items.length ? (
+      {isAdded ? (
         <IconButton
           icon="check"
           label={`Take ${title} out of the meal`}

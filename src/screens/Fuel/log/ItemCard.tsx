@@ -111,8 +111,9 @@ export function ItemCard({
           keyboardType="decimal-pad"
           maxLength={8}
           selectTextOnFocus
-          textAlign="center"
           value={item.amountText}
+          // An empty error marks the field, which is too narrow for the text below.
+          error={error === undefined ? undefined : ''}
           onChangeText={text => onChange(changeAmount(item, text))}
           style={styles.amount}
         />

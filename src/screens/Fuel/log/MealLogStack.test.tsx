@@ -52,7 +52,10 @@ async function saveMeal({api}: TestApp) {
   return api.getRequests('PUT', '/meals/{id}')[0]!;
 }
 
-async function takePhoto({platform}: TestApp) {
+async function takePhoto(
+  {platform}: TestApp,
+  response = Promise.resolve({status: 201, body: '{}'}),
+) {
   act(() =>
     platform.camera.setImage({
       name: 'meal.jpg',
@@ -60,12 +63,12 @@ async function takePhoto({platform}: TestApp) {
       bytes: new Uint8Array([1]),
     }),
   );
-  const upload = jest
-    .spyOn(platform.files, 'upload')
-    .mockResolvedValue({status: 201, body: '{}'});
+  const upload = jest.spyOn(platform.files, 'upload').mockReturnValue(response);
   await press('Take photo');
   return upload;
 }
+
+afterEach(() => jest.useRealTimers());
 
 it('logs a searched food in the typed amount', async () => {
   const app = await startMeal('Search');
@@ -210,4 +213,15 @@ it('uploads a confirmed photo before the meal that refers to it', async () => {
   expect(upload).toHaveBeenLastCalledWith(
     expect.objectContaining({fields: {id: body.photoRef}}),
   );
+});
+
+it('offers Retry when a photo has not uploaded within 15 s', async () => {
+  const app = await startMeal('Photo');
+  jest.useFakeTimers();
+
+  await takePhoto(app, new Promise(() => {}));
+  await act(() => jest.advanceTimersByTimeAsync(15_100));
+
+  expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {type ReactElement, useRef} from 'react';
 import uuid from 'react-native-uuid';
-import {Banner, Button, ScreenLayout} from '../../../components';
+import {Banner, Button, ScreenLayout, showToast} from '../../../components';
 import {usePreferences} from '../../../hooks/usePreferences';
 import type {CameraHandle} from '../../../platform/camera';
 import {type Analysis, useAnalyzePhoto} from '../../../services/meals.api';
@@ -44,6 +44,10 @@ export function PhotoScreen({
       );
       if (kind !== 'barcode') {
         changeDraft({photo});
+        showToast(
+          'This looks like one of your meals. Check the amounts.',
+          'primary',
+        );
       }
       showReview(navigation);
     } else if (barcode === undefined && analysis.barcode) {

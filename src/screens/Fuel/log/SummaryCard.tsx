@@ -1,19 +1,12 @@
 import {parseISO} from 'date-fns';
 import {type ReactElement, useState} from 'react';
-import {
-  Card,
-  Chip,
-  Column,
-  Divider,
-  Row,
-  Stat,
-  StatGrid,
-} from '../../../components';
+import {Card, Chip, Column, Row, Stat, StatGrid} from '../../../components';
 import {sumMacros} from '../../../services/macros';
 import {formatDay, formatNumber, formatTime} from '../../../utils/format';
 import {MACRONUTRIENTS} from '../nutrients';
 import {MealPhoto} from '../MealPhoto';
 import {createMealItem} from './draftItem';
+import {MacroSplit} from './MacroSplit';
 import {useMealLog} from './MealLogContext';
 import {MealTimeSheet} from './MealTimeSheet';
 
@@ -37,7 +30,7 @@ export function SummaryCard(): ReactElement {
           />
         ))}
       </StatGrid>
-      <Divider />
+      <MacroSplit macros={totals} />
       <Row>
         <Column gap="none" align="flex-start" isFlexible>
           <Chip

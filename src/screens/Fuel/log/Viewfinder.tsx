@@ -76,7 +76,7 @@ export function Viewfinder({
             pointerEvents="none"
             style={[styles.frame, {aspectRatio: frameAspectRatio}]}
           />
-          <Row gap="sm" pointerEvents="none" style={styles.hint}>
+          <Row gap="sm" pointerEvents="none">
             {isBusy && (
               <ActivityIndicator aria-hidden color={colors.onHeader} />
             )}
@@ -119,12 +119,8 @@ const useStyles = createStyles(({colors}) => ({
     borderWidth: 2,
     borderRadius: radii.card,
     borderColor: colors.onHeader,
-  },
-  hint: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.tile,
-    backgroundColor: colors.scrim,
+    // Dims everything outside the frame.
+    boxShadow: `0 0 0 600px ${colors.scrim}`,
   },
   hintText: {flexShrink: 1},
   torch: {position: 'absolute', top: spacing.md, right: spacing.md},

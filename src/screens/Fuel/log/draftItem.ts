@@ -66,13 +66,15 @@ function createItem(
         all.findIndex(other => other.label === label) === index,
     )
     .slice(0, MAX_PORTION_COUNT);
-  const unit =
-    portions.find(({label}) => label === portionLabel) ??
-    WEIGHT_UNITS[foodUnit];
+  const portion = portions.find(({label}) => label === portionLabel);
+  const unit = portion ?? WEIGHT_UNITS[foodUnit];
   return {
     ...fields,
     key: uuid.v4(),
-    portions,
+    // The selected portion is first, so that it is visible without scrolling.
+    portions: portion
+      ? [portion, ...portions.filter(other => other !== portion)]
+      : portions,
     unit,
     amountText: formatAmount(fields.grams, unit),
   };
