@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {usePermission} from '../../hooks/usePermission';
 import {usePlatform} from '../../platform/PlatformContext';
 
@@ -14,14 +14,12 @@ export function useCameraAccess(): CameraAccess {
   const {status} = usePermission('camera');
   // On Android, a permission that was refused still reads as `requestable`.
   const [isRefused, setIsRefused] = useState(false);
-  useEffect(() => {
-    if (status === 'granted') {
-      setIsRefused(false);
-    }
-  }, [status]);
 
   return {
-    isDenied: status === null ? null : status === 'blocked' || isRefused,
+    isDenied:
+      status === null
+        ? null
+        : status === 'blocked' || (isRefused && status !== 'granted'),
     async request() {
       const isGranted =
         status === 'granted' ||
