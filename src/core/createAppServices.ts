@@ -67,7 +67,7 @@ export function createAppServices({
     session,
     handlers: [
       ...createMealUploadHandlers({api, queryClient}),
-      createMediaUploadHandler({apiBaseUrl, files, session}),
+      createMediaUploadHandler({apiBaseUrl, platform, session}),
       ...createRideUploadHandlers({api, files, queryClient}),
       ...createRingUploadHandlers({api, files, queryClient}),
       createSessionUploadHandler({api, queryClient}),

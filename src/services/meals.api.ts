@@ -11,7 +11,6 @@ import type {LocalFile} from '../platform/types';
 import {getData, type Schemas} from './apiClient';
 import {ApiError} from './apiError';
 import {fuelKeys} from './mealCache';
-import {useMediaDependencies} from './media.api';
 import {uploadMedia} from './uploads/mediaUploads';
 
 export type Analysis = Schemas['Analysis'];
@@ -93,12 +92,12 @@ export function useAnalyzePhoto(): UseMutationResult<
   Error,
   LocalFile
 > {
-  const {api} = useAppServices();
-  const mediaDependencies = useMediaDependencies();
+  const services = useAppServices();
+  const {api} = services;
   return useMutation({
     async mutationFn(file) {
       const id = uuid.v4();
-      const upload = uploadMedia(mediaDependencies, file, {id});
+      const upload = uploadMedia(services, file, {id});
       try {
         await rejectAfterTimeout(upload, PHOTO_UPLOAD_TIMEOUT_MS);
         return await getData(api.POST('/meals/analyze', {body: {mediaId: id}}));

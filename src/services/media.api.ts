@@ -1,26 +1,15 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useAppServices} from '../core/AppServicesContext';
 import {useIsOnline} from '../hooks/useIsOnline';
-import {
-  getMediaHeaders,
-  getQueuedMediaPath,
-  type MediaDependencies,
-} from './uploads/mediaUploads';
-
-export function useMediaDependencies(): MediaDependencies {
-  const {apiBaseUrl, platform, session} = useAppServices();
-  return useMemo(
-    () => ({apiBaseUrl, files: platform.files, session}),
-    [apiBaseUrl, platform, session],
-  );
-}
+import {downloadFile, type TransferServices} from './fileTransfer';
+import {getQueuedMediaPath} from './uploads/mediaUploads';
 
 /** Returns the path of the queued file or of a downloaded copy. */
 async function loadMedia(
-  dependencies: MediaDependencies,
+  services: TransferServices,
   mediaId: string,
 ): Promise<string> {
-  const {apiBaseUrl, files} = dependencies;
+  const {files} = services.platform;
   const queuedPath = getQueuedMediaPath(files, mediaId);
   if (await files.exists(queuedPath)) {
     return queuedPath;
@@ -29,14 +18,7 @@ async function loadMedia(
   if (!(await files.exists(path))) {
     // Only a complete download gets the final path.
     const partialPath = `${path}.partial`;
-    const {status} = await files.download({
-      url: `${apiBaseUrl}/media/${mediaId}`,
-      headers: getMediaHeaders(dependencies),
-      path: partialPath,
-    });
-    if (status !== 200) {
-      throw new Error(`Download of media ${mediaId} gave HTTP ${status}`);
-    }
+    await downloadFile(services, `/media/${mediaId}`, {path: partialPath});
     await files.move(partialPath, path);
   }
   return path;
@@ -47,18 +29,18 @@ export function useMediaUri(
   mediaId: string,
   localPath?: string,
 ): string | null {
-  const dependencies = useMediaDependencies();
+  const services = useAppServices();
   const isOnline = useIsOnline();
   const [uri, setUri] = useState<string | null>(null);
   useEffect(() => {
     let isCurrent = true;
-    void Promise.resolve(localPath ?? loadMedia(dependencies, mediaId))
-      .then(path => dependencies.files.getUri(path))
+    void Promise.resolve(localPath ?? loadMedia(services, mediaId))
+      .then(path => services.platform.files.getUri(path))
       .catch(() => null)
       .then(loadedUri => isCurrent && setUri(loadedUri));
     return () => {
       isCurrent = false;
     };
-  }, [dependencies, isOnline, localPath, mediaId]);
+  }, [services, isOnline, localPath, mediaId]);
   return uri;
 }

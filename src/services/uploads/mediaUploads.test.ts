@@ -18,7 +18,7 @@ async function createHarness(status: number) {
     files,
     file,
     services,
-    upload: jest.spyOn(files, 'upload').mockResolvedValue({status, body: ''}),
+    upload: jest.spyOn(files, 'upload').mockResolvedValue({status, body: '{}'}),
     enqueue: () =>
       enqueueMedia(services.uploadQueue, files, {
         id: 'media-1',

@@ -1,15 +1,8 @@
 import type {FileSystem} from '../../platform/files';
 import type {LocalFile} from '../../platform/types';
-import {createAuthHeaders} from '../apiClient';
-import {ApiError} from '../apiError';
+import {type TransferServices, uploadFile} from '../fileTransfer';
 import type {UploadHandler} from './types';
 import type {UploadQueue} from './uploadQueue';
-
-export interface MediaDependencies {
-  apiBaseUrl: string;
-  files: FileSystem;
-  session: {getState(): {token: string | null}};
-}
 
 interface MediaFields {
   /** Client-generated. It is also the id of the queue item. */
@@ -25,33 +18,14 @@ export function getQueuedMediaPath(files: FileSystem, mediaId: string): string {
   return `${files.documentDirectory}/media/${mediaId}`;
 }
 
-export function getMediaHeaders({
-  session,
-}: MediaDependencies): Record<string, string> {
-  const {token} = session.getState();
-  return token === null ? {} : createAuthHeaders(token);
-}
-
 /** Sends `file` to `POST /media` now. Throws `ApiError`, like any other call. */
 export async function uploadMedia(
-  dependencies: MediaDependencies,
+  services: TransferServices,
   file: LocalFile,
   {id, rideId}: MediaFields,
 ): Promise<void> {
-  const {status, body} = await dependencies.files
-    .upload({
-      url: `${dependencies.apiBaseUrl}/media`,
-      headers: getMediaHeaders(dependencies),
-      file,
-      fields: rideId === undefined ? {id} : {id, rideId},
-    })
-    .catch(error => {
-      const message = String(error);
-      throw new ApiError({status: null, code: 'network_error', message});
-    });
-  if (status >= 300) {
-    throw new ApiError({status, code: 'http_error', message: body});
-  }
+  const fields = {id, ...(rideId !== undefined && {rideId})};
+  await uploadFile(services, '/media', {file, fields});
 }
 
 interface NewMedia extends MediaFields {
@@ -79,14 +53,14 @@ export async function enqueueMedia(
 }
 
 export function createMediaUploadHandler(
-  dependencies: MediaDependencies,
+  services: TransferServices,
 ): UploadHandler<MediaPayload> {
-  const {files} = dependencies;
+  const {files} = services.platform;
   return {
     kind: 'media',
     upload: ({name, mimeType, ...fields}) =>
       uploadMedia(
-        dependencies,
+        services,
         {name, mimeType, path: getQueuedMediaPath(files, fields.id)},
         fields,
       ),
