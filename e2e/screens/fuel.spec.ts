@@ -48,7 +48,7 @@ test('fuel history', async ({page, signInDemoRider, captureScreen}) => {
   await pressButton(page, /^Week view/);
   await waitForText(page, 'Daily average');
   await captureScreen('fuel-week', {fullContent: true});
-  await pressButton(page, 'Back');
+  await pressButton(page, /kcal · .*(riding|rest day)/);
 
   await pressButton(page, 'Search');
   await waitForText(page, 'Usual meals');
@@ -65,8 +65,8 @@ test('fuel history', async ({page, signInDemoRider, captureScreen}) => {
 test('fuel day', async ({page, phone, signInNewRider, captureScreen}) => {
   const rider = await signInNewRider();
   await waitForText(page, 'No meals yet');
-  await captureScreen('fuel-today-empty');
-  await openFuelTab(page);
+  await captureScreen('fuel-today-empty', {fullContent: true});
+  await pressButton(page, /^No meals yet/);
   await waitForText(page, 'Nothing logged');
   await captureScreen('fuel-empty');
 
@@ -112,7 +112,7 @@ test('fuel day', async ({page, phone, signInNewRider, captureScreen}) => {
   await waitForText(page, /^Sync failed/);
   await captureScreen('fuel-sync-failed', {fullContent: true});
   await page.getByRole('tab', {name: 'Today'}).click();
-  await captureScreen('fuel-today');
+  await captureScreen('fuel-today', {fullContent: true});
 });
 
 test('fuel search and describe', async ({
@@ -187,6 +187,11 @@ test('fuel barcode', async ({page, phone, signInNewRider, captureScreen}) => {
   await pressButton(page, 'Search');
   await selectOption(page, 'My foods');
   await captureScreen('fuel-search-own');
+  await pressButton(page, 'Edit Oat bar');
+  await pressButton(page, 'Delete food');
+  await captureScreen('fuel-food-delete');
+  await pressButton(page, 'Delete');
+  await waitForText(page, 'No foods of your own');
 });
 
 test('fuel photo', async ({page, phone, signInNewRider, captureScreen}) => {
@@ -195,6 +200,9 @@ test('fuel photo', async ({page, phone, signInNewRider, captureScreen}) => {
   await openFuelTab(page);
   await pressButton(page, 'Snap a photo');
   await captureScreen('fuel-photo');
+  await phone.evaluate(({platform}) => platform.camera.emitError());
+  await captureScreen('fuel-camera-error');
+  await pressButton(page, 'Retry');
   await page.route('**/meals/analyze', route => route.fulfill(SERVER_ERROR));
   await pressButton(page, 'Take photo');
   await waitForText(page, 'Retry');

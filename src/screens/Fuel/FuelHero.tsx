@@ -51,7 +51,7 @@ export function FuelHero({
       }}
       leftStat={{label: 'Eaten', value: formatNumber(eaten.kcal)}}
       rightStat={{
-        label: isOnlyPlanned ? 'Planned work' : 'Ride work',
+        label: isOnlyPlanned ? 'Planned' : 'Ride work',
         value: formatNumber(
           isOnlyPlanned ? target.plannedKj : target.completedKj,
         ),

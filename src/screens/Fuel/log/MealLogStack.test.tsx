@@ -111,6 +111,19 @@ it('logs a meal again under a new id', async () => {
   expect((await saveMeal(app)).params.id).not.toBe('meal-1');
 });
 
+it('deletes a meal after a confirmation', async () => {
+  const {api} = await renderMealLog({meal: createTestMeal()});
+  await press('Delete meal');
+
+  await press('Delete');
+
+  await waitFor(() =>
+    expect(api.getRequests('DELETE', '/meals/{id}')).toMatchObject([
+      {params: {id: 'meal-1'}},
+    ]),
+  );
+});
+
 it('asks before a typed description is lost', async () => {
   await startMeal('Describe');
   await type('What did you eat?', 'two eggs');
