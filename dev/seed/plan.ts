@@ -20,7 +20,7 @@ const WARM_UP_S = 600;
 const COOL_DOWN_S = 300;
 const EASY_PCT_FTP = 55;
 const DURATION_STEP_S = 300;
-const TYPICAL_SPEEDS_MS = {valley: 7.8, hills: 6.3, mountain: 4.4};
+const TYPICAL_SPEEDS_MS = {valley: 8.5, hills: 7.4, mountain: 5};
 /** By ISO weekday. */
 const ROUTINE_KEYS: Record<number, string> = {1: 'strength-3', 5: 'mobility-2'};
 const MISSED_ROUTINE_INTERVAL_DAYS = 5;

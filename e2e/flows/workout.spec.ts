@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {offsetPosition} from '../../src/utils/geo';
 import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
 import type {Phone} from '../support/phone';
@@ -7,24 +8,36 @@ import {
   planWorkout,
   REP_S,
   REST_S,
-  TARGET_W,
   WARMUP_S,
 } from '../support/planActions';
 import {finishRide, startRide} from '../support/recorder';
 
-const EASY_W = 130;
-const FADED_W = 200;
+// On a level road, these speeds take a new rider 130, 200 and 275 W.
+const EASY_SPEED_MS = 7.8;
+const FADED_SPEED_MS = 9.26;
+const TARGET_SPEED_MS = 10.45;
 
-async function rideAt(phone: Phone, riderPowerW: number, durationS: number) {
-  await phone.updateSettings({riderPowerW});
+/** Continues north from the latest fix, with exact fixes on a level road. */
+async function rideAt(phone: Phone, speedMs: number, durationS: number) {
+  const start = await phone.evaluate(
+    ({services}) => services.recorder.getSnapshot().gps.lastFix!,
+  );
+  await phone.replayFixes(
+    Array.from({length: durationS}, (_, index) => ({
+      ...start,
+      ...offsetPosition(start, 0, (index + 1) * speedMs),
+      timestampMs: index * 1000,
+      speedMs,
+    })),
+  );
   await phone.ride(durationS);
 }
 
-/** Rides a rest and a rep for each power. */
-async function rideReps(phone: Phone, powersW: number[]) {
-  for (const powerW of powersW) {
-    await rideAt(phone, EASY_W, REST_S);
-    await rideAt(phone, powerW, REP_S);
+/** Rides a rest and a rep for each speed. */
+async function rideReps(phone: Phone, speedsMs: number[]) {
+  for (const speedMs of speedsMs) {
+    await rideAt(phone, EASY_SPEED_MS, REST_S);
+    await rideAt(phone, speedMs, REP_S);
   }
 }
 
@@ -40,15 +53,15 @@ test.beforeEach(async ({page, phone, createRider, openAppAs}) => {
   await openAppAs(rider, {timeMultiplier: 0});
   await expect(page.getByText('VO₂ max 4 × 5 min')).toBeVisible();
   await startRide(page, phone);
-  await rideAt(phone, EASY_W, WARMUP_S);
+  await rideAt(phone, EASY_SPEED_MS, WARMUP_S);
 });
 
 test('acceptance check 9: a completed 4 × 5 min workout lists 4 reps with hit or miss', async ({
   page,
   phone,
 }) => {
-  await rideAt(phone, TARGET_W, REP_S);
-  await rideReps(phone, [TARGET_W, TARGET_W, FADED_W]);
+  await rideAt(phone, TARGET_SPEED_MS, REP_S);
+  await rideReps(phone, [TARGET_SPEED_MS, TARGET_SPEED_MS, FADED_SPEED_MS]);
   await finishRide(page);
 
   await expectOutcomes(page, ['Hit', 'Hit', 'Hit', 'Missed']);
@@ -58,13 +71,13 @@ test('acceptance check 9: a pause in the middle of a rep does not shift the reps
   page,
   phone,
 }) => {
-  await rideAt(phone, TARGET_W, 120);
+  await rideAt(phone, TARGET_SPEED_MS, 120);
   await pressButton(page, 'Pause');
-  await phone.ride(200);
+  await rideAt(phone, EASY_SPEED_MS, 200);
   await expect(page.getByLabel('Time left: 3:00')).toBeVisible();
   await pressButton(page, 'Resume');
-  await phone.ride(REP_S - 120);
-  await rideReps(phone, [FADED_W, TARGET_W, TARGET_W]);
+  await rideAt(phone, TARGET_SPEED_MS, REP_S - 120);
+  await rideReps(phone, [FADED_SPEED_MS, TARGET_SPEED_MS, TARGET_SPEED_MS]);
   await finishRide(page);
 
   await expectOutcomes(page, ['Hit', 'Missed', 'Hit', 'Hit']);
@@ -75,9 +88,9 @@ test('a workout that is cut short offline completes its session once synced', as
   phone,
 }) => {
   await phone.setOnline(false);
-  await rideAt(phone, TARGET_W, 100);
+  await rideAt(phone, TARGET_SPEED_MS, 100);
   await pressButton(page, 'Skip step');
-  await rideReps(phone, [TARGET_W]);
+  await rideReps(phone, [TARGET_SPEED_MS]);
   await finishRide(page);
   await phone.setOnline(true);
 

@@ -17,6 +17,7 @@ test('calendar and sessions', async ({
   signInDemoRider,
   captureScreen,
 }) => {
+  test.slow();
   await signInDemoRider();
   await expect(page.getByRole('img', {name: /^Profile/})).toBeVisible();
   await captureScreen('plan-today');

@@ -2,14 +2,12 @@ import type {Page} from '@playwright/test';
 import {addDays} from 'date-fns';
 import {randomUUID} from 'node:crypto';
 import {flattenGroups} from '../../src/recording/workout/intervals';
-import type {ApiClient, Schemas} from '../../src/services/apiClient';
+import type {ApiClient} from '../../src/services/apiClient';
 import {formatIsoDate} from '../../src/utils/format';
 
 export const WARMUP_S = 60;
 export const REP_S = 300;
 export const REST_S = 60;
-/** 110% of a new rider's FTP. */
-export const TARGET_W = 275;
 
 const FOUR_BY_FIVE = flattenGroups([
   {
@@ -24,11 +22,10 @@ const FOUR_BY_FIVE = flattenGroups([
   },
 ]);
 
-/** Plans a 4 × 5 min workout, by default for today, and returns its id. */
+/** Plans 4 × 5 min at 275 W for a new rider, by default for today, and returns its id. */
 export async function planWorkout(
   api: ApiClient,
   dayOffset = 0,
-  fields: Partial<Schemas['PlannedSessionInput']> = {},
 ): Promise<string> {
   const id = randomUUID();
   await api.PUT('/planned-sessions/{id}', {
@@ -38,7 +35,6 @@ export async function planWorkout(
       type: 'ride',
       title: 'VO₂ max 4 × 5 min',
       intervals: FOUR_BY_FIVE,
-      ...fields,
     },
   });
   return id;

@@ -14,6 +14,8 @@ import {useSession} from '../hooks/useSession';
 import {useToday} from '../hooks/useToday';
 import {formatIsoDate} from '../utils/format';
 import {getData, type Schemas} from './apiClient';
+import type {Ride} from './rideCache';
+import {selectQueuedRides} from './uploads/rideItems';
 import {
   applySessionWrite,
   createSessionUpload,
@@ -40,8 +42,15 @@ function findCachedCalendar(queryClient: QueryClient, day: Date) {
     .find(calendar => calendar?.weeks.some(week => week.startDate === monday));
 }
 
-/** A cached session can have become missed, and a queued one is not yet assessed. */
-function updateState(session: PlannedSession, today: string): PlannedSession {
+/** Covers what the server has not seen yet: a new day, a queued edit or a queued ride. */
+function updateState(
+  session: PlannedSession,
+  today: string,
+  queuedRides: Ride[],
+): PlannedSession {
+  if (queuedRides.some(({workoutId}) => workoutId === session.id)) {
+    return {...session, state: 'done'};
+  }
   if (session.state === 'done' || session.state === 'skipped') {
     return session;
   }
@@ -74,7 +83,9 @@ export function useCalendar(day: Date): CalendarQuery {
         sessions: selectSessionUploads(uploads)
           .map(({payload}) => payload)
           .reduce(applySessionWrite, storedCalendar.sessions)
-          .map(session => updateState(session, today)),
+          .map(session =>
+            updateState(session, today, selectQueuedRides(uploads)),
+          ),
       },
     [storedCalendar, uploads, today],
   );

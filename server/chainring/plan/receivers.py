@@ -1,3 +1,5 @@
+from datetime import date
+
 from sqlalchemy import select
 
 from chainring.database import db
@@ -5,6 +7,8 @@ from chainring.plan.matching import match_rides
 from chainring.plan.models import PlannedSession
 from chainring.plan.reports import store_report
 from chainring.plan.sessions import announce_change
+from chainring.realtime import invalidate_after_commit
+from chainring.recovery.signals import readiness_changed
 from chainring.rides.metrics import RideStreams
 from chainring.rides.models import Ride
 from chainring.rides.signals import ride_analyzed, ride_deleted
@@ -32,3 +36,9 @@ def match_remaining_rides(ride: Ride, *, user: User) -> None:
     """The foreign key has already reopened the ride's session."""
     match_rides(user.id, ride.local_date)
     announce_change(user, {ride.local_date})
+
+
+@readiness_changed.connect
+def invalidate_review(user: User, *, day: date, score: int | None) -> None:
+    if day == user.get_today():
+        invalidate_after_commit(user.id, ["plan"])

@@ -17,8 +17,11 @@ from chainring.rides.analysis import get_events, get_rider_profile
 from chainring.rides.metrics import RideStreams
 from chainring.rides.models import Ride
 from chainring.rides.service import get_ride
+from chainring.training.load import get_load_status
 from chainring.users.models import User
 
+CTL_PER_LEVEL = 18
+MAX_STARTING_LEVEL = 4
 LEVEL_CHANGES: dict[NextStep, int] = {"progress": 1, "ease_off": -1}
 
 
@@ -74,7 +77,28 @@ def get_ride_report(user_id: UUID, ride_id: UUID) -> RideReport:
 
 
 def get_progression_level(user_id: UUID, purpose: Purpose) -> int:
-    """Return the level to ride next, from the advice on the latest library workout ridden."""
+    """Return the level to ride next."""
+    level = _find_advised_level(user_id, purpose) or _estimate_level(user_id)
+    return min(level, len(PROGRESSIONS[purpose]))
+
+
+def get_progression_levels(user_id: UUID) -> dict[Purpose, int]:
+    estimated_level = _estimate_level(user_id)
+    return {
+        purpose: min(_find_advised_level(user_id, purpose) or estimated_level, len(progression))
+        for purpose, progression in PROGRESSIONS.items()
+    }
+
+
+def _estimate_level(user_id: UUID) -> int:
+    """Return a starting level from the rider's CTL."""
+    status = get_load_status(db.session.get_one(User, user_id))
+    ctl = status.today.ctl if status else 0
+    return min(1 + int(ctl // CTL_PER_LEVEL), MAX_STARTING_LEVEL)
+
+
+def _find_advised_level(user_id: UUID, purpose: Purpose) -> int | None:
+    """Apply the advice on the latest library workout that was ridden to its level."""
     report = db.session.scalar(
         select(IntervalReport)
         .filter_by(user_id=user_id, purpose=purpose)
@@ -83,12 +107,8 @@ def get_progression_level(user_id: UUID, purpose: Purpose) -> int:
         .limit(1)
     )
     if report is None:
-        return 1
+        return None
     advice = get_ride_report(user_id, report.ride_id).advice
     level = LIBRARY[report.workout["workout_key"]].level
     level += LEVEL_CHANGES.get(advice.next_step, 0) if advice else 0
-    return min(max(level, 1), len(PROGRESSIONS[purpose]))
-
-
-def get_progression_levels(user_id: UUID) -> dict[Purpose, int]:
-    return {purpose: get_progression_level(user_id, purpose) for purpose in PROGRESSIONS}
+    return max(level, 1)

@@ -14,6 +14,8 @@ from chainring.plan.matching import match_rides
 from chainring.plan.models import PlannedSession
 from chainring.plan.signals import sessions_changed
 from chainring.realtime import invalidate_after_commit
+from chainring.rides.models import Ride
+from chainring.rides.tasks import request_analysis
 from chainring.users.locking import lock_user
 from chainring.users.models import User
 
@@ -81,6 +83,8 @@ def save_session(user_id: UUID, session_id: UUID, snapshot: SessionSnapshot) -> 
         _ensure_same_ride(session, snapshot)
     before = SessionSnapshot.from_session(session) if session else None
     apply_changes(user, [Change(session_id, before, snapshot)])
+    if session is None:
+        _reanalyze_rides(user_id, session_id, snapshot.date)
     db.session.commit()
     return get_session(user_id, session_id)
 
@@ -124,6 +128,15 @@ def _apply_change(user: User, change: Change) -> None:
     session.workout = change.after.workout
     is_derived_state = change.after.state == "missed" or session.ride_id is not None
     session.marked_state = "planned" if is_derived_state else change.after.state
+
+
+def _reanalyze_rides(user_id: UUID, session_id: UUID, day: dt.date) -> None:
+    """A session that was planned and ridden offline can arrive after its ride."""
+    statement = select(Ride).filter_by(
+        user_id=user_id, local_date=day, workout_id=session_id, state="saved"
+    )
+    for ride in db.session.scalars(statement):
+        request_analysis(ride)
 
 
 def _ensure_same_ride(session: PlannedSession, snapshot: SessionSnapshot) -> None:

@@ -1,8 +1,9 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
-from tests.support.plan import create_power_points, create_workout_points, plan_session
+from tests.support.plan import create_power_points, create_workout_points, plan_session, put_session
 from tests.support.rides import START, save_ride
 
 
@@ -68,6 +69,19 @@ def test_report_outlives_its_session(client, ride_workout):
     report_path = ride_workout(create_workout_points([275] * 4), session_id)
     client.delete(f"/planned-sessions/{session_id}")
     assert list_values(client, report_path, "isHit") == [True] * 4
+
+
+def test_session_uploaded_after_its_ride_gets_a_report(client, ride_workout, run_tasks):
+    session_id = str(uuid4())
+    report_path = ride_workout(create_workout_points([275] * 4), session_id)
+    put_session(client, session_id, date=START.date().isoformat())
+    run_tasks()
+    assert list_values(client, report_path, "isHit") == [True] * 4
+
+
+def test_starting_level_follows_from_fitness(client):
+    client.patch("/users/me", json={"usualWeeklyHours": 6})
+    assert client.get("/workouts").json["levels"]["threshold"] == 3
 
 
 def test_other_user_cannot_read_report(other_client, ride_workout):

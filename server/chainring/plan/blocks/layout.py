@@ -12,7 +12,7 @@ MAX_RIDE_MIN = 360
 MINUTES_PER_RIDE = 55
 MAX_RIDE_DAY_COUNT = 6
 # Each ride gets MIN_RIDE_MIN, and this share of the remaining time.
-ROLE_WEIGHTS: dict[Role, float] = {"long": 3.0, "key": 1.4, "easy": 1.0}
+ROLE_WEIGHTS: dict[Role, float] = {"long": 3.0, "key": 1.0, "easy": 1.0}
 LONG_RIDE_WEEKDAYS = (5, 6, 4, 3, 2, 1, 0)
 KEY_RIDE_WEEKDAYS = (1, 3, 2, 4, 0, 5, 6)
 EASY_RIDE_WEEKDAYS = (6, 2, 4, 3, 1, 0, 5)

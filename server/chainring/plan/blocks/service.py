@@ -115,6 +115,8 @@ def _summarize_block(block: Block) -> str:
     final_ctl = round(block.days[-1].ctl)
     if peak_ctl - initial_ctl >= MIN_NOTABLE_CTL_CHANGE:
         summary = f"Your fitness rises from {initial_ctl} to a peak of {peak_ctl}."
+        if block.weeks[1].duration_s >= block.request.weekly_hours * 3600:
+            summary += " It uses all your hours, so more time would take you further."
     elif initial_ctl - final_ctl >= MIN_NOTABLE_CTL_CHANGE:
         summary = (
             f"These days and hours can’t build on your fitness of {initial_ctl}, which ends at "

@@ -137,7 +137,7 @@ const useStyles = createStyles(({colors}) => ({
     alignSelf: 'stretch',
     alignItems: 'center',
     gap: 3,
-    minHeight: sizes.touchTarget + spacing.sm,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: 2,
   },
   number: {

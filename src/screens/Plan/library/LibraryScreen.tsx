@@ -78,7 +78,10 @@ export function LibraryScreen({
   );
   const [openWorkout, setOpenWorkout] = useState<Workout | null>(null);
   return (
-    <ScreenLayout title="Workout library" onRefresh={query.refetch}>
+    <ScreenLayout
+      title="Workout library"
+      hasGradient={false}
+      onRefresh={query.refetch}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

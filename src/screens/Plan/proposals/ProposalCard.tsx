@@ -32,7 +32,7 @@ function ChangeView({change, isOnly}: {change: PlanChange; isOnly: boolean}) {
   const styles = useStyles();
   const {day, before, after} = describeChange(change);
   return (
-    <Column gap="none">
+    <Column gap={isOnly ? 'xs' : 'none'}>
       <Text variant="captionStrong" color={isOnly ? 'primary' : 'textMuted'}>
         {isOnly ? `Proposed change · ${day}` : day}
       </Text>

@@ -5,11 +5,10 @@ import type {IntervalResult} from '../../../services/workouts.api';
 import {createStyles, radii, sizes, spacing} from '../../../theme';
 import {formatNumber} from '../../../utils/format';
 
-const MISSED = {label: 'Missed', icon: 'close-circle', color: 'error'} as const;
 const OUTCOMES = {
   hit: {label: 'Hit', icon: 'check-circle', color: 'success'},
-  under: MISSED,
-  over: MISSED,
+  under: {label: 'Missed', icon: 'arrow-down-circle', color: 'error'},
+  over: {label: 'Missed', icon: 'arrow-up-circle', color: 'error'},
   cut_short: {label: 'Cut short', icon: 'alert-circle', color: 'warning'},
   not_ridden: {label: 'Not ridden', icon: 'minus-circle', color: 'textMuted'},
 } as const;
