@@ -9,6 +9,7 @@ import {
   getData,
   type Schemas,
 } from '../../src/services/apiClient';
+import {selectWorkoutInput} from '../../src/services/uploads/sessionUploads';
 import {formatIsoDate} from '../../src/utils/format';
 import {TRACKS} from '../rider';
 import type {Account} from '../stack/signIn';
@@ -43,12 +44,10 @@ async function listSessions(api: ApiClient, from: string, to: string) {
 
 async function loadLibrary(api: ApiClient) {
   const {items} = await getData(api.GET('/workouts'));
-  return (key: string): Omit<SessionInput, 'date'> => {
-    const {purpose: _purpose, ...workout} = items.find(
-      item => item.workout.workoutKey === key,
-    )!.workout;
-    return workout;
-  };
+  return (key: string) =>
+    selectWorkoutInput(
+      items.find(item => item.workout.workoutKey === key)!.workout,
+    );
 }
 
 function describeRide(ride: ScheduledRide): SessionInput {

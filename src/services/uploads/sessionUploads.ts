@@ -57,16 +57,35 @@ export function applySessionWrite(
     : [...sessions, session];
 }
 
+/** Leaves out the fields that only the server sets. */
+export function selectWorkoutInput(
+  workout: Schemas['Workout'],
+): Omit<Schemas['PlannedSessionInput'], 'date'> {
+  const {type, title, description, durationS, targetTss} = workout;
+  const {workoutKey, intervals, exercises} = workout;
+  return {
+    type,
+    title,
+    description,
+    durationS,
+    targetTss,
+    workoutKey,
+    intervals,
+    exercises,
+  };
+}
+
 async function sendWrite(
   api: ApiClient,
   write: SessionWrite,
 ): Promise<SessionWrite> {
-  const {id, purpose: _purpose, rideId: _rideId, ...body} = write.session;
+  const {id, date, state} = write.session;
   const params = {path: {id}};
   if (write.isDeleted) {
     await api.DELETE('/planned-sessions/{id}', {params});
     return write;
   }
+  const body = {...selectWorkoutInput(write.session), date, state};
   const call = api.PUT('/planned-sessions/{id}', {params, body});
   return {...write, session: await getData(call)};
 }
