@@ -3,7 +3,6 @@ from pathlib import Path
 import click
 from flask.cli import AppGroup
 
-from chainring.routing.geometry import Bounds
 from chainring.routing.region_service import get_regions_directory
 from chainring.routing.regions.importer import RegionSource, import_region
 from chainring.routing.regions.programs import RegionBuildError
@@ -18,24 +17,16 @@ EXISTING_FILE = click.Path(exists=True, dir_okay=False, path_type=Path)
 @click.argument("hgt_paths", type=EXISTING_FILE, nargs=-1)
 @click.option("--id", "region_id", help="Default: the extract's filename without extensions.")
 @click.option("--name", help="The name that riders see. Default: the id in title case.")
-@click.option(
-    "--bounds",
-    type=float,
-    nargs=4,
-    metavar="WEST SOUTH EAST NORTH",
-    help="Default: the bounding box in the extract's header.",
-)
 def import_region_command(
     extract_path: Path,
     hgt_paths: tuple[Path, ...],
     region_id: str | None,
     name: str | None,
-    bounds: Bounds | None,
 ) -> None:
     """Add or replace a region from an .osm.pbf extract and optional .hgt or .hgt.zip tiles."""
     region_id = region_id or extract_path.name.split(".")[0].lower().removesuffix("-latest")
     name = name or region_id.replace("-", " ").title()
-    source = RegionSource(region_id, name, extract_path, hgt_paths, bounds)
+    source = RegionSource(region_id, name, extract_path, hgt_paths)
     try:
         region = import_region(source, get_regions_directory(), click.echo)
     except RegionBuildError as error:

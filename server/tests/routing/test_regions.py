@@ -18,7 +18,7 @@ def run_import(app, tmp_path, monkeypatch):
     """Runs the operator's command. The sample's tile pack stands in for tilemaker's output."""
     monkeypatch.setitem(app.config, "DATA_DIRECTORY", tmp_path)
     monkeypatch.setattr(
-        importer, "build_tile_pack", lambda _, path, __: shutil.copyfile(SAMPLE_PACK_PATH, path)
+        importer, "build_tile_pack", lambda _, path: shutil.copyfile(SAMPLE_PACK_PATH, path)
     )
     return lambda *args: app.test_cli_runner().invoke(args=["regions", "import", *map(str, args)])
 

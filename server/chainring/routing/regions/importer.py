@@ -9,7 +9,6 @@ from dataclasses import dataclass
 from pathlib import Path
 from uuid import uuid4
 
-from chainring.routing.geometry import Bounds
 from chainring.routing.regions import catalog
 from chainring.routing.regions.graph import build_graph
 from chainring.routing.regions.programs import RegionBuildError
@@ -26,13 +25,12 @@ class RegionSource:
     name: str
     extract_path: Path
     hgt_paths: Sequence[Path] = ()
-    bounds: Bounds | None = None
 
 
 def build_region(source: RegionSource, directory: Path, report: Callable[[str], None]) -> None:
     pack_path = directory / catalog.TILE_PACK_FILENAME
     report("[1/3] Building the tile pack")
-    build_tile_pack(source.extract_path, pack_path, source.bounds)
+    build_tile_pack(source.extract_path, pack_path)
     report(f"[2/3] Building the routing graph (elevation tiles: {len(source.hgt_paths)})")
     build_graph(source.extract_path, directory / catalog.GRAPH_DIRECTORY_NAME, source.hgt_paths)
     report("[3/3] Writing the manifest")

@@ -2,7 +2,9 @@
 
 import gzip
 import math
+import sqlite3
 from collections.abc import Iterator
+from contextlib import closing
 from itertools import product
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -13,7 +15,7 @@ from pmtiles.convert import mbtiles_to_pmtiles
 from pmtiles.reader import MmapSource, Reader
 
 from chainring.routing.geometry import Bounds
-from chainring.routing.regions.programs import run_program
+from chainring.routing.regions.programs import RegionBuildError, run_program
 
 PROFILE_DIRECTORY = Path(__file__).with_name("tilemaker")
 MIN_ZOOM = 7
@@ -28,8 +30,7 @@ class VectorTile(NamedTuple):
     """By name: `extent` and GeoJSON `features`, in tile coordinates whose y axis points down."""
 
 
-def build_tile_pack(extract_path: Path, output_path: Path, bounds: Bounds | None = None) -> None:
-    """`bounds` defaults to the bounding box in the header of the extract."""
+def build_tile_pack(extract_path: Path, output_path: Path) -> None:
     with TemporaryDirectory(dir=output_path.parent) as work_directory:
         mbtiles_path = Path(work_directory) / "tiles.mbtiles"
         run_program(
@@ -41,9 +42,9 @@ def build_tile_pack(extract_path: Path, output_path: Path, bounds: Bounds | None
                 f"--process={PROFILE_DIRECTORY / 'process.lua'}",
                 # Ways at the edge of an extract can refer to nodes outside it.
                 "--skip-integrity",
-                *([f"--bbox={','.join(map(str, bounds))}"] if bounds else []),
             ]
         )
+        _fill_missing_bounds(mbtiles_path, extract_path.name)
         mbtiles_to_pmtiles(mbtiles_path, output_path, maxzoom=None)
 
 
@@ -71,6 +72,32 @@ def read_tiles(pack_path: Path, bounds: Bounds, zoom: int) -> Iterator[VectorTil
                     gzip.decompress(data), default_options={"y_coord_down": True}
                 )
                 yield VectorTile(zoom, x, y, layers)
+
+
+def _fill_missing_bounds(mbtiles_path: Path, extract_name: str) -> None:
+    """Use the extent of the tiles if the extract's header has no bounding box."""
+    with closing(sqlite3.connect(mbtiles_path)) as connection, connection:
+        min_x, min_row, max_x, max_row = connection.execute(
+            "SELECT min(tile_column), min(tile_row), max(tile_column), max(tile_row) "
+            "FROM tiles WHERE zoom_level = ?",
+            (MAX_ZOOM,),
+        ).fetchone()
+        if min_x is None:
+            raise RegionBuildError(f"{extract_name} is not an .osm.pbf file with map data")
+        metadata = dict(connection.execute("SELECT name, value FROM metadata"))
+        if not any(map(float, metadata.get("bounds", "0").split(","))):
+            bounds = (*_get_corner(min_x, min_row), *_get_corner(max_x + 1, max_row + 1))
+            connection.execute(
+                "INSERT OR REPLACE INTO metadata VALUES ('bounds', ?)",
+                (",".join(map(str, bounds)),),
+            )
+
+
+def _get_corner(x: int, row: int) -> tuple[float, float]:
+    """Return a tile's south-western longitude and latitude. MBTiles rows count from the south."""
+    tile_count = 1 << MAX_ZOOM
+    lat = math.atan(math.sinh(math.tau * (row / tile_count - 0.5)))
+    return 360 * x / tile_count - 180, math.degrees(lat)
 
 
 def _get_tile_index(lat: float, lon: float, zoom: int) -> tuple[int, int]:

@@ -31,6 +31,13 @@ local LANDCOVER = {
 }
 local CYCLE_ROUTE_MIN_ZOOM = 9
 
+-- tilemaker 2 passes each object with its methods; tilemaker 3 has global functions instead.
+local CURRENT_OBJECT = setmetatable({}, {
+  __index = function(_, name)
+    return function(_, ...) return _G[name](...) end
+  end,
+})
+
 local function set_name(object)
   if object:Holds("name") then object:Attribute("name", object:Find("name")) end
 end
@@ -47,6 +54,7 @@ local function add_summit(node, class)
 end
 
 function node_function(node)
+  node = node or CURRENT_OBJECT
   local place = PLACES[node:Find("place")]
   if place and node:Holds("name") then
     add_feature(node, "place", false, place[1], place[2])
@@ -63,6 +71,7 @@ function node_function(node)
 end
 
 function relation_scan_function(relation)
+  relation = relation or CURRENT_OBJECT
   if relation:Find("type") == "route" and relation:Find("route") == "bicycle" then
     relation:Accept()
   end
@@ -83,6 +92,7 @@ local function add_road(way, road)
 end
 
 function way_function(way)
+  way = way or CURRENT_OBJECT
   local road = ROADS[way:Find("highway")]
   local waterway = WATERWAYS[way:Find("waterway")]
   local natural, landuse = way:Find("natural"), way:Find("landuse")
