@@ -28,7 +28,7 @@ test('route planner', async ({page, phone, signInNewRider, captureScreen}) => {
 
   await pressButton(page, 'Start here');
   await tapMap(page, RHINE_DAM);
-  await tapMap(page, {lat: 47.15, lon: 9.512});
+  await tapMap(page, {lat: 47.1465, lon: 9.5135});
   await expect(page.getByRole('button', {name: 'Save route'})).toBeEnabled();
   await captureScreen('planner-route');
 

@@ -77,6 +77,7 @@ export async function changeRegions(
 ): Promise<void> {
   await page.route('**/regions', async route => {
     const {items} = await (await route.fetch()).json();
-    await route.fulfill({json: {items: change(items[0]), nextCursor: null}});
+    const sample = items.find((item: Schemas['Region']) => item.isBundled);
+    await route.fulfill({json: {items: change(sample), nextCursor: null}});
   });
 }

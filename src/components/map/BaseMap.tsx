@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import type {MapViewProps} from '../../platform/map';
 import {usePlatform} from '../../platform/PlatformContext';
 import {createStyles, radii, spacing} from '../../theme';
@@ -10,6 +10,7 @@ import {useMapStyle} from './useMapStyle';
 export interface BaseMapProps extends Omit<MapViewProps, 'mapStyle'> {
   /** The height of whatever covers the bottom of the map; the attribution stays above it. */
   bottomInset?: number;
+  onLayout?: ViewProps['onLayout'];
   children?: ReactNode;
 }
 
@@ -17,6 +18,7 @@ export interface BaseMapProps extends Omit<MapViewProps, 'mapStyle'> {
 export function BaseMap({
   bottomInset = 0,
   style,
+  onLayout,
   children,
   ...viewProps
 }: BaseMapProps): ReactElement {
@@ -24,7 +26,7 @@ export function BaseMap({
   const mapStyle = useMapStyle();
   const styles = useStyles();
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, style]} onLayout={onLayout}>
       {typeof mapStyle === 'object' && (
         <MapView
           {...viewProps}

@@ -15,7 +15,8 @@ import {useMapPalette} from './useMapStyle';
 
 const FOLLOW_ZOOM = 15.5;
 /** A turned map puts the rider below its centre, to show more of the road ahead. */
-const LOOKAHEAD_PADDING = 80;
+const LOOKAHEAD_FRACTION = 0.4;
+const MIN_HEIGHT_FOR_LOOKAHEAD = 120;
 const NO_SEGMENTS: Segments = [];
 
 export interface RideMapProps {
@@ -53,13 +54,19 @@ export function RideMap({
 }: RideMapProps): ReactElement {
   const palette = useMapPalette();
   const [hasUserMoved, setHasUserMoved] = useState(false);
+  const [height, setHeight] = useState(0);
   const {top, right, bottom, left} = resolveInsets(insets);
   const isFitted = cameraMode === 'fit';
+  const spareHeight = Math.max(
+    0,
+    height - top - bottom - MIN_HEIGHT_FOR_LOOKAHEAD,
+  );
+  const lookahead =
+    typeof bearingDeg === 'number' ? LOOKAHEAD_FRACTION * spareHeight : 0;
   const center = isFitted ? null : position;
 
   const camera = useMemo(() => {
     const padding = {top, right, bottom, left};
-    const lookahead = typeof bearingDeg === 'number' ? LOOKAHEAD_PADDING : 0;
     return center
       ? {
           center,
@@ -68,7 +75,7 @@ export function RideMap({
           padding: {...padding, top: top + lookahead},
         }
       : createFitCamera(segments.flat(), padding);
-  }, [center, bearingDeg, segments, top, right, bottom, left]);
+  }, [center, bearingDeg, lookahead, segments, top, right, bottom, left]);
   const trackOverlays = useMemo(
     () => [
       createLineOverlay('track', segments, palette),
@@ -93,6 +100,7 @@ export function RideMap({
       overlays={[...overlays, ...trackOverlays, ...liveOverlays]}
       isInteractive={isInteractive}
       bottomInset={bottom}
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
       onUserMove={() => setHasUserMoved(true)}>
       {hasUserMoved && (
         <View style={[styles.recenter, {bottom: bottom + spacing.md}]}>

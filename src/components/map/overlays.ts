@@ -85,7 +85,7 @@ export function createRouteOverlay(
       'symbol-spacing': 70,
       'text-field': '›',
       'text-font': TEXT_FONT,
-      'text-size': interpolateByZoom([10, 11], [16, 18]),
+      'text-size': interpolateByZoom([10, 15], [16, 22]),
       'text-offset': [0, -0.1],
       'text-keep-upright': false,
       'text-allow-overlap': true,

@@ -6,7 +6,7 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 
 export function formatSize(sizeBytes: number): string {
   const megabytes = sizeBytes / BYTES_PER_MEGABYTE;
-  return `${formatNumber(megabytes, megabytes < 10 ? 1 : 0)} MB`;
+  return `${formatNumber(megabytes, megabytes < 10 ? 1 : 0)}\u00A0MB`;
 }
 
 export function formatPackProgress({
