@@ -57,18 +57,14 @@ const TYPICAL_CYCLES = [
   [5],
 ];
 
-const BAD_NIGHT: NightProfile = {
-  hrvMs: 35,
-  restingHr: 53,
-  tempC: 37.1,
-  segments: convertCycles([
-    [34, 28, 24, 18, 6],
-    [17, 41, 16, 22, 12],
-    [26, 58, 0, 0, 14],
-    [15, 31, 0, 0, 8, 22],
-    [8],
-  ]),
-};
+/** A sleep score of 34. */
+const RESTLESS_CYCLES = [
+  [34, 28, 24, 18, 6],
+  [17, 41, 16, 22, 12],
+  [26, 58, 0, 0, 14],
+  [15, 31, 0, 0, 8, 22],
+  [8],
+];
 
 /** From 0 after a rest day to about 1 after the demo rider's hardest rides. */
 function getStrain(date: Date): number {
@@ -81,7 +77,12 @@ function getStrain(date: Date): number {
   );
 }
 
-function createProfile(date: Date, random: Random): NightProfile {
+function getSeed(date: Date): number {
+  return 5000 + 2 * differenceInCalendarDays(date, REFERENCE_DATE);
+}
+
+function createProfile(date: Date): NightProfile {
+  const random = createRandom(getSeed(date));
   const strain = getStrain(date);
   const lengthFactor = 1 + 0.06 * random.getGaussian();
   const cycles = TYPICAL_CYCLES.map(cycle =>
@@ -126,11 +127,26 @@ function createReadings(
   });
 }
 
-function createNight(date: Date, now: Date, isBad: boolean): SimulatedNight {
-  const random = createRandom(
-    differenceInCalendarDays(date, REFERENCE_DATE) + 5000,
-  );
-  const profile = isBad ? BAD_NIGHT : createProfile(date, random);
+/** Puts HRV and resting heart rate 1.65 minimum deviations from a baseline that includes them. */
+function createBadProfile(earlierProfiles: NightProfile[]): NightProfile {
+  const baseline = earlierProfiles.slice(-29);
+  const getMean = (key: 'hrvMs' | 'restingHr') =>
+    baseline.reduce((sum, profile) => sum + profile[key], 0) / baseline.length;
+  const deviationCount = (1.65 * (baseline.length + 1)) / baseline.length;
+  return {
+    hrvMs: getMean('hrvMs') * Math.exp(-0.12 * deviationCount),
+    restingHr: getMean('restingHr') + 2 * deviationCount,
+    tempC: 37.1,
+    segments: convertCycles(RESTLESS_CYCLES),
+  };
+}
+
+function createNight(
+  date: Date,
+  now: Date,
+  profile: NightProfile,
+): SimulatedNight {
+  const random = createRandom(getSeed(date) + 1);
   const wakeMinute = 25 + Math.floor(50 * random.getUniform());
   // Before the usual wake time, the rider got up early, so that last night is always complete.
   const endMs = Math.min(
@@ -152,11 +168,14 @@ export function createNights(
   now: Date,
   {nightCount, isLastNightBad = false, daysAgo = 0}: NightOptions,
 ): SimulatedNight[] {
-  return Array.from({length: nightCount}, (_, index) =>
-    createNight(
-      addDays(startOfDay(now), index + 1 - nightCount - daysAgo),
-      now,
-      isLastNightBad && index === nightCount - 1,
-    ),
+  const dates = Array.from({length: nightCount}, (_, index) =>
+    addDays(startOfDay(now), index + 1 - nightCount - daysAgo),
   );
+  return dates.map((date, index) => {
+    const profile =
+      isLastNightBad && index === nightCount - 1
+        ? createBadProfile(dates.slice(0, -1).map(createProfile))
+        : createProfile(date);
+    return createNight(date, now, profile);
+  });
 }

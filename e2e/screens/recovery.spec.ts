@@ -45,7 +45,6 @@ test('calibrating', async ({page, phone, signInNewRider, captureScreen}) => {
   await expect(page.getByLabel('Readiness: Pair ring')).toBeVisible();
   await captureScreen('readiness-no-ring');
   await pairRing(page);
-  await captureScreen('readiness-syncing');
   await expect(page.getByLabel('Readiness: Calibrating 3/7')).toBeVisible();
   await phone.updateSettings({isRingInRange: false});
   await captureScreen('readiness-calibrating');
@@ -83,4 +82,19 @@ test('no data last night', async ({
   await pressButton(page, 'Recovery');
   await expect(page.getByText('Sleep goals')).toBeVisible();
   await captureScreen('recovery-no-night', FULL);
+});
+
+test('a history that the ring does not answer', async ({
+  page,
+  signInNewRider,
+  captureScreen,
+}) => {
+  await signInNewRider({}, {ringFault: 'silentHrv'});
+  await pairRing(page);
+  await expect(page.getByText('Syncing HRV…')).toBeVisible();
+  await captureScreen('readiness-syncing');
+  await expect(page.getByText(/^Couldn’t read HRV/)).toBeVisible({
+    timeout: 30_000,
+  });
+  await captureScreen('readiness-sync-problem');
 });

@@ -10,7 +10,12 @@ beforeEach(() => void jest.useFakeTimers());
 function openStrapLink(platform = createFakePlatform(), onConnect = jest.fn()) {
   const statuses: LinkStatus[] = [];
   platform.bluetooth.addPeripheral(strap);
-  const link = openLink({platform, bleId, onConnect, onStatusChange: status => statuses.push(status)});
+  const link = openLink({
+    platform,
+    bleId,
+    onConnect,
+    onStatusChange: status => statuses.push(status),
+  });
   async function getStatusAfter(durationMs: number) {
     await jest.advanceTimersByTimeAsync(durationMs);
     return statuses.at(-1);
@@ -50,7 +55,9 @@ it('reports a denied permission', async () => {
   const platform = createFakePlatform();
   platform.permissions.setStatus('bluetooth', 'blocked');
 
-  expect(await openStrapLink(platform).getStatusAfter(0)).toBe('permissionDenied');
+  expect(await openStrapLink(platform).getStatusAfter(0)).toBe(
+    'permissionDenied',
+  );
 });
 
 it('tries again when the driver fails to start', async () => {

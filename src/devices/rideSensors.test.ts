@@ -11,7 +11,10 @@ import {createHarness} from './__tests__/devicesHarness';
 const EFFORT = {bpm: 140, cadenceRpm: 90, powerW: 200, speedMs: 8};
 const RING_BPM = 150;
 
-async function startRide(sensors: SensorSimulator[], variant = RING_VARIANTS.R09) {
+async function startRide(
+  sensors: SensorSimulator[],
+  variant = RING_VARIANTS.R09,
+) {
   const harness = createHarness({variant});
   const {devices, platform, ring} = harness;
   await harness.pairRing();
@@ -35,9 +38,16 @@ async function startRide(sensors: SensorSimulator[], variant = RING_VARIANTS.R09
 }
 
 it('merges the readings of separate sensors', async () => {
-  const {ride} = await startRide([createPowerMeterSimulator(), createSpeedSimulator()]);
+  const {ride} = await startRide([
+    createPowerMeterSimulator(),
+    createSpeedSimulator(),
+  ]);
 
-  expect(await ride(1)).toMatchObject({cadence: 90, powerW: 200, wheelSpeedMs: expect.closeTo(8, 1)});
+  expect(await ride(1)).toMatchObject({
+    cadence: 90,
+    powerW: 200,
+    wheelSpeedMs: expect.closeTo(8, 1),
+  });
 });
 
 it('holds the cadence through rollovers of the count and the event time', async () => {
@@ -51,11 +61,17 @@ it('holds the cadence through rollovers of the count and the event time', async 
   expect([...cadences]).toEqual([90]);
 });
 
-it.each([[0x77], [0x1e], [0x69]])('streams heart rate from a ring that accepts only opcode %i', async opcode => {
-  const {ride} = await startRide([], {...RING_VARIANTS.R09, streamOpcodes: [opcode]});
+it.each([[0x77], [0x1e], [0x69]])(
+  'streams heart rate from a ring that accepts only opcode %i',
+  async opcode => {
+    const {ride} = await startRide([], {
+      ...RING_VARIANTS.R09,
+      streamOpcodes: [opcode],
+    });
 
-  expect((await ride(1)).hr).toBe(RING_BPM);
-});
+    expect((await ride(1)).hr).toBe(RING_BPM);
+  },
+);
 
 it('prefers a strap to the ring', async () => {
   const {ride} = await startRide([createStrapSimulator()]);
@@ -81,20 +97,31 @@ it('reports no heart rate 15 s after the last sample of the ring', async () => {
 });
 
 it('reconnects the ring and a meter during a ride in the background', async () => {
-  const {phone, platform, ride} = await startRide([createPowerMeterSimulator()]);
+  const {phone, platform, ride} = await startRide([
+    createPowerMeterSimulator(),
+  ]);
   phone.update({isFocused: false});
   platform.bluetooth.setState('off');
   await ride(30);
 
   platform.bluetooth.setState('on');
 
-  expect(await ride(10)).toMatchObject({hr: RING_BPM, powerW: 200, cadence: 90});
+  expect(await ride(10)).toMatchObject({
+    hr: RING_BPM,
+    powerW: 200,
+    cadence: 90,
+  });
 });
 
 it('keeps the sensors when the token expires', async () => {
   const {session, ride} = await startRide([createPowerMeterSimulator()]);
 
-  session.update({status: 'signedOut', userId: null, token: null, hasExpired: true});
+  session.update({
+    status: 'signedOut',
+    userId: null,
+    token: null,
+    hasExpired: true,
+  });
 
   expect((await ride(10)).powerW).toBe(200);
 });

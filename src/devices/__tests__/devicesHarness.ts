@@ -1,7 +1,10 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {createRingSimulator} from '../../../dev/simulators/ring/ringSimulator';
-import {RING_VARIANTS, type RingVariant} from '../../../dev/simulators/ring/variants';
+import {
+  RING_VARIANTS,
+  type RingVariant,
+} from '../../../dev/simulators/ring/variants';
 import type {SessionState} from '../../services/session';
 import {createDevices} from '../createDevices';
 import {devicesReducer, selectUserDevices} from '../devicesSlice';
@@ -27,7 +30,11 @@ export function createHarness({
   const platform = createFakePlatform();
   platform.clock.setMultiplier(1);
   const store = configureStore({reducer: {devices: devicesReducer}});
-  const session = createObservable<SessionState>({status: 'signedIn', userId: 'alex', token: 'token'});
+  const session = createObservable<SessionState>({
+    status: 'signedIn',
+    userId: 'alex',
+    token: 'token',
+  });
   const phone = createObservable({isFocused: true, timezone: ZURICH_WINTER});
   const uploads = {
     enqueueData: jest.fn(async (_userId: string, _data: RingData) => {}),
@@ -38,7 +45,10 @@ export function createHarness({
     session,
     store,
     uploads,
-    appFocus: {isFocused: () => phone.getState().isFocused, subscribe: phone.subscribe},
+    appFocus: {
+      isFocused: () => phone.getState().isFocused,
+      subscribe: phone.subscribe,
+    },
     getTimezone: () => phone.getState().timezone,
   });
   const ring = createRingSimulator({

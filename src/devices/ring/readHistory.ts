@@ -71,7 +71,7 @@ export async function readHistory(
         // An earlier response can have included this day.
         if (!dayByKey.has(`${measurement}:${daysAgo}`)) {
           const days = await readDays(measurement, daysAgo);
-// A block without samples can stand for no earlier days, while today has some.
+          // A block without samples can stand for no earlier days, while today has some.
           for (const day of days.filter(({samples}) => samples.length > 0)) {
             dayByKey.set(`${measurement}:${day.daysAgo}`, {
               ...day,

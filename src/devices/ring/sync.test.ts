@@ -67,25 +67,35 @@ it.each([
   ['R10', 8],
   ['multiDay', 8],
   ['R02', 4],
-] as const)('reads a week from the %s variant', async (name, expectedReadingCount) => {
-  const {devices, ring, pairRing, getLastUpload} = createHarness({variant: RING_VARIANTS[name]});
-  ring.record([OLDEST_NIGHT, LAST_NIGHT]);
+] as const)(
+  'reads a week from the %s variant',
+  async (name, expectedReadingCount) => {
+    const {devices, ring, pairRing, getLastUpload} = createHarness({
+      variant: RING_VARIANTS[name],
+    });
+    ring.record([OLDEST_NIGHT, LAST_NIGHT]);
 
-  await pairRing();
+    await pairRing();
 
-  expect(getLastUpload().readings).toHaveLength(expectedReadingCount);
-  expect(getLastUpload().sleepSessions).toHaveLength(2);
-  expect(devices.ring.getState().failedKinds).toEqual([]);
-});
+    expect(getLastUpload().readings).toHaveLength(expectedReadingCount);
+    expect(getLastUpload().sleepSessions).toHaveLength(2);
+    expect(devices.ring.getState().failedKinds).toEqual([]);
+  },
+);
 
 it('stores the battery level and the firmware', async () => {
   const {getPairedRing} = await syncLastNight();
 
-  expect(getPairedRing()).toMatchObject({battery: {percent: 76}, firmware: 'RT09CR2_3.00.03'});
+  expect(getPairedRing()).toMatchObject({
+    battery: {percent: 76},
+    firmware: 'RT09CR2_3.00.03',
+  });
 });
 
 it('enables the measurements of a new ring', async () => {
-  const {ring, pairRing, reopenAppAt, getLastUpload} = createHarness({isFactoryNew: true});
+  const {ring, pairRing, reopenAppAt, getLastUpload} = createHarness({
+    isFactoryNew: true,
+  });
   await pairRing();
 
   ring.record([createNight('2026-01-15T23:00:00+01:00')]);
@@ -96,9 +106,14 @@ it('enables the measurements of a new ring', async () => {
 
 it('refuses a ring without the bulk service', async () => {
   const {devices, platform, ring} = createHarness();
-  platform.bluetooth.addPeripheral({...ring, characteristics: ring.characteristics.slice(0, 2)});
+  platform.bluetooth.addPeripheral({
+    ...ring,
+    characteristics: ring.characteristics.slice(0, 2),
+  });
 
-  await expect(devices.ring.pair(ring.advertisement)).rejects.toThrow(UnsupportedDeviceError);
+  await expect(devices.ring.pair(ring.advertisement)).rejects.toThrow(
+    UnsupportedDeviceError,
+  );
 });
 
 it('gives the same data in a repeated sync', async () => {
@@ -121,7 +136,9 @@ it('reads only the recent days when the app returns to the foreground', async ()
 });
 
 it('completes a partial night under the same start', async () => {
-  const {ring, pairRing, reopenAppAt, getLastUpload} = createHarness({now: '2026-01-15T03:05:00+01:00'});
+  const {ring, pairRing, reopenAppAt, getLastUpload} = createHarness({
+    now: '2026-01-15T03:05:00+01:00',
+  });
   ring.record([createNight('2026-01-14T23:00:00+01:00', 4)]);
   await pairRing();
 
@@ -134,25 +151,37 @@ it('completes a partial night under the same start', async () => {
 });
 
 it('drops values from the future', async () => {
-  const {getLastUpload} = await syncLastNight({now: '2026-01-15T01:00:00+01:00'});
+  const {getLastUpload} = await syncLastNight({
+    now: '2026-01-15T01:00:00+01:00',
+  });
 
   expect(getLastUpload()).toEqual({readings: [], sleepSessions: []});
 });
 
 it('reads again when midnight passes during a sync', async () => {
-  const {getLastUpload, ring, pairRing} = createHarness({now: '2026-01-15T23:59:59+01:00'});
+  const {getLastUpload, ring, pairRing} = createHarness({
+    now: '2026-01-15T23:59:59+01:00',
+  });
   ring.record([LAST_NIGHT]);
   // The timeout carries the sleep request past midnight.
   ring.setFault({kind: 'noResponse', target: BULK_TYPES.sleep, count: 1});
 
   await pairRing();
 
-  expect(getLastUpload().sleepSessions[0]?.start).toBe('2026-01-14T22:00:00.000Z');
+  expect(getLastUpload().sleepSessions[0]?.start).toBe(
+    '2026-01-14T22:00:00.000Z',
+  );
 });
 
 describe('a change of the UTC offset', () => {
-  async function syncAfterChange(night: SimulatedNight, time: string, timezone: typeof TOKYO) {
-    const harness = createHarness({now: new Date(night.startMs - HOUR_MS).toISOString()});
+  async function syncAfterChange(
+    night: SimulatedNight,
+    time: string,
+    timezone: typeof TOKYO,
+  ) {
+    const harness = createHarness({
+      now: new Date(night.startMs - HOUR_MS).toISOString(),
+    });
     await harness.pairRing();
     harness.ring.record([night]);
     await harness.reopenAppAt(time, timezone);
@@ -163,7 +192,11 @@ describe('a change of the UTC offset', () => {
   const morning = '2026-03-29T09:00:00+02:00';
 
   it('keeps the eight hours of a daylight-saving night', async () => {
-    const {getLastUpload} = await syncAfterChange(daylightSavingNight, morning, ZURICH_SUMMER);
+    const {getLastUpload} = await syncAfterChange(
+      daylightSavingNight,
+      morning,
+      ZURICH_SUMMER,
+    );
 
     expect(getSleepTimes(getLastUpload())).toEqual([
       ['2026-03-28T22:00:00.000Z', '2026-03-29T06:00:00.000Z', 'Europe/Zurich'],
@@ -171,13 +204,21 @@ describe('a change of the UTC offset', () => {
   });
 
   it('moves the clock of the ring', async () => {
-    const {ring} = await syncAfterChange(daylightSavingNight, morning, ZURICH_SUMMER);
+    const {ring} = await syncAfterChange(
+      daylightSavingNight,
+      morning,
+      ZURICH_SUMMER,
+    );
 
     expect(ring.getClockOffsetMs()).toBe(2 * HOUR_MS);
   });
 
   it('does not upload earlier samples again under the new offset', async () => {
-    const {getLastUpload, reopenAppAt} = await syncAfterChange(daylightSavingNight, morning, ZURICH_SUMMER);
+    const {getLastUpload, reopenAppAt} = await syncAfterChange(
+      daylightSavingNight,
+      morning,
+      ZURICH_SUMMER,
+    );
 
     await reopenAppAt('2026-03-29T12:00:00+02:00');
 
@@ -185,7 +226,11 @@ describe('a change of the UTC offset', () => {
   });
 
   it('leaves a night before a flight in the timezone of departure', async () => {
-    const {getLastUpload} = await syncAfterChange(LAST_NIGHT, '2026-01-15T15:00:00-08:00', LOS_ANGELES);
+    const {getLastUpload} = await syncAfterChange(
+      LAST_NIGHT,
+      '2026-01-15T15:00:00-08:00',
+      LOS_ANGELES,
+    );
 
     expect(getSleepTimes(getLastUpload())).toEqual([
       ['2026-01-14T22:00:00.000Z', '2026-01-15T06:00:00.000Z', 'Europe/Zurich'],
@@ -195,7 +240,11 @@ describe('a change of the UTC offset', () => {
   it('puts a night after a flight in the timezone of arrival', async () => {
     const night = createNight('2026-01-15T23:00:00+09:00');
 
-    const {getLastUpload} = await syncAfterChange(night, '2026-01-16T08:00:00+09:00', TOKYO);
+    const {getLastUpload} = await syncAfterChange(
+      night,
+      '2026-01-16T08:00:00+09:00',
+      TOKYO,
+    );
 
     expect(getSleepTimes(getLastUpload())).toEqual([
       ['2026-01-15T14:00:00.000Z', '2026-01-15T22:00:00.000Z', 'Asia/Tokyo'],
@@ -204,7 +253,9 @@ describe('a change of the UTC offset', () => {
 });
 
 describe('a fault', () => {
-  async function syncWithFault(fault: Parameters<ReturnType<typeof createHarness>['ring']['setFault']>[0]) {
+  async function syncWithFault(
+    fault: Parameters<ReturnType<typeof createHarness>['ring']['setFault']>[0],
+  ) {
     const harness = createHarness({variant: RING_VARIANTS.multiDay});
     harness.ring.record([LAST_NIGHT]);
     harness.ring.setFault(fault);
@@ -212,29 +263,49 @@ describe('a fault', () => {
     return harness;
   }
 
-  const targets = {hr: OPCODES.heartRateHistory, hrv: OPCODES.hrvHistory, ...BULK_TYPES};
+  const targets = {
+    hr: OPCODES.heartRateHistory,
+    hrv: OPCODES.hrvHistory,
+    ...BULK_TYPES,
+  };
   const cases = Object.entries(targets).flatMap(([name, target]) =>
-    (['missingFrame', 'corruptFrame', 'noResponse', 'disconnection'] as const).map(kind => ({name, target, kind})),
+    (
+      ['missingFrame', 'corruptFrame', 'noResponse', 'disconnection'] as const
+    ).map(kind => ({name, target, kind})),
   );
 
-  it.each(cases)('$kind in the $name response loses nothing', async ({kind, target}) => {
-    const {getLastUpload} = await syncWithFault({kind, target, count: 1});
+  it.each(cases)(
+    '$kind in the $name response loses nothing',
+    async ({kind, target}) => {
+      const {getLastUpload} = await syncWithFault({kind, target, count: 1});
 
-    expect(getKinds(getLastUpload())).toEqual(ALL_KINDS);
-    expect(getLastUpload().sleepSessions).toHaveLength(1);
-  });
+      expect(getKinds(getLastUpload())).toEqual(ALL_KINDS);
+      expect(getLastUpload().sleepSessions).toHaveLength(1);
+    },
+  );
 
   it('that persists for one history leaves the others', async () => {
-    const {devices, getLastUpload} = await syncWithFault({kind: 'noResponse', target: targets.hrv, count: Infinity});
+    const {devices, getLastUpload} = await syncWithFault({
+      kind: 'noResponse',
+      target: targets.hrv,
+      count: Infinity,
+    });
 
     expect(getKinds(getLastUpload())).toEqual(['hr', 'spo2', 'temp']);
     expect(devices.ring.getState().failedKinds).toEqual(['hrv']);
   });
 
   it('that drops the link saves what was read before it', async () => {
-    const {uploads} = await syncWithFault({kind: 'disconnection', target: targets.spo2, count: 1});
+    const {uploads} = await syncWithFault({
+      kind: 'disconnection',
+      target: targets.spo2,
+      count: 1,
+    });
 
-    expect(getKinds(uploads.enqueueData.mock.calls[0]![1])).toEqual(['hr', 'hrv']);
+    expect(getKinds(uploads.enqueueData.mock.calls[0]![1])).toEqual([
+      'hr',
+      'hrv',
+    ]);
   });
 
   it('of the storage does not count as a sync', async () => {
@@ -281,5 +352,7 @@ it('does not sync the ring into the account of another user', async () => {
   session.update({userId: 'sam'});
   await reopenAppAt('2026-01-15T12:00:00+01:00');
 
-  expect(uploads.enqueueData.mock.calls.map(([userId]) => userId)).toEqual(['alex']);
+  expect(uploads.enqueueData.mock.calls.map(([userId]) => userId)).toEqual([
+    'alex',
+  ]);
 });

@@ -9,7 +9,7 @@ export function RingScanner({onPaired}: {onPaired?: () => void}): ReactElement {
     <DeviceScanner
       noun="ring"
       advice="Charge the ring and hold it next to your phone. Close the QRing app too: the ring talks to one app at a time."
-      unsupportedText="That ring speaks a different language. Chainring works with rings sold for the QRing app."
+      unsupportedText="That ring isn’t supported. Chainring works with rings sold for the QRing app."
       isMatch={isRingAdvertisement}
       describe={() => ({icon: 'circle-double', label: 'Smart ring'})}
       connect={async advertisement => {

@@ -17,29 +17,13 @@ import {
 import {useAppServices} from '../../core/AppServicesContext';
 import type {PairedSensor} from '../../devices/devicesSlice';
 import {useUnits} from '../../hooks/useUnits';
-import type {SensorReadings} from '../../recording/sensorSource';
-import {formatNumber, formatQuantity} from '../../utils/format';
-import type {UnitSystem} from '../../utils/units';
+import {formatNumber} from '../../utils/format';
 import {DeviceRow} from './DeviceRow';
-import {describeSensor} from './deviceText';
+import {describeSensor, formatReadings} from './deviceText';
 import {useUserDevices} from './useDevices';
 import {WheelSheet} from './WheelSheet';
 
 const LOW_BATTERY_PERCENT = 20;
-
-function formatReadings(
-  {hr, powerW, cadence, wheelSpeedMs}: SensorReadings,
-  units: UnitSystem,
-): string {
-  return [
-    hr !== null && `${hr} bpm`,
-    powerW !== null && `${formatNumber(powerW)} W`,
-    cadence !== null && `${cadence} rpm`,
-    wheelSpeedMs !== null && formatQuantity(wheelSpeedMs, 'speed', units),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
 
 /** Connects the sensors while the screen is in front, so that the rider can check each one. */
 export function SensorsCard({onAdd}: {onAdd: () => void}): ReactElement {

@@ -2,6 +2,9 @@ import type {IconName, Tone} from '../../components';
 import type {LinkStatus} from '../../devices/link';
 import type {HistoryKind} from '../../devices/ring/readHistory';
 import type {SensorProfile} from '../../devices/sensors/measurements';
+import type {SensorReadings} from '../../recording/sensorSource';
+import {formatNumber, formatQuantity} from '../../utils/format';
+import type {UnitSystem} from '../../utils/units';
 
 export const LINK_DESCRIPTIONS: Record<
   LinkStatus,
@@ -37,6 +40,21 @@ export function describeSensor([profile = 'heartRate']: SensorProfile[]): {
   label: string;
 } {
   return PROFILE_DESCRIPTIONS[profile];
+}
+
+/** "137 bpm · 183 W", or an empty string without readings. */
+export function formatReadings(
+  {hr, powerW, cadence, wheelSpeedMs}: SensorReadings,
+  units: UnitSystem,
+): string {
+  return [
+    hr !== null && `${hr} bpm`,
+    powerW !== null && `${formatNumber(powerW)} W`,
+    cadence !== null && `${cadence} rpm`,
+    wheelSpeedMs !== null && formatQuantity(wheelSpeedMs, 'speed', units),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** "sleep", "sleep and HRV" or "sleep, HRV and temperature". */

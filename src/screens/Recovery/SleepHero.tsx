@@ -13,6 +13,11 @@ interface SleepHeroProps {
   children: ReactNode;
 }
 
+/** "6:05–6:35" fits beside the ring. */
+function removeLeadingZeros(clockRange: string): string {
+  return clockRange.replace(/0(\d:)/g, '$1');
+}
+
 export function SleepHero({
   sleep,
   emptySummary,
@@ -35,7 +40,9 @@ export function SleepHero({
         label: 'Wake window',
         value:
           wakeWindowStart && wakeWindowEnd
-            ? formatClockRange(wakeWindowStart, wakeWindowEnd, timezone)
+            ? removeLeadingZeros(
+                formatClockRange(wakeWindowStart, wakeWindowEnd, timezone),
+              )
             : MISSING_VALUE,
         term: 'wakeWindow',
       }}>

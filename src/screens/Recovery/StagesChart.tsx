@@ -24,6 +24,11 @@ const STAGES = [
   {stage: 'deep', label: 'Deep', color: dataColors.indigo, y: 0.5},
 ] as const;
 
+/** The frame sizes its margin by character count, for digits, which are narrower than letters. */
+function formatStageLabel(y: number): string {
+  return ` ${STAGES.find(stage => stage.y === y)?.label}`;
+}
+
 /** Joins neighbours of one stage. A segment of unknown stage leaves a gap. */
 function layOutBars({start, segments}: SleepSession) {
   const bars: ((typeof STAGES)[number] & {startMs: number; endMs: number})[] =
@@ -100,7 +105,7 @@ export function StagesChart({sleep}: {sleep: SleepSession}): ReactElement {
         xTicks={getClockTicks(startMs, endMs)}
         yTicks={STAGES.map(({y}) => y)}
         formatX={timeMs => formatClockTime(timeMs, sleep.timezone)}
-        formatY={y => STAGES.find(stage => stage.y === y)?.label ?? ''}
+        formatY={formatStageLabel}
         onTouchX={setCursorMs}>
         {({xScale, yScale}) => (
           <G>

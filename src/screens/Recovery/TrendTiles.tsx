@@ -1,6 +1,13 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Card, Column, Row, SegmentedControl, Text} from '../../components';
+import {
+  Card,
+  Column,
+  Divider,
+  Row,
+  SegmentedControl,
+  Text,
+} from '../../components';
 import {Sparkline} from '../../components/charts';
 import {useUnits} from '../../hooks/useUnits';
 import type {Recovery} from '../../services/recovery.api';
@@ -9,6 +16,7 @@ import {useUserDevices} from '../Devices/useDevices';
 import {createTrends, type Trend} from './trends';
 import {TrendSheet} from './TrendSheet';
 
+const CHART_HEIGHT = 40;
 const PERIODS = [
   {value: 7, label: '7 days'},
   {value: 42, label: '42 days'},
@@ -23,6 +31,7 @@ function TrendTile({
 }): ReactElement {
   const {label, color, values, normalRange, status} = trend;
   const value = values.at(-1) ?? null;
+  const firstIndex = values.findIndex(each => each !== null);
   const unit = value !== null && trend.unit ? ` ${trend.unit}` : '';
   return (
     <Card
@@ -40,11 +49,17 @@ function TrendTile({
           </Text>
         </Text>
       </Column>
-      <Sparkline
-        height={40}
-        series={[{values, color}]}
-        band={normalRange ? {range: normalRange, color} : undefined}
-      />
+      {firstIndex === -1 || firstIndex === values.length - 1 ? (
+        <Column justify="center" style={styles.chart}>
+          <Divider />
+        </Column>
+      ) : (
+        <Sparkline
+          height={CHART_HEIGHT}
+          series={[{values: values.slice(firstIndex), color}]}
+          band={normalRange ? {range: normalRange, color} : undefined}
+        />
+      )}
       <Text
         variant={status.isConcern ? 'captionStrong' : 'caption'}
         color={status.isConcern ? 'warning' : 'textMuted'}>
@@ -96,6 +111,7 @@ export function TrendTiles({
 }
 
 const styles = StyleSheet.create({
+  chart: {height: CHART_HEIGHT},
   figure: {flexGrow: 1},
   grid: {flexWrap: 'wrap'},
   tile: {flexGrow: 1, flexBasis: '40%', gap: spacing.sm},

@@ -15,6 +15,7 @@ export function formatClockTime(
     new Intl.DateTimeFormat('en-GB', {
       hour: '2-digit',
       minute: '2-digit',
+      hourCycle: 'h23',
       timeZone,
     });
   clockFormats.set(timeZone, clockFormat);
