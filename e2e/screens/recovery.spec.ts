@@ -15,7 +15,7 @@ test('six weeks of nights', async ({
   await openAppAs(rider);
   await expect(page.getByLabel(/^Readiness: \d+$/)).toBeVisible();
   await captureScreen('readiness-scored');
-  await pressButton(page, 'Recovery');
+  await pressButton(page, 'Recovery & sleep');
   await expect(page.getByLabel(/^Sleep stages/)).toBeVisible();
   await captureScreen('recovery', FULL);
   await selectOption(page, '42 days');
@@ -35,7 +35,7 @@ test('a bad night', async ({page, createRider, openAppAs, captureScreen}) => {
   await openAppAs(rider);
   await expect(page.getByText('Take it easy today')).toBeVisible();
   await captureScreen('readiness-low');
-  await pressButton(page, 'Recovery');
+  await pressButton(page, 'Recovery & sleep');
   await selectOption(page, '42 days');
   await captureScreen('recovery-low', FULL);
 });
@@ -48,7 +48,7 @@ test('calibrating', async ({page, phone, signInNewRider, captureScreen}) => {
   await expect(page.getByLabel('Readiness: Calibrating 3/7')).toBeVisible();
   await phone.updateSettings({isRingInRange: false});
   await captureScreen('readiness-calibrating');
-  await pressButton(page, 'Recovery');
+  await pressButton(page, 'Recovery & sleep');
   await expect(page.getByLabel(/^Sleep stages/)).toBeVisible();
   await captureScreen('recovery-calibrating', FULL);
 });
@@ -62,7 +62,7 @@ test('a ring without HRV or temperature', async ({
   await pairRing(page);
   await waitForRingSync(page);
   await captureScreen('readiness-partial');
-  await pressButton(page, 'Recovery');
+  await pressButton(page, 'Recovery & sleep');
   await expect(page.getByLabel(/^Sleep stages/)).toBeVisible();
   await captureScreen('recovery-partial', FULL);
 });
@@ -79,7 +79,7 @@ test('no data last night', async ({
   await pairRing(page);
   await waitForRingSync(page);
   await captureScreen('readiness-no-night');
-  await pressButton(page, 'Recovery');
+  await pressButton(page, 'Recovery & sleep');
   await expect(page.getByText('Sleep goals')).toBeVisible();
   await captureScreen('recovery-no-night', FULL);
 });

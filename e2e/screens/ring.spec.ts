@@ -35,6 +35,11 @@ test('paired devices', async ({page, phone, signInNewRider, captureScreen}) => {
   await waitForRingSync(page);
   await phone.ride(60);
   await captureScreen('devices', {fullContent: true});
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Start ride');
+  await expect(page.getByText('Sensors ready')).toBeVisible();
+  await captureScreen('sensors-before-ride');
+  await pressButton(page, /^Sensors ready/);
   await pressButton(page, /^Wheel size/);
   await captureScreen('sensors-wheel-size');
   await pressButton(page, 'Close');

@@ -1,10 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Column, RingHero, Text} from '../../components';
+import {useWindowDimensions} from 'react-native';
+import {Column, RingHero, type StatProps, Text} from '../../components';
 import type {SleepSession} from '../../services/recovery.api';
 import {formatNumber, MISSING_VALUE} from '../../utils/format';
 import type {Summary} from './readinessText';
-import {formatClockRange, formatMinutes} from './sleepTime';
+import {formatClockRange, formatClockTime, formatMinutes} from './sleepTime';
 import {StagesChart} from './StagesChart';
+
+const MIN_WIDTH_FOR_RANGE = 360;
 
 interface SleepHeroProps {
   sleep: SleepSession | null;
@@ -13,9 +16,20 @@ interface SleepHeroProps {
   children: ReactNode;
 }
 
-/** "6:05–6:35" fits beside the ring. */
-function removeLeadingZeros(clockRange: string): string {
-  return clockRange.replace(/0(\d:)/g, '$1');
+function describeWakeWindow(
+  sleep: SleepSession | null,
+  isNarrow: boolean,
+): StatProps {
+  const label = isNarrow ? 'Wake by' : 'Wake window';
+  if (!sleep?.wakeWindowStart || !sleep.wakeWindowEnd) {
+    return {label, value: MISSING_VALUE};
+  }
+  const {wakeWindowStart, wakeWindowEnd, timezone} = sleep;
+  const text = isNarrow
+    ? formatClockTime(wakeWindowEnd, timezone)
+    : formatClockRange(wakeWindowStart, wakeWindowEnd, timezone);
+  // Without leading zeros, "6:05–6:35" fits beside the ring.
+  return {label, value: text.replace(/0(\d:)/g, '$1')};
 }
 
 export function SleepHero({
@@ -23,7 +37,7 @@ export function SleepHero({
   emptySummary,
   children,
 }: SleepHeroProps): ReactElement {
-  const {wakeWindowStart, wakeWindowEnd, timezone = ''} = sleep ?? {};
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_RANGE;
   return (
     <RingHero
       ring={{
@@ -36,16 +50,7 @@ export function SleepHero({
         label: 'Asleep',
         value: sleep ? formatMinutes(sleep.asleepMinutes) : MISSING_VALUE,
       }}
-      rightStat={{
-        label: 'Wake window',
-        value:
-          wakeWindowStart && wakeWindowEnd
-            ? removeLeadingZeros(
-                formatClockRange(wakeWindowStart, wakeWindowEnd, timezone),
-              )
-            : MISSING_VALUE,
-        term: 'wakeWindow',
-      }}>
+      rightStat={{...describeWakeWindow(sleep, isNarrow), term: 'wakeWindow'}}>
       {sleep ? (
         <StagesChart sleep={sleep} />
       ) : (

@@ -38,7 +38,7 @@ function TrendTile({
       accessibilityLabel={`${label}: ${trend.formatValue(value)}${unit}, ${status.text}`}
       onPress={onPress}
       style={styles.tile}>
-      <Column gap="none" style={styles.figure}>
+      <Column gap="none">
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
@@ -112,7 +112,6 @@ export function TrendTiles({
 
 const styles = StyleSheet.create({
   chart: {height: CHART_HEIGHT},
-  figure: {flexGrow: 1},
   grid: {flexWrap: 'wrap'},
   tile: {flexGrow: 1, flexBasis: '40%', gap: spacing.sm},
 });

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ComponentProps, ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {
   Banner,
   Button,
   Column,
   RingHero,
-  Row,
   SkeletonLines,
   Text,
 } from '../../components';
@@ -14,6 +14,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useToday} from '../../hooks/useToday';
 import {getErrorText} from '../../services/apiError';
 import {type Readiness, useReadiness} from '../../services/recovery.api';
+import {spacing} from '../../theme';
 import {formatIsoDate, formatNumber, MISSING_VALUE} from '../../utils/format';
 import {RingNotice} from '../Devices/RingNotice';
 import {type RingStatus, useRingStatus} from '../Devices/useDevices';
@@ -115,11 +116,15 @@ export function ReadinessHero({children}: {children: ReactNode}): ReactElement {
   const hasNights =
     query.data !== undefined && query.data.state !== 'no_nights';
 
-  let action = {label: 'Recovery', onPress: openRecovery};
+  let action: ComponentProps<typeof Button> = {
+    label: 'Recovery & sleep',
+    icon: 'weather-night',
+    onPress: openRecovery,
+  };
   if (content === PAIRING_CONTENT) {
-    action = {label: 'Pair ring', onPress: openPairing};
+    action = {label: 'Pair ring', icon: 'bluetooth', onPress: openPairing};
   } else if (!query.data && query.error && isOnline) {
-    action = {label: 'Retry', onPress: query.refetch};
+    action = {label: 'Retry', icon: 'refresh', onPress: query.refetch};
   }
 
   return (
@@ -152,14 +157,18 @@ export function ReadinessHero({children}: {children: ReactNode}): ReactElement {
       ) : (
         <SkeletonLines />
       )}
+      <Button {...action} variant="plain" size="small" style={styles.action} />
       {partialInputsText ? <Banner message={partialInputsText} /> : null}
       <RingNotice />
-      <Row gap="sm" align="flex-start">
-        <Column isFlexible>{children}</Column>
-        <Column isFlexible>
-          <Button {...action} variant="secondary" />
-        </Column>
-      </Row>
+      {children}
     </RingHero>
   );
 }
+
+const styles = StyleSheet.create({
+  action: {
+    alignSelf: 'center',
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
+});
