@@ -5,7 +5,7 @@ import {
   requestCode,
   selectOption,
 } from '../support/accountActions';
-import {createUniqueEmail, test} from '../support/fixtures';
+import {createUniqueEmail, expect, test} from '../support/fixtures';
 
 test('sign-in: email', async ({page, phone, captureScreen}) => {
   await phone.open();

@@ -6,6 +6,7 @@ import type {RiderProfile} from '../../recording/metrics';
 import type {RideOptions} from '../../recording/pointLog';
 import {type User, useUser} from '../../services/users.api';
 import {formatQuantity} from '../../utils/format';
+import {RideSensorsRow} from '../Devices/RideSensorsRow';
 import {WorkoutChoice} from '../Plan/recorder/WorkoutChoice';
 import {RouteChoiceRow} from '../Routes/guidance/RouteChoiceRow';
 import {RecorderPanel} from './RecorderPanel';
@@ -83,6 +84,7 @@ export function ReadyPanel({
   return (
     <RecorderPanel controls={<StartButton options={options} />}>
       <GpsStatus />
+      <RideSensorsRow />
       <Divider />
       <WorkoutChoice />
       <RouteChoiceRow />
