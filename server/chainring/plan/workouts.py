@@ -6,7 +6,11 @@ from typing import Any, Literal, Self
 
 import numpy as np
 
-from chainring.rides.metrics.power import calculate_normalized_power, calculate_training_stress
+from chainring.rides.metrics.power import (
+    NORMALIZED_POWER_WINDOW_S,
+    calculate_rolling_power,
+    calculate_training_stress,
+)
 
 SessionType = Literal["ride", "strength", "mobility"]
 IntervalKind = Literal["warmup", "work", "recovery", "cooldown"]
@@ -112,11 +116,17 @@ def sum_duration_s(intervals: Sequence[Interval]) -> int:
 
 def calculate_tss(intervals: Sequence[Interval]) -> float:
     """Return the TSS of a ride that holds every target exactly."""
-    pct_ftp = np.repeat(
-        [float(interval.target_pct_ftp) for interval in intervals],
-        [interval.duration_s for interval in intervals],
-    )
-    return calculate_training_stress(len(pct_ftp), calculate_normalized_power(pct_ftp), 100)
+    duration_s = sum_duration_s(intervals)
+    window_s = min(NORMALIZED_POWER_WINDOW_S, duration_s)
+    targets = np.array([interval.target_pct_ftp for interval in intervals], float)
+    durations_s = np.array([interval.duration_s for interval in intervals])
+    # Past its first window_s seconds, an interval's rolling mean equals its target, so only
+    # those seconds need samples.
+    sampled_s = np.minimum(durations_s, window_s)
+    rolling_means = calculate_rolling_power(np.repeat(targets, sampled_s), window_s)
+    fourth_power_sum = (rolling_means**4).sum() + (durations_s - sampled_s) @ targets**4
+    normalized_pct_ftp = float(fourth_power_sum / (duration_s - window_s + 1)) ** 0.25
+    return calculate_training_stress(duration_s, normalized_pct_ftp, 100)
 
 
 def classify_purpose(intervals: Sequence[Interval]) -> Purpose:

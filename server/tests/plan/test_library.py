@@ -1,11 +1,14 @@
 from collections import Counter
 
+import numpy as np
+import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
 from chainring.plan.library import LIBRARY, choose_workout
 from chainring.plan.resizing import resize_workout
-from chainring.plan.workouts import get_reps, sum_duration_s
+from chainring.plan.workouts import Interval, calculate_tss, get_reps, sum_duration_s
+from chainring.rides.metrics.power import calculate_normalized_power
 
 RIDES = [entry.workout for entry in LIBRARY.values() if entry.workout.type == "ride"]
 
@@ -39,3 +42,11 @@ def test_resized_workout_has_the_requested_duration(workout, minutes):
 def test_resized_workout_keeps_reps(workout, minutes):
     resized = resize_workout(workout, minutes * 60)
     assert bool(get_reps(resized.intervals)) == bool(get_reps(workout.intervals))
+
+
+@given(st.lists(st.tuples(st.integers(5, 600), st.integers(20, 400)), min_size=1, max_size=10))
+def test_planned_tss_equals_that_of_a_ride_at_the_targets(steps):
+    power_w = np.array([float(pct_ftp) for seconds, pct_ftp in steps for _ in range(seconds)])
+    expected_tss = len(power_w) / 36 * (calculate_normalized_power(power_w) / 100) ** 2
+    intervals = [Interval(seconds, pct_ftp, "work") for seconds, pct_ftp in steps]
+    assert calculate_tss(intervals) == pytest.approx(expected_tss)
