@@ -86,7 +86,7 @@ test('block and proposals', async ({
   await expect(page.getByRole('button', {name: 'Accept'})).toBeVisible();
   await captureScreen('plan-proposal');
   await pressButton(page, 'Decline');
-  await pressButton(page, 'Build a block');
+  await pressButton(page, 'New block');
   await page.getByRole('switch', {name: 'I have an event'}).click();
   await pressButton(page, 'More hours a week');
   await pressButton(page, 'More hours a week');

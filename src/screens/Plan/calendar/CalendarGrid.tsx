@@ -10,7 +10,7 @@ import {DayCell} from './DayCell';
 
 const CALENDAR_THEME = {
   calendarBackground: 'transparent',
-  weekVerticalMargin: 1,
+  weekVerticalMargin: 4,
 };
 
 export interface CalendarGridProps {

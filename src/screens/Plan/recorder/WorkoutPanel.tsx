@@ -13,7 +13,6 @@ import {useAppServices} from '../../../core/AppServicesContext';
 import type {RideSnapshot} from '../../../recording/activeRide';
 import {getWorkoutProgress} from '../../../recording/workout/workoutProgress';
 import {formatTimer} from '../../../utils/format';
-import {formatStepDuration} from '../session/StepList';
 import {getIntervalColor} from '../WorkoutProfile';
 
 const TARGET_PILLS = {
@@ -63,7 +62,7 @@ export function WorkoutPanel({
         <Row justify="space-between" gap="sm" style={styles.details}>
           <Text variant="caption" color="textMuted" style={styles.shrinking}>
             {nextStep
-              ? `Next: ${formatStepDuration(nextStep.durationS)} at ${nextStep.targetW} W`
+              ? `Next ${formatTimer(nextStep.durationS)} · ${nextStep.targetW} W`
               : 'Last step'}
           </Text>
           {targetStatus && <Pill {...TARGET_PILLS[targetStatus]} />}

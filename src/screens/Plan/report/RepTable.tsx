@@ -29,7 +29,7 @@ export function RepTable({reps}: {reps: IntervalResult[]}): ReactElement {
   const hasHr = reps.some(({avgHr}) => avgHr !== null);
   const columns = [
     {label: 'Target', name: 'targetW'},
-    {label: 'Actual', name: 'actualAvgW'},
+    {label: 'Avg', name: 'actualAvgW'},
     ...(hasHr ? ([{label: 'bpm', name: 'avgHr'}] as const) : []),
     {label: 'Score', name: 'complianceScore'},
   ] as const;

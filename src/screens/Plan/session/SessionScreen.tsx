@@ -66,11 +66,15 @@ function OverviewCard({session}: {session: PlannedSession}) {
           <Text role="heading" variant="heading">
             {session.title}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {isRide ? day : `${day} · ${describeWorkout(session)}`}
-          </Text>
+          <Row justify="space-between" gap="sm">
+            <Column isFlexible>
+              <Text variant="caption" color="textMuted">
+                {isRide ? day : `${day} · ${describeWorkout(session)}`}
+              </Text>
+            </Column>
+            <Pill {...SESSION_STATES[session.state]} />
+          </Row>
         </Column>
-        <Pill {...SESSION_STATES[session.state]} />
       </Row>
       {isRide && session.durationS > 0 && <WorkoutFigures {...session} />}
       {session.description ? (

@@ -14,7 +14,7 @@ import {formatDuration, formatTimer} from '../../../utils/format';
 import {getIntervalColor} from '../WorkoutProfile';
 
 /** Unlike `formatDuration`, it keeps the seconds of 1:30. */
-export function formatStepDuration(durationS: number): string {
+function formatStepDuration(durationS: number): string {
   return durationS > 60 && durationS % 60 !== 0
     ? `${formatTimer(durationS)} min`
     : formatDuration(durationS);

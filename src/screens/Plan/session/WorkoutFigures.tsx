@@ -20,13 +20,13 @@ export function WorkoutFigures({
   return (
     <>
       <StatGrid>
-        <Stat label="Duration" value={formatDuration(durationS)} />
         <Stat label="TSS" value={formatNumber(targetTss)} term="tss" />
         <Stat
           label="Intensity"
           value={formatNumber(intensityFactor, 2)}
           term="if"
         />
+        <Stat label="Duration" value={formatDuration(durationS)} />
       </StatGrid>
       <WorkoutProfile intervals={intervals} height={PROFILE_HEIGHT} />
     </>
