@@ -64,7 +64,7 @@ export async function saveRide(
   await onRideFinished({
     id,
     userId,
-    title: getDefaultTitle(startMs),
+    title: options.workout?.title ?? getDefaultTitle(startMs),
     startMs,
     workoutId: options.workoutId ?? null,
     profile,
