@@ -3,7 +3,8 @@
 import csv
 import gzip
 import re
-from collections.abc import Iterator
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
 from dataclasses import astuple, dataclass
 from functools import cache
 from pathlib import Path
@@ -57,6 +58,19 @@ def get_everyday_entries() -> list[CatalogEntry]:
         _create_everyday_entry(fields, usda_rows, prior=1 - index / len(lines) / 100)
         for index, fields in enumerate(lines)
     ]
+
+
+@cache
+def get_everyday_lexicon() -> dict[str, list[Food]]:
+    entries = get_everyday_entries()
+    return index_foods((phrase, entry.food) for entry in entries for phrase in entry.phrases)
+
+
+def index_foods(phrases_and_foods: Iterable[tuple[str, Food]]) -> dict[str, list[Food]]:
+    lexicon = defaultdict(list)
+    for phrase, food in phrases_and_foods:
+        lexicon[phrase].append(food)
+    return dict(lexicon)
 
 
 def read_usda_entries() -> Iterator[CatalogEntry]:

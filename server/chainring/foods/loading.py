@@ -21,8 +21,13 @@ FOOD_COLUMNS = ("name", "kcal", "carb_g", "protein_g", "fat_g", "portions", "ter
 def load_bundled_foods() -> int:
     """Replace the table's rows in one transaction, and return their count."""
     rows = [
-        (entry.food.id, entry.food.source, entry.phrases, entry.prior)
-        + _format_food(entry.food, " ".join(entry.names))
+        (
+            entry.food.id,
+            entry.food.source,
+            entry.phrases,
+            entry.prior,
+            *_format_food(entry.food, " ".join(entry.names)),
+        )
         for entry in chain(get_everyday_entries(), read_usda_entries())
     ]
     acquire_lock("bundled_foods")

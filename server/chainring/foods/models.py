@@ -77,7 +77,10 @@ class MealPhoto(Base):
     """The embedding of a photo, and the items that the user confirmed for it."""
 
     __tablename__ = "meal_photos"
-    __table_args__ = (Index(None, "user_id", "confirmed_at"),)
+    __table_args__ = (
+        Index(None, "user_id", "confirmed_at"),
+        Index(None, "confirmed_at", postgresql_where="embedding IS NULL"),
+    )
 
     media_id: Mapped[UUID] = mapped_column(
         ForeignKey("media.id", ondelete="CASCADE"), primary_key=True

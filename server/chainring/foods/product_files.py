@@ -22,6 +22,8 @@ from chainring.foods.types import DEFAULT_PORTION, MAX_ITEM_GRAMS, Food, Macros,
 MAX_NAME_LENGTH = 200
 MAX_KCAL_PER_100G = 950
 MAX_MACRO_SUM_G = 105
+RELATIVE_TOLERANCE = 0.25
+MIN_TOLERANCE_KCAL = 25
 MAX_CSV_FIELD_LENGTH = 10_000_000
 CONTROL_CHARACTER = re.compile("[\x00-\x1f]")
 USDA_UNITS = frozenset({"g", "grm", "gm", "ml", "mlt"})
@@ -157,7 +159,14 @@ def _parse_macros(record: Record) -> Macros:
         raise SkippedRowError("nutrients out of range")
     macros = Macros(kcal, *grams).scale(1)
     indigestible_g = (fiber_g or 0) + (polyols_g or 0)
-    if not is_energy_consistent(macros, 0.25, 25, indigestible_g, alcohol_percent or 0):
+    if not is_energy_consistent(
+        kcal,
+        macros.estimated_kcal,
+        RELATIVE_TOLERANCE,
+        MIN_TOLERANCE_KCAL,
+        indigestible_g,
+        alcohol_percent or 0,
+    ):
         raise SkippedRowError("energy contradicts the macros")
     return macros
 

@@ -14,6 +14,7 @@ GENERIC_TERMS = create_term_set(
     "raw cooked fresh plain regular whole boiled roast beef pork fish cheese bread soup cookie"
 )
 GENERIC_TERM_WEIGHT = 0.2
+PARTIAL_ALIAS_WEIGHT = 0.4
 EXACT_BONUS = 0.5
 ORDER_BONUS = 0.1
 HEAD_BONUS = 0.15
@@ -33,11 +34,15 @@ def match_food(
     """Each query term must occur in one and the same phrase, or else in the first phrase."""
     name_terms = split_phrase(phrases[0])
     matches = []
-    for terms in map(split_phrase, phrases):
+    for index, terms in enumerate(map(split_phrase, phrases)):
         weight = _multiply_weights(query, [*terms, *name_terms])
         if weight and terms:
             precision = _calculate_precision(query, terms)
             bonus = _calculate_bonus(query, terms)
+            if bonus >= EXACT_BONUS:
+                weight = _multiply_weights(query, terms)
+            elif index:
+                weight *= PARTIAL_ALIAS_WEIGHT
             matches.append(Match(food, (precision + bonus) * weight + prior, precision))
     return max(matches, key=lambda match: match.score, default=None)
 

@@ -1,6 +1,7 @@
 """Food search. PostgreSQL finds the foods that have every term, and `ranking` orders them."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, cast, func, select
@@ -8,36 +9,35 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 
 from chainring.database import db
 from chainring.foods.models import BundledFood, FoodColumns, Product, UserFood
+from chainring.foods.queries import COMPLETION_WEIGHT, interpret_words, relax_query, split_query
 from chainring.foods.ranking import Match, QueryTerm, match_food, select_best_matches
-from chainring.foods.spelling import complete_word, correct_word, is_known_word
-from chainring.foods.terms import DESCRIPTOR_TERMS, create_phrase, extract_terms, split_words
+from chainring.foods.spelling import is_known_word
+from chainring.foods.terms import create_phrase, extract_terms
 from chainring.foods.types import Food
 
-MAX_QUERY_TERM_COUNT = 8
 BUNDLED_CANDIDATE_COUNT = 150
 PRODUCT_SCAN_COUNT = 500
 PRODUCT_CANDIDATE_COUNT = 40
 MIN_PRODUCT_PREFIX_LENGTH = 4
-COMPLETION_WEIGHT = 0.8
 USER_FOOD_PRIOR = 1.5
 PRODUCT_PRIOR = 0.15
 # Ranks a product with the very word typed above a food that needs the word corrected.
 UNKNOWN_WORD_PRODUCT_PRIOR = 0.5
-RELAXED_QUERY_PENALTY = 3
+RELAXED_QUERY_WEIGHT = 0.36
+CLOSE_PRECISION = 0.5
 
 
 def search_foods(user_id: UUID, query: str, limit: int = 25) -> list[Food]:
     """The last word may be incomplete. When no food has every word, words are left out."""
-    words = [word for word in split_words(query) if extract_terms(word)][:MAX_QUERY_TERM_COUNT]
+    words = split_query(query)
     if not words:
         return []
     terms = extract_terms(" ".join(words))
-    query_terms = _interpret_words(words)
+    query_terms = interpret_words(words)
     prior = PRODUCT_PRIOR if all(map(is_known_word, words)) else UNKNOWN_WORD_PRODUCT_PRIOR
-    bundled_matches = find_bundled_matches(query_terms) or _find_relaxed_matches(query_terms)
     matches = [
         *_find_user_matches(user_id, terms, query_terms),
-        *bundled_matches,
+        *_find_close_bundled_matches(words, query_terms),
         *(find_product_matches(terms, prior) or _find_corrected_products(terms, query_terms)),
     ]
     return [match.food for match in select_best_matches(matches, limit)]
@@ -108,33 +108,20 @@ def _find_corrected_products(terms: list[str], query: list[QueryTerm]) -> list[M
     return find_product_matches(corrected_terms) if corrected_terms != terms else []
 
 
-def _interpret_words(words: list[str]) -> list[QueryTerm]:
-    """The first entry of each query term is the word itself, or its correction."""
-    completions = [terms[0] for word in complete_word(words[-1]) if (terms := extract_terms(word))]
-    corrected = [part for word in words for part in correct_word(word)]
-    query = [{term: 1.0} for term in extract_terms(" ".join(corrected))]
-    if completions and not is_known_word(words[-1]):
-        query[len(query) - len(extract_terms(" ".join(correct_word(words[-1])))) :] = [{}]
-    for index, term in enumerate(completions):
-        query[-1].setdefault(term, COMPLETION_WEIGHT - index / 100)
-    return query or [{words[0]: 1.0}]
-
-
-def _find_relaxed_matches(query: list[QueryTerm]) -> list[Match]:
-    for relaxed_query in _relax_query(query):
-        if relaxed_query and (matches := find_bundled_matches(relaxed_query)):
-            return [Match(m.food, m.score - RELAXED_QUERY_PENALTY, m.precision) for m in matches]
-    return []
-
-
-def _relax_query(query: list[QueryTerm]) -> Iterator[list[QueryTerm]]:
-    """Leave out descriptors, then words from the left, because the last word names the food."""
-    essential = [term for term in query if next(iter(term)) not in DESCRIPTOR_TERMS]
-    if essential != query:
-        yield essential
-    known = [term for term in essential if is_known_word(next(iter(term)))]
-    for start in range(len(known) == len(essential), len(known)):
-        yield known[start:]
+def _find_close_bundled_matches(words: list[str], query: list[QueryTerm]) -> list[Match]:
+    """When every food with all the words is mostly something else, leave words out."""
+    matches = find_bundled_matches(query)
+    if len(words) > 1 and is_known_word(compound := "".join(words)):
+        matches += find_bundled_matches(interpret_words([compound]))
+    if any(match.precision >= CLOSE_PRECISION for match in matches):
+        return matches
+    for relaxed_query in relax_query(query):
+        if relaxed_query and (relaxed_matches := find_bundled_matches(relaxed_query)):
+            return matches + [
+                replace(match, score=match.score * RELAXED_QUERY_WEIGHT)
+                for match in relaxed_matches
+            ]
+    return matches
 
 
 def _format_query(query: Sequence[QueryTerm]) -> str:

@@ -3,7 +3,11 @@
 from dataclasses import dataclass, field
 from typing import Literal
 
+from chainring.foods.energy import estimate_kcal, is_energy_consistent
+
 MAX_ITEM_GRAMS = 5000
+LABEL_RELATIVE_TOLERANCE = 0.15
+LABEL_MIN_TOLERANCE_KCAL = 12
 
 FoodSource = Literal["everyday", "usda", "product", "user", "photo"]
 Confidence = Literal["high", "medium", "low"]
@@ -17,6 +21,10 @@ class Macros:
     carb_g: float
     protein_g: float
     fat_g: float
+
+    @property
+    def estimated_kcal(self) -> float:
+        return estimate_kcal(self.carb_g, self.protein_g, self.fat_g)
 
     def scale(self, factor: float) -> "Macros":
         values = (self.kcal, self.carb_g, self.protein_g, self.fat_g)
@@ -74,7 +82,21 @@ class LabelReading:
     carb_g: float | None
     protein_g: float | None
     fat_g: float | None
-    is_consistent: bool
+
+    @property
+    def macros(self) -> Macros | None:
+        values = (self.kcal, self.carb_g, self.protein_g, self.fat_g)
+        return None if None in values else Macros(*(value or 0 for value in values))
+
+    @property
+    def is_consistent(self) -> bool:
+        """The energy agrees with the macros, within a label's rounding."""
+        return self.macros is not None and is_energy_consistent(
+            self.macros.kcal,
+            self.macros.estimated_kcal,
+            LABEL_RELATIVE_TOLERANCE,
+            LABEL_MIN_TOLERANCE_KCAL,
+        )
 
 
 @dataclass(frozen=True)

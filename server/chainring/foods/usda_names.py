@@ -29,11 +29,14 @@ INVERTED_HEADS = frozenset(
     """.split()  # noqa: SIM905
 )
 NON_ADJECTIVE = re.compile(r"(?:with|without|from|made|no|not|for|as|in|on)\b|.*[(\d]")
+MISSPELLINGS = {"Bluberries": "Blueberries", "Chesnut": "chestnut"}
 MAX_INVERTED_WORD_COUNT = 3
 UPPERCASE_WORD = re.compile(r"\b(?:Mc)?[A-Z][A-Z'’]{3,}\b")
 
 
 def create_readable_name(description: str) -> str:
+    for misspelling, word in MISSPELLINGS.items():
+        description = description.replace(misspelling, word)
     name = NOISE.sub("", GROUP_PREFIX.sub("", " ".join(description.split()))).strip(" ,")
     head, *qualifiers = name.split(", ")
     if qualifiers and head.lower() in INVERTED_HEADS and _is_adjective(qualifiers[0]):

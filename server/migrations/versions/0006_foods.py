@@ -64,6 +64,12 @@ def upgrade() -> None:
     op.create_index(
         "ix_meal_photos_user_id_confirmed_at", "meal_photos", ["user_id", "confirmed_at"]
     )
+    op.create_index(
+        "ix_meal_photos_confirmed_at",
+        "meal_photos",
+        ["confirmed_at"],
+        postgresql_where="embedding IS NULL",
+    )
 
 
 def downgrade() -> None:

@@ -1,1 +1,1 @@
-"""Parses a meal's description. `tokens`, `mentions`, `dishes` and `amounts` run in that order."""
+"""Parses a meal's description. The stages are tokens, mentions, dishes, context and amounts."""

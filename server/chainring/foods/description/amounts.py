@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from chainring.foods.terms import create_term_set, normalize_word, singularize_word
+from chainring.foods.terms import create_term_set, extract_terms, normalize_word, singularize_word
 from chainring.foods.types import Food, Portion
 
 
@@ -39,7 +39,7 @@ UNITS = _index_spellings(
         "tbsp": "tbs tbl tblsp tablespoon tablespoonful spoon spoonful",
         "tsp": "teaspoon teaspoonful",
         "dessertspoon": "dsp",
-        "cup": "cupful",
+        "cup": "c cupful",
         "serving": "portion helping order serve dish ladle",
         "bowl": "bowlful",
         "plate": "plateful",
@@ -152,9 +152,10 @@ def _is_counted(portion: Portion) -> bool:
 def _select_counted_portion(food: Food, terms: Sequence[str]) -> Portion:
     """The earliest term that labels a portion wins: "3 egg omelette" counts eggs."""
     counted = [portion for portion in food.portions if _is_counted(portion)]
+    name_terms = extract_terms(food.name) if terms else []
     named = (
         portion
-        for term in terms
+        for term in (*terms, *name_terms)
         for portion in counted
         if singularize_word(portion.label.split()[-1]) == term or _get_label_term(portion) == term
     )

@@ -4,6 +4,14 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 
 from chainring.foods.description.amounts import Amount, find_portion
+from chainring.foods.description.dish_terms import (
+    BASES,
+    BREADED_DISH_LABELS,
+    FILLED_TERMS,
+    FLAVORED_TERMS,
+    INGREDIENT_TERMS,
+    MIXED_DISH_TERMS,
+)
 from chainring.foods.description.mentions import (
     LIST_WORDS,
     NEGATIONS,
@@ -14,43 +22,9 @@ from chainring.foods.description.mentions import (
 )
 from chainring.foods.description.tokens import Token
 from chainring.foods.ranking import Match
-from chainring.foods.terms import DESCRIPTOR_TERMS, create_phrase, create_term_set, split_phrase
+from chainring.foods.terms import DESCRIPTOR_TERMS, create_phrase, split_phrase
 from chainring.foods.types import Confidence, Food
 
-# Foods named before one of these are part of it already.
-FLAVORED_TERMS = create_term_set(
-    """
-    ball bar biryani biscuit brownie bun burger burrito cake casserole cereal cheesecake chili
-    chips chocolate chowder chutney cider coffee cookie cracker cream crisps crumble cupcake curry
-    dal danish dip doughnut dressing drink dumpling enchilada fajita flapjack frittata fry gel
-    granola gravy hummus jam juice kebab korma lasagna latte lemonade loaf masala meatball
-    milkshake mousse muesli muffin oil omelette paella pancake pastry pasty pie pizza popcorn powder
-    pudding quesadilla quiche ramen ravioli risotto sauce sausage scone shake skewer smoothie soda
-    sorbet soup stew sushi syrup taco tart tea tortellini waffle water wings yogurt bread butter
-    bake gyoza samosa chew mein thai cola beer
-    """
-)
-# What is left of a dish when its filling is named: the food, and how many usual portions of it.
-BASES = {
-    "sandwich": ("sandwich bread", 1),
-    "toasty": ("sandwich bread", 1),
-    "panini": ("ciabatta", 1),
-    "sub": ("baguette", 1.5),
-    "baguette": ("baguette", 2),
-}
-FILLED_TERMS = create_term_set("bagel ciabatta croissant pita roll salad toast wrap") | set(BASES)
-# "Chicken and leek pie" is one dish, where "coffee and banana cake" is two.
-INGREDIENT_TERMS = create_term_set(
-    """
-    almond apple avocado bacon banana basil bean beef beet berry blackberry blueberry brie broccoli
-    butter caramel carrot cheddar cheese cherry chicken chickpea chocolate chorizo coconut cranberry
-    cucumber date egg falafel feta garlic ginger halloumi ham honey hummus jam kale lamb leek lemon
-    lentil lettuce lime mango mayonnaise mozzarella mushroom nut oat onion orange pea peach pear
-    pepper pepperoni pesto pineapple pork potato raisin raspberry rhubarb ricotta salami salmon
-    sausage shrimp spinach steak strawberry tofu tomato tuna turkey vegetable walnut
-    """
-)
-HOT_DRINK_TERMS = create_term_set("americano brew cappuccino coffee espresso latte mocha tea")
 MIN_PRECISION_OF_ONE_TERM = 0.6
 MIN_PRECISION_OF_SEVERAL_TERMS = 0.4
 
@@ -85,7 +59,7 @@ def find_components(
             is_main_dish = mention.link in ("on", "in")
             component_is_side = component.is_side or (is_side and not is_main_dish)
             components.append(replace(component, is_side=component_is_side, link=mention.link))
-    return _apply_context(components, lexicon)
+    return components
 
 
 def _join_ingredient_lists(mentions: list[Mention]) -> list[Mention]:
@@ -101,21 +75,28 @@ def _join_ingredient_lists(mentions: list[Mention]) -> list[Mention]:
 
 def _is_ingredient_of(mention: Mention, dish: Mention) -> bool:
     dish_terms = [term for span in dish.food_spans for term in span.terms]
-    if not (mention.food_spans and len(dish_terms) > 1) or dish.amount_tokens:
+    if not mention.food_spans or dish.amount_tokens or len(dish_terms) < 2:
         return False
+    has_ingredient = not INGREDIENT_TERMS.isdisjoint(dish_terms[:-1])
+    is_mixed_dish = has_ingredient and dish_terms[-1] in MIXED_DISH_TERMS
+    continues_list = dish.link == "," and len(dish.food_spans) > 2
     ingredient = mention.food_spans[-1]
-    was_joined = len(dish.food_spans) > 2 or mention.amount.count is not None
-    return (
-        (dish.link in LIST_WORDS or (dish.link == "," and was_joined))
-        and dish_terms[-1] in (FLAVORED_TERMS | FILLED_TERMS) - {"butter", "cream", "sauce"}
-        and dish_terms[-1] not in create_term_set("bread chips chocolate juice oil toast yogurt")
-        and any(span.terms[-1] in INGREDIENT_TERMS for span in dish.food_spans[:-1])
-        | (dish_terms[-2] in INGREDIENT_TERMS)
-        and ingredient.terms[-1] in INGREDIENT_TERMS
+    is_ingredient = (
+        ingredient.terms[-1] in INGREDIENT_TERMS
         and not ingredient.tokens[-1].is_plural
+        and not has_bread(ingredient.foods)
+    )
+    return (
+        is_mixed_dish
+        and is_ingredient
+        and (dish.link in LIST_WORDS or continues_list)
         and not mention.amount.is_measured
         and mention.link not in TOPPING_WORDS | NEGATIONS
     )
+
+
+def has_bread(foods: Sequence[Food]) -> bool:
+    return any(food.portions[0].label in BREADED_DISH_LABELS for food in foods[:1])
 
 
 def _resolve_mention(
@@ -192,11 +173,17 @@ def _search_whole_mention(
 def _resolve_food_spans(mention: Mention, lexicon: Lexicon) -> list[Component]:
     *others, head = mention.food_spans
     dish = _create_component(mention, head.foods, "medium")
-    if not others or head.terms[-1] in FLAVORED_TERMS:
+    if not others:
         return [dish]
+    if head.terms[-1] in FLAVORED_TERMS:
+        # "Chicken and leek pie" is closer to "chicken pie" than to "pie".
+        foods = lexicon.get(" ".join(others[0].terms + head.terms), head.foods)
+        return [replace(dish, foods=foods)]
     is_filled = head.terms[-1] in FILLED_TERMS
+    if is_filled and has_bread(others[-1].foods):
+        return [_create_component(mention, others[-1].foods, "medium")]
     is_counted = is_filled and not mention.amount.is_measured
-    if not is_filled and mention.amount_tokens and others[-1].tokens[-1].is_plural:
+    if mention.amount_tokens and others[0].tokens[-1].is_plural:
         # A list without commas: "2 eggs bacon toast".
         first = Mention("", others[:1], mention.amount_tokens)
         parts = [first, *(Mention("", [span]) for span in (*others[1:], head))]
@@ -210,58 +197,12 @@ def _resolve_food_spans(mention: Mention, lexicon: Lexicon) -> list[Component]:
         for span in others
     ]
     dish = replace(dish, terms=head.terms)
-    return [_replace_with_base(dish, lexicon), *fillings]
+    return [replace_with_base(dish, lexicon), *fillings]
 
 
-def _replace_with_base(dish: Component, lexicon: Lexicon) -> Component:
+def replace_with_base(dish: Component, lexicon: Lexicon) -> Component:
     if (phrase := " ".join(dish.terms)) not in BASES:
         return dish
     base_name, portion_count = BASES[phrase]
     foods = lexicon[create_phrase(base_name)]
     return replace(dish, foods=foods, terms=(), multiplier=portion_count, confidence="medium")
-
-
-def _apply_context(components: list[Component], lexicon: Lexicon) -> list[Component]:
-    """Keep a dish and the ingredients that follow it from being counted twice."""
-    result: list[Component] = []
-    for index, component in enumerate(components):
-        following = components[index + 1 :]
-        has_ingredients = bool(following) and following[0].link in TOPPING_WORDS
-        if has_ingredients and component.foods:
-            result += _resolve_dish_with_ingredients(component, following, lexicon)
-        elif _is_in_hot_drink(component, result):
-            result.append(replace(component, amount=Amount(unit_term="splash")))
-        elif not (result and "omelet" in result[-1].terms and _is_egg_count(component)):
-            result.append(component)
-    return result
-
-
-def _resolve_dish_with_ingredients(
-    dish: Component, ingredients: list[Component], lexicon: Lexicon
-) -> list[Component]:
-    terms = [term for term in dish.terms if term not in DESCRIPTOR_TERMS]
-    ingredient_terms = {term for part in ingredients if part.is_side for term in part.terms}
-    if terms == ["smoothy"] and sum(part.is_side for part in ingredients) > 1:
-        return []
-    if "omelet" in terms and _is_egg_count(ingredients[0]):
-        return [replace(dish, terms=("egg", "omelet"), amount=ingredients[0].amount)]
-    if terms == ["oatmeal"] and any(part.terms[-1:] == ["oat"] for part in ingredients):
-        return []
-    if terms == ["oatmeal"] and "milk" in ingredient_terms:
-        return [replace(dish, foods=lexicon["oat"])]
-    if terms == ["sandwich"] and not ingredient_terms & {"chip", "crisp", "fry", "soup"}:
-        return [_replace_with_base(replace(dish, terms=terms), lexicon)]
-    return [dish]
-
-
-def _is_egg_count(component: Component) -> bool:
-    return list(component.terms) == ["egg"] and component.link in TOPPING_WORDS
-
-
-def _is_in_hot_drink(component: Component, previous: list[Component]) -> bool:
-    return (
-        component.is_side
-        and component.amount.count is None
-        and any(find_portion(food, "splash") for food in component.foods[:1])
-        and any(HOT_DRINK_TERMS.intersection(drink.terms) for drink in previous[-2:])
-    )

@@ -2,8 +2,8 @@
 
 import math
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, field
-from itertools import groupby
+from dataclasses import dataclass, field, replace
+from itertools import groupby, zip_longest
 from typing import Literal
 
 from chainring.foods.description.amounts import SIZES, UNITS, Amount
@@ -69,21 +69,19 @@ def find_mentions(tokens: list[Token], lexicon: Lexicon) -> list[Mention]:
 
 
 def _merge_halves(tokens: list[Token]) -> list[Token]:
-    """Turn "one and a half cups" and "a cup and a half" into 1.5 cups."""
+    """Make 1.5 of "one and a half cups", "a cup and a half of rice" and "a bagel and a half"."""
     merged: list[Token] = []
-    for token in tokens:
-        follows_and_a = [previous.word for previous in merged[-2:]] == ["and", "a"]
-        recent_indexes = range(len(merged) - 3, max(len(merged) - 5, -1), -1)
-        index = next(
-            (i for i in recent_indexes if merged[i].value or merged[i].word in ARTICLES), None
-        )
-        is_amount = len(merged) > 2 and (merged[-3].value or merged[-3].phrase in UNITS)
-        if token.word == "half" and follows_and_a and is_amount and index is not None:
-            whole = merged[index]
-            merged[index] = Token(whole.start, token.end, "", "", (whole.value or 1) + 0.5)
-            del merged[-2:]
-        else:
-            merged.append(token)
+    for token, following in zip_longest(tokens, tokens[1:]):
+        merged.append(token)
+        if [previous.word for previous in merged[-3:]] != ["and", "a", "half"] or len(merged) < 4:
+            continue
+        *earlier, last = merged[:-3]
+        if last.value:
+            merged = [*earlier, replace(last, value=last.value + 0.5)]
+        elif earlier and (last.phrase in UNITS or following is None or _is_link(following)):
+            whole = earlier.pop()
+            if whole.value or whole.word in ARTICLES:
+                merged = [*earlier, replace(whole, value=(whole.value or 1) + 0.5), last]
     return merged
 
 
@@ -185,6 +183,9 @@ def _add_trailing_amount(
     amount = _parse_amount(tokens)
     if all(token.word in ARTICLES or token.phrase == "side" for token in tokens):
         return
+    is_cut = amount.count is None and tokens[-1].is_plural  # "Apple slices" gives no amount.
+    if is_cut and mentions and mentions[-1].amount.count is None:
+        return
     if not mentions or (is_alone and link in LIST_WORDS and amount.count is not None):
         mentions.append(Mention(link, [Span("unknown", tokens)]))
     elif amount.is_measured or (is_alone and amount.unit):
@@ -196,6 +197,8 @@ def _add_trailing_amount(
 def _parse_amount(tokens: Sequence[Token]) -> Amount:
     """Numbers multiply ("2 x 30 g", "half a dozen"), and a weight outranks its container."""
     numbers = [token.value for token in tokens if token.value is not None]
+    if len(numbers) == 2 and tokens[0].word.endswith("ty") and tokens[1].value:  # "Twenty five".
+        numbers = [sum(numbers)]
     size = next((SIZES[token.phrase] for token in tokens if token.phrase in SIZES), None)
     units = [Amount(unit_term=token.phrase) for token in tokens if token.phrase in UNITS]
     unit_term = max(units, key=lambda unit: unit.is_measured, default=Amount()).unit_term

@@ -1,11 +1,11 @@
 """Turns a description into items, without touching the database itself."""
 
-from collections import ChainMap, defaultdict
-from collections.abc import Iterable, Sequence
-from functools import cache
+from collections import ChainMap
+from collections.abc import Sequence
 
-from chainring.foods.catalog import get_everyday_entries
+from chainring.foods.catalog import get_everyday_lexicon, index_foods
 from chainring.foods.description.amounts import resolve_amount
+from chainring.foods.description.context import apply_context
 from chainring.foods.description.dishes import Component, FindMatches, find_components
 from chainring.foods.description.mentions import RESERVED_TERMS, find_mentions
 from chainring.foods.description.tokens import split_tokens
@@ -18,7 +18,7 @@ CONFIDENCE_ORDER: tuple[Confidence, ...] = ("low", "medium", "high")
 
 def parse_description(text: str, user_foods: Sequence[Food], find_matches: FindMatches) -> Analysis:
     """The user's own foods take precedence over the everyday foods of the same name."""
-    user_lexicon = _index_foods(
+    user_lexicon = index_foods(
         (create_phrase(name), food)
         for food in user_foods
         for name in (food.name, f"{food.brand or ''} {food.name}")
@@ -27,7 +27,7 @@ def parse_description(text: str, user_foods: Sequence[Food], find_matches: FindM
     user_terms = {term for phrase in user_lexicon for term in phrase.split()}
     mentions = find_mentions(split_tokens(text, RESERVED_TERMS | user_terms), lexicon)
     items, unmatched = [], []
-    for component in find_components(mentions, lexicon, find_matches):
+    for component in apply_context(find_components(mentions, lexicon, find_matches), lexicon):
         start = min(token.start for token in component.tokens)
         words = text[start : max(token.end for token in component.tokens)]
         item = _create_item(component, words, find_matches) if component.foods else None
@@ -40,19 +40,6 @@ def parse_description(text: str, user_foods: Sequence[Food], find_matches: FindM
     confidences = [item.confidence for item in items]
     confidence = "low" if unmatched else min(confidences, key=CONFIDENCE_ORDER.index)
     return Analysis("description", confidence, items, unmatched)
-
-
-@cache
-def get_everyday_lexicon() -> dict[str, list[Food]]:
-    entries = get_everyday_entries()
-    return _index_foods((phrase, entry.food) for entry in entries for phrase in entry.phrases)
-
-
-def _index_foods(phrases_and_foods: Iterable[tuple[str, Food]]) -> dict[str, list[Food]]:
-    lexicon = defaultdict(list)
-    for phrase, food in phrases_and_foods:
-        lexicon[phrase].append(food)
-    return dict(lexicon)
 
 
 def _create_item(component: Component, words: str, find_matches: FindMatches) -> AnalyzedItem:

@@ -23,6 +23,12 @@ TOKEN = re.compile(
 LIST_MARKER_OR_TIME = re.compile(
     r"^\s*\d+[.)]\s|\b\d{1,2}:\d\d(?: ?[ap]m)?\b|\b\d{1,2} ?[ap]m\b", re.MULTILINE | re.IGNORECASE
 )
+# A diameter counts one pizza or sub, not ten.
+DIAMETER = re.compile(r"\b\d+[ -]?(?:inch\b|[\"”])", re.IGNORECASE)
+# The full stop of "3 oz. chicken" ends no sentence.
+ABBREVIATED_UNIT = re.compile(
+    r"(?<![a-z])(oz|lbs?|fl|tbsps?|tbs|tsps?|c|gr|lg|med|sm|pcs?|pkt|approx)\.", re.IGNORECASE
+)
 THOUSANDS_SEPARATOR = re.compile(r"(?<=[1-9]),(?=\d{3}(?!\d))|(?<=\d0),(?=\d{3}(?!\d))")
 NUMBER_WORDS = {
     **{
@@ -71,6 +77,8 @@ class Token:
 def split_tokens(text: str, reserved_terms: frozenset[str]) -> list[Token]:
     """`reserved_terms` are never taken for a misspelt food."""
     blanked = LIST_MARKER_OR_TIME.sub(lambda match: " " * len(match[0]), text)
+    blanked = ABBREVIATED_UNIT.sub(r"\1 ", blanked)
+    blanked = DIAMETER.sub(lambda match: "a".ljust(len(match[0])), blanked)
     tokens = []
     for match in TOKEN.finditer(blanked):
         start, end = match.span()

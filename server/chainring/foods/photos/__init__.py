@@ -1,0 +1,1 @@
+"""Reads photos. `ocr`, `classifier` and their importers are slow to import, so import them late."""

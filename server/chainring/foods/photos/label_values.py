@@ -1,0 +1,154 @@
+"""Lists the numbers on a label that each nutrient could have, with a cost for each doubt."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from chainring.foods.energy import KJ_PER_KCAL
+from chainring.foods.photos.layout import Line
+
+# English, French, German, Dutch, Spanish, Italian, Portuguese, Nordic and Polish, without accents.
+KEYWORDS = {
+    "kcal": re.compile(r"ca[l1i]or[il1a]e?\w?s?|ener[gq]\w*|brennwert|kcal(?=\W*$)"),
+    "fat_g": re.compile(
+        r"(?:ota[l1i]\W?|(?<![a-z]))fa[tl](?![a-z]{2})|grasses|l[il]pid[eoi]?s?|\bfett\b|\bfedt\b"
+        r"|\bgras[as]s?i?\b|\bvet(?:ten)?\b|gorduras?|t[lł]uszcz\b"
+    ),
+    "carb_g": re.compile(
+        r"carb[a-z]*\.?|[a-z]*hydra[a-z]*|g[li1]uc[il]d\w*|kolhydr\w*|hidratos|weglowodany"
+    ),
+    "protein_g": re.compile(r"pr[o0]te[a-z]*|[a-z]?rotein\w*|eiwei\w*|eiwit\w*|bia[lł]ko"),
+}
+# What precedes or follows a keyword on a row that is about something else.
+OTHER_ROW_PREFIX = re.compile(
+    r"(?:sat\w*|tran\w*|unsat\w*|[a-z]*rated|from|low|non|other|net|acid\w*|gesattigte"
+    r"|verzadigde?|per gram.*)\W*$"
+)
+OTHER_ROW_SUFFIX = re.compile(
+    r"\W*(?:from|free|satur|trans|diet|per gram|a day|needs|less than \d\d)"
+)
+NUMBER = re.compile(
+    r"(?P<digits>\d{1,2}[ ,.]\d{3}(?=\s?k)|(?:\d|(?<![a-z])o(?=[.,]\d|\s?g\b|g\d))[\do]*"
+    r"(?:[.,]\s?\d+)?)"
+    r"\s?(?P<unit>k\s?ca[l1i]?|cal|k[j)]|m[gl]|mcg|[µμu]g|g|%)?"
+)
+REFERENCE_AMOUNT = re.compile(r"(?:per|pour|pro|por|je|/)\W*100\s?(?:g|ml)")
+OTHER_NUTRIENT = re.compile(
+    r"sugar|fib[er]|sodium|salt|cholest|satur|trans|from|sucre|zucker|vitam"
+)
+MAX_ROW_OFFSET = 1.3
+MAX_KCAL = 1500
+MAX_GRAMS = 200
+ROW_OFFSET_COST = 3
+COLUMN_COST = 1.5
+LATER_KEYWORD_COST = 0.3
+MISSING_UNIT_COST = 0.5
+KJ_COST = 0.6
+LOST_DECIMAL_POINT_COST = 2.5
+
+
+@dataclass(frozen=True)
+class Candidate:
+    value: float | None
+    cost: float
+
+
+@dataclass(frozen=True)
+class Number:
+    digits: str
+    unit: str
+    cost: float
+
+
+def find_candidates(lines: list[Line], nutrient: str, column_index: int) -> list[Candidate]:
+    """Return the cheapest first. `column_index` counts a row's values from the left."""
+    rows = [
+        _find_row_numbers(lines, line, match.end())
+        for line in lines
+        for match in KEYWORDS[nutrient].finditer(line.text)
+        if not OTHER_ROW_PREFIX.search(line.text[: match.start()])
+        and not OTHER_ROW_SUFFIX.match(line.text[match.end() :])
+    ]
+    if nutrient == "kcal":
+        # The kcal figure often has a row of its own, below the one with the keyword.
+        rows += [_find_kcal_numbers(lines)]
+    costs: dict[float, float] = {}
+    for row_index, row in enumerate(row for row in rows if row):
+        for number in row:
+            index = _get_column_index(row, number)
+            base_cost = number.cost + COLUMN_COST * abs(index - column_index)
+            base_cost += LATER_KEYWORD_COST * min(row_index, 3)
+            readings = _read_energy(number) if nutrient == "kcal" else _read_grams(number)
+            for value, cost in readings:
+                if value <= (MAX_KCAL if nutrient == "kcal" else MAX_GRAMS):
+                    costs[value] = min(base_cost + cost, costs.get(value, float("inf")))
+    return sorted((Candidate(*pair) for pair in costs.items()), key=lambda item: item.cost)
+
+
+def _get_column_index(row: list[Number], number: Number) -> int:
+    """Count the numbers to the left that have the same unit and fit the row about as well."""
+    earlier = row[: next(index for index, other in enumerate(row) if other is number)]
+    return sum(
+        other.cost <= number.cost + 1 and (other.unit == number.unit or "k" not in other.unit)
+        for other in earlier
+    )
+
+
+def _find_row_numbers(lines: list[Line], keyword_line: Line, start: int) -> list[Number]:
+    numbers = list(_parse_numbers(keyword_line.text[start:], cost=0))
+    keyword_x = keyword_line.get_x(start)
+    for line in sorted(lines, key=lambda line: line.center.real):
+        offset = abs(keyword_line.calculate_row_offset(line))
+        is_on_the_right = line is not keyword_line and line.center.real > keyword_x
+        if is_on_the_right and offset <= MAX_ROW_OFFSET:
+            numbers += _parse_numbers(line.text, cost=0.2 + ROW_OFFSET_COST * offset**2)
+    return numbers
+
+
+def _find_kcal_numbers(lines: list[Line]) -> list[Number]:
+    for first in lines:
+        row = [line for line in lines if abs(first.calculate_row_offset(line)) < 0.7]
+        numbers = [
+            number
+            for line in sorted(row, key=lambda line: line.center.real)
+            for number in _parse_numbers(line.text, cost=0)
+            if "ca" in number.unit
+        ]
+        if numbers and "cal" in first.text:
+            return numbers
+    return []
+
+
+def _parse_numbers(text: str, cost: float) -> Iterator[Number]:
+    """Stops at the name of another nutrient, since what follows belongs to that."""
+    ends = [
+        match.start()
+        for pattern in (OTHER_NUTRIENT, *(KEYWORDS[n] for n in ("fat_g", "carb_g", "protein_g")))
+        for match in pattern.finditer(text)
+        if any(character.isdigit() for character in text[: match.start()]) or cost
+    ]
+    for match in NUMBER.finditer(REFERENCE_AMOUNT.sub("", text[: min(ends, default=None)])):
+        unit = match["unit"] or ""
+        if unit in ("", "g") or unit[0] in "kc":
+            yield Number(match["digits"].replace("o", "0").replace(" ", ""), unit, cost)
+
+
+def _read_energy(number: Number) -> Iterator[tuple[float, float]]:
+    value = float(re.sub(r"[.,](?=\d{3}$)", "", number.digits).replace(",", "."))
+    if "ca" in number.unit or not number.unit:
+        yield value, 0 if number.unit else 0.2
+    if number.unit.startswith(("kj", "k)")) or not number.unit:
+        yield round(value / KJ_PER_KCAL), KJ_COST if number.unit else 2 * KJ_COST
+
+
+def _read_grams(number: Number) -> Iterator[tuple[float, float]]:
+    """OCR reads a g as 9, and loses decimal points."""
+    if number.unit not in ("", "g"):
+        return
+    digits = number.digits.replace(",", ".")
+    has_leading_zero = len(digits) > 1 and digits[0] == "0" and "." not in digits
+    yield float(digits), (0 if number.unit else MISSING_UNIT_COST) + 2 * has_leading_zero
+    if not number.unit and len(digits) > 1 and digits.endswith("9"):
+        yield float(digits[:-1]), MISSING_UNIT_COST - 0.1
+    if len(digits) > 1 and "." not in digits:
+        yield float(digits) / 10, 0.5 if has_leading_zero else LOST_DECIMAL_POINT_COST
