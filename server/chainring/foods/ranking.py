@@ -51,7 +51,7 @@ def select_best_matches(matches: Iterable[Match], limit: int) -> list[Match]:
     """Leaves out a food that repeats a better one's name, or an everyday food's USDA source."""
     selected: dict[tuple[str, str | None], Match] = {}
     everyday_macros = set()
-    for match in sorted(matches, key=lambda match: -match.score):
+    for match in sorted(matches, key=lambda match: (-match.score, match.food.id)):
         food = match.food
         if food.source == "everyday":
             everyday_macros.add(food.per_100g)

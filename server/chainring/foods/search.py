@@ -16,6 +16,7 @@ from chainring.foods.terms import create_phrase, extract_terms
 from chainring.foods.types import Food
 
 BUNDLED_CANDIDATE_COUNT = 150
+TERM_PENALTY = 0.02
 PRODUCT_SCAN_COUNT = 500
 PRODUCT_CANDIDATE_COUNT = 40
 MIN_PRODUCT_PREFIX_LENGTH = 4
@@ -49,7 +50,10 @@ def find_bundled_matches(
     rows = db.session.scalars(
         select(BundledFood)
         .where(_match_terms(BundledFood, _format_query(query)))
-        .order_by((BundledFood.prior - func.length(BundledFood.terms) * 0.02).desc())
+        .order_by(
+            (BundledFood.prior - func.length(BundledFood.terms) * TERM_PENALTY).desc(),
+            BundledFood.id,
+        )
         .limit(candidate_count)
     )
     matches = (match_food(row.to_food(), row.phrases, row.prior, query) for row in rows)

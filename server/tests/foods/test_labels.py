@@ -40,7 +40,7 @@ def read_label(text, angle_rad=0):
             # OCR lists the corners from the image's top left, whichever way the text runs.
             first = -round(angle_rad / (cmath.pi / 2)) % 4
             boxes.append(TextBox(cell, tuple(corners[first:] + corners[:first])))
-    return parse_label(boxes)
+    return parse_label(boxes).reading
 
 
 def test_us_label_is_read_per_serving():

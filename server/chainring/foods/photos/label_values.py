@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from chainring.foods.energy import KJ_PER_KCAL
 from chainring.foods.photos.layout import Line
@@ -12,10 +12,10 @@ KEYWORDS = {
     "kcal": re.compile(r"ca[l1i]or[il1a]e?\w?s?|ener[gq]\w*|brennwert|kcal(?=\W*$)"),
     "fat_g": re.compile(
         r"(?:ota[l1i]\W?|(?<![a-z]))fa[tl](?![a-z]{2})|grasses|l[il]pid[eoi]?s?|\bfett\b|\bfedt\b"
-        r"|\bgras[as]s?i?\b|\bvet(?:ten)?\b|gorduras?|t[lł]uszcz\b"
+        r"|\bgras[as]s?i?\b|\bvet(?:ten)?\b|gorduras?|t[lł]uszcz\b|\bmasti\b|grasimi|\btuky\b|\bzsir\b|\brasva"
     ),
     "carb_g": re.compile(
-        r"carb[a-z]*\.?|[a-z]*hydra[a-z]*|g[li1]uc[il]d\w*|kolhydr\w*|hidratos|weglowodany"
+        r"carb[a-z]*\.?|[a-z]*hydra[a-z]*|g[li1]uc[il]d\w*|kolhydr\w*|hidratos|weglowodany|hidrat\w*|sacharidy"
     ),
     "protein_g": re.compile(r"pr[o0]te[a-z]*|[a-z]?rotein\w*|eiwei\w*|eiwit\w*|bia[lł]ko"),
 }
@@ -32,19 +32,24 @@ NUMBER = re.compile(
     r"(?:[.,]\s?\d+)?)"
     r"\s?(?P<unit>k\s?ca[l1i]?|cal|k[j)]|m[gl]|mcg|[µμu]g|g|%)?"
 )
+# The footnote of older US labels: "Total Fat, less than 65g".
+DAILY_LIMIT = re.compile(r"less\s?than\s?(?:\d\d|$)")
 REFERENCE_AMOUNT = re.compile(r"(?:per|pour|pro|por|je|/)\W*100\s?(?:g|ml)")
 OTHER_NUTRIENT = re.compile(
     r"sugar|fib[er]|sodium|salt|cholest|satur|trans|from|sucre|zucker|vitam"
 )
 MAX_ROW_OFFSET = 1.3
+MAX_COLUMN_OFFSET = 2.5
 MAX_KCAL = 1500
 MAX_GRAMS = 200
 ROW_OFFSET_COST = 3
 COLUMN_COST = 1.5
 LATER_KEYWORD_COST = 0.3
 MISSING_UNIT_COST = 0.5
-KJ_COST = 0.6
-LOST_DECIMAL_POINT_COST = 2.5
+MISREAD_G_COSTS = {"9": 0.4, "0": 1, "8": 1.2}
+KJ_COST = 1.5
+UNMARKED_KJ_COST = 3
+LOST_DECIMAL_POINT_COST = 2
 
 
 @dataclass(frozen=True)
@@ -58,10 +63,12 @@ class Number:
     digits: str
     unit: str
     cost: float
+    x: float | None = None
+    """Known when the number is in a table cell of its own."""
 
 
-def find_candidates(lines: list[Line], nutrient: str, column_index: int) -> list[Candidate]:
-    """Return the cheapest first. `column_index` counts a row's values from the left."""
+def find_candidates(lines: list[Line], nutrient: str, header: Line | None) -> list[Candidate]:
+    """Return the cheapest first, from the column under `header`, or else from the first one."""
     rows = [
         _find_row_numbers(lines, line, match.end())
         for line in lines
@@ -75,8 +82,7 @@ def find_candidates(lines: list[Line], nutrient: str, column_index: int) -> list
     costs: dict[float, float] = {}
     for row_index, row in enumerate(row for row in rows if row):
         for number in row:
-            index = _get_column_index(row, number)
-            base_cost = number.cost + COLUMN_COST * abs(index - column_index)
+            base_cost = number.cost + COLUMN_COST * _calculate_column_offset(row, number, header)
             base_cost += LATER_KEYWORD_COST * min(row_index, 3)
             readings = _read_energy(number) if nutrient == "kcal" else _read_grams(number)
             for value, cost in readings:
@@ -85,8 +91,11 @@ def find_candidates(lines: list[Line], nutrient: str, column_index: int) -> list
     return sorted((Candidate(*pair) for pair in costs.items()), key=lambda item: item.cost)
 
 
-def _get_column_index(row: list[Number], number: Number) -> int:
-    """Count the numbers to the left that have the same unit and fit the row about as well."""
+def _calculate_column_offset(row: list[Number], number: Number, header: Line | None) -> float:
+    if header and number.x is not None:
+        distance = abs(number.x - header.center.real) - header.width / 2
+        return min(max(distance / header.height, 0), MAX_COLUMN_OFFSET)
+    # Count the numbers to the left that have the same unit and fit the row about as well.
     earlier = row[: next(index for index, other in enumerate(row) if other is number)]
     return sum(
         other.cost <= number.cost + 1 and (other.unit == number.unit or "k" not in other.unit)
@@ -100,8 +109,10 @@ def _find_row_numbers(lines: list[Line], keyword_line: Line, start: int) -> list
     for line in sorted(lines, key=lambda line: line.center.real):
         offset = abs(keyword_line.calculate_row_offset(line))
         is_on_the_right = line is not keyword_line and line.center.real > keyword_x
+        if is_on_the_right and offset < 0.5 and DAILY_LIMIT.match(line.text):
+            return []
         if is_on_the_right and offset <= MAX_ROW_OFFSET:
-            numbers += _parse_numbers(line.text, cost=0.2 + ROW_OFFSET_COST * offset**2)
+            numbers += _parse_cell(line, cost=0.2 + ROW_OFFSET_COST * offset**2)
     return numbers
 
 
@@ -111,12 +122,17 @@ def _find_kcal_numbers(lines: list[Line]) -> list[Number]:
         numbers = [
             number
             for line in sorted(row, key=lambda line: line.center.real)
-            for number in _parse_numbers(line.text, cost=0)
+            for number in _parse_cell(line, cost=0)
             if "ca" in number.unit
         ]
         if numbers and "cal" in first.text:
             return numbers
     return []
+
+
+def _parse_cell(line: Line, cost: float) -> list[Number]:
+    numbers = list(_parse_numbers(line.text, cost))
+    return [replace(numbers[0], x=line.center.real)] if len(numbers) == 1 else numbers
 
 
 def _parse_numbers(text: str, cost: float) -> Iterator[Number]:
@@ -138,17 +154,20 @@ def _read_energy(number: Number) -> Iterator[tuple[float, float]]:
     if "ca" in number.unit or not number.unit:
         yield value, 0 if number.unit else 0.2
     if number.unit.startswith(("kj", "k)")) or not number.unit:
-        yield round(value / KJ_PER_KCAL), KJ_COST if number.unit else 2 * KJ_COST
+        yield round(value / KJ_PER_KCAL), KJ_COST if number.unit else UNMARKED_KJ_COST
 
 
 def _read_grams(number: Number) -> Iterator[tuple[float, float]]:
-    """OCR reads a g as 9, and loses decimal points."""
+    """OCR reads a g as 9, 0 or 8, and loses decimal points."""
     if number.unit not in ("", "g"):
         return
     digits = number.digits.replace(",", ".")
-    has_leading_zero = len(digits) > 1 and digits[0] == "0" and "." not in digits
-    yield float(digits), (0 if number.unit else MISSING_UNIT_COST) + 2 * has_leading_zero
-    if not number.unit and len(digits) > 1 and digits.endswith("9"):
-        yield float(digits[:-1]), MISSING_UNIT_COST - 0.1
-    if len(digits) > 1 and "." not in digits:
-        yield float(digits) / 10, 0.5 if has_leading_zero else LOST_DECIMAL_POINT_COST
+    readings = [(digits, 0 if number.unit else MISSING_UNIT_COST)]
+    if not number.unit and len(digits) > 1 and digits[-1] in MISREAD_G_COSTS:
+        readings.insert(0, (digits[:-1], MISREAD_G_COSTS[digits[-1]]))
+    for text, cost in readings:
+        may_lack_point = len(text) > 1 and "." not in text
+        has_leading_zero = may_lack_point and text[0] == "0"
+        yield float(text), cost + LOST_DECIMAL_POINT_COST * has_leading_zero
+        if may_lack_point:
+            yield float(text) / 10, cost + LOST_DECIMAL_POINT_COST * (not has_leading_zero)

@@ -14,6 +14,15 @@ class TextBox:
     corners: tuple[complex, ...]
     """Four, clockwise from the image's top left."""
 
+    @property
+    def center(self) -> complex:
+        return sum(self.corners) / 4
+
+    @property
+    def sides(self) -> tuple[complex, complex]:
+        """The top side and the left side."""
+        return self.corners[1] - self.corners[0], self.corners[3] - self.corners[0]
+
 
 @dataclass(frozen=True)
 class Line:
@@ -36,7 +45,7 @@ class Line:
 
 def create_layouts(boxes: list[TextBox]) -> Iterator[list[Line]]:
     """Yield the lines from top to bottom, for each of the two ways up that the text can be."""
-    sides = [_get_sides(box) for box in boxes if len(box.text) > 3]
+    sides = [box.sides for box in boxes if len(box.text) > 3]
     if not sides:
         return
     is_sideways = sum(abs(down) - abs(across) for across, down in sides) > 0
@@ -48,14 +57,10 @@ def create_layouts(boxes: list[TextBox]) -> Iterator[list[Line]]:
         yield sorted(lines, key=lambda line: line.center.imag)
 
 
-def _get_sides(box: TextBox) -> tuple[complex, complex]:
-    return box.corners[1] - box.corners[0], box.corners[3] - box.corners[0]
-
-
 def _create_line(box: TextBox, rotation: complex, is_sideways: bool) -> Line:
-    along, across = _get_sides(box)[:: -1 if is_sideways else 1]
+    along, across = box.sides[:: -1 if is_sideways else 1]
     direction = along * rotation
     # The corners of a short box say little about its direction.
     is_directed = abs(along) > MIN_DIRECTED_ASPECT_RATIO * abs(across) and direction.real
     slope = direction.imag / direction.real if is_directed else 0
-    return Line(box.text, sum(box.corners) / 4 * rotation, abs(along), max(abs(across), 1), slope)
+    return Line(box.text, box.center * rotation, abs(along), max(abs(across), 1), slope)

@@ -11,14 +11,8 @@ from rapidocr import RapidOCR
 from chainring.foods.barcodes import InvalidBarcodeError, parse_barcode
 from chainring.foods.photos.layout import TextBox
 
-OCR_SIZE_PX = 1280
 OCR_THREAD_COUNT = 2
-BARCODE_FORMATS = (
-    zxingcpp.BarcodeFormat.EAN13,
-    zxingcpp.BarcodeFormat.EAN8,
-    zxingcpp.BarcodeFormat.UPCA,
-    zxingcpp.BarcodeFormat.UPCE,
-)
+BARCODE_FORMATS = zxingcpp.barcode_formats_from_str("EAN13,EAN8,UPCA,UPCE")
 # RapidOCR keeps a call's options on the engine, and one call can take 900 MB.
 _ocr_lock = threading.Lock()
 
@@ -33,10 +27,8 @@ def read_barcode(image: Image.Image) -> str | None:
 
 
 def read_text_boxes(image: Image.Image) -> list[TextBox]:
-    small_image = image.copy()
-    small_image.thumbnail((OCR_SIZE_PX, OCR_SIZE_PX))
     with _ocr_lock:
-        result = _get_engine()(small_image)
+        result = _get_engine()(image)
     texts = getattr(result, "txts", None) or ()
     corners = np.asarray(getattr(result, "boxes", ()), dtype=float) if texts else ()
     return [

@@ -13,8 +13,9 @@ from chainring.foods.photos.classifier import Classification
 from chainring.foods.terms import create_phrase
 from chainring.foods.types import Analysis, AnalyzedItem, Food
 
-USUAL_MEAL_SIMILARITY = 0.85
-SUGGESTION_SIMILARITY = 0.7
+# Of photos of different dishes, 1% have a neighbour at 0.8 or above.
+USUAL_MEAL_SIMILARITY = 0.82
+SUGGESTION_SIMILARITY = 0.66
 SIMILAR_MEAL_COUNT = 3
 MIN_PROBABILITY = 0.04
 LIKELY_PROBABILITY = 0.5

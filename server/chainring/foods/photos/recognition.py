@@ -10,8 +10,8 @@ from sqlalchemy import select
 from chainring.database import db
 from chainring.foods.models import MealPhoto
 from chainring.foods.photos.classifier import classify_image
-from chainring.foods.photos.labels import parse_label
-from chainring.foods.photos.ocr import read_barcode, read_text_boxes
+from chainring.foods.photos.label_photos import read_label
+from chainring.foods.photos.ocr import read_barcode
 from chainring.foods.photos.plates import PastMeal, analyze_plate
 from chainring.foods.service import find_food_by_barcode
 from chainring.foods.types import (
@@ -34,7 +34,7 @@ def recognize_photo(user_id: UUID, image: Image.Image) -> Analysis:
     barcode = read_barcode(image)
     if barcode and (food := find_food_by_barcode(user_id, barcode)):
         return Analysis("barcode", "high", [create_usual_item(food, "high")], barcode=barcode)
-    if label := parse_label(read_text_boxes(image)):
+    if label := read_label(image):
         return _analyze_label(label, barcode)
     if barcode:
         return Analysis("barcode", "low", barcode=barcode)
