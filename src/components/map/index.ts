@@ -3,7 +3,7 @@ export {BUNDLED_REGION_BOUNDS, createFitCamera, resolveInsets} from './camera';
 export {MapButton} from './MapButton';
 export {LAYER_SLOTS} from './mapStyle';
 export * from './overlays';
-export {TEXT_FONT} from './styleExpressions';
+export {interpolateByZoom, TEXT_FONT} from './styleExpressions';
 export type {MapPalette} from './mapPalette';
 export {RideMap} from './RideMap';
 export {RouteThumbnail} from './RouteThumbnail';

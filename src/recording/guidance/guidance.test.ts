@@ -4,6 +4,7 @@ import {calculateDistanceM, encodePolyline} from '../../utils/geo';
 import {
   CORNER_POSITIONS,
   CORNER_ROUTE,
+  createFix,
   createPositions,
   ridePositions,
 } from './__tests__/testRoutes';
@@ -45,6 +46,7 @@ function createHarness({
     guidance,
     platform,
     requestRoute,
+    setFix: lastFix => updateRecorder({gps: {lastFix}}),
     setRide: ride => updateRecorder({ride}),
     getSpokenTexts: () => platform.eventLog.getTexts('speech'),
     ride(positions) {
@@ -115,6 +117,18 @@ it('keeps the route when the reroute fails', async () => {
     progress: {status: 'offRoute'},
     isRerouting: false,
   });
+});
+
+it('reroutes only once for a rider who stands away from the road', async () => {
+  const {setFix, requestRoute, getSpokenTexts} = await startRide();
+  const polyline = encodePolyline(createPositions([-200, 0], [0, 0]));
+  requestRoute.mockResolvedValue({polyline, turns: []});
+
+  for (let second = 0; second < 60; second++) {
+    await setFix(createFix(-200, 60, {timestampMs: second * 1000, speedMs: 0}));
+  }
+
+  expect(getSpokenTexts()).toEqual(['Guiding you to the start']);
 });
 
 it('does not alert while the ride is paused', async () => {

@@ -1,4 +1,5 @@
 import type {LocationFix} from '../../platform/location';
+import {calculateDistanceM} from '../../utils/geo';
 import {type Course, createCourse, planDetour} from './course';
 import {getTurnCue, INITIAL_CUE_STATE} from './cues';
 import {createGuidanceStorage} from './guidanceStorage';
@@ -8,13 +9,16 @@ import type {
   GuidanceSnapshot,
 } from './guidanceTypes';
 import {
+  getToleranceM,
   hasLeftRoute,
   INITIAL_PROGRESS,
   type Progress,
   updateProgress,
 } from './progress';
+import {getPointAt} from './routeLine';
 
 const REROUTE_INTERVAL_MS = 15_000;
+const MIN_REROUTE_SPACING_M = 50;
 const SAVE_INTERVAL_M = 50;
 
 /** Follows the recorder's fixes along a route, so it also runs with the screen locked. */
@@ -33,6 +37,7 @@ export function createGuidance({
   let rideId: string | null = null;
   let lastFix: LocationFix | null = null;
   let nextRerouteMs = 0;
+  let reroutedAt: LocationFix | null = null;
   let isOnline = false;
 
   function publish(nextSnapshot: GuidanceSnapshot | null) {
@@ -89,9 +94,15 @@ export function createGuidance({
         : 'Rerouting',
     );
     const detour = {polyline: draft.polyline, turns: draft.turns, rejoinM};
-    setCourse(createCourse(course.route, detour), {
+    const nextCourse = createCourse(course.route, detour);
+    // The detour starts on a road, which a rider in a yard or a field has yet to reach.
+    const isOnDetour =
+      calculateDistanceM(fix, getPointAt(nextCourse.line, 0)) <=
+      getToleranceM(fix);
+    reroutedAt = fix;
+    setCourse(nextCourse, {
       ...INITIAL_PROGRESS,
-      status: 'onRoute',
+      status: isOnDetour ? 'onRoute' : progress.status,
     });
   }
 
@@ -124,7 +135,10 @@ export function createGuidance({
       !previous.isRerouting &&
       hasLeftRoute(progress, fix) &&
       progress.candidate === null &&
-      fix.timestampMs >= nextRerouteMs;
+      fix.timestampMs >= nextRerouteMs &&
+      (course.detour === null ||
+        reroutedAt === null ||
+        calculateDistanceM(reroutedAt, fix) >= MIN_REROUTE_SPACING_M);
     const next = {
       course,
       progress,

@@ -150,7 +150,7 @@ function followCandidate(
     : null;
 }
 
-function getToleranceM(fix: LocationFix): number {
+export function getToleranceM(fix: LocationFix): number {
   return Math.max(MIN_TOLERANCE_M, 1.5 * fix.accuracyM);
 }
 

@@ -40,7 +40,7 @@ function RouteCard({
   const ascent =
     route.elevGainM === null
       ? ''
-      : ` · ${formatQuantity(route.elevGainM, 'elevation', units)} of climbing`;
+      : ` · ${formatQuantity(route.elevGainM, 'elevation', units)} up`;
   return (
     <Card onPress={onPress} style={styles.item}>
       <Row>

@@ -3,11 +3,13 @@ import {createRouteOverlay, useMapPalette} from '../../../components/map';
 import {useAppServices} from '../../../core/AppServicesContext';
 import type {MapOverlay} from '../../../platform/map';
 import type {GuidanceSnapshot} from '../../../recording/guidance/guidanceTypes';
+import {getHeadingDeg} from '../../../recording/guidance/progress';
 import {
   getPointAt,
   slicePositions,
 } from '../../../recording/guidance/routeLine';
 import {calculateBearingDeg} from '../../../utils/geo';
+import {useRecorder} from '../../Recorder/useRecorder';
 
 /** The line of the remaining route is sent to the map again after this distance. */
 const REDRAW_INTERVAL_M = 100;
@@ -19,7 +21,7 @@ export function useGuidance(): GuidanceSnapshot | null {
   return useSyncExternalStore(guidance.subscribe, guidance.getSnapshot);
 }
 
-/** The remaining route for the recorder's map, and the direction in which it leads. */
+/** The remaining route for the recorder's map, and the direction to show upwards. */
 export function useGuidanceMap(): {
   overlays: MapOverlay[];
   bearingDeg: number | null;
@@ -38,6 +40,12 @@ export function useGuidanceMap(): {
         : [],
     [line, drawnFromM, palette],
   );
+  const headingDeg = useRecorder(
+    ({gps}) => gps.lastFix && getHeadingDeg(gps.lastFix),
+  );
+  if (line && snapshot?.progress.status !== 'onRoute') {
+    return {overlays, bearingDeg: headingDeg};
+  }
   const bearingDeg = line
     ? calculateBearingDeg(
         getPointAt(line, distanceM - BEARING_SPAN_M),

@@ -1,5 +1,6 @@
 import {
   createPointFeature,
+  interpolateByZoom,
   type MapPalette,
   TEXT_FONT,
 } from '../../../components/map';
@@ -49,7 +50,7 @@ export function createWaypointOverlay(
         type: 'circle',
         paint: {
           'circle-color': ['get', 'color'],
-          'circle-radius': 10,
+          'circle-radius': interpolateByZoom([10, 7.5], [13, 11]),
           'circle-stroke-color': palette.trackCasing,
           'circle-stroke-width': 2.5,
         },
@@ -60,7 +61,7 @@ export function createWaypointOverlay(
         layout: {
           'text-field': ['get', 'label'],
           'text-font': TEXT_FONT,
-          'text-size': 12,
+          'text-size': interpolateByZoom([10, 9.5], [13, 12.5]),
           'text-allow-overlap': true,
         },
         // The halo thickens the font's only weight.
