@@ -2,6 +2,8 @@ import {getData} from '../../src/services/apiClient';
 import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
 import {openPlanTab, planWorkout, pressRow} from '../support/planActions';
+import {openRecorder} from '../support/recorder';
+import {saveRoute, SCHAAN, startGuidedRide, VADUZ} from '../support/routes';
 
 test('a previewed block fills the calendar once it is added', async ({
   page,
@@ -56,4 +58,24 @@ test('accepting a proposal moves a missed session to today', async ({
   await pressButton(page, 'Accept');
 
   await expect(page.getByRole('button', {name: 'Start workout'})).toBeVisible();
+});
+
+test('a workout and a route are followed together', async ({
+  page,
+  phone,
+  createRider,
+  openAppAs,
+}) => {
+  const rider = await createRider();
+  await planWorkout(rider.api);
+  await saveRoute(rider, 'To Schaan', [VADUZ, SCHAAN]);
+  await openAppAs(rider, {timeMultiplier: 0});
+  await expect(page.getByText('VO₂ max 4 × 5 min')).toBeVisible();
+  await openRecorder(page, phone);
+  await pressRow(page, /Follow a route/);
+  await pressRow(page, /To Schaan/);
+
+  await startGuidedRide(page, phone);
+
+  await expect(page.getByText('Warm-up · 138 W')).toBeVisible();
 });
