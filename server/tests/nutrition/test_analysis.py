@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.meals import put_meal
+from tests.support.meals import OATS, put_meal
 from tests.support.media import upload_file
 
 ITEM_FIELDS = ("name", "grams", "kcal", "carbG", "proteinG", "fatG")
@@ -37,3 +37,12 @@ def test_photo_analysis_is_rate_limited(app, client, monkeypatch):
     statuses = [analyze(client, mediaId=str(uuid4())).status_code for _ in range(2)]
 
     assert statuses == [404, 429]
+
+
+def test_confirmed_photo_teaches_the_recognizer(client, run_tasks):
+    put_meal(client, photoRef=upload_file(client).json["id"], items=[OATS])
+    run_tasks()
+
+    analysis = analyze(client, mediaId=upload_file(client).json["id"]).json
+
+    assert (analysis["kind"], analysis["items"][0]["name"]) == ("usualMeal", "Oats")
