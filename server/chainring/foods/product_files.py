@@ -64,13 +64,13 @@ def _read_records(path: Path) -> Iterator[Record | None]:
     with open_file(path, "rt", encoding="utf-8-sig") as file:
         lines = (line for line in file if line.strip())
         first_line = next(lines, "")
+        columns = [column.strip().lower() for column in first_line.split("\t")]
         if first_line.lstrip().startswith("{"):
             yield from map(_parse_json_line, chain([first_line], lines))
-        elif "code" in first_line.split("\t"):
+        elif "code" in columns:
             csv.field_size_limit(MAX_CSV_FIELD_LENGTH)
             # The export is tab-separated and has no quoting.
-            rows = chain([first_line], lines)
-            yield from csv.DictReader(rows, delimiter="\t", quoting=csv.QUOTE_NONE)
+            yield from csv.DictReader(lines, columns, delimiter="\t", quoting=csv.QUOTE_NONE)
         else:
             raise ProductFileError(
                 "must be Open Food Facts' JSONL or tab-separated export, or USDA's CSV archive"
@@ -173,7 +173,7 @@ def _parse_macros(record: Record) -> Macros:
 
 def _parse_number(value: Any) -> float | None:
     try:
-        number = float(value)
+        number = float(value.replace(",", ".") if isinstance(value, str) else value)
     except (TypeError, ValueError):
         return None
     return number if math.isfinite(number) else None

@@ -9,7 +9,13 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from chainring.foods.catalog import get_everyday_entries, read_usda_entries
-from chainring.foods.terms import DESCRIPTOR_TERMS, SYNONYMS, normalize_word, split_words
+from chainring.foods.terms import (
+    DESCRIPTOR_TERMS,
+    SYNONYMS,
+    normalize_word,
+    singularize_word,
+    split_words,
+)
 
 EVERYDAY_WEIGHT = 1000
 MAX_COMPLETION_COUNT = 12
@@ -91,6 +97,6 @@ def _split_compound(word: str) -> list[str] | None:
     weights = get_vocabulary().weights
     for index in range(3, len(word) - 2):
         parts = [word[:index], word[index:]]
-        if all(weights[part] >= EVERYDAY_WEIGHT for part in parts):
+        if all(max(weights[p], weights[singularize_word(p)]) >= EVERYDAY_WEIGHT for p in parts):
             return parts
     return None

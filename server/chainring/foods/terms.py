@@ -131,7 +131,7 @@ def create_term_set(words: str) -> frozenset[str]:
 DESCRIPTOR_TERMS = create_term_set(
     """
     added air baked barbecue battered black blanched blended boiled boneless braised breaded brown
-    buttered canned caramelised caramelized char chargrilled cheesy chewy chilled chopped chunky
+    canned caramelised caramelized char chargrilled cheesy chewy chilled chopped chunky
     classic cold cooked creamy crisp crispy crumbled crunchy crushed crusty cubed dark decaf deep
     deli diced diet drained dressed dried dry extra fancy fat filled flaked flavored fluffy free
     fresh freshly fried frozen full glazed gluten golden grain grated greasy green grilled ground

@@ -132,3 +132,11 @@ def test_any_text_gives_items_within_limits_or_unmatched_words(analyze, text):
 
     assert analysis.items or analysis.unmatched
     assert all(0 < item.grams <= 5000 for item in analysis.items)
+
+
+def test_descriptor_after_the_food_applies_to_it(analyze):
+    assert list_items(analyze("100 g pasta (dry weight)")) == [("Pasta, dry", 100)]
+
+
+def test_descriptor_does_not_split_a_food_name(analyze):
+    assert list_items(analyze("2 roast chicken legs")) == [("Chicken leg", 340)]

@@ -109,3 +109,15 @@ def test_other_format_is_refused_with_the_accepted_ones(import_file, tmp_path):
     path.write_text("code,product_name\n036000291452,Bar\n")
 
     assert "must be Open Food Facts' JSONL" in import_file(path).output
+
+
+def test_export_saved_by_a_spreadsheet_is_read(client, import_file, tmp_path):
+    path = tmp_path / "products.tsv"
+    path.write_text(
+        "Fat_100g\tProteins_100g\tCarbohydrates_100g\tProduct_name \tCode\n"
+        "10,0\t10\t65\tOat bar\t36000291452\n"
+    )
+
+    import_file(path)
+
+    assert get_product(client)["per100g"] == OAT_BAR_MACROS

@@ -120,7 +120,8 @@ def resolve_amount(
     if amount.unit_term:
         portion = _select_unit_portion(food, amount.unit_term)
     elif amount.count is not None:
-        portion = _select_counted_portion(food, terms)
+        # "An egg omelette" is one omelette.
+        portion = _select_counted_portion(food, terms if count > 1 else terms[::-1])
     else:
         portion = (find_portion(food, "side") if is_side else None) or food.portions[0]
         is_small_piece = _is_counted(portion) and portion.grams <= MAX_PAIRED_PORTION_GRAMS

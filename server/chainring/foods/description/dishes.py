@@ -136,7 +136,7 @@ def _create_component(mention: Mention, foods: Sequence[Food], confidence: Confi
     terms = [term for span in mention.words for term in span.terms]
     if confidence == "high" and any(token.is_corrected for token in mention.tokens):
         confidence = "medium"
-    is_plural = mention.words[-1].tokens[-1].is_plural
+    is_plural = (mention.food_spans or mention.words)[-1].tokens[-1].is_plural
     return Component(mention.tokens, foods, terms, amount, confidence, is_plural)
 
 
@@ -175,11 +175,11 @@ def _resolve_food_spans(mention: Mention, lexicon: Lexicon) -> list[Component]:
     dish = _create_component(mention, head.foods, "medium")
     if not others:
         return [dish]
-    if head.terms[-1] in FLAVORED_TERMS:
+    is_filled = head.terms[-1] in FILLED_TERMS
+    if head.terms[-1] in FLAVORED_TERMS or (has_bread(head.foods) and not is_filled):
         # "Chicken and leek pie" is closer to "chicken pie" than to "pie".
         foods = lexicon.get(" ".join(others[0].terms + head.terms), head.foods)
         return [replace(dish, foods=foods)]
-    is_filled = head.terms[-1] in FILLED_TERMS
     if is_filled and has_bread(others[-1].foods):
         return [_create_component(mention, others[-1].foods, "medium")]
     is_counted = is_filled and not mention.amount.is_measured

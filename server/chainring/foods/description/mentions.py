@@ -110,6 +110,11 @@ def _match_food(
             continue
         if len(candidate) == 1 and _qualifies_next_word(candidate[0], tokens[end : end + 1]):
             return None
+        if candidate[0].phrase in DESCRIPTOR_TERMS:
+            # "Roast chicken legs" is "chicken legs", not "roast chicken".
+            rest = _match_food(tokens, index + 1, lexicon, [])
+            if rest and len(rest.tokens) >= len(candidate):
+                return None
         return Span("food", candidate, foods)
     return None
 
@@ -154,6 +159,10 @@ def _classify_token(token: Token) -> Role:
 def _add_clause(mentions: list[Mention], clause: list[Span], link: str) -> None:
     """An amount precedes its food, unless the clause is like "rice 150g chicken 200g"."""
     spans = [span for span in clause if span.role != "filler"]
+    if mentions and spans and all(span.role == "descriptor" for span in spans):
+        if link not in NEGATIONS:
+            mentions[-1].words += spans  # "100 g pasta (dry)".
+        return
     runs = [
         (is_amount, list(group))
         for is_amount, group in groupby(_drop_lone_descriptors(spans), lambda s: s.role == "amount")
@@ -171,7 +180,7 @@ def _add_clause(mentions: list[Mention], clause: list[Span], link: str) -> None:
 
 
 def _drop_lone_descriptors(spans: list[Span]) -> list[Span]:
-    """Such as "nice" in "a nice big bowl of soup", and "grilled" in "chicken, grilled"."""
+    """Such as "nice" in "a nice big bowl of soup"."""
     runs = [list(group) for _, group in groupby(spans, lambda span: span.role == "amount")]
     return [span for run in runs if any(s.role != "descriptor" for s in run) for span in run]
 
