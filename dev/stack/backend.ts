@@ -14,7 +14,7 @@ const DATASTORES_SCRIPT = path.join(__dirname, 'datastores.py');
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgresql://127.0.0.1:5432/chainring';
-const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
+export const REDIS_URL = process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0';
 
 export interface BackendOptions {
   ports: {api: number; smtp: number; mailbox: number};
@@ -44,7 +44,10 @@ export function getBackendUrls({ports}: BackendOptions): BackendUrls {
   };
 }
 
-function createServerEnv({ports, env}: BackendOptions): NodeJS.ProcessEnv {
+export function createServerEnv({
+  ports,
+  env,
+}: BackendOptions): NodeJS.ProcessEnv {
   return {
     DATABASE_URL,
     REDIS_URL,
@@ -78,7 +81,7 @@ function startModule(
   });
 }
 
-function startApi(options: BackendOptions): RunningProcess {
+export function startApi(options: BackendOptions): RunningProcess {
   const args = [
     'gunicorn',
     '--worker-class=gthread',
@@ -93,7 +96,7 @@ function startApi(options: BackendOptions): RunningProcess {
   return startModule('api', args, options);
 }
 
-function startWorker(options: BackendOptions): RunningProcess {
+export function startWorker(options: BackendOptions): RunningProcess {
   const args = [
     'celery',
     '--app=chainring.worker',

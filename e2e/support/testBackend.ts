@@ -12,7 +12,15 @@ import {
 } from '../../dev/stack/backend';
 import {findFreePort} from '../../dev/stack/ports';
 
-export type TestBackendOptions = Omit<BackendOptions, 'ports'>;
+export interface TestBackendOptions extends Omit<BackendOptions, 'ports'> {
+  /** The PostgreSQL server on which the database is created. */
+  postgresUrl?: string;
+}
+
+export interface TestBackend extends Backend {
+  /** Starts further processes of the same installation. */
+  options: BackendOptions;
+}
 
 /**
  * Runs the real API, worker and mailbox on free ports, with a database, Redis key
@@ -20,10 +28,11 @@ export type TestBackendOptions = Omit<BackendOptions, 'ports'>;
  */
 export async function startTestBackend({
   env,
+  postgresUrl = DATABASE_URL,
   ...processArgs
-}: TestBackendOptions = {}): Promise<Backend> {
+}: TestBackendOptions = {}): Promise<TestBackend> {
   const name = `chainring_e2e_${randomBytes(4).toString('hex')}`;
-  const databaseUrl = new URL(DATABASE_URL);
+  const databaseUrl = new URL(postgresUrl);
   databaseUrl.pathname = name;
   const [api, smtp, mailbox] = await Promise.all([
     findFreePort(),
@@ -47,16 +56,18 @@ export async function startTestBackend({
 
   await createDatastores(isolatedOptions);
   await mkdir(dataDirectory);
-  const backend = await startBackend({
+  const options = {
     ...isolatedOptions,
     ...processArgs,
     env: {...isolatedOptions.env, ...env},
-  }).catch(async error => {
+  };
+  const backend = await startBackend(options).catch(async error => {
     await removeData();
     throw error;
   });
   return {
     ...backend,
+    options,
     async stop() {
       // The data is discarded, so a graceful shutdown would only cost time.
       await backend.stop('SIGKILL');

@@ -7,7 +7,9 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Double, ForeignKey, MetaData, Text, event, func, select
+from psycopg import DatabaseError
+from sqlalchemy import DateTime, Double, Engine, ForeignKey, MetaData, Text, event, func, select
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
 
 logger = logging.getLogger(__name__)
@@ -68,3 +70,11 @@ def _run_callbacks(session: Session) -> None:
 def _drop_callbacks(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:
         session.info.pop(AFTER_COMMIT_KEY, None)
+
+
+@event.listens_for(Engine, "handle_error")
+def _remove_error_detail(context: ExceptionContext) -> None:
+    """PostgreSQL's DETAIL and CONTEXT lines quote the failing row, which must not be logged."""
+    error = context.original_exception
+    if isinstance(error, DatabaseError) and error.sqlstate and context.sqlalchemy_exception:
+        error.args = context.sqlalchemy_exception.args = (error.diag.message_primary,)
