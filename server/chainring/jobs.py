@@ -1,13 +1,16 @@
 """Celery. Tasks are idempotent and take ids; PostgreSQL holds the state of the work."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from celery import Celery, Task
 from flask import Flask
+from sqlalchemy import func, select
 
-from chainring.database import run_after_commit
+from chainring.database import db, run_after_commit
 
 _periodic_tasks: dict[str, dict[str, Any]] = {}
 
@@ -36,3 +39,11 @@ def schedule_periodic_task(task: "Task[[], Any]", interval: timedelta) -> None:
 def enqueue_after_commit(task: "Task[..., Any]", *ids: UUID) -> None:
     """Enqueue `task(*ids)` on commit. A periodic task must cover a message that is lost."""
     run_after_commit(lambda: task.delay(*ids))
+
+
+@contextmanager
+def try_job_lock(key: str) -> Iterator[bool]:
+    """The lock has a connection of its own, so PostgreSQL releases it when the worker dies."""
+    lock_id = func.hashtextextended(key, 0)
+    with db.engine.connect() as connection:
+        yield bool(connection.scalar(select(func.pg_try_advisory_xact_lock(lock_id))))

@@ -38,3 +38,9 @@ def invalidate_after_commit(
     if resource_id is not None:
         payload["id"] = str(resource_id)
     run_after_commit(lambda: socketio.emit("invalidate", payload, to=get_user_room(user_id)))
+
+
+def disconnect_after_commit(socket_id: str) -> None:
+    """On commit, close the socket in whichever API process holds it."""
+    server = socketio.server  # type: ignore[attr-defined]  # The stubs omit `server`.
+    run_after_commit(lambda: server.disconnect(socket_id, namespace="/"))
