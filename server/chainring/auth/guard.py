@@ -6,7 +6,7 @@ from flask import Flask, current_app, g, request
 from flask_socketio import join_room
 from socketio.exceptions import ConnectionRefusedError
 
-from chainring.auth.sessions import UnauthorizedError, authenticate_token
+from chainring.auth.sessions import UnauthorizedError, attach_socket, authenticate_token
 from chainring.extensions import socketio
 from chainring.rate_limits import enforce_rate_limit
 from chainring.realtime import get_user_room
@@ -40,6 +40,7 @@ def _authenticate_socket(auth: object = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     try:
         session = authenticate_token(str(token))
+        attach_socket(session.id, request.sid)  # type: ignore[attr-defined]  # Set by SocketIO.
     except UnauthorizedError as error:
         raise ConnectionRefusedError(error.code) from error
     join_room(get_user_room(session.user_id))

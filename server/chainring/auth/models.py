@@ -25,5 +25,7 @@ class UserSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UserId] = mapped_column(index=True)
     expires_at: Mapped[datetime]
+    # The session's latest Socket.IO connection, which may have ended.
+    socket_id: Mapped[str | None]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)

@@ -30,7 +30,7 @@ class SignIn:
 
 
 def send_code(email: str) -> None:
-    email_hash = _calculate_hash("email", email)
+    email_hash = hash_email(email)
     acquire_lock(email_hash)
     lockout.ensure_unlocked(email_hash)
     enforce_rate_limit("RATE_LIMIT_CODE_EMAIL", email_hash)
@@ -49,7 +49,7 @@ def send_code(email: str) -> None:
 
 
 def verify_code(email: str, code: str) -> SignIn:
-    email_hash = _calculate_hash("email", email)
+    email_hash = hash_email(email)
     acquire_lock(email_hash)
     lockout.ensure_unlocked(email_hash)
 
@@ -69,6 +69,10 @@ def verify_code(email: str, code: str) -> SignIn:
     token = create_session_token(user)
     db.session.commit()
     return SignIn(token=token, user_id=user.id, is_new_user=not user.is_onboarded)
+
+
+def hash_email(email: str) -> str:
+    return _calculate_hash("email", email)
 
 
 def _calculate_hash(*parts: str) -> str:

@@ -7,11 +7,12 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete, update
+from sqlalchemy import ColumnElement, delete, update
 
 from chainring.auth.models import UserSession
 from chainring.database import db
 from chainring.errors import ApiError
+from chainring.realtime import disconnect_after_commit
 from chainring.users.models import User
 
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
@@ -59,6 +60,26 @@ def authenticate_token(token: str) -> UserSession:
     return session
 
 
-def revoke_session(session_id: UUID) -> None:
-    db.session.execute(delete(UserSession).filter_by(id=session_id))
+def attach_socket(session_id: UUID, socket_id: str) -> None:
+    """Record the session's one socket, and close its predecessor."""
+    session = db.session.get(
+        UserSession, session_id, with_for_update={"of": UserSession}, populate_existing=True
+    )
+    if session is None:
+        raise UnauthorizedError
+    if session.socket_id is not None:
+        disconnect_after_commit(session.socket_id)
+    session.socket_id = socket_id
     db.session.commit()
+
+
+def revoke_session(session_id: UUID) -> None:
+    remove_sessions(UserSession.id == session_id)
+    db.session.commit()
+
+
+def remove_sessions(condition: ColumnElement[bool]) -> None:
+    """Delete the matching sessions, and close their sockets once the caller has committed."""
+    statement = delete(UserSession).where(condition).returning(UserSession.socket_id)
+    for socket_id in filter(None, db.session.scalars(statement).all()):
+        disconnect_after_commit(socket_id)

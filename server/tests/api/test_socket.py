@@ -42,9 +42,13 @@ def server_url(migrated_app, environ):
 
 
 @pytest.fixture
-def open_socket(server_url):
+def socket():
+    return socketio.Client(reconnection=False, handle_sigint=False)
+
+
+@pytest.fixture
+def open_socket(server_url, socket):
     """Returns the queue of the socket's `invalidate` payloads."""
-    socket = socketio.Client(reconnection=False, handle_sigint=False)
 
     def connect(token):
         payloads = Queue()
@@ -77,7 +81,8 @@ def test_socket_gets_only_its_users_events(client, other_client, open_socket):
     save_ride(other_client)
     client.patch("/users/me", json={"theme": "dark"})
 
-    assert payloads.get(timeout=EVENT_TIMEOUT_S) == {"resources": ["user"]}
+    earlier_payloads = iter(lambda: payloads.get(timeout=EVENT_TIMEOUT_S), {"resources": ["user"]})
+    assert [payload for payload in earlier_payloads if "rides" in payload["resources"]] == []
 
 
 def test_socket_refuses_a_revoked_token(client, open_socket):
@@ -90,3 +95,14 @@ def test_socket_refuses_a_revoked_token(client, open_socket):
 def test_socket_refuses_a_missing_token(app, open_socket):
     with pytest.raises(socketio.exceptions.ConnectionError):
         open_socket(None)
+
+
+@pytest.mark.parametrize(("method", "path"), [("POST", "/auth/logout"), ("DELETE", "/users/me")])
+def test_revocation_closes_the_open_socket(client, socket, open_socket, method, path):
+    reasons = Queue()
+    socket.on("disconnect", lambda reason: reasons.put(reason))
+    open_socket(client.token)
+
+    client.open(path, method=method)
+
+    assert reasons.get(timeout=EVENT_TIMEOUT_S) == socket.reason.SERVER_DISCONNECT

@@ -1,0 +1,1 @@
+"""A ZIP of everything that is stored about a user."""

@@ -1,0 +1,1 @@
+"""Bike lights and their presets."""
