@@ -1,6 +1,7 @@
 import {type ReactElement, useSyncExternalStore} from 'react';
 import {ScreenLayout} from '../../components';
 import {useAppServices} from '../../core/AppServicesContext';
+import {LightsLinkCard} from '../Lights/LightsLinkCard';
 import {BluetoothBanner} from './BluetoothBanner';
 import {RingCard} from './RingCard';
 import {SensorsCard} from './SensorsCard';
@@ -22,6 +23,7 @@ export function DevicesScreen({
       <BluetoothBanner linkStatus={linkStatus ?? sensorStatus?.linkStatus} />
       <RingCard onPair={() => navigation.navigate('PairRing')} />
       <SensorsCard onAdd={() => navigation.navigate('AddSensor')} />
+      <LightsLinkCard />
     </ScreenLayout>
   );
 }

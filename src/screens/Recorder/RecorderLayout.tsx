@@ -4,6 +4,12 @@ import {View} from 'react-native';
 import {HEADER_OVERLAP} from '../../components';
 import {useAppServices} from '../../core/AppServicesContext';
 import {createStyles, spacing} from '../../theme';
+import {RideDisplay} from '../RideMode/RideDisplay';
+import {LightWarning} from '../RideMode/RideLightsStatus';
+import {
+  RideModeButton,
+  useIsRideDisplayShown,
+} from '../RideMode/RideModeButton';
 import {RiderRegionOffer} from '../Routes/guidance/RiderRegionOffer';
 import {LapCard} from './LapCard';
 import {RecorderHeader} from './RecorderHeader';
@@ -18,6 +24,7 @@ export function RecorderLayout({
 }): ReactElement {
   const styles = useStyles();
   const {recorder, platform} = useAppServices();
+  const isRideDisplayShown = useIsRideDisplayShown();
 
   useFocusEffect(recorder.monitorInputs);
   useFocusEffect(
@@ -27,6 +34,9 @@ export function RecorderLayout({
     }, [platform]),
   );
 
+  if (isRideDisplayShown) {
+    return <RideDisplay />;
+  }
   return (
     <View style={styles.screen}>
       <RecorderHeader />
@@ -34,8 +44,10 @@ export function RecorderLayout({
         <RecorderMap />
         <View style={styles.notices}>
           <RideNotice />
+          <LightWarning />
           <RiderRegionOffer />
           <LapCard />
+          <RideModeButton />
         </View>
       </View>
       {children}
@@ -47,6 +59,7 @@ const useStyles = createStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   map: {flex: 1, minHeight: 160},
   notices: {
+    pointerEvents: 'box-none',
     position: 'absolute',
     top: HEADER_OVERLAP + spacing.sm,
     left: spacing.md,

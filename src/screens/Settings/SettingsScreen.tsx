@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {QueryView, Row, ScreenLayout, Skeleton} from '../../components';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useUser} from '../../services/users.api';
+import {AccountCard} from './AccountCard';
 import {THEME_LABELS} from './AppearanceScreen';
 import {RiderCard} from './RiderCard';
 import {SettingsTile} from './SettingsTile';
@@ -48,6 +49,18 @@ export function SettingsScreen({
           onPress={() => rootNavigation.navigate('Devices')}
         />
         <SettingsTile
+          icon="car-light-high"
+          title="Lights"
+          summary="Modes, presets"
+          onPress={() => rootNavigation.navigate('Lights')}
+        />
+        <SettingsTile
+          icon="speedometer"
+          title="Ride Mode"
+          summary="Handlebar display"
+          onPress={() => rootNavigation.navigate('RideMode')}
+        />
+        <SettingsTile
           icon="record-circle-outline"
           title="Recording"
           summary="Auto-pause"
@@ -72,6 +85,7 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('AppearanceSettings')}
         />
       </Row>
+      <AccountCard navigation={navigation} />
       <SignOutCard />
     </ScreenLayout>
   );

@@ -5,9 +5,14 @@ import {OfflineMapsScreen} from '../Routes/offlineMaps/OfflineMapsScreen';
 import {AppearanceScreen} from './AppearanceScreen';
 import {BikeScreen} from './BikeScreen';
 import {FtpEntryScreen} from './FtpEntryScreen';
+import {LicencesScreen} from './LicencesScreen';
+import {CollectedDataScreen} from './privacy/CollectedDataScreen';
+import {DeleteAccountScreen} from './privacy/DeleteAccountScreen';
+import {ExportScreen} from './privacy/ExportScreen';
 import {ProfileScreen} from './ProfileScreen';
 import {RecordingScreen} from './RecordingScreen';
 import {SettingsScreen} from './SettingsScreen';
+import {SyncQueueScreen} from './SyncQueueScreen';
 import type {SettingsParamList} from './types';
 import {UnitsScreen} from './UnitsScreen';
 import {ZonesScreen} from './ZonesScreen';
@@ -26,6 +31,11 @@ export function SettingsStack(): ReactElement {
       <Stack.Screen name="AppearanceSettings" component={AppearanceScreen} />
       <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
       <Stack.Screen name="RecordingSettings" component={RecordingScreen} />
+      <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+      <Stack.Screen name="CollectedData" component={CollectedDataScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>
   );
 }

@@ -11,6 +11,11 @@ export type SettingsParamList = {
   AppearanceSettings: undefined;
   OfflineMaps: undefined;
   RecordingSettings: undefined;
+  SyncQueue: undefined;
+  CollectedData: undefined;
+  Export: undefined;
+  DeleteAccount: undefined;
+  Licences: undefined;
 };
 
 export type SettingsScreenProps<Name extends keyof SettingsParamList> =
