@@ -5,6 +5,7 @@ import {
   type FakeForegroundService,
   type FakeKeepAwake,
 } from './background';
+import {createFakeBilling, type FakeBilling} from './billing';
 import {createFakeBluetooth, type FakeBluetooth} from './bluetooth';
 import {createFakeCamera, type FakeCamera} from './camera';
 import {createFakeClock, type FakeClock} from './clock';
@@ -30,6 +31,7 @@ import {fakeMapRenderer, FakeVideoView} from './views';
 
 /** `PlatformServices` with the controls of each fake. */
 export interface FakePlatform extends PlatformServices {
+  billing: FakeBilling;
   bluetooth: FakeBluetooth;
   camera: FakeCamera;
   clock: FakeClock;
@@ -56,6 +58,7 @@ export function createFakePlatform(
   const files = overrides.files ?? createFakeFileSystem();
   const camera = createFakeCamera(files);
   return {
+    billing: createFakeBilling(),
     bluetooth: createFakeBluetooth(),
     camera,
     CameraView: camera.View,

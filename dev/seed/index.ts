@@ -1,6 +1,7 @@
 import type {BackendUrls} from '../stack/backend';
 import {type Account, signIn} from '../stack/signIn';
 import {DEMO_EMAIL} from './demoAccount';
+import {seedLights} from './lights';
 import {seedMeals} from './meals';
 import {seedNights} from './nights';
 import {seedPastSessions, seedTrainingBlock} from './plan';
@@ -16,6 +17,7 @@ const SEED_STEPS = [
   seedNights,
   seedTrainingBlock,
   seedRoutes,
+  seedLights,
   seedMeals,
 ];
 

@@ -29,6 +29,8 @@ DOMAINS = (
     "training",
     "imports",
     "routing",
+    "lights",
+    "exports",
 )
 
 

@@ -1,6 +1,7 @@
 import {focusManager} from '@tanstack/react-query';
 import type {Persistor} from 'redux-persist';
 import {createDevices, type Devices} from '../devices/createDevices';
+import type {LightManager} from '../devices/lights/lightManager';
 import {readPhoneTimezone} from '../devices/ring/ringClock';
 import type {PlatformServices} from '../platform/services';
 import {createRecorder, type Recorder} from '../recording/recorder';
@@ -27,6 +28,7 @@ import {
   type AccountServices,
   createAccountServices,
 } from './createAccountServices';
+import {createLightServices} from './createLightServices';
 import {
   createRoutingServices,
   type RoutingServices,
@@ -38,6 +40,7 @@ export interface AppServices extends AccountServices, RoutingServices {
   apiBaseUrl: string;
   importUploader: ImportUploader;
   devices: Devices;
+  lights: LightManager;
   persistor: Persistor;
   platform: PlatformServices;
   recorder: Recorder;
@@ -101,7 +104,9 @@ export function createAppServices({
     recorder,
     store,
   });
+  const lights = createLightServices({...account, platform, recorder, store});
   const stopFunctions = [
+    lights.stop,
     importUploader.stop,
     routing.guidance.dispose,
     routing.tilePacks.dispose,
@@ -118,6 +123,7 @@ export function createAppServices({
     apiBaseUrl,
     devices,
     importUploader,
+    lights,
     persistor,
     platform,
     recorder,

@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {accountDeleted} from './accountDeleted';
 
 /** The user fields that apply at once, also offline. */
 export interface Preferences {
@@ -41,6 +42,10 @@ const preferencesSlice = createSlice({
       }
     },
   },
+  extraReducers: builder =>
+    builder.addCase(accountDeleted, (state, {payload: userId}) => {
+      delete state.unsyncedByUserId[userId];
+    }),
 });
 
 export const {changePreferences, confirmPreferences} = preferencesSlice.actions;

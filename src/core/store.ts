@@ -11,9 +11,11 @@ import {
   persistStore,
 } from 'redux-persist';
 import {devicesReducer} from '../devices/devicesSlice';
+import {lightsReducer} from '../devices/lights/lightsSlice';
 import type {KeyValueStorage} from '../platform/storage';
 import {guidanceReducer} from '../recording/guidance/guidanceSlice';
 import {recordingReducer} from '../recording/recordingSlice';
+import {rideModeReducer} from '../screens/RideMode/rideModeSlice';
 import {uploadsReducer} from '../services/uploads/uploadsSlice';
 import {preferencesReducer} from './preferencesSlice';
 
@@ -26,8 +28,10 @@ const MIGRATIONS: MigrationManifest = {};
 const rootReducer = combineReducers({
   devices: devicesReducer,
   guidance: guidanceReducer,
+  lights: lightsReducer,
   preferences: preferencesReducer,
   recording: recordingReducer,
+  rideMode: rideModeReducer,
   uploads: uploadsReducer,
 });
 

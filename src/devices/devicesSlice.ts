@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {accountDeleted} from '../core/accountDeleted';
 import type {RingBattery, RingCapabilities} from './ring/commands';
 import type {RingClock} from './ring/ringClock';
 import type {SensorProfile} from './sensors/measurements';
@@ -58,6 +59,10 @@ const devicesSlice = createSlice({
       };
     },
   },
+  extraReducers: builder =>
+    builder.addCase(accountDeleted, (state, {payload: userId}) => {
+      delete state.byUserId[userId];
+    }),
 });
 
 export function selectUserDevices(

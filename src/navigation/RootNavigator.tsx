@@ -13,6 +13,7 @@ import {FitnessScreen} from '../screens/Fitness/FitnessScreen';
 import {MealLogStack} from '../screens/Fuel/log/MealLogStack';
 import {ImportResultsScreen} from '../screens/Import/ImportResultsScreen';
 import {ImportScreen} from '../screens/Import/ImportScreen';
+import {LightsStack} from '../screens/Lights/LightsStack';
 import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen';
 import {BlockBuilderScreen} from '../screens/Plan/blocks/BlockBuilderScreen';
 import {BlockPreviewScreen} from '../screens/Plan/blocks/BlockPreviewScreen';
@@ -22,6 +23,7 @@ import {SessionScreen} from '../screens/Plan/session/SessionScreen';
 import {RecorderScreen} from '../screens/Recorder/RecorderScreen';
 import {RideAnalysisScreen} from '../screens/RideAnalysis/RideAnalysisScreen';
 import {RideTrimScreen} from '../screens/RideAnalysis/RideTrimScreen';
+import {RideModeScreen} from '../screens/RideMode/RideModeScreen';
 import {RideSummaryScreen} from '../screens/RideSummary/RideSummaryScreen';
 import {RoutesStack} from '../screens/Routes/RoutesStack';
 import {SettingsStack} from '../screens/Settings/SettingsStack';
@@ -53,6 +55,8 @@ const RIDER_SCREENS = (
     <Stack.Screen name="ImportResults" component={ImportResultsScreen} />
     <Stack.Screen name="Devices" component={DevicesStack} />
     <Stack.Screen name="MealLog" component={MealLogStack} />
+    <Stack.Screen name="Lights" component={LightsStack} />
+    <Stack.Screen name="RideMode" component={RideModeScreen} />
     <Stack.Screen name="Settings" component={SettingsStack} />
   </>
 );

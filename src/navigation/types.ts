@@ -2,6 +2,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {RideOptions} from '../recording/pointLog';
 import type {FuelStackParams, MealLogParams} from '../screens/Fuel/types';
 import type {DevicesParamList} from '../screens/Devices/types';
+import type {LightsParamList} from '../screens/Lights/types';
 import type {RoutesStackParams} from '../screens/Routes/types';
 import type {
   BlockPreview,
@@ -49,6 +50,8 @@ export type RootStackParams = {
   ImportResults: {importId: string};
   Devices: NavigatorScreenParams<DevicesParamList> | undefined;
   MealLog: MealLogParams;
+  Lights: NavigatorScreenParams<LightsParamList> | undefined;
+  RideMode: undefined;
   Settings: undefined;
 };
 

@@ -1,4 +1,5 @@
 import type {ForegroundService, KeepAwake} from './background';
+import type {Billing} from './billing';
 import type {BleTransport} from './bluetooth';
 import type {CameraView} from './camera';
 import type {Clock} from './clock';
@@ -13,6 +14,7 @@ import type {KeyValueStorage} from './storage';
 
 /** Every phone capability. `index.js` passes native adapters; `dev/` passes fakes. */
 export interface PlatformServices {
+  billing: Billing;
   bluetooth: BleTransport;
   CameraView: CameraView;
   clock: Clock;

@@ -4,6 +4,7 @@ import type {PermissionStatus} from '../../../src/platform/permissions';
 import type {PermissionStatuses} from '../../fakes/permissions';
 import type {TRACKS} from '../../rider';
 import {DEFAULT_DEVICE_SETTINGS, type DeviceSettings} from './deviceSettings';
+import {DEFAULT_LIGHT_SETTINGS, type LightSettings} from './lightSettings';
 
 export const SETTINGS_STORAGE_KEY = 'simulator';
 
@@ -13,7 +14,7 @@ export type TrackName = keyof typeof TRACKS;
 export type GpsSignal = 'good' | 'weak' | 'none' | 'disabled';
 
 /** The state of the phone and its surroundings, which outlives the app's process. */
-export interface SimulatorSettings extends DeviceSettings {
+export interface SimulatorSettings extends DeviceSettings, LightSettings {
   bluetoothState: BluetoothState;
   /** Simulated time minus real time. */
   clockOffsetMs: number;
@@ -34,6 +35,7 @@ export interface SimulatorSettings extends DeviceSettings {
 
 const DEFAULT_SETTINGS: SimulatorSettings = {
   ...DEFAULT_DEVICE_SETTINGS,
+  ...DEFAULT_LIGHT_SETTINGS,
   bluetoothState: 'on',
   clockOffsetMs: 0,
   gpsSignal: 'good',

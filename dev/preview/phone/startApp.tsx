@@ -4,6 +4,7 @@ import {createAppServices} from '../../../src/core/createAppServices';
 import type {FakeNetwork} from '../../fakes/network';
 import {createBrowserPlatform} from './browserPlatform';
 import {startDeviceSimulators} from './devices';
+import {startLightSimulators} from './lights';
 import {createSimulator} from './simulator';
 import {PHONE_READY_EVENT} from './phoneHandle';
 
@@ -11,6 +12,7 @@ export async function startApp(network: FakeNetwork): Promise<void> {
   const platform = await createBrowserPlatform(network);
   const simulator = createSimulator(platform);
   startDeviceSimulators(platform, simulator);
+  startLightSimulators(platform, simulator);
   const services = createAppServices({platform, apiBaseUrl: location.origin});
   createRoot(document.getElementById('root')!).render(
     <App services={services} />,

@@ -2,8 +2,7 @@
 
 import shutil
 import time
-from collections.abc import Iterator
-from contextlib import closing, contextmanager
+from contextlib import closing
 from datetime import UTC, datetime, timedelta
 from itertools import islice
 from tempfile import TemporaryFile
@@ -11,13 +10,13 @@ from typing import IO
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from chainring.database import db
 from chainring.errors import NotFoundError
 from chainring.imports.models import ImportState, RideImport
 from chainring.imports.results import add_result
-from chainring.jobs import enqueue_after_commit, schedule_periodic_task
+from chainring.jobs import enqueue_after_commit, schedule_periodic_task, try_job_lock
 from chainring.media.models import Media
 from chainring.media.service import open_media, remove_media
 from chainring.realtime import invalidate_after_commit
@@ -34,7 +33,7 @@ MIN_INVALIDATION_INTERVAL_S = 5
 
 @shared_task
 def run_import(import_id: UUID) -> None:
-    with _try_job_lock(import_id) as is_locked:
+    with try_job_lock(f"import:{import_id}") as is_locked:
         ride_import = db.session.get(RideImport, import_id) if is_locked else None
         if ride_import is None or ride_import.state != "pending":
             return
@@ -58,14 +57,6 @@ def requeue_pending_imports() -> None:
 
 
 schedule_periodic_task(requeue_pending_imports, REQUEUE_INTERVAL)
-
-
-@contextmanager
-def _try_job_lock(import_id: UUID) -> Iterator[bool]:
-    """The lock has a connection of its own, so PostgreSQL releases it when the worker dies."""
-    key = func.hashtextextended(f"import:{import_id}", 0)
-    with db.engine.connect() as connection:
-        yield bool(connection.scalar(select(func.pg_try_advisory_xact_lock(key))))
 
 
 def _attempt_import(ride_import: RideImport) -> None:

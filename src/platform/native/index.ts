@@ -3,6 +3,7 @@ import {
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
 import type {PlatformServices} from '../services';
+import {billing} from './billing';
 import {bluetooth} from './bluetooth/transport';
 import {CameraView} from './camera/CameraView';
 import {haptics, speech} from './cues';
@@ -22,6 +23,7 @@ export {registerBackgroundTasks} from './foregroundService';
 
 export function createNativePlatform(): PlatformServices {
   return {
+    billing,
     bluetooth,
     CameraView,
     clock: {getTimeMs: Date.now},

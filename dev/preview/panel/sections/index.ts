@@ -1,6 +1,7 @@
 import {CameraSection} from './CameraSection';
 import {DevicesSection} from './DevicesSection';
 import {GpsSection} from './GpsSection';
+import {LightsSection} from './LightsSection';
 import {MailboxSection} from './MailboxSection';
 import {OutputSection} from './OutputSection';
 import {PermissionsSection} from './PermissionsSection';
@@ -12,6 +13,7 @@ export const SECTIONS = [
   RiderSection,
   GpsSection,
   DevicesSection,
+  LightsSection,
   CameraSection,
   PhoneSection,
   PermissionsSection,
