@@ -1,0 +1,1 @@
+"""Renders a flyover. Only `route` and `captions` load without OpenCV and PyAV."""
