@@ -142,8 +142,7 @@ export function useClip(mediaId: string): {
   });
   return {
     // A persisted result can name a file that the system has purged since.
-    clip:
-      query.isFetchedAfterMount && query.isSuccess ? query.data : undefined,
+    clip: query.isFetchedAfterMount && query.isSuccess ? query.data : undefined,
     error: query.isFetching ? null : query.error,
     async reload() {
       if (query.data) {

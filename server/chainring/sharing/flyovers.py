@@ -33,7 +33,11 @@ def request_flyover(
 ) -> Flyover:
     user = lock_user(user_id)
     ride = get_analyzed_ride(user_id, ride_id)
-    options = {"title": ride.title, "units": units or user.units, "are_ends_hidden": are_ends_hidden}
+    options = {
+        "title": ride.title,
+        "units": units or user.units,
+        "are_ends_hidden": are_ends_hidden,
+    }
     flyover = _find_flyover(user_id, ride_id)
     if (
         flyover is None

@@ -26,15 +26,15 @@ from chainring.users.models import User
 
 logger = logging.getLogger(__name__)
 
-RENDERING_QUEUE = "rendering"
 FLYOVER_RESOURCES = ["flyovers"]
 # A ride that kills its worker would otherwise be retried for ever.
 MAX_ATTEMPT_COUNT = 3
 REQUEUE_INTERVAL = timedelta(minutes=1)
 
 
-@shared_task(queue=RENDERING_QUEUE)
+@shared_task
 def render_flyover(flyover_id: UUID) -> None:
+    """`task_routes` in the configuration sends this task to the `rendering` queue."""
     with try_job_lock(f"flyover:{flyover_id}") as is_locked:
         flyover = db.session.get(Flyover, flyover_id) if is_locked else None
         if flyover is None or flyover.state != "pending":

@@ -20,9 +20,12 @@ def test_clip_is_15_s_of_changing_720_by_1280_h264(client, run_tasks):
     data = client.get(f"/media/{client.get(f'/rides/{ride_id}/flyover').json['mediaId']}").data
     with av.open(BytesIO(data)) as container:
         [stream] = container.streams
-        lumas = [frame.to_ndarray()[:1280:16, ::16].astype(int) for frame in container.decode(stream)]
+        lumas = [
+            frame.to_ndarray()[:1280:16, ::16].astype(int) for frame in container.decode(stream)
+        ]
 
-        assert (stream.codec_context.name, stream.width, stream.height) == ("h264", 720, 1280)
+        codec = stream.codec_context
+        assert (codec.name, codec.width, codec.height) == ("h264", 720, 1280)
         assert (len(lumas), stream.average_rate, container.duration) == (450, 30, 15 * av.time_base)
     assert all(np.abs(second - first).mean() > 0.1 for first, second in pairwise(lumas[::15]))
     assert len(data) < 8_000_000

@@ -153,7 +153,9 @@ def test_lost_task_is_requeued(client, url, run_tasks, take_task_message, requeu
     assert client.get(url).json["state"] == "complete"
 
 
-def test_flyover_fails_after_killing_three_workers(client, url, run_tasks, requeue, rendering_hooks):
+def test_flyover_fails_after_killing_three_workers(
+    client, url, run_tasks, requeue, rendering_hooks
+):
     rendering_hooks.append(lambda: raise_error(SystemExit()))
     client.put(url, json={})
     for _ in range(3):
@@ -169,7 +171,11 @@ def test_flyover_fails_after_killing_three_workers(client, url, run_tasks, reque
 def test_clip_is_served_in_ranges(client, render):
     response = client.get(render(), headers={"Range": "bytes=0-3"})
 
-    assert (response.status_code, response.content_type, response.text) == (206, "video/mp4", "Ride")
+    assert (response.status_code, response.content_type, response.text) == (
+        206,
+        "video/mp4",
+        "Ride",
+    )
 
 
 def test_other_user_gets_nothing(other_client, url, render):

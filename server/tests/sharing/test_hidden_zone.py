@@ -58,7 +58,9 @@ def test_no_drawn_point_lies_in_the_hidden_zone():
     route = build_route(create_streams(FIGURE_OF_EIGHT_M), ZONE)
 
     lines = split_lines(route.points, route.is_joined)
-    drawn_points = np.concatenate([np.linspace(line[:-1], line[1:], 10).reshape(-1, 3) for line in lines])
+    drawn_points = np.concatenate(
+        [np.linspace(line[:-1], line[1:], 10).reshape(-1, 3) for line in lines]
+    )
 
     assert calculate_center_distances_m(route, drawn_points).min() == pytest.approx(504, abs=4.1)
 

@@ -1,6 +1,13 @@
 import {type ReactElement, useId} from 'react';
 import {StyleSheet} from 'react-native';
-import Svg, {Circle, Defs, LinearGradient, RadialGradient, Rect, Stop} from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  LinearGradient,
+  RadialGradient,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 import {dataColors, useTheme} from '../../theme';
 import type {Size} from './routePath';
 
@@ -24,7 +31,11 @@ export function Backdrop({width, height}: Size): ReactElement {
           <Stop offset={1} stopColor={bottomColor} />
         </LinearGradient>
         <RadialGradient id={glowId}>
-          <Stop offset={0} stopColor={glowColor} stopOpacity={isDark ? 0.9 : 0.22} />
+          <Stop
+            offset={0}
+            stopColor={glowColor}
+            stopOpacity={isDark ? 0.9 : 0.22}
+          />
           <Stop offset={1} stopColor={glowColor} stopOpacity={0} />
         </RadialGradient>
       </Defs>

@@ -8,7 +8,11 @@ interface PrivacyCardProps {
   onChange: (areEndsHidden: boolean) => void;
 }
 
-export function PrivacyCard({areEndsHidden, isRouteEmpty, onChange}: PrivacyCardProps): ReactElement {
+export function PrivacyCard({
+  areEndsHidden,
+  isRouteEmpty,
+  onChange,
+}: PrivacyCardProps): ReactElement {
   const zoneQuery = useHiddenZone();
   return (
     <Card>
@@ -20,10 +24,17 @@ export function PrivacyCard({areEndsHidden, isRouteEmpty, onChange}: PrivacyCard
         onChange={onChange}
       />
       {!areEndsHidden && (
-        <Banner tone="warning" icon="eye-outline" message="Anyone who sees this can tell where you started and finished." />
+        <Banner
+          tone="warning"
+          icon="eye-outline"
+          message="Anyone who sees this can tell where you started and finished."
+        />
       )}
       {isRouteEmpty && zoneQuery.data && (
-        <Banner icon="eye-off-outline" message="This ride stays close to its start and finish, so the whole route is hidden." />
+        <Banner
+          icon="eye-off-outline"
+          message="This ride stays close to its start and finish, so the whole route is hidden."
+        />
       )}
       {isRouteEmpty && !zoneQuery.data && zoneQuery.isError && (
         <Banner

@@ -1,6 +1,13 @@
 import {type ReactElement, useId, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Circle, Defs, G, LinearGradient, Path, Stop} from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  Stop,
+} from 'react-native-svg';
 import type {LatLon} from '../../platform/map';
 import {dataColors, lightColors, useTheme} from '../../theme';
 import {fitLines, formatPath, type Size} from './routePath';
@@ -57,7 +64,12 @@ export function RouteDrawing({lines}: {lines: LatLon[][]}): ReactElement {
           strokeLinecap="round"
           strokeLinejoin="round">
           {GLOW_WIDTHS.map(width => (
-            <Path key={width} d={path} strokeWidth={width} strokeOpacity={0.05} />
+            <Path
+              key={width}
+              d={path}
+              strokeWidth={width}
+              strokeOpacity={0.05}
+            />
           ))}
           {CURTAIN_OFFSETS.map(offset => (
             <Path
@@ -69,8 +81,22 @@ export function RouteDrawing({lines}: {lines: LatLon[][]}): ReactElement {
           ))}
           <Path d={path} stroke={`url(#${gradientId})`} />
         </G>
-        {start && <Circle {...marker} cx={start.x} cy={start.y} fill={dataColors.green} />}
-        {finish && <Circle {...marker} cx={finish.x} cy={finish.y} fill={dataColors.orange} />}
+        {start && (
+          <Circle
+            {...marker}
+            cx={start.x}
+            cy={start.y}
+            fill={dataColors.green}
+          />
+        )}
+        {finish && (
+          <Circle
+            {...marker}
+            cx={finish.x}
+            cy={finish.y}
+            fill={dataColors.orange}
+          />
+        )}
       </Svg>
     </View>
   );

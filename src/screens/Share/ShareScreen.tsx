@@ -26,13 +26,25 @@ function SharePages({ride}: {ride: Ride & SyncState}): ReactElement {
   const route = useVisibleRoute(ride, areEndsHidden);
   const isOutdoor = isOutdoorRide(ride);
   const privacyCard = isOutdoor && (
-    <PrivacyCard areEndsHidden={areEndsHidden} isRouteEmpty={route.lines.length === 0} onChange={setAreEndsHidden} />
+    <PrivacyCard
+      areEndsHidden={areEndsHidden}
+      isRouteEmpty={route.lines.length === 0}
+      onChange={setAreEndsHidden}
+    />
   );
 
   function renderPage(content: ReactNode, footer?: ReactNode): ReactElement {
     return (
       <ScreenLayout title={TITLE} footer={footer}>
-        {isOutdoor && <SegmentedControl label="What to share" options={PAGES} value={page} onChange={setPage} isOnPage />}
+        {isOutdoor && (
+          <SegmentedControl
+            label="What to share"
+            options={PAGES}
+            value={page}
+            onChange={setPage}
+            isOnPage
+          />
+        )}
         {content}
         {page === 'flyover' && privacyCard}
       </ScreenLayout>
@@ -40,11 +52,29 @@ function SharePages({ride}: {ride: Ride & SyncState}): ReactElement {
   }
 
   if (page === 'flyover') {
-    return <FlyoverPage ride={ride} lines={route.lines} areEndsHidden={areEndsHidden} renderPage={renderPage} />;
+    return (
+      <FlyoverPage
+        ride={ride}
+        lines={route.lines}
+        areEndsHidden={areEndsHidden}
+        renderPage={renderPage}
+      />
+    );
   }
   return renderPage(
-    <CardEditor ride={ride} route={route} options={cardOptions} onChange={changeCardOptions} cardRef={cardRef} privacyCard={privacyCard} />,
-    <ShareCardButton ride={ride} format={cardOptions.format} cardRef={cardRef} />,
+    <CardEditor
+      ride={ride}
+      route={route}
+      options={cardOptions}
+      onChange={changeCardOptions}
+      cardRef={cardRef}
+      privacyCard={privacyCard}
+    />,
+    <ShareCardButton
+      ride={ride}
+      format={cardOptions.format}
+      cardRef={cardRef}
+    />,
   );
 }
 

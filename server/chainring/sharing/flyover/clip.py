@@ -40,9 +40,10 @@ def render_clip(
     # faststart puts the index first, so that the clip plays while it downloads.
     with av.open(str(output_path), "w", "mp4", options={"movflags": "faststart"}) as container:
         stream = container.add_stream("libx264", rate=FRAME_RATE, options=ENCODER_OPTIONS)
-        stream.width, stream.height, stream.pix_fmt = WIDTH_PX, HEIGHT_PX, "yuv420p"
-        stream.codec_context.thread_type = "FRAME"
-        stream.codec_context.thread_count = ENCODER_THREAD_COUNT
+        codec = stream.codec_context
+        codec.width, codec.height, codec.pix_fmt = WIDTH_PX, HEIGHT_PX, "yuv420p"
+        codec.thread_type = "FRAME"
+        codec.thread_count = ENCODER_THREAD_COUNT
         for index, frame in enumerate(draw_frames(route, captions, read_tiles)):
             planes = np.asarray(cv2.cvtColor(frame, cv2.COLOR_RGB2YUV_I420), np.uint8)
             container.mux(stream.encode(av.VideoFrame.from_ndarray(planes, format="yuv420p")))

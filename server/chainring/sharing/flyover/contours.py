@@ -40,5 +40,7 @@ def _smooth_ring(ring: FloatArray) -> FloatArray:
 
 
 def _tint_land(strength: float) -> Color:
-    red, green, blue = np.add(LAND, np.subtract(COLOR, LAND) * strength).round().astype(int).tolist()
+    red, green, blue = (
+        np.add(LAND, np.subtract(COLOR, LAND) * strength).round().astype(int).tolist()
+    )
     return red, green, blue

@@ -39,7 +39,9 @@ def select_landmarks(route: Route, places: list[Place], captions: Captions) -> l
     if route.alt_m is not None and np.ptp(route.alt_m) >= MIN_SUMMIT_RELIEF_M:
         index = int(route.alt_m.argmax())
         text = " ".join(captions.format_elevation(route.alt_m[index]))
-        landmarks.append(Landmark(text, route.points[index], canvas.ROUTE_CORE, route.progress[index]))
+        landmarks.append(
+            Landmark(text, route.points[index], canvas.ROUTE_CORE, route.progress[index])
+        )
 
     def calculate_distance(place: Place, points: FloatArray) -> float:
         distances_m = np.linalg.norm(points[:, :2] - place.position_m, axis=1)
@@ -74,7 +76,14 @@ def draw_landmarks(frame: Image, landmarks: list[Landmark], shot: Shot) -> None:
         mask = render_text(landmark.text, STYLE)
         height_px, width_px = mask.shape
         left, top = x - width_px / 2, y - STEM_HEIGHT_PX - height_px - 4
-        canvas.draw_mask(frame, _create_plate(width_px, height_px), left - 14, top - 3, canvas.NIGHT, 0.7 * opacity)
+        canvas.draw_mask(
+            frame,
+            _create_plate(width_px, height_px),
+            left - 14,
+            top - 3,
+            canvas.NIGHT,
+            0.7 * opacity,
+        )
         canvas.draw_mask(frame, mask, left, top + 1, landmark.color, opacity)
         stem = np.full((STEM_HEIGHT_PX, 2), 170, np.uint8)
         canvas.draw_mask(frame, stem, x - 1, y - STEM_HEIGHT_PX, landmark.color, opacity)

@@ -138,7 +138,9 @@ def _iterate_shapes(tile: VectorTile, layer_name: str, kind: str | None) -> Iter
             yield from geometry["coordinates"] if is_multiple else [geometry["coordinates"]]
 
 
-def _draw_tile(image: Image, tile: VectorTile, corner: FloatArray, size_px: float, line_scale: float) -> None:
+def _draw_tile(
+    image: Image, tile: VectorTile, corner: FloatArray, size_px: float, line_scale: float
+) -> None:
     # Shapes overlap their tile's edge, where an area would cover the next tile's roads.
     start, end = np.clip(np.round([corner, corner + size_px]), 0, SIZE_PX).astype(int)
     region = image[start[1] : end[1], start[0] : end[0]]
@@ -155,7 +157,9 @@ def _draw_tile(image: Image, tile: VectorTile, corner: FloatArray, size_px: floa
             fill_polygon(region, (convert(layer_name, ring) for ring in rings), color)
     for (layer_name, kind), (color, width) in LINE_STYLES.items():
         lines = _iterate_shapes(tile, layer_name, kind)
-        draw_lines(region, (convert(layer_name, line) for line in lines), color, round(width * line_scale))
+        draw_lines(
+            region, (convert(layer_name, line) for line in lines), color, round(width * line_scale)
+        )
 
 
 def _read_places(tile: VectorTile, corner_m: FloatArray, size_m: float) -> Iterator[Place]:

@@ -75,14 +75,18 @@ class Overlay:
         ridden_width_px = round(progress * CONTENT_WIDTH_PX)
         ridden, ahead = np.hsplit(self.profile, [ridden_width_px])
         draw_mask(frame, ridden, MARGIN_PX, PROFILE_TOP_PX, canvas.ROUTE)
-        draw_mask(frame, ahead, MARGIN_PX + ridden_width_px, PROFILE_TOP_PX, canvas.ROUTE_AHEAD, 0.4)
+        draw_mask(
+            frame, ahead, MARGIN_PX + ridden_width_px, PROFILE_TOP_PX, canvas.ROUTE_AHEAD, 0.4
+        )
 
     def _draw_figures(self, frame: Image, progress: float) -> None:
         fractions = self.route.interpolate(self.route.figure_fractions, progress)
         figures = self.captions.format_figures(fractions)
         for (value, label), left_px in zip(figures, self.figure_lefts_px, strict=True):
             draw_mask(frame, render_text(value, FIGURE_STYLE), left_px, FIGURE_TOP_PX, canvas.WHITE)
-            draw_mask(frame, render_text(label, LABEL_STYLE), left_px, LABEL_TOP_PX, canvas.MUTED_TEXT)
+            draw_mask(
+                frame, render_text(label, LABEL_STYLE), left_px, LABEL_TOP_PX, canvas.MUTED_TEXT
+            )
 
 
 def _space_figures(captions: Captions) -> list[float]:

@@ -54,7 +54,9 @@ def wrap_text(text: str, style: TextStyle, width_px: int, max_line_count: int) -
     font = _load_font(style)
     lines: list[str] = []
     while font.getlength(text) > width_px:
-        length = max(end for end in range(len(text)) if font.getlength(f"{text[:end]}…") <= width_px)
+        length = max(
+            end for end in range(len(text)) if font.getlength(f"{text[:end]}…") <= width_px
+        )
         if len(lines) == max_line_count - 1:
             return [*lines, f"{text[:length].rstrip()}…"]
         line = text[: length + 1].rpartition(" ")[0] or text[:length]

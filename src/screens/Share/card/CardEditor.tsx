@@ -1,6 +1,12 @@
 import type {ReactElement, ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Card, Chip, SegmentedControl, showToast, SwitchRow} from '../../../components';
+import {
+  Card,
+  Chip,
+  SegmentedControl,
+  showToast,
+  SwitchRow,
+} from '../../../components';
 import {useUnits} from '../../../hooks/useUnits';
 import type {Ride} from '../../../services/rides.api';
 import {useRideRecords} from '../../../services/training.api';
@@ -31,14 +37,22 @@ interface CardEditorProps {
   privacyCard: ReactNode;
 }
 
-export function CardEditor({ride, route, options, onChange, cardRef, privacyCard}: CardEditorProps): ReactElement {
+export function CardEditor({
+  ride,
+  route,
+  options,
+  onChange,
+  cardRef,
+  privacyCard,
+}: CardEditorProps): ReactElement {
   const figures = listFigures(ride, useUnits());
   const records = useRideRecords(ride.id);
   const profile = useProfile(ride, route);
   const {size} = CARD_LAYOUTS[options.format];
   const previewSize = usePreviewSize(size);
   const selectedLabels =
-    options.figureLabels ?? figures.slice(0, DEFAULT_FIGURE_COUNT).map(({label}) => label);
+    options.figureLabels ??
+    figures.slice(0, DEFAULT_FIGURE_COUNT).map(({label}) => label);
 
   function toggleFigure(label: string): void {
     const figureLabels = selectedLabels.includes(label)
@@ -55,15 +69,22 @@ export function CardEditor({ride, route, options, onChange, cardRef, privacyCard
     <>
       <PreviewFrame size={previewSize}>
         {/* The scale is on the parent, so that the capture is the same on every phone. */}
-        <View style={[size, {transform: [{scale: previewSize.width / size.width}]}]}>
+        <View
+          style={[
+            size,
+            {transform: [{scale: previewSize.width / size.width}]},
+          ]}>
           <View ref={cardRef} collapsable={false} testID="ride-card">
-            <ThemeContext value={options.appearance === 'dark' ? darkTheme : lightTheme}>
+            <ThemeContext
+              value={options.appearance === 'dark' ? darkTheme : lightTheme}>
               <RideCard
                 ride={ride}
                 format={options.format}
                 lines={route.lines}
                 profile={profile}
-                figures={figures.filter(({label}) => selectedLabels.includes(label))}
+                figures={figures.filter(({label}) =>
+                  selectedLabels.includes(label),
+                )}
                 records={options.hasRecords ? records : []}
               />
             </ThemeContext>
@@ -71,18 +92,39 @@ export function CardEditor({ride, route, options, onChange, cardRef, privacyCard
         </View>
       </PreviewFrame>
       <Card>
-        <SegmentedControl label="Format" options={FORMATS} value={options.format} onChange={format => onChange({format})} />
-        <SegmentedControl label="Appearance" options={APPEARANCES} value={options.appearance} onChange={appearance => onChange({appearance})} />
+        <SegmentedControl
+          label="Format"
+          options={FORMATS}
+          value={options.format}
+          onChange={format => onChange({format})}
+        />
+        <SegmentedControl
+          label="Appearance"
+          options={APPEARANCES}
+          value={options.appearance}
+          onChange={appearance => onChange({appearance})}
+        />
       </Card>
       {privacyCard}
       <Card title="Figures" accessory={`Up to ${MAX_FIGURE_COUNT}`}>
         <View style={styles.chips}>
           {figures.map(({label}) => (
-            <Chip key={label} label={label} isSelected={selectedLabels.includes(label)} onPress={() => toggleFigure(label)} />
+            <Chip
+              key={label}
+              label={label}
+              isSelected={selectedLabels.includes(label)}
+              onPress={() => toggleFigure(label)}
+            />
           ))}
         </View>
         {records.length > 0 && (
-          <SwitchRow icon="trophy-outline" tone="warning" title="Show records" value={options.hasRecords} onChange={hasRecords => onChange({hasRecords})} />
+          <SwitchRow
+            icon="trophy-outline"
+            tone="warning"
+            title="Show records"
+            value={options.hasRecords}
+            onChange={hasRecords => onChange({hasRecords})}
+          />
         )}
       </Card>
     </>

@@ -9,12 +9,19 @@ import type {Figure} from './figures';
 const PROFILE_INSET = 3;
 const PROFILE_BASE_HEIGHT = 8;
 
-function ProfileChart({profile, width, height}: Size & {profile: Point[]}): ReactElement {
+function ProfileChart({
+  profile,
+  width,
+  height,
+}: Size & {profile: Point[]}): ReactElement {
   const {primary} = useTheme().colors;
   const gradientId = useId();
   const range = height - PROFILE_INSET - PROFILE_BASE_HEIGHT;
   const line = formatPath(
-    profile.map(({x, y}) => ({x: x * width, y: PROFILE_INSET + (1 - y) * range})),
+    profile.map(({x, y}) => ({
+      x: x * width,
+      y: PROFILE_INSET + (1 - y) * range,
+    })),
   );
   return (
     <Svg width={width} height={height} testID="profile">
@@ -25,7 +32,13 @@ function ProfileChart({profile, width, height}: Size & {profile: Point[]}): Reac
         </LinearGradient>
       </Defs>
       <Path d={`${line}V${height}H0Z`} fill={`url(#${gradientId})`} />
-      <Path d={line} fill="none" stroke={primary} strokeWidth={1.75} strokeLinejoin="round" />
+      <Path
+        d={line}
+        fill="none"
+        stroke={primary}
+        strokeWidth={1.75}
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 }
@@ -36,15 +49,23 @@ interface FigurePanelProps {
   profileSize: Size;
 }
 
-export function FigurePanel({figures, profile, profileSize}: FigurePanelProps): ReactElement {
+export function FigurePanel({
+  figures,
+  profile,
+  profileSize,
+}: FigurePanelProps): ReactElement {
   const styles = useStyles();
   const columnCount = figures.length === 4 ? 2 : Math.min(figures.length, 3);
   return (
     <View style={styles.panel}>
-      {profile.length > 1 && <ProfileChart profile={profile} {...profileSize} />}
+      {profile.length > 1 && (
+        <ProfileChart profile={profile} {...profileSize} />
+      )}
       <View style={styles.figures}>
         {figures.map(({label, value, unit}) => (
-          <View key={label} style={{width: `${Math.floor(100 / columnCount)}%`}}>
+          <View
+            key={label}
+            style={{width: `${Math.floor(100 / columnCount)}%`}}>
             <CardText variant="figure" align="center" style={styles.value}>
               {value}
               {unit !== '' && (
@@ -53,7 +74,11 @@ export function FigurePanel({figures, profile, profileSize}: FigurePanelProps): 
                 </CardText>
               )}
             </CardText>
-            <CardText variant="caption" color="textMuted" align="center" style={styles.label}>
+            <CardText
+              variant="caption"
+              color="textMuted"
+              align="center"
+              style={styles.label}>
               {label}
             </CardText>
           </View>

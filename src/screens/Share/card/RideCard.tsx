@@ -8,7 +8,13 @@ import {useUnits} from '../../../hooks/useUnits';
 import type {LatLon} from '../../../platform/map';
 import type {Ride} from '../../../services/rides.api';
 import type {PersonalRecord} from '../../../services/training.api';
-import {createStyles, dataColors, radii, spacing, useTheme} from '../../../theme';
+import {
+  createStyles,
+  dataColors,
+  radii,
+  spacing,
+  useTheme,
+} from '../../../theme';
 import {formatNumber} from '../../../utils/format';
 import {formatRecordValue, RECORD_DESCRIPTIONS} from '../../History/recordText';
 import {Backdrop} from '../Backdrop';
@@ -64,26 +70,43 @@ function Brand(): ReactElement {
   );
 }
 
-function RecordBadge({record: {kind, value}}: {record: PersonalRecord}): ReactElement {
+function RecordBadge({
+  record: {kind, value},
+}: {
+  record: PersonalRecord;
+}): ReactElement {
   const styles = useStyles();
   const units = useUnits();
   const {title, dimension} = RECORD_DESCRIPTIONS[kind];
   return (
     <Row gap="xs" style={styles.badge}>
       <Icon name="trophy" size={12} color="warning" />
-      <CardText variant="captionStrong" color="warning" style={styles.badgeText}>
-        {dimension ? title : `${title} ${formatRecordValue(kind, value, units)}`}
+      <CardText
+        variant="captionStrong"
+        color="warning"
+        style={styles.badgeText}>
+        {dimension
+          ? title
+          : `${title} ${formatRecordValue(kind, value, units)}`}
       </CardText>
     </Row>
   );
 }
 
 /** Takes its appearance from the nearest `ThemeContext`. A ride without a route shows a ring. */
-export function RideCard({ride, format: cardFormat, lines, profile, figures, records}: RideCardProps): ReactElement {
+export function RideCard({
+  ride,
+  format: cardFormat,
+  lines,
+  profile,
+  figures,
+  records,
+}: RideCardProps): ReactElement {
   const styles = useStyles();
   const layout = CARD_LAYOUTS[cardFormat];
   const {size, paddingVertical} = layout;
-  const isCrowded = cardFormat === 'square' && (figures.length > 3 || records.length > 0);
+  const isCrowded =
+    cardFormat === 'square' && (figures.length > 3 || records.length > 0);
   return (
     <View style={[styles.card, size, {paddingVertical}]}>
       <Backdrop {...size} />
@@ -94,7 +117,9 @@ export function RideCard({ride, format: cardFormat, lines, profile, figures, rec
           </CardText>
           <Brand />
         </Row>
-        <CardText variant={layout.titleVariant} numberOfLines={layout.titleLineCount}>
+        <CardText
+          variant={layout.titleVariant}
+          numberOfLines={layout.titleLineCount}>
           {ride.title}
         </CardText>
       </View>
@@ -122,7 +147,10 @@ export function RideCard({ride, format: cardFormat, lines, profile, figures, rec
       <FigurePanel
         figures={figures}
         profile={profile}
-        profileSize={{width: size.width - 2 * MARGIN, height: layout.profileHeight}}
+        profileSize={{
+          width: size.width - 2 * MARGIN,
+          height: layout.profileHeight,
+        }}
       />
     </View>
   );

@@ -14,7 +14,11 @@ interface ShareCardButtonProps {
   cardRef: RefObject<View | null>;
 }
 
-export function ShareCardButton({ride, format, cardRef}: ShareCardButtonProps): ReactElement {
+export function ShareCardButton({
+  ride,
+  format,
+  cardRef,
+}: ShareCardButtonProps): ReactElement {
   const shareCard = useShareCard(ride);
 
   function captureAndShare(): void {
@@ -22,7 +26,10 @@ export function ShareCardButton({ride, format, cardRef}: ShareCardButtonProps): 
     if (cardRef.current) {
       shareCard.mutate({
         view: cardRef.current,
-        sizePx: {width: width * PIXELS_PER_POINT, height: height * PIXELS_PER_POINT},
+        sizePx: {
+          width: width * PIXELS_PER_POINT,
+          height: height * PIXELS_PER_POINT,
+        },
       });
     }
   }
@@ -30,9 +37,17 @@ export function ShareCardButton({ride, format, cardRef}: ShareCardButtonProps): 
   return (
     <>
       {shareCard.isError && (
-        <Banner tone="error" message="The card couldn’t be saved. Check that your phone has free space, and try again." />
+        <Banner
+          tone="error"
+          message="The card couldn’t be saved. Check that your phone has free space, and try again."
+        />
       )}
-      <Button icon="share-variant" label="Share card" isLoading={shareCard.isPending} onPress={captureAndShare} />
+      <Button
+        icon="share-variant"
+        label="Share card"
+        isLoading={shareCard.isPending}
+        onPress={captureAndShare}
+      />
     </>
   );
 }

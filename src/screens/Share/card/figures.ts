@@ -16,12 +16,24 @@ export interface Figure extends Quantity {
 
 /** The figures that the ride has, most telling first. Zero counts as missing. */
 export function listFigures(ride: Ride, units: UnitSystem): Figure[] {
-  const powerLabel = ride.powerSource === 'estimated' ? 'Est. power' : 'Avg power';
-  const withUnit = (unit: string) => (value: number) => ({value: formatNumber(value), unit});
+  const powerLabel =
+    ride.powerSource === 'estimated' ? 'Est. power' : 'Avg power';
+  const withUnit = (unit: string) => (value: number) => ({
+    value: formatNumber(value),
+    unit,
+  });
   const candidates: [string, number | null, (value: number) => Quantity][] = [
-    ['Distance', ride.distanceM, value => getQuantity(value, 'distance', units)],
+    [
+      'Distance',
+      ride.distanceM,
+      value => getQuantity(value, 'distance', units),
+    ],
     ['Time', ride.durationS, value => ({value: formatTimer(value), unit: ''})],
-    ['Climbed', ride.elevGainM, value => getQuantity(value, 'elevation', units)],
+    [
+      'Climbed',
+      ride.elevGainM,
+      value => getQuantity(value, 'elevation', units),
+    ],
     ['Avg speed', ride.avgSpeedMs, value => getQuantity(value, 'speed', units)],
     [powerLabel, ride.avgPowerW, withUnit('W')],
     ['Stress', ride.tss, withUnit('TSS')],

@@ -37,13 +37,16 @@ export function createElevationProfile(
   samples: Sample[],
   isVisible: PositionFilter,
 ): Point[] {
-  const positions = samples.flatMap(({lat, lon, altM}): (LatLon & {altM: number})[] =>
-    lat === null || lon === null || altM === null ? [] : [{lat, lon, altM}],
+  const positions = samples.flatMap(
+    ({lat, lon, altM}): (LatLon & {altM: number})[] =>
+      lat === null || lon === null || altM === null ? [] : [{lat, lon, altM}],
   );
   let runStartM = 0;
   const points = reducePoints(
     splitVisibleRuns(positions, isVisible).flatMap(run => {
-      const distancesM = calculateCumulativeDistancesM(run).map(distanceM => runStartM + distanceM);
+      const distancesM = calculateCumulativeDistancesM(run).map(
+        distanceM => runStartM + distanceM,
+      );
       runStartM = distancesM.at(-1) ?? runStartM;
       return run.map(({altM}, index) => ({x: distancesM[index] ?? 0, y: altM}));
     }),

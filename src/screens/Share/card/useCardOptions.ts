@@ -10,7 +10,10 @@ export interface CardOptions {
   hasRecords: boolean;
 }
 
-export function useCardOptions(): [CardOptions, (changes: Partial<CardOptions>) => void] {
+export function useCardOptions(): [
+  CardOptions,
+  (changes: Partial<CardOptions>) => void,
+] {
   const {isDark} = useTheme();
   const [options, setOptions] = useState<CardOptions>({
     format: 'square',
@@ -18,5 +21,8 @@ export function useCardOptions(): [CardOptions, (changes: Partial<CardOptions>) 
     figureLabels: null,
     hasRecords: true,
   });
-  return [options, changes => setOptions(current => ({...current, ...changes}))];
+  return [
+    options,
+    changes => setOptions(current => ({...current, ...changes})),
+  ];
 }

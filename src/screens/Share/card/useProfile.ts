@@ -4,7 +4,11 @@ import {readFinalPoints} from '../../../recording/pointLog';
 import {type Ride, useRideStreams} from '../../../services/rides.api';
 import type {Point} from '../routePath';
 import {isOutdoorRide, type VisibleRoute} from '../useVisibleRoute';
-import {createElevationProfile, createPowerProfile, type Sample} from './profile';
+import {
+  createElevationProfile,
+  createPowerProfile,
+  type Sample,
+} from './profile';
 
 /** The recorded points, which stay on the phone until the ride has synced. */
 function useLocalSamples(rideId: string): Sample[] {

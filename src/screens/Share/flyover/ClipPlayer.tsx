@@ -6,7 +6,13 @@ import {useAppServices} from '../../../core/AppServicesContext';
 import {spacing} from '../../../theme';
 import {PreviewFrame, STORY_SIZE, usePreviewSize} from '../PreviewFrame';
 
-export function ClipPlayer({uri, onError}: {uri: string; onError: () => void}): ReactElement {
+export function ClipPlayer({
+  uri,
+  onError,
+}: {
+  uri: string;
+  onError: () => void;
+}): ReactElement {
   const {VideoView} = useAppServices().platform;
   const size = usePreviewSize(STORY_SIZE);
   const [isPaused, setIsPaused] = useState(useReducedMotion());

@@ -1,10 +1,22 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {Banner, Button, EmptyState, ErrorState, ProgressBar, QueryView} from '../../../components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ErrorState,
+  ProgressBar,
+  QueryView,
+} from '../../../components';
 import {useUnits} from '../../../hooks/useUnits';
 import type {LatLon} from '../../../platform/map';
 import {getErrorText} from '../../../services/apiError';
 import type {Ride, SyncState} from '../../../services/rides.api';
-import {useClip, useFlyover, useRequestFlyover, useShareClip} from '../../../services/sharing.api';
+import {
+  useClip,
+  useFlyover,
+  useRequestFlyover,
+  useShareClip,
+} from '../../../services/sharing.api';
 import {dataColors} from '../../../theme';
 import {ClipPlayer} from './ClipPlayer';
 import {Poster} from './Poster';
@@ -17,7 +29,12 @@ interface FlyoverPageProps {
   renderPage: (content: ReactNode, footer?: ReactNode) => ReactElement;
 }
 
-function ClipPage({ride, lines, mediaId, renderPage}: FlyoverPageProps & {mediaId: string}): ReactElement {
+function ClipPage({
+  ride,
+  lines,
+  mediaId,
+  renderPage,
+}: FlyoverPageProps & {mediaId: string}): ReactElement {
   const {clip, error, reload} = useClip(mediaId);
   const shareClip = useShareClip(ride);
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
@@ -25,7 +42,9 @@ function ClipPage({ride, lines, mediaId, renderPage}: FlyoverPageProps & {mediaI
   if (error || hasPlaybackFailed) {
     return renderPage(
       <ErrorState
-        title={error ? 'Couldn’t download the flyover' : 'Couldn’t play the flyover'}
+        title={
+          error ? 'Couldn’t download the flyover' : 'Couldn’t play the flyover'
+        }
         error={error}
         onRetry={() => reload().finally(() => setHasPlaybackFailed(false))}
       />,
@@ -35,10 +54,19 @@ function ClipPage({ride, lines, mediaId, renderPage}: FlyoverPageProps & {mediaI
     clip ? (
       <ClipPlayer uri={clip.uri} onError={() => setHasPlaybackFailed(true)} />
     ) : (
-      <Poster lines={lines} title="Downloading" message="Your flyover is ready." />
+      <Poster
+        lines={lines}
+        title="Downloading"
+        message="Your flyover is ready."
+      />
     ),
     <>
-      {shareClip.isError && <Banner tone="error" message="The flyover couldn’t be shared. Please try again." />}
+      {shareClip.isError && (
+        <Banner
+          tone="error"
+          message="The flyover couldn’t be shared. Please try again."
+        />
+      )}
       <Button
         icon="share-variant"
         label="Share flyover"
@@ -63,7 +91,9 @@ export function FlyoverPage(props: FlyoverPageProps): ReactElement {
       : null;
 
   if (flyover?.mediaId) {
-    return <ClipPage key={flyover.mediaId} {...props} mediaId={flyover.mediaId} />;
+    return (
+      <ClipPage key={flyover.mediaId} {...props} mediaId={flyover.mediaId} />
+    );
   }
   if (ride.analysisState !== 'complete') {
     return renderPage(
@@ -81,11 +111,24 @@ export function FlyoverPage(props: FlyoverPageProps): ReactElement {
     return renderPage(
       <Poster
         lines={lines}
-        title={flyover.progress > 0 ? `Filming · ${Math.round(flyover.progress * 100)}%` : 'Getting ready'}
+        title={
+          flyover.progress > 0
+            ? `Filming · ${Math.round(flyover.progress * 100)}%`
+            : 'Getting ready'
+        }
         message="You can leave and come back.">
-        <ProgressBar label="Flyover progress" fraction={flyover.progress} color={dataColors.orange} />
+        <ProgressBar
+          label="Flyover progress"
+          fraction={flyover.progress}
+          color={dataColors.orange}
+        />
       </Poster>,
-      <Button icon="share-variant" label="Share flyover" isDisabled onPress={() => undefined} />,
+      <Button
+        icon="share-variant"
+        label="Share flyover"
+        isDisabled
+        onPress={() => undefined}
+      />,
     );
   }
   const hasFailed = flyover?.state === 'failed';
@@ -93,10 +136,16 @@ export function FlyoverPage(props: FlyoverPageProps): ReactElement {
     <Poster
       lines={lines}
       title={hasFailed ? 'The flyover didn’t finish' : 'Fly your ride in 3D'}
-      message={hasFailed ? 'Something went wrong on our side.' : 'A 15-second video to post.'}
+      message={
+        hasFailed
+          ? 'Something went wrong on our side.'
+          : 'A 15-second video to post.'
+      }
     />,
     <>
-      {request.error && <Banner tone="error" message={getErrorText(request.error)} />}
+      {request.error && (
+        <Banner tone="error" message={getErrorText(request.error)} />
+      )}
       <Button
         icon={hasFailed ? 'refresh' : 'movie-open-outline'}
         label={hasFailed ? 'Retry' : 'Create flyover'}

@@ -16,7 +16,12 @@ interface PosterProps {
 }
 
 /** Stands in for the clip until it can play. */
-export function Poster({lines, title, message, children}: PosterProps): ReactElement {
+export function Poster({
+  lines,
+  title,
+  message,
+  children,
+}: PosterProps): ReactElement {
   const size = usePreviewSize(STORY_SIZE);
   return (
     <PreviewFrame size={size}>
@@ -26,8 +31,12 @@ export function Poster({lines, title, message, children}: PosterProps): ReactEle
           <RouteDrawing lines={lines} />
           {children}
           <View aria-live="polite">
-            <Text variant="heading" align="center">{title}</Text>
-            <Text variant="caption" color="textMuted" align="center">{message}</Text>
+            <Text variant="heading" align="center">
+              {title}
+            </Text>
+            <Text variant="caption" color="textMuted" align="center">
+              {message}
+            </Text>
           </View>
         </View>
       </ThemeContext>
