@@ -55,7 +55,8 @@ class Camera:
         intrinsics = np.array(
             [(FOCAL_LENGTH_PX, 0, CENTER_PX[0]), (0, FOCAL_LENGTH_PX, CENTER_PX[1]), (0, 0, 1)]
         )
-        return intrinsics @ np.column_stack((rotation, -rotation @ position))
+        matrix: FloatArray = intrinsics @ np.column_stack((rotation, -rotation @ position))
+        return matrix
 
     def project(self, points: FloatArray) -> tuple[FloatArray, FloatArray]:
         """Return the pixels of `points`, and their depths as multiples of the target's."""

@@ -26,7 +26,9 @@ def draw_contours(image: Image, lines: list[FloatArray]) -> None:
         is_inside = (distances_px < distance_px).astype(np.uint8)
         contours, _ = cv2.findContours(is_inside, cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE)
         rings = [
-            _smooth_ring(np.reshape(contour, (-1, 2)) * (len(image) / TRACING_GRID_SIZE_PX))
+            _smooth_ring(
+                np.array(contour, float).reshape(-1, 2) * (len(image) / TRACING_GRID_SIZE_PX)
+            )
             for contour in contours
         ]
         proximity = 1 - index / len(DISTANCES_PX)

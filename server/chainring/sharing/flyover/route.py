@@ -49,7 +49,8 @@ class Projection:
     def project(self, lat: FloatArray, lon: FloatArray) -> FloatArray:
         x = np.radians(wrap_longitude(lon - self.lon))
         y = np.arcsinh(np.tan(np.radians(lat))) - self.mercator_y
-        return np.column_stack((x, y)) * self.world_size_m / math.tau
+        positions_m: FloatArray = np.column_stack((x, y)) * self.world_size_m / math.tau
+        return positions_m
 
     def unproject(self, east_m: float, north_m: float) -> tuple[float, float]:
         y = self.mercator_y + north_m * math.tau / self.world_size_m
