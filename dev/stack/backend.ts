@@ -24,6 +24,8 @@ export interface BackendOptions {
   apiHost?: string;
   apiArgs?: string[];
   workerArgs?: string[];
+  /** Starts faster, but food search and barcodes find nothing. */
+  skipsFoodTables?: boolean;
 }
 
 export interface BackendUrls {
@@ -152,7 +154,10 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   try {
     await Promise.race([
-      Promise.all([waitUntilHealthy(urls.apiUrl), fillFoodTables(runFlask)]),
+      Promise.all([
+        waitUntilHealthy(urls.apiUrl),
+        options.skipsFoodTables || fillFoodTables(runFlask),
+      ]),
       api.failure,
       worker.failure,
     ]);

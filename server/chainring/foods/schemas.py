@@ -85,7 +85,7 @@ class FoodSearchSchema(Schema):
 class UserFoodSchema(Schema):
     name = Text(required=True, max_length=MAX_NAME_LENGTH)
     brand = Text(load_default=None, min_length=0, max_length=MAX_NAME_LENGTH)
-    barcode = Barcode(load_default=None)
+    barcode = Barcode(load_default=None, metadata={"maxLength": 14})
     per_100g = fields.Nested(MacrosPer100gSchema, required=True)
     portions = BoundedList(
         fields.Nested(PortionSchema), max_length=MAX_PORTION_COUNT, load_default=list

@@ -119,7 +119,9 @@ class RouteUploadSchema(RouteRenameSchema):
         # A draft is sent back whole, with its derived fields.
         unknown = EXCLUDE
 
-    polyline = fields.String(required=True, validate=_validate_polyline)
+    polyline = fields.String(
+        required=True, validate=_validate_polyline, metadata={"maxLength": MAX_POLYLINE_LENGTH}
+    )
     turns = BoundedList(fields.Nested(TurnSchema), max_length=MAX_TURN_COUNT, required=True)
     preference = Choice(Preference, load_default="road")
     waypoints = BoundedList(
