@@ -16,6 +16,7 @@ DEFAULT_DATA_DIRECTORY = Path(__file__).parent.parent / "instance"
 DEFAULT_RATE_LIMITS = {
     "RATE_LIMIT_USER": "1200 per minute",
     "RATE_LIMIT_MEAL_PHOTO": "20 per minute;300 per day",
+    "RATE_LIMIT_FLYOVER": "30 per hour;100 per day",
     "RATE_LIMIT_SIGN_IN_IP": "100 per hour",
     "RATE_LIMIT_CODE_EMAIL": "5 per 15 minutes;20 per day",
 }
@@ -74,6 +75,7 @@ def _load_redis_config(redis_url: str, key_prefix: str) -> dict[str, Any]:
             "task_ignore_result": True,
             "task_acks_late": True,
             "task_publish_retry": False,
+            "task_routes": {"chainring.sharing.tasks.render_flyover": {"queue": "rendering"}},
             "worker_prefetch_multiplier": 1,
         },
     }

@@ -29,6 +29,7 @@ DOMAINS = (
     "training",
     "imports",
     "routing",
+    "sharing",
     "lights",
     "exports",
 )
