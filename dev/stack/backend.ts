@@ -89,6 +89,8 @@ export function startApi(options: BackendOptions): RunningProcess {
     '--worker-class=gthread',
     `--threads=${API_THREAD_COUNT}`,
     `--bind=${options.apiHost ?? '127.0.0.1'}:${options.ports.api}`,
+    // Longer than Node's idle timeout, so that a client never reuses a socket as it closes.
+    '--keep-alive=75',
     '--graceful-timeout=1',
     '--log-level=warning',
     '--no-control-socket',
