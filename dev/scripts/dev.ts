@@ -89,6 +89,7 @@ Chainring is running. Ctrl-C stops it.
   return Promise.race([
     backend.api.failure,
     backend.worker.failure,
+    backend.renderer.failure,
     metro.failure,
   ]);
 }

@@ -36,6 +36,7 @@ export interface BackendUrls {
 export interface Backend extends BackendUrls {
   api: RunningProcess;
   worker: RunningProcess;
+  renderer: RunningProcess;
   stop(signal?: 'SIGTERM' | 'SIGKILL'): Promise<void>;
 }
 
@@ -100,7 +101,11 @@ export function startApi(options: BackendOptions): RunningProcess {
   return startModule('api', args, options);
 }
 
-export function startWorker(options: BackendOptions): RunningProcess {
+export function startWorker(
+  name: string,
+  extraArgs: string[],
+  options: BackendOptions,
+): RunningProcess {
   const args = [
     'celery',
     '--app=chainring.worker',
@@ -111,9 +116,9 @@ export function startWorker(options: BackendOptions): RunningProcess {
     '--without-gossip',
     '--without-heartbeat',
     '--without-mingle',
-    ...(options.workerArgs ?? []),
+    ...extraArgs,
   ];
-  return startModule('worker', args, options);
+  return startModule(name, args, options);
 }
 
 function waitUntilHealthy(apiUrl: string): Promise<boolean> {
@@ -136,7 +141,7 @@ export function removeDatastores(options: BackendOptions): Promise<void> {
   return runPython([DATASTORES_SCRIPT, 'remove'], createServerEnv(options));
 }
 
-/** Migrates and fills the database, and runs the mailbox, the API and the Celery worker. */
+/** Migrates and fills the database, and runs the mailbox, the API and the Celery workers. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const {smtp, mailbox: http} = options.ports;
   const urls = getBackendUrls(options);
@@ -148,10 +153,16 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   await runFlask(['db', 'upgrade']);
   const mailbox = await startMailbox({smtp, http});
   const api = startApi(options);
-  const worker = startWorker(options);
+  const worker = startWorker('worker', options.workerArgs ?? [], options);
+  const renderer = startWorker('renderer', ['--queues=rendering'], options);
 
   async function stop(signal?: 'SIGTERM' | 'SIGKILL'): Promise<void> {
-    await Promise.all([api.stop(signal), worker.stop(signal), mailbox.stop()]);
+    await Promise.all([
+      api.stop(signal),
+      worker.stop(signal),
+      renderer.stop(signal),
+      mailbox.stop(),
+    ]);
   }
 
   try {
@@ -162,10 +173,11 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       ]),
       api.failure,
       worker.failure,
+      renderer.failure,
     ]);
   } catch (error) {
     await stop();
     throw error;
   }
-  return {...urls, api, worker, stop};
+  return {...urls, api, worker, renderer, stop};
 }

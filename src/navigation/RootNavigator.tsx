@@ -27,6 +27,7 @@ import {RideModeScreen} from '../screens/RideMode/RideModeScreen';
 import {RideSummaryScreen} from '../screens/RideSummary/RideSummaryScreen';
 import {RoutesStack} from '../screens/Routes/RoutesStack';
 import {SettingsStack} from '../screens/Settings/SettingsStack';
+import {ShareScreen} from '../screens/Share/ShareScreen';
 import {SignInScreen} from '../screens/SignIn/SignInScreen';
 import {useUser} from '../services/users.api';
 import {useTheme} from '../theme';
@@ -45,6 +46,7 @@ const RIDER_SCREENS = (
     <Stack.Screen name="RideSummary" component={RideSummaryScreen} />
     <Stack.Screen name="RideAnalysis" component={RideAnalysisScreen} />
     <Stack.Screen name="RideTrim" component={RideTrimScreen} />
+    <Stack.Screen name="Share" component={ShareScreen} />
     <Stack.Screen name="PlannedSession" component={SessionScreen} />
     <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
     <Stack.Screen name="WorkoutLibrary" component={LibraryScreen} />

@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {ActiveRideBar} from '../screens/Recorder/ActiveRideBar';
 import {InterruptedRidePrompt} from '../screens/Recorder/InterruptedRidePrompt';
+import {useHiddenZone} from '../services/sharing.api';
 import {FuelStack} from './FuelStack';
 import {PlanStack} from './PlanStack';
 import {RidesStack} from './RidesStack';
@@ -12,6 +13,8 @@ import type {TabParams} from './types';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
+  // Cached now, so that a ride card can hide the rider’s home offline.
+  useHiddenZone();
   return (
     <>
       <Tab.Navigator

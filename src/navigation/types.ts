@@ -39,6 +39,7 @@ export type RootStackParams = {
   RideSummary: {rideId: string};
   RideAnalysis: {rideId: string};
   RideTrim: {rideId: string};
+  Share: {rideId: string};
   PlannedSession: {sessionId: string; date: string};
   /** A new session has an empty title. */
   SessionEditor: {session: PlannedSession};

@@ -42,6 +42,7 @@ const TEXT_BY_CODE: Record<string, string> = {
   invalid_code: 'That code is wrong or has expired. Check the latest email.',
   mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
   network_error: 'Can’t reach Chainring. Check your connection and try again.',
+  route_too_short: 'Too little of this ride is visible for a flyover.',
   timeout: 'Chainring took too long to answer. Please try again.',
 };
 
