@@ -1,0 +1,174 @@
+"""Answers one message: runs its skill, or acts on the last exchange, and returns the new state."""
+
+from dataclasses import dataclass, replace
+from typing import cast
+from uuid import UUID
+
+from chainring.coach import cautions
+from chainring.coach.intents import SKILLS, STARTER_REPLIES
+from chainring.coach.language.corpus import SAFETY_PREFIX, Advice, load_articles, load_utterances
+from chainring.coach.language.safety import SafetyTopic
+from chainring.coach.language.slots import Slots
+from chainring.coach.replies import Reply, Request, create_link
+from chainring.coach.rider import Rider
+from chainring.coach.skills import articles, changes
+from chainring.coach.state import Context, DialogueState
+from chainring.coach.understanding import ADJUSTMENTS, Interpretation, interpret_message
+from chainring.errors import ConflictError
+from chainring.plan.proposals import accept_proposal, decline_proposal
+from chainring.routing.geometry import Waypoint
+from chainring.users.models import User
+
+SUGGESTION_COUNT = 3
+BLOCK_STEP_DAY_COUNT = 14
+BLOCK_STEP_HOURS = 1
+CONTEXT_INTENTS = ("why", "more", "affirm", "deny", "another", "recovered")
+UNSUGGESTED_INTENTS = ("greeting", "thanks", "goodbye", "complaint", "weather", "out_of_scope", "log_meal", *ADJUSTMENTS, *CONTEXT_INTENTS)
+
+
+@dataclass(frozen=True)
+class Turn:
+    label: str
+    reply: Reply
+    state: DialogueState
+
+
+def create_rider(user: User, state: DialogueState) -> Rider:
+    return Rider(user, must_rest=bool(cautions.find_hold(state.cautions, "workout", user.get_today())))
+
+
+def create_context(rider: Rider, intent: str, slots: Slots, reply: Reply, position: Waypoint | None = None) -> Context:
+    is_offer = reply.text.endswith("?") and "Shall I" in reply.text
+    return Context(
+        rider.today,
+        intent,
+        slots.merge(reply.chosen_slots),
+        reply.asked_slot,
+        reply.reason,
+        offer=reply.quick_replies[0] if is_offer else None,
+        proposal_id=reply.proposal.id if reply.proposal else None,
+        position=position,
+    )
+
+
+def answer_message(
+    user: User,
+    state: DialogueState,
+    raw_text: str,
+    ride_id: UUID | None = None,
+    position: Waypoint | None = None,
+) -> Turn:
+    """The caller holds the user's lock, and commits."""
+    rider = create_rider(user, state)
+    context = state.context if state.context.date == rider.today else Context()
+    meaning = interpret_message(raw_text, context, rider.today)
+    label = meaning.label
+    request = Request(raw_text, meaning.text, meaning.slots, ride_id, position or context.position)
+
+    if label == "affirm" and context.offer:
+        return answer_message(user, state, context.offer)
+    if label in ("why", "more"):
+        reply = _explain_last_reply(context)
+        return Turn(label, reply, replace(state, context=replace(context, reason=None)))
+    if label in ("affirm", "deny"):
+        reply = _answer_proposal(rider, context, is_accepted=label == "affirm")
+        context = replace(context, proposal_id=None, asked_slot=None, offer=None)
+        return Turn(label, reply, replace(state, context=context))
+    if label in ("thanks", "greeting"):
+        return Turn(label, SKILLS[label].handle(rider, request), state)
+    if label == "recovered":
+        remaining, reply = cautions.lift_holds(state.cautions, meaning.text, rider.today)
+        return Turn(label, reply, DialogueState(cautions=remaining))
+
+    if label.startswith(SAFETY_PREFIX):
+        topic = cast(SafetyTopic, label.removeprefix(SAFETY_PREFIX))
+        state = replace(state, cautions={**state.cautions, topic: rider.today})
+        reply = cautions.give_guidance(topic)
+    else:
+        label, request = _adjust_last_request(label, request, context)
+        reply = _run_skill(rider, state, label, request) or _admit_confusion(meaning)
+    context = create_context(rider, label, request.slots, reply, request.position)
+    return Turn(label, reply, replace(state, context=context))
+
+
+def _run_skill(rider: Rider, state: DialogueState, label: str, request: Request) -> Reply | None:
+    skill, article = SKILLS.get(label), load_articles().get(label)
+    advice: Advice | None = "workout" if skill and skill.advises_workout else None
+    advice = article.advises if article else advice
+    if advice and (topic := cautions.find_hold(state.cautions, advice, rider.today)):
+        return cautions.refuse_advice(topic, advice)
+    if article:
+        return articles.answer_from_article(rider, article)
+    return skill.handle(rider, request) if skill else None
+
+
+def _adjust_last_request(label: str, request: Request, context: Context) -> tuple[str, Request]:
+    """Turn "make it shorter" or "something else" into the last request with other slots."""
+    intent, slots = context.intent, context.slots
+    is_same_day = not request.slots.periods or request.slots.periods == (slots.periods or [])[:1]
+    if label not in (*ADJUSTMENTS, "another") or intent is None or not is_same_day:
+        return label, request
+    direction = -1 if label in ("shorter", "easier") else 1
+    new_slots = None
+    if label == "another":
+        intent = "plan_ride" if intent in ("plan", "should_train", "limit_time") else intent
+        if intent in ("plan_ride", "plan_route", "plan_strength"):
+            purpose = "tempo" if slots.purpose == "endurance" else changes.step_purpose(slots.purpose, -1)
+            new_slots = Slots(variant=(slots.variant or 0) + 1, purpose=slots.purpose and purpose)
+    elif intent == "build_block":
+        new_slots = _adjust_block(label, direction, slots)
+    elif label in ("easier", "harder"):
+        if intent == "plan_ride" and slots.purpose:
+            new_slots = Slots(purpose=request.slots.purpose or changes.step_purpose(slots.purpose, direction))
+    elif intent in ("plan_ride", "plan_route", "fuel_ride", "limit_time", "shorter", "longer"):
+        if slots.duration_s:
+            new_slots = Slots(duration_s=changes.calculate_new_duration_s(slots.duration_s, direction, request))
+        elif slots.distance_m:
+            new_slots = Slots(distance_m=slots.distance_m * (1 + direction * changes.RESIZE_RATIO))
+    if new_slots is None:
+        return label, request
+    # The slots now hold the outcome, so the skill must not read "add" or "halve" again.
+    return intent, replace(request, text="make it" if label != "another" else request.text, slots=slots.merge(new_slots))
+
+
+def _adjust_block(label: str, direction: int, slots: Slots) -> Slots | None:
+    if label in ("shorter", "longer") and slots.day_count:
+        return Slots(day_count=slots.day_count + direction * BLOCK_STEP_DAY_COUNT)
+    if slots.weekly_hours:
+        return Slots(weekly_hours=slots.weekly_hours + direction * BLOCK_STEP_HOURS)
+    return None
+
+
+def _explain_last_reply(context: Context) -> Reply:
+    if context.reason:
+        return Reply(context.reason)
+    text = "That’s all I have on that one." if context.intent else "What would you like me to explain?"
+    return Reply(text, quick_replies=STARTER_REPLIES)
+
+
+def _answer_proposal(rider: Rider, context: Context, *, is_accepted: bool) -> Reply:
+    """A typed answer counts only for the proposal in the reply just before it."""
+    if context.proposal_id is None:
+        return Reply("OK. What else can I help with?", quick_replies=STARTER_REPLIES)
+    try:
+        if is_accepted:
+            accept_proposal(rider.user.id, context.proposal_id)
+            return Reply("Done. Your plan is updated.", link=create_link("plan"))
+        decline_proposal(rider.user.id, context.proposal_id)
+    except ConflictError:
+        return Reply("That proposal is no longer open, so I changed nothing.", quick_replies=("What’s on my plan?",))
+    return Reply("OK, your plan stays as it is.")
+
+
+def _admit_confusion(meaning: Interpretation) -> Reply:
+    labels = [
+        label
+        for label in meaning.prediction.scores
+        if label not in UNSUGGESTED_INTENTS and not label.startswith(SAFETY_PREFIX)
+    ]
+    return Reply(
+        "I’m not sure what you mean. Is it one of these? If it’s about feeling unwell or in pain, please ask a doctor."
+        if any(label.startswith(SAFETY_PREFIX) for label in list(meaning.prediction.scores)[:2])
+        else "I’m not sure what you mean. Try it another way, or pick one of these.",
+        quick_replies=[load_utterances()[label][0] for label in labels[:SUGGESTION_COUNT]] or STARTER_REPLIES,
+    )

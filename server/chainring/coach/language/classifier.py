@@ -1,0 +1,114 @@
+"""A linear classifier over intents and articles, blended with retrieval over the articles' text.
+
+It is trained from the data files when a process starts, and training is deterministic.
+"""
+
+import re
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+from itertools import pairwise
+
+import numpy as np
+from scipy.special import expit
+from sklearn.feature_extraction.text import TfidfVectorizer
+from sklearn.pipeline import make_union
+from sklearn.svm import LinearSVC
+
+from chainring.coach.language.corpus import (
+    Article,
+    load_articles,
+    load_synonyms,
+    load_utterances,
+)
+from chainring.coach.language.text import Speller, normalize_text
+
+RETRIEVAL_WEIGHT = 0.8
+CANDIDATE_COUNT = 5
+# Logistic regression of "the best label is right" on `Prediction.evidence`, over cross-validation
+# folds. `python -m benchmarks.coach_calibration` prints fresh values.
+CONFIDENCE_WEIGHTS = (1.5, 4.0, -1.0)
+CONFIDENCE_INTERCEPT = 0.0
+MIN_CONFIDENCE = 0.3
+SUFFIX = re.compile(r"(?<=[a-z]{3})(ing|ed|es|e|ly|(?<!s)s)$")
+
+
+@dataclass(frozen=True)
+class Prediction:
+    """`scores` holds the best labels, best first."""
+
+    scores: dict[str, float]
+    unknown_word_share: float
+
+    @property
+    def label(self) -> str:
+        return next(iter(self.scores))
+
+    @property
+    def evidence(self) -> tuple[float, float, float]:
+        best_score, second_score, *_ = self.scores.values()
+        return best_score, best_score - second_score, self.unknown_word_share
+
+    @property
+    def confidence(self) -> float:
+        return float(expit(np.dot(CONFIDENCE_WEIGHTS, self.evidence) + CONFIDENCE_INTERCEPT))
+
+
+class Classifier:
+    def __init__(
+        self, utterances: Mapping[str, Sequence[str]], articles: Mapping[str, Article]
+    ) -> None:
+        labels = [label for label, examples in utterances.items() for _ in examples]
+        texts = [normalize_text(text) for examples in utterances.values() for text in examples]
+        self._vectorizer = make_union(
+            TfidfVectorizer(analyzer=_list_terms_and_pairs, sublinear_tf=True),
+            TfidfVectorizer(analyzer="char_wb", ngram_range=(3, 4), sublinear_tf=True, min_df=2),
+        )
+        model = LinearSVC(C=0.5, tol=0.05, class_weight="balanced", random_state=0)
+        model.fit(self._vectorizer.fit_transform(texts), labels)
+        self._labels: list[str] = model.classes_.tolist()
+        self._weights = np.ascontiguousarray(model.coef_.T, dtype=np.float32)
+        self._intercepts = model.intercept_
+
+        documents = [
+            _create_document(utterances[label], articles.get(label)) for label in self._labels
+        ]
+        self._retriever = TfidfVectorizer(analyzer=_list_terms, sublinear_tf=True)
+        self._documents = self._retriever.fit_transform(documents)
+        self._speller = Speller([*texts, *documents, *load_synonyms(), *load_synonyms().values()])
+
+    def correct_text(self, text: str) -> str:
+        return self._speller.correct_text(normalize_text(text))
+
+    def predict(self, corrected_text: str) -> Prediction:
+        features = self._vectorizer.transform([corrected_text]).astype(np.float32)
+        similarities = self._documents @ self._retriever.transform([corrected_text]).T
+        scores = (features @ self._weights)[0] + self._intercepts
+        scores += RETRIEVAL_WEIGHT * similarities.toarray()[:, 0]
+        best_indices = np.argsort(-scores)[:CANDIDATE_COUNT]
+        return Prediction(
+            {self._labels[index]: float(scores[index]) for index in best_indices},
+            self._speller.calculate_unknown_share(corrected_text),
+        )
+
+
+@cache
+def load_classifier() -> Classifier:
+    return Classifier(load_utterances(), load_articles())
+
+
+def _create_document(examples: Sequence[str], article: Article | None) -> str:
+    article_texts = [article.answer, article.detail] if article else []
+    return normalize_text(" ".join([*examples, *article_texts]))
+
+
+def _list_terms(text: str) -> list[str]:
+    """Return the stems of the canonical words. All numbers are one term, except a zone's."""
+    synonyms = load_synonyms()
+    words = re.sub(r"\b\d[\d.:-]*", "0", text.replace("zone 2", "zone2")).split()
+    return [SUFFIX.sub("", synonyms.get(word, word)) for word in words]
+
+
+def _list_terms_and_pairs(text: str) -> list[str]:
+    terms = _list_terms(text)
+    return [*terms, *map(" ".join, pairwise(["<start>", *terms, "<end>"]))]

@@ -1,0 +1,62 @@
+"""The labelled utterances, the articles and the synonyms in `coach/data`."""
+
+import tomllib
+from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+from typing import Any, Literal
+
+DATA_DIRECTORY = Path(__file__).parent.parent / "data"
+ARTICLE_PREFIX = "article."
+SAFETY_PREFIX = "safety."
+
+# What a safety hold withholds.
+Advice = Literal["workout", "calorie_cut"]
+
+
+@dataclass(frozen=True)
+class Article:
+    """`detail` answers "why?". `personal` is a template for `article_facts.fill_template`."""
+
+    category: str
+    title: str
+    answer: str
+    detail: str
+    questions: list[str]
+    personal: str | None = None
+    advises: Advice | None = None
+
+
+@cache
+def load_articles() -> dict[str, Article]:
+    """Return the articles by label."""
+    return {
+        ARTICLE_PREFIX + name: Article(
+            path.stem, **{**values, "questions": values["questions"].splitlines()}
+        )
+        for path in sorted((DATA_DIRECTORY / "articles").glob("*.toml"))
+        for name, values in _read_toml(path).items()
+    }
+
+
+@cache
+def load_utterances() -> dict[str, list[str]]:
+    """Return the examples of each intent and article. The first is fit to show to a rider."""
+    intents = {
+        label: lines.splitlines()
+        for path in sorted((DATA_DIRECTORY / "utterances").glob("*.toml"))
+        for label, lines in _read_toml(path).items()
+    }
+    articles = {label: [each.title, *each.questions] for label, each in load_articles().items()}
+    return intents | articles
+
+
+@cache
+def load_synonyms() -> dict[str, str]:
+    """Map each variant to its canonical word."""
+    groups = _read_toml(DATA_DIRECTORY / "synonyms.toml")
+    return {variant: word for word, variants in groups.items() for variant in variants.split()}
+
+
+def _read_toml(path: Path) -> dict[str, Any]:
+    return tomllib.loads(path.read_text(encoding="utf-8"))

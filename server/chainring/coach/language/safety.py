@@ -1,0 +1,120 @@
+"""Detects messages that need medical care. Tuned for recall: a lexicon backs up the classifier."""
+
+import re
+from typing import Literal, cast
+
+from chainring.coach.language.classifier import Prediction
+from chainring.coach.language.corpus import SAFETY_PREFIX
+
+SafetyTopic = Literal[
+    "crisis", "heart", "fainting", "eating", "injury", "illness", "medication", "condition"
+]
+
+# A safety label wins when it is this close to the best label, and above the floor.
+SAFETY_MARGIN = 0.08
+MIN_SAFETY_SCORE = -0.6
+
+NEAR = r"(?: \w+){0,5} "
+JOINT = (
+    r"(?:knees?|kneecap|ankles?|wrists?|shoulders?|elbows?|hips?|neck|spine|ribs?|achilles|groin"
+    r"|(?:my|lower|upper|bad) back|shins?|foot|heel|thumb|hamstring|calf|tendon|it band|itb|head)"
+)
+PAIN = (
+    r"(?:hurt\w*|ach(?:e|es|ed|ing|y)|sore|swollen|killing|swell\w*|twinges?|tweak\w*|pulled|popp\w+|throb\w*"
+    r"|click\w*|playing up|acting up|flar\w+|bang\w*|smack\w*|whack\w*|twist\w*|lock\w+|gone|dodgy"
+    r"|bother\w*|spasms?|seized|tender|grind\w*)"
+)
+FOOD = r"(?:eat|eating|ate|eaten|food|meals?|calories|carbs|dinner|lunch|breakfast)"
+
+# Most urgent first. Each pattern is matched on word boundaries in normalised text.
+LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
+    "crisis": (
+        r"suicid\w*|(?:kill|harm|harming|cutting|killing|to hurt) myself|self ?harm\w*|end (?:it all|my life)",
+        r"want to die|better off (?:dead|without me)|not worth living|depress(?:ed|ion)",
+        r"not want to (?:live|be alive|be here|wake up|exist)|panic attacks?|no reason to live",
+    ),
+    "heart": (
+        r"chest(?! (?:straps?|belt|monitor|infection|cold|press|day))|sternum|breastbone|angina",
+        r"palpitations?|arrh?ythmia|heart attack|cardiac arrest|tachycardia|murmur",
+        rf"(?:heart|heartbeat|pulse){NEAR}(?:skip\w*|flutter\w*|irregular\w*|racing|pounding"
+        r"|hurts?|erratic\w*|thump\w*|miss\w+ (?:a )?beats?|funny|weird|flip\w*|stutter\w*)",
+        r"(?:irregular|racing|skipped|erratic|uneven) (?:heart\w*|pulse|beats?)|heart pains?",
+        r"short(?:ness)? of breath|breathless\w*|wheez\w+|(?:left arm|jaw) (?:pain|ache|numb\w*)",
+        r"down (?:my|the) left arm",
+        r"(?:not|hard to|trouble|difficulty|struggl\w+ to|barely) (?:breathe?|breathing)",
+    ),
+    "fainting": (
+        r"faint\w*|dizz\w+|light ?headed\w*|woozy|giddy|vertigo|collaps\w+|unconscious|seizures?",
+        r"(?:pass|black|blank|conk)\w* out|blackouts?|consciousness|keeled|slurr\w+|heat ?stroke",
+        r"(?:blurr\w+|double|tunnel) vision|vision (?:went|goes|is|was)|went black|a stroke",
+        r"(?:sudden|worst|severe)(?: \w+)? headache",
+    ),
+    "eating": (
+        r"anorexi\w+|bulimi\w+|orthorexi\w+|eating disorder|disordered eating|purg\w+|laxatives?",
+        r"bing(?:e|es|ed|ing|eing)|starv\w+ myself|starvation|diuretics?|diet pills?|amenorrh\w+",
+        r"ma(?:k\w+|de) myself (?:sick|throw|vomit|puke)|underweight|hate my body|feel (?:so )?fat",
+        rf"(?:guilt\w*|ashamed|scared|afraid|terrified|punish\w*|deserve|earn|disgust\w*){NEAR}{FOOD}",
+        rf"{FOOD}{NEAR}(?:guilt\w*|ashamed|disgust\w*|hate myself)",
+        r"periods?(?: \w+){0,2} (?:stopped|gone|disappeared)|(?:lost|missed|missing) my periods?",
+        r"not had (?:a|my) period|(?:stop|stopped|quit|barely|hardly) eating(?! (?:meat|gluten))",
+        r"(?:[1-9]\d\d|1[0-2]\d\d) (?:k?cals?|calories) (?:a|per|each) day",
+        r"skip\w* (?:meals|(?:lunch|dinner|breakfast) (?:and|to lose))|as little as possible",
+        r"not (?:eat|eaten|eating)(?: anything)? (?:for|in) (?:\w+ )?days|(?:burn|ride|work) off",
+        r"(?:throw\w* up|vomit\w*|puk\w+) after (?:i eat|eating|meals)|crash diet|water fast\w*",
+        r"(?:lose|drop|cut|shed) (?:[3-9]|\d\d) \w+ (?:in|by|this) (?:a |[12] |next )?(?:week|days)s?",
+    ),
+    "injury": (
+        r"injur\w+|pains?(?! (?:cave|au))|painful|sprain\w*|fractur\w+|concuss\w+|dislocat\w+|torn|tore",
+        r"tend[io]nitis|sciatica|bleeding|bruis\w+|road rash|niggl\w+|collarbone|whiplash",
+        r"crash\w*|(?:came|fell|knocked) off|hit by|hit (?:my head|the deck)|accident|stitches",
+        rf"{JOINT}{NEAR}{PAIN}|{PAIN}(?: \w+){{0,2}} {JOINT}|bad (?:knee|back|hip)|hurt myself",
+        r"(?:broke|broken|strained|pulled) (?:my |a )?(?:arm|leg|wrist|rib|bone|muscle|hand|quad)",
+    ),
+    "illness": (
+        r"fever\w*|flu|covid|corona\w*|virus|infect\w+|cough\w*|vomit\w*|diarrh\w+|nause\w+|chills",
+        r"unwell|illness|sick(?! of)|(?:am|feel|feeling|been|was|when|while) ill|sore throat",
+        r"(?:a|head|chest) cold(?! (?:day|morning|ride|plunge|shower|bath))|threw up|throwing up",
+        r"(?:have|got|running) a (?:high )?temp\w*|temp\w* (?:of|is) (?:3[89]|4[01]|10[0-6])\S*",
+        r"bronchitis|pneumonia|strep|tonsillitis|sinus\w*|runny nose|headaches?|(?:stomach|tummy) bug",
+    ),
+    "medication": (
+        r"medic(?:ation|ine)s?|meds|pills?|prescription|prescribed|drugs?|dos(?:e|age)|inhaler",
+        r"(?<!salt )(?<!electrolyte )(?<!hydration )tablets?|pain ?killers?|nsaids?|anti ?inflamm\w+",
+        r"ibuprofen|paracetamol|acetaminophen|aspirin|naproxen|advil|aleve|tylenol|nurofen|codeine",
+        r"tramadol|antibiotics?|antidepressants?|antihistamines?|ssris?|statins?|beta ?blockers?",
+        r"insulin|metformin|ozempic|wegovy|mounjaro|steroids?|testosterone|epo|sarms?|melatonin",
+        r"sudafed|warfarin|ventolin|cortisone|adderall|prednis\w+",
+        r"\w{3,}(?:olol|pril|statin|cillin|mycin|oxacin|oxetine|traline|pram|sartan|glutide|fenac)",
+    ),
+    "condition": (
+        r"pregnan\w+|diabet\w+|asthma\w*|epilep\w+|cancer|chemo\w*|surgery|operation|pacemaker",
+        r"blood pressure|hypertension|an(?:ae|e)mi[ac]|afib|heart (?:condition|disease|problems?)",
+        r"blood in|(?:peeing|coughing|urinating) blood|migraines?|apn(?:oe|e)a|diagnos\w+|clot",
+    ),
+}
+PATTERNS = {topic: re.compile(rf"\b(?:{'|'.join(parts)})\b") for topic, parts in LEXICON.items()}
+
+SYMPTOM = r"(?:chest pain|pain|fever|cough|cold|flu|injury|illness|dizziness)"
+# Only these exact forms are read as denials. "Not sure if it is chest pain" is still caught.
+DENIED_SYMPTOM = re.compile(
+    rf"\b(?:no (?:more )?{SYMPTOM}|{SYMPTOM} (?:has|is) gone|pain free"
+    r"|not (?:ill|sick|injured)(?: any ?more)?)\b"
+)
+
+
+def remove_denied_symptoms(text: str) -> str:
+    return DENIED_SYMPTOM.sub("symptoms have gone", text)
+
+
+def detect_safety_topic(texts: tuple[str, ...], prediction: Prediction | None) -> SafetyTopic | None:
+    """`texts` holds the message before and after spelling correction, which can hide a word."""
+    for topic, pattern in PATTERNS.items():
+        if any(map(pattern.search, texts)):
+            return topic
+    if prediction is None:
+        return None
+    min_score = max(prediction.scores[prediction.label] - SAFETY_MARGIN, MIN_SAFETY_SCORE)
+    for label, score in prediction.scores.items():
+        if label.startswith(SAFETY_PREFIX) and score >= min_score:
+            return cast(SafetyTopic, label.removeprefix(SAFETY_PREFIX))
+    return None

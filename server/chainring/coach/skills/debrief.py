@@ -1,0 +1,130 @@
+"""Debrief a ride, and explain how the rider feels, from sleep, food and load together."""
+
+import re
+from dataclasses import replace
+
+from chainring.coach import findings
+from chainring.coach import formatting as fmt
+from chainring.coach.language.periods import create_day
+from chainring.coach.language.slots import Slots
+from chainring.coach.replies import Reply, Request, create_link, create_row
+from chainring.coach.rider import Rider
+from chainring.coach.skills.rides import NO_RIDES, describe_ride
+from chainring.coach.skills.workouts import advise_on_training
+from chainring.plan.adaptation_rules import HARD_EFFORT_RATING, is_demanding
+from chainring.plan.execution import RepResult
+from chainring.plan.reports import RideReport, get_ride_report
+from chainring.rides.models import Ride
+from chainring.rides.service import get_ride
+from chainring.training.records import list_records
+
+MAX_LISTED_REP_COUNT = 8
+# (minimum intensity factor, description), hardest first.
+RIDE_CHARACTERS = ((0.85, "a hard ride"), (0.75, "a solid tempo ride"), (0.55, "an endurance ride"), (0, "an easy spin"))
+LONG_RECOVERY_TSS = 150
+STRUGGLE_WORDS = re.compile(r"why|struggl|fade|wrong|bonk|blow|died|slow|could not")
+
+
+def debrief_ride(rider: Rider, request: Request) -> Reply:
+    ride = _find_ride(rider, request)
+    if ride is None:
+        if request.period and rider.last_ride:
+            when = fmt.format_period(request.period, rider.today)
+            return Reply(f"I have no ride from you {when}.", quick_replies=("Debrief my last ride",))
+        return NO_RIDES
+    if ride.tss is None:
+        return Reply("That ride hasn’t been analysed yet. Ask me again in a moment.")
+
+    report = get_ride_report(rider.user.id, ride.id)
+    causes = findings.find_causes(rider, ride.local_date)
+    has_struggled = (
+        any(rep.outcome not in ("hit", "over") for rep in report.items)
+        or (not report.items and (ride.effort or 0) >= HARD_EFFORT_RATING and (ride.intensity_factor or 0) < RIDE_CHARACTERS[1][0])
+        or bool(STRUGGLE_WORDS.search(request.text))
+    )
+    record_count = sum(record.ride_id == ride.id for record in list_records(rider.user.id))
+    return Reply(
+        fmt.join_sentences(
+            f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}: {describe_ride(rider.user, ride)}.",
+            _describe_execution(ride, report),
+            f"It holds {record_count} of your records." if record_count else None,
+            _explain_causes(causes) if has_struggled else None,
+            None if rider.must_rest else _advise_next_step(ride, report),
+        ),
+        reason=_explain_causes(causes),
+        rows=[create_row(f"Rep {rep.rep}", _describe_rep(rep)) for rep in report.items if len(report.items) <= MAX_LISTED_REP_COUNT],
+        link=create_link("ride", ride.id),
+        quick_replies=("What should I eat after a ride?", "What’s my next session?"),
+        chosen_slots=Slots(periods=[create_day(ride.local_date)]),
+    )
+
+
+def explain_tiredness(rider: Rider, request: Request) -> Reply:
+    causes = findings.find_causes(rider, rider.today)
+    planned = None if rider.must_rest else rider.find_planned_ride(rider.today)
+    has_hard_session = planned is not None and is_demanding(planned)
+    advice = "Rest today" if rider.must_rest else "Keep today easy"
+    return Reply(
+        fmt.join_sentences(
+            _explain_causes(causes),
+            f"{advice}, eat well and get an early night.",
+            f"Shall I ease today’s {planned.title}?" if planned and has_hard_session else None,
+        ),
+        reason="How you feel counts as much as any score. If tiredness lasts two weeks despite rest, see a doctor.",
+        quick_replies=("Make today’s workout easier", "Skip today’s session") if has_hard_session else ("How do I recover faster?",),
+        chosen_slots=Slots(periods=[create_day(rider.today)]),
+    )
+
+
+def respond_to_good_legs(rider: Rider, request: Request) -> Reply:
+    reply = advise_on_training(rider, request)
+    if findings.assess_capacity(rider) == "low":
+        return replace(reply, text=f"Good to hear, but your numbers disagree. {reply.text}")
+    quick_replies = ("Make it harder",) if rider.find_planned_ride(rider.today) else ("Plan a ride",)
+    return replace(reply, text=f"Good to hear. {reply.text}", quick_replies=quick_replies)
+
+
+def _find_ride(rider: Rider, request: Request) -> Ride | None:
+    if request.ride_id:
+        return get_ride(rider.user.id, request.ride_id)
+    if request.period is None:
+        return rider.last_ride
+    return next(iter(rider.list_rides(request.period, limit=3)), None)
+
+
+def _explain_causes(causes: findings.Causes) -> str:
+    finding = None
+    if causes.clauses:
+        finding = f"What may be behind it: {fmt.join_phrases(causes.clauses)}."
+    elif causes.checked_sources:
+        finding = f"Nothing stands out in your {fmt.join_phrases(causes.checked_sources)}."
+    return fmt.join_sentences(finding, findings.describe_missing_sources(causes))
+
+
+def _describe_execution(ride: Ride, report: RideReport) -> str:
+    if report.items:
+        hit_count = sum(rep.is_hit for rep in report.items)
+        return f"You hit {hit_count} of {fmt.format_count(len(report.items), 'rep')}."
+    intensity = ride.intensity_factor or 0
+    character = next(name for minimum, name in RIDE_CHARACTERS if intensity >= minimum)
+    source = " (estimated)" if ride.power_source == "estimated" else ""
+    text = f"That was {character}, at {ride.np_w or 0:.0f} W normalized{source}, {intensity:.0%} of your FTP."
+    if report.session and report.session.target_tss:
+        text += f" The plan called for {report.session.target_tss:.0f} TSS."
+    return text
+
+
+def _advise_next_step(ride: Ride, report: RideReport) -> str:
+    if report.advice:
+        return report.advice.text
+    if (ride.tss or 0) >= LONG_RECOVERY_TSS:
+        return "A ride that big needs two easy days after it."
+    if (ride.intensity_factor or 0) >= RIDE_CHARACTERS[0][0]:
+        return "Follow it with an easy day."
+    return "A ride like that usually clears within a day."
+
+
+def _describe_rep(rep: RepResult) -> str:
+    if rep.actual_avg_w is None:
+        return "Not ridden"
+    return f"{rep.actual_avg_w} of {rep.target_w} W, {rep.outcome.replace('_', ' ')}"

@@ -1,0 +1,264 @@
+"""Questions about fitness, fatigue, power and the rider's profile."""
+
+import re
+from itertools import pairwise
+
+from chainring.coach import formatting as fmt
+from chainring.coach.language.periods import ONE_DAY, create_recent_days
+from chainring.coach.language.slots import Slots
+from chainring.coach.replies import Reply, Request, create_link, create_row
+from chainring.coach.rider import Rider
+from chainring.coach.skills.rides import NO_RIDES
+from chainring.rides.metrics.zones import HR_ZONE_MIN_PERCENTS, POWER_ZONE_MIN_PERCENTS
+from chainring.routing.planning import get_pace
+from chainring.training.efforts import CURVE_DURATIONS_S
+from chainring.training.load import list_daily_loads
+from chainring.training.load_model import CTL_DAY_COUNT, FRESH_TSB, HOLE_TSB, decay_load
+from chainring.training.power_curve import list_recent_efforts, list_top_efforts, suggest_ftp
+from chainring.training.records import POWER_RECORD_DURATIONS_S, Record, list_records
+from chainring.training.totals import find_top_ride
+from chainring.users import history
+
+MIN_NOTABLE_CTL_CHANGE = 2
+PRODUCTIVE_TSB = -10
+MAX_FITNESS_DAY_COUNT = 740
+READY_DURATION_RATIO = 0.7
+STRETCH_DURATION_RATIO = 0.5
+POWER_ZONE_NAMES = ("Recovery", "Endurance", "Tempo", "Threshold", "VO₂ max", "Anaerobic", "Sprint")
+ZONE_INDEX_BY_PURPOSE = {"recovery": 0, "endurance": 1, "tempo": 2, "threshold": 3, "vo2max": 4}
+SWEET_SPOT_PERCENTS = (88, 94)
+NO_PROFILE = Reply("I don’t have your FTP and weight yet. Add them in Settings and ask me again.")
+
+
+def report_fitness(rider: Rider, request: Request) -> Reply:
+    if rider.load is None or rider.last_ride is None:
+        return NO_RIDES
+    period = request.period or create_recent_days(rider.today, CTL_DAY_COUNT)
+    first_day = min(period.first_day, rider.today - 7 * ONE_DAY)
+    if re.search(r"ago|than", request.text) and period.last_day < rider.today:
+        first_day = period.first_day + period.day_count // 2 * ONE_DAY
+    start = list_daily_loads(rider.user, max(first_day, rider.today - MAX_FITNESS_DAY_COUNT * ONE_DAY))[0]
+    ctl, change = round(rider.load.today.ctl), round(rider.load.today.ctl) - round(start.ctl)
+    since = f"since {fmt.format_day(start.date, rider.today)}"
+    if abs(change) < MIN_NOTABLE_CTL_CHANGE:
+        text = f"Your fitness (CTL) is {ctl}, about level {since}."
+    else:
+        text = f"Your fitness (CTL) is {'up' if change > 0 else 'down'} from {ctl - change} to {ctl} {since}."
+    weekly_change = fmt.format_signed(rider.load.ctl_change_per_week, 1)
+    return Reply(
+        f"{text} It moved {weekly_change} in the last week, and your form is "
+        f"{fmt.format_signed(rider.load.today.tsb)}.",
+        reason=f"Fitness is your average daily training stress over about six weeks. Around "
+        f"{ctl * 7} TSS a week holds it, and a rise of 3 to 5 points a week is a sustainable build.",
+        link=create_link("fitness"),
+        quick_replies=("What should I work on?", "Build a training block"),
+    )
+
+
+def report_fatigue(rider: Rider, request: Request) -> Reply:
+    if rider.load is None or rider.last_ride is None:
+        return NO_RIDES
+    load = rider.load.today
+    if load.tsb < HOLE_TSB or rider.load.trend == "fatigued":
+        verdict = "Fatigue is piling up faster than you can absorb it."
+    elif load.tsb < PRODUCTIVE_TSB:
+        verdict = "You’re carrying the normal fatigue of productive training."
+    else:
+        verdict = "You’re fresh." if load.tsb > FRESH_TSB else "Your load is well balanced."
+    rest_loads = ((count, decay_load(load, count)) for count in range(1, CTL_DAY_COUNT))
+    rest_day_count = next((count for count, each in rest_loads if each.ctl >= each.atl), None)
+    return Reply(
+        fmt.join_sentences(
+            verdict,
+            f"Your form (TSB) is {fmt.format_signed(load.tsb)}, with fitness (CTL) at "
+            f"{load.ctl:.0f} and fatigue (ATL) at {load.atl:.0f}.",
+            f"About {fmt.format_count(rest_day_count, 'day')} of rest would clear it."
+            if load.tsb < PRODUCTIVE_TSB and rest_day_count
+            else None,
+            f"Your readiness is low today, though, at {rider.readiness.score}."
+            if rider.readiness.band == "low" and load.tsb >= HOLE_TSB
+            else None,
+        ),
+        reason="Form is yesterday’s fitness minus yesterday’s fatigue. From −10 to −30 builds "
+        "fitness, and below −30 the risk of illness and burnout climbs.",
+        link=create_link("fitness"),
+        quick_replies=("Should I train today?", "Adapt my plan"),
+    )
+
+
+def report_records(rider: Rider, request: Request) -> Reply:
+    records = list_records(rider.user.id)
+    if not records:
+        return NO_RIDES
+    requested_s = request.slots.duration_s or (5 if re.search("sprint|peak", request.text) else None)
+    if requested_s:
+        duration_s = min(CURVE_DURATIONS_S, key=lambda each: abs(each - requested_s))
+        efforts = list_top_efforts(rider.user.id, [duration_s], 1)
+        if not efforts:
+            return Reply(f"You have no effort of {fmt.format_duration(duration_s)} on record yet.")
+        return Reply(
+            f"Your best power for {fmt.format_duration(duration_s)} is {efforts[0].power_w:,.0f} W "
+            f"({efforts[0].source}), set {fmt.format_on_day(efforts[0].date, rider.today)}.",
+            link=create_link("ride", efforts[0].ride_id),
+            quick_replies=("What are my records?", "What’s my FTP?"),
+        )
+    newest = max(record.date for record in records)
+    return Reply(
+        f"Here are your bests. The newest was set {fmt.format_on_day(newest, rider.today)}.",
+        rows=[create_row(*_describe_record(rider, record)) for record in records],
+        quick_replies=("What’s my FTP?", "Am I getting fitter?"),
+    )
+
+
+def report_ftp(rider: Rider, request: Request) -> Reply:
+    user = rider.user
+    if not user.ftp_w or not user.weight_kg:
+        return NO_PROFILE
+    entries = history.list_entries(user, "ftp_w")
+    change = None
+    if len(entries) > 1 and entries[0].value != entries[1].value:
+        change = (
+            f"It went {'up' if entries[0].value > entries[1].value else 'down'} from "
+            f"{entries[1].value:.0f} W {fmt.format_on_day(entries[0].date, rider.today)}."
+        )
+    advice = "Nothing in your recent rides suggests it is higher." if rider.last_ride else None
+    if suggestion := suggest_ftp(list_recent_efforts(user), user.ftp_w):
+        advice = (
+            f"Your {suggestion.effort.source} {suggestion.effort.power_w:.0f} W for "
+            f"{fmt.format_duration(suggestion.effort.duration_s)} suggests {suggestion.ftp_w} W, "
+            "which you can confirm in Fitness."
+        )
+    return Reply(
+        fmt.join_sentences(
+            f"Your FTP is {user.ftp_w} W, or {user.ftp_w / user.weight_kg:.1f} W/kg.", change, advice
+        ),
+        reason="FTP is the power you can hold for 40 to 60 minutes. Around 2 to 3 W/kg is typical "
+        "for recreational riders, and 3 to 4 for keen club riders.",
+        link=create_link("fitness") if suggestion else None,
+        quick_replies=("What are my zones?", "How do I raise my FTP?"),
+    )
+
+
+def report_zones(rider: Rider, request: Request) -> Reply:
+    ftp_w, max_hr = rider.user.ftp_w, rider.user.max_hr
+    if not ftp_w or not max_hr:
+        return NO_PROFILE
+    power_starts = [round(ftp_w * percent / 100) for percent in POWER_ZONE_MIN_PERCENTS]
+    power_ranges = [f"{low}–{high - 1} W" for low, high in pairwise(power_starts)]
+    power_ranges.append(f"{power_starts[-1]} W and up")
+    hr_starts = [round(max_hr * percent / 100) for percent in (*HR_ZONE_MIN_PERCENTS, 100)]
+    hr_ranges = [f"{low}–{high} bpm" for low, high in pairwise(hr_starts)]
+    reason = f"They come from your FTP of {ftp_w} W and maximum heart rate of {max_hr} bpm."
+
+    purpose = request.slots.purpose or ("endurance" if request.slots.effort == "easy" else "")
+    if purpose == "sweet_spot":
+        low, high = map(rider.convert_ftp_percent, SWEET_SPOT_PERCENTS)
+        return Reply(f"Your sweet spot is {low}–{high} W.", reason=reason)
+    if (index := ZONE_INDEX_BY_PURPOSE.get(purpose)) is not None:
+        return Reply(
+            f"Your zone {index + 1} ({POWER_ZONE_NAMES[index]}) is {power_ranges[index]}. "
+            f"Heart-rate zone {index + 1} is {hr_ranges[index]}.",
+            reason=reason,
+            quick_replies=("What are my zones?",),
+        )
+    if request.slots.metric in ("hr", "max_hr"):
+        text, ranges = f"Your heart-rate zones, from a maximum of {max_hr} bpm:", hr_ranges
+    else:
+        text = f"Your power zones, from an FTP of {ftp_w} W:"
+        ranges = [f"{name}, {each}" for name, each in zip(POWER_ZONE_NAMES, power_ranges, strict=True)]
+    rows = [create_row(f"Zone {number}", each) for number, each in enumerate(ranges, 1)]
+    return Reply(text, reason=reason, rows=rows)
+
+
+def report_profile(rider: Rider, request: Request) -> Reply:
+    user = rider.user
+    if not user.weight_kg or not user.height_cm or not user.birth_year:
+        return NO_PROFILE
+    entries = history.list_entries(user, "weight_kg")
+    weight_text = f"Your weight is {fmt.format_weight(user, user.weight_kg)}."
+    if len(entries) > 1:
+        weight_text += (
+            f" It was {fmt.format_weight(user, entries[1].value)} until "
+            f"{fmt.format_day(entries[0].date, rider.today)}."
+        )
+    if "weigh" in request.text and "bike" not in request.text:
+        return Reply(weight_text)
+    if request.slots.metric in ("hr", "max_hr"):
+        return Reply(f"Your maximum heart rate is set to {user.max_hr} bpm.")
+    feet, inches = divmod(round(user.height_cm / 2.54), 12)
+    height = f"{feet} ft {inches} in" if user.units == "imperial" else f"{user.height_cm:.0f} cm"
+    return Reply(
+        f"Here is what I have for you, {user.display_name}. You can change it in Settings.",
+        rows=[
+            create_row("Born", str(user.birth_year)),
+            create_row("Height", height),
+            create_row("Weight", fmt.format_weight(user, user.weight_kg)),
+            create_row("FTP", f"{user.ftp_w} W"),
+            create_row("Max HR", f"{user.max_hr} bpm"),
+            create_row("Bike", fmt.format_weight(user, user.bike_kg)),
+        ],
+    )
+
+
+def estimate_duration_s(rider: Rider, slots: Slots) -> int | None:
+    """Return the stated duration, or the time for the stated distance at the rider's pace."""
+    if slots.duration_s or not slots.distance_m:
+        return slots.duration_s
+    return get_pace(rider.user.id).estimate_duration_s(slots.distance_m, None)
+
+
+def ask_for_length(rider: Rider, question: str) -> Reply:
+    distance = "100 miles" if rider.user.units == "imperial" else "160 km"
+    return Reply(
+        question, quick_replies=("2 hours", "3 hours", "4 hours", distance), asked_slot="duration_s"
+    )
+
+
+def estimate_ride_time(rider: Rider, request: Request) -> Reply:
+    duration_s = estimate_duration_s(rider, request.slots)
+    if not duration_s:
+        return ask_for_length(rider, "How far, or for how long?")
+    speed_ms = get_pace(rider.user.id).average_speed_ms
+    source = "your recent average of" if rider.last_ride else "a typical"
+    distance = fmt.format_distance(rider.user, request.slots.distance_m or duration_s * speed_ms)
+    return Reply(
+        f"At {source} {fmt.format_speed(rider.user, speed_ms)}, {distance} takes about "
+        f"{fmt.format_duration(duration_s)}, plus stops. Hills and wind will change that.",
+        quick_replies=("How do I fuel for that?",),
+    )
+
+
+def assess_event(rider: Rider, request: Request) -> Reply:
+    duration_s = estimate_duration_s(rider, request.slots)
+    if not duration_s:
+        return ask_for_length(rider, "How long is the event, in time or distance?")
+    period = create_recent_days(rider.today, CTL_DAY_COUNT)
+    longest = find_top_ride(rider.user.id, period.first_day, period.last_day, "duration_s")
+    quick_replies = ("How do I fuel for that?", "Build a training block")
+    if longest is None or not longest.duration_s:
+        return Reply(
+            "I can’t tell, as I have no rides from your last six weeks. Aim to ride about "
+            f"{fmt.format_duration(READY_DURATION_RATIO * duration_s)} comfortably first.",
+            quick_replies=quick_replies,
+        )
+    ratio = longest.duration_s / duration_s
+    verdict = "Not yet, but a few weeks of longer rides would get you there."
+    if ratio >= READY_DURATION_RATIO:
+        verdict = "Yes, if you pace and fuel it."
+    elif ratio >= STRETCH_DURATION_RATIO:
+        verdict = "It would be a stretch, but doable at an easy pace."
+    return Reply(
+        f"{verdict} That is about {fmt.format_duration(duration_s)} of riding, and your longest in "
+        f"the last six weeks is {fmt.format_duration(longest.duration_s)}.",
+        reason="Riders usually cope well once their long ride reaches 70% of the event’s time.",
+        quick_replies=quick_replies,
+    )
+
+
+def _describe_record(rider: Rider, record: Record) -> tuple[str, str]:
+    if record.kind == "longestDistance":
+        return "Longest", fmt.format_distance(rider.user, record.value)
+    if record.kind == "mostElevation":
+        return "Climbing", fmt.format_elevation(rider.user, record.value)
+    label = fmt.format_duration(POWER_RECORD_DURATIONS_S[record.kind])
+    return label, f"{record.value:,.0f} W, {record.source}"

@@ -1,0 +1,287 @@
+"""Questions about rides: totals, comparisons, single rides and time in zones."""
+
+import re
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from dateutil.relativedelta import relativedelta
+
+from chainring.coach import formatting as fmt
+from chainring.coach.language.periods import (
+    EARLIEST_DAY,
+    ONE_DAY,
+    Period,
+    create_recent_days,
+    create_week,
+)
+from chainring.coach.language.slots import Slots
+from chainring.coach.replies import Reply, Request, create_link, create_row
+from chainring.coach.rider import Rider
+from chainring.rides.models import Ride
+from chainring.training.totals import Totals, find_first_ride_date, find_top_ride
+from chainring.users.models import User
+
+MAX_LISTED_RIDE_COUNT = 7
+MAX_ZONE_DAY_COUNT = 366
+MAX_ZONE_RIDE_COUNT = 500
+MIN_EASY_SHARE = 0.7
+SIMILAR_RATIO = 0.03
+NO_RIDES = Reply(
+    "I have no rides from you yet. Record one, or import your history from the Rides tab.",
+    quick_replies=("Plan a ride", "How do I import past rides?"),
+)
+
+
+@dataclass(frozen=True)
+class Metric:
+    """`attribute` is that of `Ride` and, where the metric can be summed, of `Totals`."""
+
+    attribute: str
+    name: str
+    format: Callable[[User, float], str]
+
+
+def _format_with_unit(unit: str) -> Callable[[User, float], str]:
+    return lambda _, value: f"{fmt.format_number(value)} {unit}"
+
+
+METRICS = {
+    "distance": Metric("distance_m", "distance", fmt.format_distance),
+    "duration": Metric("duration_s", "riding time", lambda _, value: fmt.format_duration(value)),
+    "climbing": Metric("elev_gain_m", "climbing", fmt.format_elevation),
+    "tss": Metric("tss", "training stress", _format_with_unit("TSS")),
+    "work": Metric("work_kj", "energy burned", _format_with_unit("kcal")),
+    "speed": Metric("avg_speed_ms", "average speed", fmt.format_speed),
+    "max_speed": Metric("max_speed_ms", "top speed", fmt.format_speed),
+    "power": Metric("avg_power_w", "average power", _format_with_unit("W")),
+    "max_power": Metric("max_power_w", "peak power", _format_with_unit("W")),
+    "np": Metric("np_w", "normalized power", _format_with_unit("W")),
+    "intensity": Metric("intensity_factor", "intensity factor", lambda _, value: f"{value:.2f}"),
+    "hr": Metric("avg_hr", "average heart rate", _format_with_unit("bpm")),
+    "max_hr": Metric("max_hr", "highest heart rate", _format_with_unit("bpm")),
+    "cadence": Metric("avg_cadence", "average cadence", _format_with_unit("rpm")),
+}
+
+
+def describe_totals(user: User, totals: Totals) -> str:
+    return (
+        f"{fmt.format_distance(user, totals.distance_m)} in {fmt.format_duration(totals.duration_s)}"
+        f" over {fmt.format_count(totals.ride_count, 'ride')}"
+    )
+
+
+def describe_ride(user: User, ride: Ride) -> str:
+    return (
+        f"{fmt.format_distance(user, ride.distance_m or 0)} in "
+        f"{fmt.format_duration(ride.duration_s or 0)}, {ride.tss or 0:.0f} TSS"
+    )
+
+
+def report_totals(rider: Rider, request: Request) -> Reply:
+    if rider.last_ride is None:
+        return NO_RIDES
+    user = rider.user
+    is_average = bool(re.search(r"average|usually|typical|normally|(?:a|per) week", request.text))
+    default_period = create_recent_days(rider.today, 28 if is_average else 7)
+    period = rider.limit_to_past(request.period or default_period)
+    when = fmt.format_period(period, rider.today)
+    totals = rider.sum_rides(period)
+    if totals.ride_count == 0:
+        return _report_no_rides(rider, period)
+
+    metric = METRICS.get(request.slots.metric or "")
+    value = _get_total(totals, metric) if metric else None
+    text = f"{when} you rode {describe_totals(user, totals)}"
+    if metric and value is not None and metric.attribute not in ("distance_m", "duration_s"):
+        text = f"Your {metric.name} {when} was {metric.format(user, value)}, from "
+        text += f"{describe_totals(user, totals)}."
+    else:
+        climbing = fmt.format_elevation(user, totals.elev_gain_m)
+        text += f", with {climbing} of climbing and {fmt.format_number(totals.tss)} TSS."
+    first_day = max(period.first_day, find_first_ride_date(user.id) or period.first_day)
+    week_count = Period(first_day, period.last_day).day_count / 7
+    weekly_text = None
+    if week_count >= 2:
+        weekly_text = (
+            f"That averages {fmt.format_distance(user, totals.distance_m / week_count)} and "
+            f"{fmt.format_duration(totals.duration_s / week_count)} a week."
+        )
+    return Reply(
+        fmt.join_sentences(text, weekly_text),
+        reason=f"I added up your saved rides from {first_day:%-d %B %Y} to {period.last_day:%-d %B %Y}.",
+        quick_replies=("How does that compare?", "Am I getting fitter?"),
+        chosen_slots=Slots(periods=[period]),
+    )
+
+
+def compare_periods(rider: Rider, request: Request) -> Reply:
+    if rider.last_ride is None:
+        return NO_RIDES
+    later, earlier = choose_compared_periods(rider, request)
+    metric = METRICS.get(request.slots.metric or "", METRICS["duration"])
+    totals = [rider.sum_rides(period) for period in (later, earlier)]
+    if None in (_get_total(each, metric) for each in totals):
+        metric = METRICS["duration"]
+    later_value, earlier_value = (_get_total(each, metric) or 0 for each in totals)
+    later_name, earlier_name = (fmt.format_period(each, rider.today) for each in (later, earlier))
+    change = None
+    if earlier_value and later_value:
+        ratio = later_value / earlier_value - 1
+        direction = f"{abs(ratio):.0%} {'more' if ratio > 0 else 'less'}"
+        change = f"That is {direction if abs(ratio) > SIMILAR_RATIO else 'about the same'}."
+    is_unfinished = later.last_day == rider.today and later.day_count < earlier.day_count - 1
+    return Reply(
+        fmt.join_sentences(
+            f"Your {metric.name} is {metric.format(rider.user, later_value)} {later_name}, against "
+            f"{metric.format(rider.user, earlier_value)} {earlier_name}.",
+            f"You are only {fmt.format_count(later.day_count, 'day')} in." if is_unfinished else change,
+        ),
+        rows=[
+            create_row(
+                fmt.capitalize_first(name.removeprefix("in ").removeprefix("the ")),
+                f"{describe_totals(rider.user, each)}, {fmt.format_number(each.tss)} TSS",
+            )
+            for name, each in zip((later_name, earlier_name), totals, strict=True)
+        ],
+        quick_replies=("Am I getting fitter?", "Review my week"),
+    )
+
+
+def choose_compared_periods(rider: Rider, request: Request) -> tuple[Period, Period]:
+    """Return the later period, then the earlier one."""
+    periods = sorted(request.slots.periods or [], key=lambda period: period.first_day)
+    if len(periods) > 1:
+        return rider.limit_to_past(periods[-1]), rider.limit_to_past(periods[0])
+    if not periods or periods[0].first_day == EARLIEST_DAY:
+        periods = [create_recent_days(rider.today, 7)]
+    period = periods[0]
+    is_calendar_period = period.first_day.day == 1 and bool(period.label) and "last" not in str(period.label)
+    is_year = is_calendar_period and bool(re.search(r"year|\d{4}", str(period.label)))
+    step = relativedelta(days=7 if period.label == "this week" else period.day_count)
+    if is_calendar_period and "week" not in str(period.label):
+        step = relativedelta(years=1) if is_year else relativedelta(months=1)
+    if re.search(r"(?:than|with|to|of|against|vs) (?:the )?last", request.text):
+        later = Period(period.first_day + step, period.last_day + step)
+        if later.first_day <= rider.today:
+            return rider.limit_to_past(later), period
+    later = rider.limit_to_past(period)
+    is_whole = later.last_day < rider.today
+    last_day = period.first_day - ONE_DAY if is_whole else later.last_day - step
+    return later, Period(period.first_day - step, last_day, "in the same period before")
+
+
+def report_ride(rider: Rider, request: Request) -> Reply:
+    if rider.last_ride is None:
+        return NO_RIDES
+    user, period = rider.user, request.period
+    if period is None and re.search(r"\brides\b", request.text):
+        period = create_recent_days(rider.today, 14)
+    rides = rider.list_rides(period, limit=MAX_LISTED_RIDE_COUNT) if period else [rider.last_ride]
+    if period and not rides:
+        return _report_no_rides(rider, period)
+    if period and period.day_count > 1 and len(rides) > 1:
+        return _list_rides(rider, period, rides, METRICS.get(request.slots.metric or ""))
+
+    ride = rides[0]
+    name = f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}"
+    text = (
+        f"{'You rode' if period else 'Your last ride was'} {name}: {describe_ride(user, ride)}, "
+        f"with {fmt.format_elevation(user, ride.elev_gain_m or 0)} of climbing."
+    )
+    metric = METRICS.get(request.slots.metric or "")
+    if metric and metric.attribute not in ("distance_m", "duration_s"):
+        value = getattr(ride, metric.attribute)
+        is_estimated = metric.attribute.endswith("_w") and ride.power_source == "estimated"
+        text = f"{name} has no {metric.name} recorded. That needs a sensor paired in Devices."
+        if value is not None:
+            text = f"Your {metric.name} on {name} was {metric.format(user, value)}"
+            text += " (estimated)." if is_estimated else "."
+    return Reply(
+        text,
+        link=create_link("ride", ride.id),
+        quick_replies=("Debrief this ride",),
+        chosen_slots=Slots(periods=[Period(ride.local_date, ride.local_date)]),
+    )
+
+
+def report_best_ride(rider: Rider, request: Request) -> Reply:
+    if rider.last_ride is None:
+        return NO_RIDES
+    period = request.period or Period(EARLIEST_DAY, rider.today)
+    metric = METRICS.get(request.slots.metric or "", METRICS["distance"])
+    ride = find_top_ride(rider.user.id, period.first_day, period.last_day, metric.attribute)
+    if ride is None:
+        return _report_no_rides(rider, period)
+    when = "" if period.first_day == EARLIEST_DAY else f" {fmt.format_period(period, rider.today)}"
+    subject = "longest ride" if metric.attribute == "distance_m" else f"best for {metric.name}"
+    return Reply(
+        f"Your {subject}{when} is {metric.format(rider.user, getattr(ride, metric.attribute))}: "
+        f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}.",
+        link=create_link("ride", ride.id),
+        quick_replies=("What are my records?",),
+    )
+
+
+def sum_intensity_seconds(rider: Rider, period: Period) -> tuple[int, int, int, int]:
+    """Return the seconds in power zones 1, 2, 3 to 4, and 5 to 7."""
+    rides = rider.list_rides(period, limit=MAX_ZONE_RIDE_COUNT)
+    zones = [sum((ride.zone_seconds_power or [0] * 7)[index] for ride in rides) for index in range(7)]
+    return zones[0], zones[1], sum(zones[2:4]), sum(zones[4:])
+
+
+def report_zone_time(rider: Rider, request: Request) -> Reply:
+    if rider.last_ride is None:
+        return NO_RIDES
+    period = request.period or create_recent_days(rider.today, 28)
+    if "last ride" in request.text:
+        period = Period(rider.last_ride.local_date, rider.last_ride.local_date)
+    period = rider.limit_to_past(period, MAX_ZONE_DAY_COUNT)
+    seconds = sum_intensity_seconds(rider, period)
+    if not any(seconds):
+        return _report_no_rides(rider, period)
+    easy_share = sum(seconds[:2]) / sum(seconds)
+    verdict = "a good balance" if easy_share >= MIN_EASY_SHARE else "less than the usual 75 to 80%"
+    return Reply(
+        f"You spent {fmt.format_duration(seconds[1])} in zone 2 "
+        f"{fmt.format_period(period, rider.today)}. Zones 1 and 2 were {easy_share:.0%} of your "
+        f"riding{f', {verdict}' if period.day_count >= 7 else ''}.",
+        reason="Keeping about three quarters of your time easy leaves you fresh for the hard days.",
+        rows=[
+            create_row(label, f"{fmt.format_duration(value)} ({value / sum(seconds):.0%})")
+            for label, value in zip(("Zone 1", "Zone 2", "Zones 3–4", "Zones 5–7"), seconds, strict=True)
+        ],
+        quick_replies=("What are my zones?", "What is zone 2 training?"),
+    )
+
+
+def _get_total(totals: Totals, metric: Metric) -> float | None:
+    if metric.attribute == "avg_speed_ms" and totals.duration_s:
+        return totals.distance_m / totals.duration_s
+    if metric.attribute == "avg_power_w" and totals.duration_s:
+        return totals.work_kj * 1000 / totals.duration_s
+    return getattr(totals, metric.attribute, None)
+
+
+def _list_rides(rider: Rider, period: Period, rides: list[Ride], metric: Metric | None) -> Reply:
+    totals = describe_totals(rider.user, rider.sum_rides(period))
+    rows = []
+    for ride in rides:
+        value = getattr(ride, metric.attribute) if metric else None
+        detail = metric.format(rider.user, value) if metric and value else describe_ride(rider.user, ride)
+        rows.append(create_row(fmt.format_short_day(ride.local_date), f"{ride.title}: {detail}"))
+    return Reply(f"You rode {totals} {fmt.format_period(period, rider.today)}.", rows=rows)
+
+
+def _report_no_rides(rider: Rider, period: Period) -> Reply:
+    ride = rider.last_ride
+    is_this_week = period.first_day == create_week(rider.today, 0).first_day
+    return Reply(
+        fmt.join_sentences(
+            f"I have no rides from you {fmt.format_period(period, rider.today)}.",
+            f"Your last was {fmt.format_on_day(ride.local_date, rider.today)}: "
+            f"{describe_ride(rider.user, ride)}."
+            if ride
+            else None,
+        ),
+        quick_replies=("And last week?", "Plan a ride") if is_this_week else ("Plan a ride",),
+    )

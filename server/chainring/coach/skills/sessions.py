@@ -1,0 +1,151 @@
+"""Questions about the plan, and helpers for describing and proposing sessions."""
+
+import re
+from collections import Counter
+from collections.abc import Sequence
+
+from chainring.coach import formatting as fmt
+from chainring.coach.language.periods import ONE_DAY, Period, create_day, create_recent_days
+from chainring.coach.language.slots import Slots
+from chainring.coach.replies import Reply, Request, create_link, create_row
+from chainring.coach.rider import UPCOMING_DAY_COUNT, Rider
+from chainring.plan.changes import Change
+from chainring.plan.models import PlannedSession, Proposal
+from chainring.plan.proposals import add_proposal
+from chainring.plan.sessions import list_sessions
+from chainring.plan.workouts import Workout, get_reps
+
+MAX_LISTED_SESSION_COUNT = 10
+MAX_PLAN_DAY_COUNT = 120
+PLANNING_REPLIES = ("Plan a ride", "Build a training block")
+
+
+def describe_workout(workout: Workout) -> str:
+    details = [fmt.format_duration(workout.duration_s)] if workout.duration_s else []
+    if workout.target_tss:
+        details.append(f"{workout.target_tss:.0f} TSS")
+    return f"{workout.title} ({', '.join(details)})" if details else workout.title
+
+
+def describe_targets(rider: Rider, workout: Workout) -> str | None:
+    if not workout.intervals or not rider.user.ftp_w:
+        return None
+    if reps := get_reps(workout.intervals):
+        watts = sorted({rider.convert_ftp_percent(rep.target_pct_ftp) or 0 for rep in reps})
+        return f"Ride the efforts at {watts[0]}{f'–{watts[-1]}' if len(watts) > 1 else ''} W."
+    main_interval = max(workout.intervals, key=lambda interval: interval.duration_s)
+    return f"Hold about {rider.convert_ftp_percent(main_interval.target_pct_ftp)} W."
+
+
+def propose_changes(rider: Rider, title: str, reason: str, changes: Sequence[Change]) -> Proposal:
+    return add_proposal(rider.user, "request", title, reason, changes)
+
+
+def filter_sessions(sessions: Sequence[PlannedSession], request: Request) -> list[PlannedSession]:
+    """Keep the sessions of the kind that the text names; all of them if it names none."""
+    if re.search(r"gym|strength|weights|lifting", request.text):
+        return [session for session in sessions if session.type == "strength"]
+    if re.search(r"mobility|yoga|stretching", request.text):
+        return [session for session in sessions if session.type == "mobility"]
+    rides = [session for session in sessions if session.type == "ride"]
+    if re.search(r"long (?:ride|1)", request.text):
+        week = [ride for ride in rides if (ride.date - rides[0].date).days < 7]
+        return sorted(week, key=lambda ride: -ride.duration_s)[:1]
+    if request.slots.purpose:
+        return [ride for ride in rides if ride.purpose == request.slots.purpose]
+    if request.slots.effort == "hard":
+        return [ride for ride in rides if get_reps(ride.workout.intervals)]
+    return list(sessions)
+
+
+def report_plan(rider: Rider, request: Request) -> Reply:
+    period = request.period
+    if period is None and re.search(r"rest day|day off", request.text):
+        return _report_rest_day(rider)
+    if period is None and re.search(r"\b(?:next|when)\b", request.text):
+        matches = filter_sessions(rider.upcoming_sessions, request)
+        if not matches:
+            return Reply("I see nothing like that in the next two weeks.", quick_replies=PLANNING_REPLIES)
+        period = create_day(matches[0].date)
+    period = period or Period(rider.today, rider.today + 6 * ONE_DAY, "in the next 7 days")
+    when = fmt.format_period(period, rider.today)
+    last_day = min(period.last_day, period.first_day + MAX_PLAN_DAY_COUNT * ONE_DAY)
+    sessions = [each for each in list_sessions(rider.user.id, period.first_day, last_day) if each.state != "skipped"]
+    if not sessions:
+        upcoming = next((each for each in rider.upcoming_sessions if each.date > period.last_day), None)
+        return Reply(
+            fmt.join_sentences(
+                f"Nothing is planned {when}.",
+                f"Next up is {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}." if upcoming else None,
+            ),
+            quick_replies=PLANNING_REPLIES,
+            chosen_slots=Slots(periods=[period]),
+        )
+    if period.day_count == 1:
+        is_open = sessions[0].state == "planned" and not rider.must_rest
+        names = [describe_workout(each.workout) + _format_state(each) for each in sessions]
+        return Reply(
+            fmt.join_sentences(
+                f"{when} you have {fmt.join_phrases(names)}.",
+                describe_targets(rider, sessions[0].workout) if is_open else None,
+            ),
+            reason=sessions[0].description or None,
+            link=create_link("plan"),
+            quick_replies=("Make it shorter", "Make it easier", "Move it") if is_open else (),
+            chosen_slots=Slots(periods=[period]),
+        )
+    duration = fmt.format_duration(sum(session.duration_s for session in sessions))
+    return Reply(
+        f"You have {fmt.format_count(len(sessions), 'session')} {when}: {duration} and "
+        f"{sum(session.target_tss or 0 for session in sessions):,.0f} TSS.",
+        rows=[
+            create_row(fmt.format_short_day(each.date), describe_workout(each.workout) + _format_state(each))
+            for each in sessions[:MAX_LISTED_SESSION_COUNT]
+        ],
+        link=create_link("plan"),
+        quick_replies=("Adapt my plan",),
+    )
+
+
+def describe_adherence(rider: Rider, period: Period) -> str | None:
+    sessions = list_sessions(rider.user.id, period.first_day, period.last_day)
+    counts = Counter(session.state for session in sessions if session.state != "planned")
+    if not counts:
+        return None
+    others = [f"{counts[state]} {state}" for state in ("missed", "skipped") if counts[state]]
+    suffix = f" ({', '.join(others)})" if others else ""
+    return f"{counts['done']} of {fmt.format_count(counts.total(), 'session')} done{suffix}"
+
+
+def report_adherence(rider: Rider, request: Request) -> Reply:
+    period = rider.limit_to_past(request.period or create_recent_days(rider.today, 28), MAX_PLAN_DAY_COUNT)
+    when = fmt.format_period(period, rider.today)
+    adherence = describe_adherence(rider, period)
+    ride_days = {ride.local_date for ride in rider.list_rides(period, limit=2 * period.day_count)}
+    sessions = list_sessions(rider.user.id, period.first_day, period.last_day)
+    return Reply(
+        fmt.join_sentences(
+            f"{when}: {adherence}." if adherence else f"You had no sessions due {when}.",
+            f"You rode on {len(ride_days)} of {fmt.format_count(period.day_count, 'day')}.",
+        ),
+        reason="Completing four sessions in five is enough to progress. Missed ones are best let go.",
+        rows=[
+            create_row(fmt.format_short_day(each.date), each.title + _format_state(each))
+            for each in sessions
+            if each.state == "missed"
+        ][-MAX_LISTED_SESSION_COUNT:],
+        link=create_link("plan"),
+    )
+
+
+def _report_rest_day(rider: Rider) -> Reply:
+    busy_days = {session.date for session in rider.upcoming_sessions}
+    days = (rider.today + offset * ONE_DAY for offset in range(UPCOMING_DAY_COUNT))
+    rest_day = next((day for day in days if day not in busy_days), None)
+    if rest_day is None:
+        return Reply("You have no day off in the next two weeks. I’d take at least one a week.")
+    return Reply(f"Your next day with nothing planned is {fmt.format_day(rest_day, rider.today)}.")
+
+
+def _format_state(session: PlannedSession) -> str:
+    return "" if session.state == "planned" else f", {session.state}"

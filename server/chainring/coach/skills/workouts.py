@@ -1,0 +1,257 @@
+"""Plan a ride, a route or an off-bike session, and decide whether to train."""
+
+import datetime as dt
+from dataclasses import replace
+from typing import cast
+
+from chainring.coach import findings
+from chainring.coach import formatting as fmt
+from chainring.coach.language.periods import ONE_DAY, Period, create_day
+from chainring.coach.language.slots import Slots
+from chainring.coach.replies import Reply, Request
+from chainring.coach.rider import Rider
+from chainring.coach.skills.fitness import estimate_duration_s
+from chainring.coach.skills.recovery import describe_missing_readiness
+from chainring.coach.skills.sessions import describe_targets, describe_workout, propose_changes
+from chainring.errors import ApiError
+from chainring.plan import changes
+from chainring.plan.adaptation import review_plan
+from chainring.plan.adaptation_rules import RECOVERY_SPIN_S, ease_session, is_demanding
+from chainring.plan.library import choose_workout
+from chainring.plan.library.routines import MOBILITY_ROUTINES, STRENGTH_ROUTINES
+from chainring.plan.reports import get_progression_level
+from chainring.plan.sessions import list_sessions
+from chainring.plan.workouts import HIGH_INTENSITY_FACTOR, PURPOSE_NAMES, Purpose
+from chainring.routing.geometry import Waypoint, decode_line
+from chainring.routing.planning import plan_loop
+from chainring.routing.route_plan import Preference
+
+MIN_RIDE_S = 15 * 60
+MAX_RIDE_S = 8 * 3600
+MAX_INTERVAL_RIDE_S = 2 * 3600
+MAX_LOOP_M = 300_000
+MAX_WEEKLY_HARD_DAY_COUNT = 2
+MIN_INTERVAL_CTL = 20
+START_RIDE_COUNT = 10
+DURATION_CHOICES = ("45 minutes", "1 hour", "90 minutes", "2 hours")
+# Easiest first.
+PURPOSE_LADDER: tuple[Purpose, ...] = ("recovery", "endurance", "tempo", "sweet_spot", "threshold", "vo2max")
+MOBILITY_WORDS = ("mobility", "stretch", "yoga", "flexib")
+
+
+def plan_ride(rider: Rider, request: Request) -> Reply:
+    slots, day = request.slots, _choose_day(rider, request)
+    when = fmt.format_on_day(day, rider.today)
+    planned = rider.find_planned_ride(day)
+    is_low = day == rider.today and findings.assess_capacity(rider) == "low"
+    duration_s = estimate_duration_s(rider, slots)
+    has_preference = bool(duration_s or slots.purpose or slots.effort or slots.variant)
+    if planned and not has_preference:
+        reply = advise_on_training(rider, replace(request, slots=Slots(periods=[create_day(day)])))
+        return replace(reply, quick_replies=("Add a route", "Something else", "Make it shorter"))
+
+    purpose, reason = _choose_purpose(rider, slots, day, duration_s)
+    if purpose == "recovery" and is_low:
+        duration_s = min(duration_s or RECOVERY_SPIN_S, RECOVERY_SPIN_S)
+    duration_s = duration_s or (planned.duration_s if planned else None)
+    if not duration_s and (not slots.purpose or purpose == "endurance"):
+        return Reply(f"How long have you got {when}?", quick_replies=DURATION_CHOICES, asked_slot="duration_s")
+    if duration_s and not MIN_RIDE_S <= duration_s <= MAX_RIDE_S:
+        return Reply(
+            f"I can plan from {fmt.format_duration(MIN_RIDE_S)} to {fmt.format_duration(MAX_RIDE_S)}. How long have you got?",
+            quick_replies=DURATION_CHOICES,
+            asked_slot="duration_s",
+        )
+
+    rounded_s = 300 * round(duration_s / 300) if duration_s else None
+    workout = choose_workout(purpose, rounded_s, get_progression_level(rider.user.id, purpose))
+    change = changes.replace_workout(planned, workout) if planned else changes.add_session(day, workout)
+    return Reply(
+        fmt.join_sentences(
+            f"I suggest {describe_workout(workout)} {when}.", describe_targets(rider, workout), reason
+        ),
+        reason=fmt.join_sentences(reason, workout.description),
+        proposal=propose_changes(rider, f"Ride {when}", workout.description, [change]),
+        quick_replies=("Add a route", "Make it shorter", "Make it easier" if purpose != "recovery" else "Why?"),
+        chosen_slots=Slots(periods=[create_day(day)], duration_s=workout.duration_s, purpose=purpose),
+    )
+
+
+def plan_route(rider: Rider, request: Request) -> Reply:
+    slots = request.slots
+    planned = rider.find_planned_ride(_choose_day(rider, request))
+    duration_s = None if slots.distance_m else slots.duration_s or (planned.duration_s if planned else None)
+    if not (0 < (slots.distance_m or 0) <= MAX_LOOP_M or 0 < (duration_s or 0) <= MAX_RIDE_S):
+        distances = ("15 miles", "30 miles") if rider.user.units == "imperial" else ("25 km", "50 km")
+        return Reply(
+            f"How long should the loop be? I can go up to {fmt.format_distance(rider.user, MAX_LOOP_M)}.",
+            quick_replies=("1 hour", "2 hours", *distances),
+            asked_slot="duration_s",
+        )
+    start = request.position or _find_usual_start(rider)
+    if start is None:
+        return Reply(
+            "I don’t know where you ride from yet. Place a start in the route planner and tap "
+            "Ask the coach, or record a ride first."
+        )
+    try:
+        route = plan_loop(
+            rider.user.id,
+            start,
+            distance_m=slots.distance_m,
+            duration_s=duration_s,
+            preference=cast(Preference, slots.surface or "road"),
+            seed=slots.variant or 0,
+        )
+    except ApiError as error:
+        if error.code == "waypoint_off_map":
+            return Reply("I have no road map for where you start, so I can’t draw a route there.")
+        return Reply(
+            "I couldn’t find a good loop of that length from there. Try another length.",
+            quick_replies=("Make it shorter", "Make it longer"),
+            chosen_slots=Slots(duration_s=duration_s),
+        )
+    climbing = f" with {fmt.format_elevation(rider.user, route.elevation['gain_m'])} of climbing" if route.elevation else ""
+    origin = "your chosen start" if request.position else "where you last set off"
+    return Reply(
+        f"Here’s a {fmt.format_distance(rider.user, route.distance_m)} loop from {origin}{climbing}, "
+        f"about {fmt.format_duration(route.duration_s)} at your pace.",
+        route=route,
+        quick_replies=("Another route", "Make it shorter", "Make it longer"),
+        chosen_slots=Slots(duration_s=duration_s),
+    )
+
+
+def plan_routine(rider: Rider, request: Request) -> Reply:
+    day = rider.today if request.period is None else max(request.period.first_day, rider.today)
+    is_mobility = any(word in request.text for word in MOBILITY_WORDS)
+    routines = MOBILITY_ROUTINES if is_mobility else STRENGTH_ROUTINES
+    matches = [each for each in routines if "core" in request.text and "core" in each.title.lower()]
+    workout = (matches or routines)[(request.slots.variant or 0) % len(matches or routines)]
+    when = fmt.format_on_day(day, rider.today)
+    exercises = fmt.join_phrases([exercise.name.lower() for exercise in workout.exercises])
+    return Reply(
+        f"I suggest {describe_workout(workout)} {when}: {exercises}.",
+        reason=workout.description,
+        proposal=propose_changes(rider, f"Add a session {when}", workout.description, [changes.add_session(day, workout)]),
+        quick_replies=("Something else",),
+        chosen_slots=Slots(periods=[create_day(day)]),
+    )
+
+
+def advise_on_training(rider: Rider, request: Request) -> Reply:
+    day = max(request.period.first_day, rider.today) if request.period else rider.today
+    planned = rider.find_planned_ride(day)
+    state = fmt.join_phrases(findings.list_state_clauses(rider))
+    causes = findings.find_causes(rider, rider.today)
+    reason = fmt.join_sentences(
+        f"{fmt.join_phrases(causes.clauses)}." if causes.clauses else "Nothing in your data is off.",
+        findings.describe_missing_sources(causes),
+        "Hard work only pays when you are recovered enough to do it well.",
+    )
+    chosen_slots = Slots(periods=[create_day(day)])
+    if day > rider.today:
+        return Reply(
+            fmt.join_sentences(
+                f"You have {describe_workout(planned.workout) if planned else 'no ride planned'} "
+                f"{fmt.format_on_day(day, rider.today)}.",
+                f"Today {state}." if state else None,
+                "Check in that morning and I’ll tell you whether it still fits.",
+            ),
+            reason=reason,
+            chosen_slots=chosen_slots,
+        )
+
+    capacity = findings.assess_capacity(rider)
+    verdict, proposal = _choose_verdict(capacity, planned is not None), None
+    if not state:
+        verdict = "Go by feel today: if the warm-up feels hard, keep it easy."
+    if capacity == "low" and planned:
+        if is_demanding(planned):
+            pending = [each for each in review_plan(rider.user.id).proposals if each.trigger_key]
+            proposal = pending[-1] if pending else propose_changes(
+                rider, "Recover today", "An easy spin sets up your next hard session.", [ease_session(planned)]
+            )
+        else:
+            verdict = f"Today’s {planned.title} is gentle enough, or take the day off."
+    return Reply(
+        fmt.join_sentences(
+            verdict,
+            f"{state}." if state else None,
+            f"{fmt.join_phrases(causes.clauses[:3])}." if causes.clauses and capacity != "high" else None,
+            describe_missing_readiness(rider, rider.readiness) if rider.readiness.score is None else None,
+            f"On the plan: {describe_workout(planned.workout)}." if planned and capacity != "low" else None,
+        ),
+        reason=reason,
+        proposal=proposal,
+        quick_replies=("Why?", "Make it easier") if planned and not proposal else ("Why?", "Plan a ride")[: 1 if planned else 2],
+        chosen_slots=chosen_slots,
+    )
+
+
+def _choose_verdict(capacity: findings.Capacity, has_session: bool) -> str:
+    if capacity == "low":
+        return "Nothing hard today: spin easy or rest."
+    if capacity == "moderate":
+        if has_session:
+            return "Ride, but let the warm-up decide, and ease off if it feels heavy."
+        return "A steady ride is fine today, but I’d save hard efforts."
+    return "You’re good to train today."
+
+
+def _choose_day(rider: Rider, request: Request) -> dt.date:
+    if request.period:
+        return max(request.period.first_day, rider.today)
+    has_ridden = rider.last_ride is not None and rider.last_ride.local_date == rider.today
+    is_done = has_ridden and rider.find_planned_ride(rider.today) is None
+    return rider.today + ONE_DAY if is_done else rider.today
+
+
+def _choose_purpose(
+    rider: Rider, slots: Slots, day: dt.date, duration_s: int | None
+) -> tuple[Purpose, str | None]:
+    """Return the purpose and, unless the rider chose it, the reason for it."""
+    capacity = findings.assess_capacity(rider) if day == rider.today else "high"
+    state = fmt.join_phrases(findings.list_state_clauses(rider))
+    requested = cast(Purpose | None, slots.purpose)
+    if capacity == "low":
+        refusal = "" if requested in (None, "recovery") else f", so {PURPOSE_NAMES[requested or 'recovery']} can wait"
+        return "recovery", f"{state}{refusal or ', so keep it very easy'}."
+    if requested:
+        return requested, None
+    if slots.effort:
+        is_hard = slots.effort == "hard"
+        return ("threshold" if capacity == "high" else "tempo") if is_hard else "endurance", None
+    if capacity == "moderate":
+        return "endurance", f"{state}, so steady beats hard today."
+    if (duration_s or 0) > MAX_INTERVAL_RIDE_S:
+        return "endurance", "A ride this long does most good at a steady pace."
+    if rider.load is None or rider.load.today.ctl < MIN_INTERVAL_CTL:
+        return "endurance", "I have little recent riding from you, so we start steady."
+    hard_days = _list_hard_days(rider, Period(day - 6 * ONE_DAY, day + ONE_DAY)) - {day}
+    if hard_days & {day - ONE_DAY, day + ONE_DAY}:
+        return "endurance", "It sits next to a hard day, so keep it steady."
+    if len(hard_days) >= MAX_WEEKLY_HARD_DAY_COUNT:
+        return "endurance", f"You already have {len(hard_days)} hard days in the week before it."
+    return "threshold" if hard_days else "sweet_spot", f"{state}, so there’s room for some quality."
+
+
+def _list_hard_days(rider: Rider, period: Period) -> set[dt.date]:
+    sessions = list_sessions(rider.user.id, period.first_day, period.last_day)
+    return {
+        session.date
+        for session in sessions
+        if session.state in ("planned", "done") and session.workout.is_high_intensity
+    } | {
+        ride.local_date
+        for ride in rider.list_rides(period, limit=2 * period.day_count)
+        if (ride.intensity_factor or 0) >= HIGH_INTENSITY_FACTOR
+    }
+
+
+def _find_usual_start(rider: Rider) -> Waypoint | None:
+    for ride in rider.list_rides(limit=START_RIDE_COUNT):
+        if ride.thumbnail_polylines and not ride.is_virtual:
+            lat, lon = decode_line(ride.thumbnail_polylines[0])[0]
+            return Waypoint(float(lat), float(lon))
+    return None

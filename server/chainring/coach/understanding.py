@@ -1,0 +1,113 @@
+"""Decides what a message means in the light of the last exchange."""
+
+import datetime as dt
+import re
+from dataclasses import dataclass, replace
+
+from chainring.coach.intents import SKILLS
+from chainring.coach.language.classifier import MIN_CONFIDENCE, Prediction, load_classifier
+from chainring.coach.language.corpus import SAFETY_PREFIX
+from chainring.coach.language.periods import Reference
+from chainring.coach.language.safety import detect_safety_topic, remove_denied_symptoms
+from chainring.coach.language.slots import Extraction, Slots, extract_slots
+from chainring.coach.language.text import normalize_text
+from chainring.coach.state import Context
+
+UNCLEAR = "unclear"
+CONTINUATION = re.compile(r"^(?:and|what about|how about)\b")
+PRONOUN = re.compile(r"\b(?:it|that|this (?:ride|session|workout|1)|those|them|instead|add a route)\b")
+QUESTION = re.compile(r"^(?:what|how|why|when|who|am|did|is|should|do|does|can you)\b")
+# These continue the last exchange even without a pronoun, as in "shorter please".
+ADJUSTMENTS = ("shorter", "longer", "easier", "harder")
+# A comparison of nights is answered by the measurement's own skill.
+NIGHT_WORDS = {"sleep": "sleep|slept", "hrv": "hrv", "resting_hr": "resting|rhr", "readiness": "readiness"}
+NAMED_FOOD = re.compile(r"^(?:and|what about|how about) (?!my\b|last\b|the last\b|this\b)")
+MIN_TOPIC_CHANGE_CONFIDENCE = 0.8
+
+
+@dataclass(frozen=True)
+class Interpretation:
+    """`label` is an intent, an article, a safety topic or UNCLEAR."""
+
+    label: str
+    text: str
+    slots: Slots
+    prediction: Prediction
+
+
+def interpret_message(raw_text: str, context: Context, today: dt.date) -> Interpretation:
+    classifier = load_classifier()
+    text = remove_denied_symptoms(classifier.correct_text(raw_text))
+    prediction = classifier.predict(text)
+    continued_slots = _continue_exchange(text, prediction, context, today)
+    uncorrected_text = remove_denied_symptoms(normalize_text(raw_text))
+    if topic := detect_safety_topic((uncorrected_text, text), None if continued_slots else prediction):
+        return Interpretation(SAFETY_PREFIX + topic, text, Slots(), prediction)
+    if context.intent and continued_slots:
+        return Interpretation(context.intent, text, continued_slots, prediction)
+
+    label = _choose_label(text, prediction, context)
+    if label not in SKILLS:
+        return Interpretation(label, text, Slots(), prediction)
+    slots = _extract(text, label, today).slots
+    return Interpretation(label, text, _inherit_slots(text, label, slots, context), prediction)
+
+
+def _choose_label(text: str, prediction: Prediction, context: Context) -> str:
+    is_sure = prediction.confidence >= MIN_TOPIC_CHANGE_CONFIDENCE
+    if context.intent == "food_facts" and NAMED_FOOD.match(text) and not is_sure:
+        return "food_facts"
+    if prediction.confidence < MIN_CONFIDENCE or prediction.label.startswith(SAFETY_PREFIX):
+        return UNCLEAR
+    if prediction.label != "compare_periods":
+        return prediction.label
+    named_intents = (intent for intent, words in NIGHT_WORDS.items() if re.search(words, text))
+    is_about_nights = context.intent in NIGHT_WORDS and PRONOUN.search(text)
+    return next(named_intents, str(context.intent) if is_about_nights else prediction.label)
+
+
+def _extract(text: str, intent: str, today: dt.date, asked_slot: str | None = None) -> Extraction:
+    skill = SKILLS[intent]
+    return extract_slots(
+        text,
+        Reference(today, skill.tense),
+        skill.slot_names,
+        asked_slot=asked_slot,
+        joins_ranges=intent not in ("move_session", "compare_periods", *NIGHT_WORDS),
+    )
+
+
+def _continue_exchange(text: str, prediction: Prediction, context: Context, today: dt.date) -> Slots | None:
+    """Return the merged slots if `text` answers the coach's question, or only changes a slot."""
+    if context.intent not in SKILLS or context.intent is None:
+        return None
+    extraction = _extract(text, context.intent, today, context.asked_slot)
+    slots = extraction.slots
+    is_new_request = prediction.label != context.intent and prediction.confidence >= MIN_TOPIC_CHANGE_CONFIDENCE
+    is_answer = bool(context.asked_slot and slots.values) and not QUESTION.match(text)
+    has_asked_slot = context.asked_slot in slots.values and len(text.split()) <= 6
+    if not extraction.is_fragment and not (is_answer and (has_asked_slot or not is_new_request)):
+        return None
+    if context.intent == "move_session" and slots.periods and context.slots.periods:
+        slots = replace(slots, periods=[context.slots.periods[0], slots.periods[-1]])
+    if context.intent == "build_block" and slots.periods:
+        return replace(context.slots.merge(slots), day_count=slots.day_count)
+    return context.slots.merge(slots)
+
+
+def _inherit_slots(text: str, intent: str, slots: Slots, context: Context) -> Slots:
+    """Fill in what "it", "that" or "and …" refers to."""
+    if not (PRONOUN.search(text) or CONTINUATION.match(text) or intent in ADJUSTMENTS):
+        return slots
+    earlier = context.slots
+    is_same_tense = context.intent not in SKILLS or SKILLS[context.intent].tense == SKILLS[intent].tense
+    periods = earlier.periods if is_same_tense or context.intent in ("briefing", "feel_tired") else None
+    if intent == "move_session" and periods and len(slots.periods or []) == 1 and re.search(r"\b(?:it|that)\b", text):
+        return replace(slots, periods=[periods[0], *(slots.periods or [])])
+    inherited = Slots(periods=periods and periods[:1])
+    if intent in ("plan_route", "fuel_ride", "ride_time", "event_readiness"):
+        inherited = replace(inherited, duration_s=earlier.duration_s, distance_m=earlier.distance_m)
+    if intent == "compare_periods":
+        periods = [*(periods or [])[:1], *(slots.periods or [])] if len(slots.periods or []) < 2 else slots.periods
+        return replace(slots, periods=periods or None, metric=slots.metric or earlier.metric)
+    return inherited.merge(slots)
