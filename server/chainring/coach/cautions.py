@@ -13,7 +13,9 @@ from chainring.coach.replies import Reply
 type Cautions = Mapping[SafetyTopic, dt.date]
 
 CALORIE_CUT_HOLD_DAY_COUNT = 180
-CLEARANCE_WORDS = re.compile(r"doc|gp|physi|cardiolog|hospital|cleared|all clear|general|just asking")
+CLEARANCE_WORDS = re.compile(
+    r"doc|gp|physi|cardiolog|hospital|cleared|all clear|general|just asking"
+)
 REST_REPLIES = ("Clear my plan for 3 days", "Clear my plan for a week")
 
 
@@ -117,7 +119,10 @@ def refuse_advice(topic: SafetyTopic, advice: Advice) -> Reply:
     return Reply(
         f"You mentioned {guidance.subject}, so I won’t {refused} for now. Please check with a doctor first.",
         reason=guidance.text,
-        quick_replies=("A doctor has cleared me", *(() if guidance.needs_clearance else ("I’m better now",)))
+        quick_replies=(
+            "A doctor has cleared me",
+            *(() if guidance.needs_clearance else ("I’m better now",)),
+        )
         if can_be_lifted
         else (),
     )
@@ -127,10 +132,14 @@ def lift_holds(cautions: Cautions, text: str, today: dt.date) -> tuple[Cautions,
     """The hold on calorie cuts after signs of disordered eating always runs its course."""
     has_clearance = bool(CLEARANCE_WORDS.search(text))
     remaining = {
-        topic: day for topic, day in cautions.items() if GUIDANCE[topic].needs_clearance and not has_clearance
+        topic: day
+        for topic, day in cautions.items()
+        if GUIDANCE[topic].needs_clearance and not has_clearance
     }
     if "eating" in cautions and has_clearance:
-        remaining["eating"] = min(cautions["eating"], today - dt.timedelta(days=GUIDANCE["eating"].hold_day_count))
+        remaining["eating"] = min(
+            cautions["eating"], today - dt.timedelta(days=GUIDANCE["eating"].hold_day_count)
+        )
     if topic := find_hold(remaining, "workout", today):
         return remaining, Reply(
             f"I’m glad you feel better. After {GUIDANCE[topic].subject}, I still need a doctor to "

@@ -23,7 +23,17 @@ SUGGESTION_COUNT = 3
 BLOCK_STEP_DAY_COUNT = 14
 BLOCK_STEP_HOURS = 1
 CONTEXT_INTENTS = ("why", "more", "affirm", "deny", "another", "recovered")
-UNSUGGESTED_INTENTS = ("greeting", "thanks", "goodbye", "complaint", "weather", "out_of_scope", "log_meal", *ADJUSTMENTS, *CONTEXT_INTENTS)
+UNSUGGESTED_INTENTS = (
+    "greeting",
+    "thanks",
+    "goodbye",
+    "complaint",
+    "weather",
+    "out_of_scope",
+    "log_meal",
+    *ADJUSTMENTS,
+    *CONTEXT_INTENTS,
+)
 
 
 @dataclass(frozen=True)
@@ -34,10 +44,14 @@ class Turn:
 
 
 def create_rider(user: User, state: DialogueState) -> Rider:
-    return Rider(user, must_rest=bool(cautions.find_hold(state.cautions, "workout", user.get_today())))
+    return Rider(
+        user, must_rest=bool(cautions.find_hold(state.cautions, "workout", user.get_today()))
+    )
 
 
-def create_context(rider: Rider, intent: str, slots: Slots, reply: Reply, position: Waypoint | None = None) -> Context:
+def create_context(
+    rider: Rider, intent: str, slots: Slots, reply: Reply, position: Waypoint | None = None
+) -> Context:
     is_offer = reply.text.endswith("?") and "Shall I" in reply.text
     return Context(
         rider.today,
@@ -113,22 +127,32 @@ def _adjust_last_request(label: str, request: Request, context: Context) -> tupl
     if label == "another":
         intent = "plan_ride" if intent in ("plan", "should_train", "limit_time") else intent
         if intent in ("plan_ride", "plan_route", "plan_strength"):
-            purpose = "tempo" if slots.purpose == "endurance" else changes.step_purpose(slots.purpose, -1)
+            purpose = (
+                "tempo" if slots.purpose == "endurance" else changes.step_purpose(slots.purpose, -1)
+            )
             new_slots = Slots(variant=(slots.variant or 0) + 1, purpose=slots.purpose and purpose)
     elif intent == "build_block":
         new_slots = _adjust_block(label, direction, slots)
     elif label in ("easier", "harder"):
         if intent == "plan_ride" and slots.purpose:
-            new_slots = Slots(purpose=request.slots.purpose or changes.step_purpose(slots.purpose, direction))
+            new_slots = Slots(
+                purpose=request.slots.purpose or changes.step_purpose(slots.purpose, direction)
+            )
     elif intent in ("plan_ride", "plan_route", "fuel_ride", "limit_time", "shorter", "longer"):
         if slots.duration_s:
-            new_slots = Slots(duration_s=changes.calculate_new_duration_s(slots.duration_s, direction, request))
+            new_slots = Slots(
+                duration_s=changes.calculate_new_duration_s(slots.duration_s, direction, request)
+            )
         elif slots.distance_m:
             new_slots = Slots(distance_m=slots.distance_m * (1 + direction * changes.RESIZE_RATIO))
     if new_slots is None:
         return label, request
     # The slots now hold the outcome, so the skill must not read "add" or "halve" again.
-    return intent, replace(request, text="make it" if label != "another" else request.text, slots=slots.merge(new_slots))
+    return intent, replace(
+        request,
+        text="make it" if label != "another" else request.text,
+        slots=slots.merge(new_slots),
+    )
 
 
 def _adjust_block(label: str, direction: int, slots: Slots) -> Slots | None:
@@ -142,7 +166,9 @@ def _adjust_block(label: str, direction: int, slots: Slots) -> Slots | None:
 def _explain_last_reply(context: Context) -> Reply:
     if context.reason:
         return Reply(context.reason)
-    text = "That’s all I have on that one." if context.intent else "What would you like me to explain?"
+    text = (
+        "That’s all I have on that one." if context.intent else "What would you like me to explain?"
+    )
     return Reply(text, quick_replies=STARTER_REPLIES)
 
 
@@ -156,7 +182,10 @@ def _answer_proposal(rider: Rider, context: Context, *, is_accepted: bool) -> Re
             return Reply("Done. Your plan is updated.", link=create_link("plan"))
         decline_proposal(rider.user.id, context.proposal_id)
     except ConflictError:
-        return Reply("That proposal is no longer open, so I changed nothing.", quick_replies=("What’s on my plan?",))
+        return Reply(
+            "That proposal is no longer open, so I changed nothing.",
+            quick_replies=("What’s on my plan?",),
+        )
     return Reply("OK, your plan stays as it is.")
 
 
@@ -170,5 +199,6 @@ def _admit_confusion(meaning: Interpretation) -> Reply:
         "I’m not sure what you mean. Is it one of these? If it’s about feeling unwell or in pain, please ask a doctor."
         if any(label.startswith(SAFETY_PREFIX) for label in list(meaning.prediction.scores)[:2])
         else "I’m not sure what you mean. Try it another way, or pick one of these.",
-        quick_replies=[load_utterances()[label][0] for label in labels[:SUGGESTION_COUNT]] or STARTER_REPLIES,
+        quick_replies=[load_utterances()[label][0] for label in labels[:SUGGESTION_COUNT]]
+        or STARTER_REPLIES,
     )

@@ -82,7 +82,9 @@ def find_causes(rider: Rider, day: dt.date, *, includes_night: bool = True) -> C
     night = get_readiness(rider.user.id, day)
     clauses = list_night_clauses(rider, night, is_past=is_past) if includes_night else []
 
-    fuel_days = [each for each in rider.list_fuel_days(create_day(day - ONE_DAY)) if is_logged(each)]
+    fuel_days = [
+        each for each in rider.list_fuel_days(create_day(day - ONE_DAY)) if is_logged(each)
+    ]
     clauses += [
         f"you logged {format_number(each.eaten.carb_g)} g of carbs {day_before} against a target "
         f"of {format_number(each.target.carb_g)} g"

@@ -4,7 +4,10 @@ import datetime as dt
 from collections.abc import Sequence
 from functools import cached_property
 
+from sqlalchemy import select
+
 from chainring.coach.language.periods import ONE_DAY, Period
+from chainring.database import db
 from chainring.nutrition.targets import FuelDay, list_fuel_days
 from chainring.plan.models import PlannedSession
 from chainring.plan.sessions import list_open_sessions
@@ -13,7 +16,7 @@ from chainring.rides.models import Ride
 from chainring.rides.service import list_rides
 from chainring.training.load import get_load_status
 from chainring.training.load_model import LoadStatus
-from chainring.training.totals import Totals, sum_rides
+from chainring.training.totals import Totals, match_analyzed_rides, sum_rides
 from chainring.users.models import User
 
 UPCOMING_DAY_COUNT = 14
@@ -61,6 +64,12 @@ class Rider:
         first_day, last_day = (period.first_day, period.last_day) if period else (None, None)
         page = list_rides(self.user.id, limit=limit, first_day=first_day, last_day=last_day)
         return [ride for ride in page.items if ride.tss is not None]
+
+    def find_top_ride(self, period: Period, attribute: str) -> Ride | None:
+        column = getattr(Ride, attribute)
+        is_in_period = match_analyzed_rides(self.user.id, period.first_day, period.last_day)
+        statement = select(Ride).where(is_in_period, column > 0).order_by(column.desc())
+        return db.session.scalar(statement.limit(1))
 
     def list_nights(self, period: Period) -> list[TrendDay]:
         """Return the nights with data, oldest first."""

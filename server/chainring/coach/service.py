@@ -74,7 +74,11 @@ def open_thread(user_id: UUID) -> None:
         _append_reply(user_id, reply, "briefing")
         conversation.briefing_date = rider.today
     for proposal in _list_buried_proposals(user_id, proposals):
-        text = "This is still waiting for your answer." if _was_offered(proposal) else "I’d make a change to your plan."
+        text = (
+            "This is still waiting for your answer."
+            if _was_offered(proposal)
+            else "I’d make a change to your plan."
+        )
         reply = Reply(text, reason=proposal.reason, proposal=proposal)
         _append_reply(user_id, reply, "reminder")
     if reply:
@@ -96,9 +100,15 @@ def _list_buried_proposals(user_id: UUID, proposals: list[Proposal]) -> list[Pro
         return []
     newest_messages = list_messages(user_id, limit=len(proposals)).items
     shown_ids = {message.proposal_id for message in newest_messages}
-    return [] if shown_ids >= {each.id for each in proposals} else [
-        each for each in proposals if each.id != (newest_messages[0].proposal_id if newest_messages else None)
-    ]
+    return (
+        []
+        if shown_ids >= {each.id for each in proposals}
+        else [
+            each
+            for each in proposals
+            if each.id != (newest_messages[0].proposal_id if newest_messages else None)
+        ]
+    )
 
 
 def _was_offered(proposal: Proposal) -> bool:
@@ -127,10 +137,16 @@ def _load_state(conversation: Conversation | None) -> DialogueState:
     return state
 
 
-def _append_reply(user_id: UUID, reply: Reply, kind: MessageKind, reply_to_id: UUID | None = None) -> ChatMessage:
+def _append_reply(
+    user_id: UUID, reply: Reply, kind: MessageKind, reply_to_id: UUID | None = None
+) -> ChatMessage:
     if reply.proposal:
-        db.session.execute(delete(ChatMessage).filter_by(proposal_id=reply.proposal.id, kind="reminder"))
-        db.session.execute(update(ChatMessage).filter_by(proposal_id=reply.proposal.id).values(proposal_id=None))
+        db.session.execute(
+            delete(ChatMessage).filter_by(proposal_id=reply.proposal.id, kind="reminder")
+        )
+        db.session.execute(
+            update(ChatMessage).filter_by(proposal_id=reply.proposal.id).values(proposal_id=None)
+        )
     return _append_message(
         ChatMessage(
             user_id=user_id,
@@ -150,7 +166,10 @@ def _append_reply(user_id: UUID, reply: Reply, kind: MessageKind, reply_to_id: U
 def _append_message(message: ChatMessage) -> ChatMessage:
     """`ts` orders the thread, so it increases even where two servers' clocks disagree."""
     last_ts = db.session.scalar(
-        select(ChatMessage.ts).filter_by(user_id=message.user_id).order_by(ChatMessage.ts.desc()).limit(1)
+        select(ChatMessage.ts)
+        .filter_by(user_id=message.user_id)
+        .order_by(ChatMessage.ts.desc())
+        .limit(1)
     )
     now = dt.datetime.now(dt.UTC)
     message.ts = max(now, last_ts + MICROSECOND) if last_ts else now

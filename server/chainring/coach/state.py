@@ -51,7 +51,15 @@ class PeriodSchema(StoredSchema):
         return Period(**values)
 
 
-PLAIN_SLOT_NAMES = ("duration_s", "distance_m", "day_count", "weekly_hours", "weekdays", "variant", *KEYWORDS)
+PLAIN_SLOT_NAMES = (
+    "duration_s",
+    "distance_m",
+    "day_count",
+    "weekly_hours",
+    "weekdays",
+    "variant",
+    *KEYWORDS,
+)
 SlotsSchema = StoredSchema.from_dict(
     {
         "periods": fields.List(fields.Nested(PeriodSchema), allow_none=True),

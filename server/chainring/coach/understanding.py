@@ -15,12 +15,19 @@ from chainring.coach.state import Context
 
 UNCLEAR = "unclear"
 CONTINUATION = re.compile(r"^(?:and|what about|how about)\b")
-PRONOUN = re.compile(r"\b(?:it|that|this (?:ride|session|workout|1)|those|them|instead|add a route)\b")
+PRONOUN = re.compile(
+    r"\b(?:it|that|this (?:ride|session|workout|1)|those|them|instead|add a route)\b"
+)
 QUESTION = re.compile(r"^(?:what|how|why|when|who|am|did|is|should|do|does|can you)\b")
 # These continue the last exchange even without a pronoun, as in "shorter please".
 ADJUSTMENTS = ("shorter", "longer", "easier", "harder")
 # A comparison of nights is answered by the measurement's own skill.
-NIGHT_WORDS = {"sleep": "sleep|slept", "hrv": "hrv", "resting_hr": "resting|rhr", "readiness": "readiness"}
+NIGHT_WORDS = {
+    "sleep": "sleep|slept",
+    "hrv": "hrv",
+    "resting_hr": "resting|rhr",
+    "readiness": "readiness",
+}
 NAMED_FOOD = re.compile(r"^(?:and|what about|how about) (?!my\b|last\b|the last\b|this\b)")
 MIN_TOPIC_CHANGE_CONFIDENCE = 0.8
 
@@ -41,7 +48,9 @@ def interpret_message(raw_text: str, context: Context, today: dt.date) -> Interp
     prediction = classifier.predict(text)
     continued_slots = _continue_exchange(text, prediction, context, today)
     uncorrected_text = remove_denied_symptoms(normalize_text(raw_text))
-    if topic := detect_safety_topic((uncorrected_text, text), None if continued_slots else prediction):
+    if topic := detect_safety_topic(
+        (uncorrected_text, text), None if continued_slots else prediction
+    ):
         return Interpretation(SAFETY_PREFIX + topic, text, Slots(), prediction)
     if context.intent and continued_slots:
         return Interpretation(context.intent, text, continued_slots, prediction)
@@ -77,13 +86,17 @@ def _extract(text: str, intent: str, today: dt.date, asked_slot: str | None = No
     )
 
 
-def _continue_exchange(text: str, prediction: Prediction, context: Context, today: dt.date) -> Slots | None:
+def _continue_exchange(
+    text: str, prediction: Prediction, context: Context, today: dt.date
+) -> Slots | None:
     """Return the merged slots if `text` answers the coach's question, or only changes a slot."""
     if context.intent not in SKILLS or context.intent is None:
         return None
     extraction = _extract(text, context.intent, today, context.asked_slot)
     slots = extraction.slots
-    is_new_request = prediction.label != context.intent and prediction.confidence >= MIN_TOPIC_CHANGE_CONFIDENCE
+    is_new_request = (
+        prediction.label != context.intent and prediction.confidence >= MIN_TOPIC_CHANGE_CONFIDENCE
+    )
     is_answer = bool(context.asked_slot and slots.values) and not QUESTION.match(text)
     has_asked_slot = context.asked_slot in slots.values and len(text.split()) <= 6
     if not extraction.is_fragment and not (is_answer and (has_asked_slot or not is_new_request)):
@@ -100,14 +113,27 @@ def _inherit_slots(text: str, intent: str, slots: Slots, context: Context) -> Sl
     if not (PRONOUN.search(text) or CONTINUATION.match(text) or intent in ADJUSTMENTS):
         return slots
     earlier = context.slots
-    is_same_tense = context.intent not in SKILLS or SKILLS[context.intent].tense == SKILLS[intent].tense
-    periods = earlier.periods if is_same_tense or context.intent in ("briefing", "feel_tired") else None
-    if intent == "move_session" and periods and len(slots.periods or []) == 1 and re.search(r"\b(?:it|that)\b", text):
+    is_same_tense = (
+        context.intent not in SKILLS or SKILLS[context.intent].tense == SKILLS[intent].tense
+    )
+    periods = (
+        earlier.periods if is_same_tense or context.intent in ("briefing", "feel_tired") else None
+    )
+    if (
+        intent == "move_session"
+        and periods
+        and len(slots.periods or []) == 1
+        and re.search(r"\b(?:it|that)\b", text)
+    ):
         return replace(slots, periods=[periods[0], *(slots.periods or [])])
     inherited = Slots(periods=periods and periods[:1])
     if intent in ("plan_route", "fuel_ride", "ride_time", "event_readiness"):
         inherited = replace(inherited, duration_s=earlier.duration_s, distance_m=earlier.distance_m)
     if intent == "compare_periods":
-        periods = [*(periods or [])[:1], *(slots.periods or [])] if len(slots.periods or []) < 2 else slots.periods
+        periods = (
+            [*(periods or [])[:1], *(slots.periods or [])]
+            if len(slots.periods or []) < 2
+            else slots.periods
+        )
         return replace(slots, periods=periods or None, metric=slots.metric or earlier.metric)
     return inherited.merge(slots)

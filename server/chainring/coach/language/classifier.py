@@ -3,6 +3,7 @@
 It is trained from the data files when a process starts, and training is deterministic.
 """
 
+import datetime as dt
 import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
@@ -21,15 +22,19 @@ from chainring.coach.language.corpus import (
     load_synonyms,
     load_utterances,
 )
+from chainring.coach.language.periods import Period, Reference, extract_periods
 from chainring.coach.language.text import Speller, normalize_text
 
-RETRIEVAL_WEIGHT = 0.8
+RETRIEVAL_WEIGHT = 1.0
 CANDIDATE_COUNT = 5
 # Logistic regression of "the best label is right" on `Prediction.evidence`, over cross-validation
 # folds. `python -m benchmarks.coach_calibration` prints fresh values.
-CONFIDENCE_WEIGHTS = (1.5, 4.0, -1.0)
-CONFIDENCE_INTERCEPT = 0.0
-MIN_CONFIDENCE = 0.3
+CONFIDENCE_WEIGHTS = (1.5, 2.0, -1.5)
+CONFIDENCE_INTERCEPT = -0.4
+MIN_CONFIDENCE = 0.22
+STOP_WORDS = frozenset(("a", "an", "the", "please", "coach", "really", "actually", "just", "so"))
+# Any date serves, since only the tense of a period is used.
+REFERENCE = Reference(dt.date(2026, 7, 15), "future")
 SUFFIX = re.compile(r"(?<=[a-z]{3})(ing|ed|es|e|ly|(?<!s)s)$")
 
 
@@ -106,9 +111,27 @@ def _list_terms(text: str) -> list[str]:
     """Return the stems of the canonical words. All numbers are one term, except a zone's."""
     synonyms = load_synonyms()
     words = re.sub(r"\b\d[\d.:-]*", "0", text.replace("zone 2", "zone2")).split()
-    return [SUFFIX.sub("", synonyms.get(word, word)) for word in words]
+    return [SUFFIX.sub("", synonyms.get(word, word)) for word in words if word not in STOP_WORDS]
 
 
 def _list_terms_and_pairs(text: str) -> list[str]:
-    terms = _list_terms(text)
-    return [*terms, *map(" ".join, pairwise(["<start>", *terms, "<end>"]))]
+    """A date counts only as its tense and length, so that examples generalise to other dates."""
+    periods, remaining_text = extract_periods(text, REFERENCE)
+    terms = _list_terms(remaining_text)
+    period_terms = [
+        f"<{feature}>"
+        for period in periods
+        for feature in (
+            "date",
+            "day" if period.day_count == 1 else "range",
+            _name_tense(period),
+        )
+    ]
+    count_terms = ["<dates>"] if len(periods) > 1 else []
+    return [*terms, *period_terms, *count_terms, *map(" ".join, pairwise(["<start>", *terms]))]
+
+
+def _name_tense(period: Period) -> str:
+    if period.label == "last night" or period.last_day < REFERENCE.today:
+        return "past"
+    return "future" if period.first_day > REFERENCE.today else "present"

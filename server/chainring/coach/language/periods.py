@@ -202,7 +202,9 @@ def _parse_time_ago(match: re.Match[str], reference: Reference) -> Period:
 def _parse_time_ahead(match: re.Match[str], reference: Reference) -> Period:
     count, today = _parse_count(match[1]), reference.today
     length = UNIT_STEPS[match[2]] * count
-    return create_day(today + length) if reference.tense == "future" else Period(today - length, today)
+    return (
+        create_day(today + length) if reference.tense == "future" else Period(today - length, today)
+    )
 
 
 def _parse_last_night(match: re.Match[str], reference: Reference) -> Period:

@@ -106,7 +106,9 @@ def remove_denied_symptoms(text: str) -> str:
     return DENIED_SYMPTOM.sub("symptoms have gone", text)
 
 
-def detect_safety_topic(texts: tuple[str, ...], prediction: Prediction | None) -> SafetyTopic | None:
+def detect_safety_topic(
+    texts: tuple[str, ...], prediction: Prediction | None
+) -> SafetyTopic | None:
     """`texts` holds the message before and after spelling correction, which can hide a word."""
     for topic, pattern in PATTERNS.items():
         if any(map(pattern.search, texts)):

@@ -37,7 +37,10 @@ def answer_from_article(rider: Rider, article: Article) -> Reply:
 
 def fill_template(rider: Rider, template: str) -> str | None:
     """Return None if the rider lacks any value that `template` names."""
-    values = {match[0]: _format_fact(rider, match[1], match[2]) for match in PLACEHOLDER.finditer(template)}
+    values = {
+        match[0]: _format_fact(rider, match[1], match[2])
+        for match in PLACEHOLDER.finditer(template)
+    }
     if None in values.values():
         return None
     return PLACEHOLDER.sub(lambda match: str(values[match[0]]), template)

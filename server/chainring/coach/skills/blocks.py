@@ -43,7 +43,10 @@ def build_block(rider: Rider, request: Request) -> Reply:
             quick_replies=("4 weeks", "8 weeks", "12 weeks"),
             asked_slot="day_count",
         )
-    if not MIN_WEEKLY_HOURS <= (slots.weekly_hours or 0) <= MAX_WEEKLY_HOURS or not slots.weekly_hours:
+    if (
+        not MIN_WEEKLY_HOURS <= (slots.weekly_hours or 0) <= MAX_WEEKLY_HOURS
+        or not slots.weekly_hours
+    ):
         return _ask_for_hours(rider, is_out_of_range=slots.weekly_hours is not None)
     if not slots.weekdays or len(slots.weekdays) < MIN_DAY_COUNT:
         return Reply(
@@ -52,7 +55,9 @@ def build_block(rider: Rider, request: Request) -> Reply:
             asked_slot="weekdays",
         )
 
-    requested_week_count = round((day_count or (event_date or rider.today).toordinal() - rider.today.toordinal()) / 7)
+    requested_week_count = round(
+        (day_count or (event_date or rider.today).toordinal() - rider.today.toordinal()) / 7
+    )
     week_count = min(max(requested_week_count, MIN_WEEK_COUNT), MAX_WEEK_COUNT)
     values = (cast(Goal, goal), frozenset(slots.weekdays), slots.weekly_hours, week_count)
     is_adjusted = week_count != requested_week_count
@@ -66,9 +71,13 @@ def build_block(rider: Rider, request: Request) -> Reply:
     replaced_count = preview.replaced_session_count
     return Reply(
         fmt.join_sentences(
-            f"A block runs for {MIN_WEEK_COUNT} to {MAX_WEEK_COUNT} weeks, so this is the nearest fit." if is_adjusted else None,
+            f"A block runs for {MIN_WEEK_COUNT} to {MAX_WEEK_COUNT} weeks, so this is the nearest fit."
+            if is_adjusted
+            else None,
             f"Here are {len(weeks)} weeks on {day_names}, up to {slots.weekly_hours:g} hours a week.",
-            f"They replace {fmt.format_count(replaced_count, 'planned session')}." if replaced_count else None,
+            f"They replace {fmt.format_count(replaced_count, 'planned session')}."
+            if replaced_count
+            else None,
         ),
         reason="Load rises gradually from your present fitness, hard days never follow each other, "
         f"and every fourth week is easier. {preview.summary}",
@@ -80,12 +89,19 @@ def build_block(rider: Rider, request: Request) -> Reply:
 
 def _ask_for_hours(rider: Rider, *, is_out_of_range: bool) -> Reply:
     usual_hours = round(rider.usual_week_s / 3600)
-    hours = max(usual_hours or round(rider.user.usual_weekly_hours or DEFAULT_WEEKLY_HOURS), MIN_WEEKLY_HOURS + 2)
+    hours = max(
+        usual_hours or round(rider.user.usual_weekly_hours or DEFAULT_WEEKLY_HOURS),
+        MIN_WEEKLY_HOURS + 2,
+    )
     return Reply(
         fmt.join_sentences(
-            f"I can plan for {MIN_WEEKLY_HOURS} to {MAX_WEEKLY_HOURS} hours." if is_out_of_range else None,
+            f"I can plan for {MIN_WEEKLY_HOURS} to {MAX_WEEKLY_HOURS} hours."
+            if is_out_of_range
+            else None,
             "How many hours a week can you train?",
-            f"Lately you’ve averaged {fmt.format_duration(rider.usual_week_s)}." if usual_hours else None,
+            f"Lately you’ve averaged {fmt.format_duration(rider.usual_week_s)}."
+            if usual_hours
+            else None,
         ),
         quick_replies=[f"{each} hours" for each in (hours - 2, hours, hours + 2)],
         asked_slot="weekly_hours",

@@ -29,24 +29,30 @@ from chainring.plan.workouts import Purpose
 RESIZE_RATIO = 0.25
 RESIZE_STEP_S = 300
 MAX_AWAY_DAY_COUNT = 120
-TARGET_ONLY = re.compile(r"\b(?:to|until|till|for|on) (?:the |next |this )?\w+(?: instead)?$|instead$")
+TARGET_ONLY = re.compile(
+    r"\b(?:to|until|till|for|on) (?:the |next |this )?\w+(?: instead)?$|instead$"
+)
 
 
 def move_session(rider: Rider, request: Request) -> Reply:
     source, target = _choose_move_days(rider, request)
-    candidates = _list_candidates(rider, request, source and create_day(source), allows_missed=True)
+    candidates = _list_candidates(rider, request, create_day(source) if source else None, allows_missed=True)
     if not candidates:
-        return _report_no_session(rider, source and create_day(source))
+        return _report_no_session(rider, create_day(source) if source else None)
     session = candidates[0]
     if target is None and (request.slots.day_count or "next day" in request.text):
         direction = -1 if re.search(r"earlier|forward", request.text) else 1
         target = session.date + direction * (request.slots.day_count or 1) * ONE_DAY
     if target is None or target < rider.today or target == session.date:
         days = [rider.today + offset * ONE_DAY for offset in range(7)]
-        free_days = [day for day in days if not rider.find_planned_ride(day) and day != session.date]
+        free_days = [
+            day for day in days if not rider.find_planned_ride(day) and day != session.date
+        ]
         return Reply(
             f"{session.title} is {fmt.format_on_day(session.date, rider.today)}. Which day should it move to?",
-            quick_replies=[fmt.capitalize_first(fmt.format_day(day, rider.today)) for day in free_days[:4]],
+            quick_replies=[
+                fmt.capitalize_first(fmt.format_day(day, rider.today)) for day in free_days[:4]
+            ],
             chosen_slots=Slots(periods=[create_day(session.date)]),
             asked_slot="periods",
         )
@@ -64,7 +70,9 @@ def move_session(rider: Rider, request: Request) -> Reply:
         text += " It makes two hard days in a row, so expect the second to feel heavy."
     return Reply(
         text,
-        proposal=propose_changes(rider, "Move a session", "The session itself stays the same.", moves),
+        proposal=propose_changes(
+            rider, "Move a session", "The session itself stays the same.", moves
+        ),
         chosen_slots=Slots(periods=[create_day(session.date), create_day(target)]),
     )
 
@@ -73,7 +81,11 @@ def limit_time(rider: Rider, request: Request) -> Reply:
     day = max(request.period.first_day, rider.today) if request.period else rider.today
     duration_s, session = request.slots.duration_s, rider.find_planned_ride(day)
     if not duration_s:
-        return Reply("How long have you got?", quick_replies=("30 minutes", "45 minutes", "1 hour"), asked_slot="duration_s")
+        return Reply(
+            "How long have you got?",
+            quick_replies=("30 minutes", "45 minutes", "1 hour"),
+            asked_slot="duration_s",
+        )
     if session is None:
         return workouts.plan_ride(rider, request)
     if duration_s >= session.duration_s and not re.search(r"\bmake\b", request.text):
@@ -89,22 +101,31 @@ def resize_session(direction: int, rider: Rider, request: Request) -> Reply:
     rides = [each for each in _list_candidates(rider, request, request.period) if each.duration_s]
     if not rides:
         return _report_no_session(rider, request.period)
-    return _propose_duration(rider, rides[0], calculate_new_duration_s(rides[0].duration_s, direction, request))
+    return _propose_duration(
+        rider, rides[0], calculate_new_duration_s(rides[0].duration_s, direction, request)
+    )
 
 
 def calculate_new_duration_s(duration_s: int, direction: int, request: Request) -> int:
     stated_s = request.slots.duration_s
     if stated_s:
-        is_difference = re.search(r"\b(?:add|by|extra|another|off)\b|(?:min\w*|h\w*) (?:long|short)er", request.text)
+        is_difference = re.search(
+            r"\b(?:add|by|extra|another|off)\b|(?:min\w*|h\w*) (?:long|short)er", request.text
+        )
         return duration_s + direction * stated_s if is_difference else stated_s
     ratio = 0.5 if "halve" in request.text else RESIZE_RATIO
-    return duration_s + direction * RESIZE_STEP_S * max(1, round(duration_s * ratio / RESIZE_STEP_S))
+    return duration_s + direction * RESIZE_STEP_S * max(
+        1, round(duration_s * ratio / RESIZE_STEP_S)
+    )
 
 
 def step_purpose(purpose: str | None, direction: int) -> Purpose:
     """Return the next easier (−1) or harder (1) purpose. Sprints and tests count as the hardest."""
     ladder = workouts.PURPOSE_LADDER
-    index = next((index for index, each in enumerate(ladder) if each == (purpose or "endurance")), len(ladder) - 1)
+    index = next(
+        (index for index, each in enumerate(ladder) if each == (purpose or "endurance")),
+        len(ladder) - 1,
+    )
     return ladder[min(max(index + direction, 0), len(ladder) - 1)]
 
 
@@ -117,20 +138,29 @@ def ease_sessions(rider: Rider, request: Request) -> Reply:
         return _report_no_session(rider, period)
     is_recovery = request.slots.purpose == "recovery" or findings.assess_capacity(rider) == "low"
     eased = [
-        ease_session(ride, "recovery" if is_recovery or ride.purpose == "endurance" else "endurance")
+        ease_session(
+            ride, "recovery" if is_recovery or ride.purpose == "endurance" else "endurance"
+        )
         for ride in (filter(is_demanding, rides) if len(rides) > 1 else rides)
         if ride.purpose != "recovery"
     ]
     if not eased or eased[0].after is None:
-        return Reply("That’s already as easy as riding gets. You could take the day off.", quick_replies=("Skip it",))
+        return Reply(
+            "That’s already as easy as riding gets. You could take the day off.",
+            quick_replies=("Skip it",),
+        )
     text = f"Here are {len(eased)} rides with the intensity taken out."
     if len(eased) == 1:
         workout, when = eased[0].after.workout, fmt.format_on_day(eased[0].after.date, rider.today)
-        text = fmt.join_sentences(f"Ride {describe_workout(workout)} {when} instead.", describe_targets(rider, workout))
+        text = fmt.join_sentences(
+            f"Ride {describe_workout(workout)} {when} instead.", describe_targets(rider, workout)
+        )
     return Reply(
         text,
         reason="An easier day costs almost no fitness, and makes the next hard one better.",
-        proposal=propose_changes(rider, "Take it easier", "Less intensity, so that you recover.", eased),
+        proposal=propose_changes(
+            rider, "Take it easier", "Less intensity, so that you recover.", eased
+        ),
         chosen_slots=Slots(periods=[period or create_day(rides[0].date)]),
     )
 
@@ -143,7 +173,9 @@ def harden_session(rider: Rider, request: Request) -> Reply:
     chosen_slots = Slots(periods=[create_day(ride.date)])
     if ride.date == rider.today and findings.assess_capacity(rider) == "low":
         state = fmt.join_phrases(findings.list_state_clauses(rider))
-        return Reply(f"I wouldn’t today: {state}. Save it for a fresher day.", chosen_slots=chosen_slots)
+        return Reply(
+            f"I wouldn’t today: {state}. Save it for a fresher day.", chosen_slots=chosen_slots
+        )
     purpose = step_purpose(ride.purpose, 1)
     level = get_progression_level(rider.user.id, purpose) + (purpose == ride.purpose)
     workout = choose_workout(purpose, ride.duration_s or None, level)
@@ -158,7 +190,9 @@ def harden_session(rider: Rider, request: Request) -> Reply:
             f"One step up is {describe_workout(workout)} {fmt.format_on_day(ride.date, rider.today)}.",
             describe_targets(rider, workout),
         ),
-        proposal=propose_changes(rider, "Step it up", workout.description, [changes.replace_workout(ride, workout)]),
+        proposal=propose_changes(
+            rider, "Step it up", workout.description, [changes.replace_workout(ride, workout)]
+        ),
         chosen_slots=chosen_slots,
     )
 
@@ -172,7 +206,12 @@ def skip_sessions(rider: Rider, request: Request) -> Reply:
     subject = fmt.join_phrases(names) if len(names) <= 2 else f"{len(names)} sessions"
     return Reply(
         f"No problem. Accept to skip {subject}. There’s no need to make it up.",
-        proposal=propose_changes(rider, "Skip it", "The rest of your plan stays as it is.", list(map(changes.skip_session, sessions))),
+        proposal=propose_changes(
+            rider,
+            "Skip it",
+            "The rest of your plan stays as it is.",
+            list(map(changes.skip_session, sessions)),
+        ),
         quick_replies=("Move it instead",) if len(sessions) == 1 else (),
         chosen_slots=Slots(periods=[request.period or create_day(sessions[0].date)]),
     )
@@ -181,9 +220,17 @@ def skip_sessions(rider: Rider, request: Request) -> Reply:
 def plan_time_away(rider: Rider, request: Request) -> Reply:
     periods, day_count = request.slots.periods or [], request.slots.day_count
     if not periods and not day_count:
-        return Reply("Which days are you away?", quick_replies=("This weekend", "Next week", "The next 3 days"), asked_slot="periods")
+        return Reply(
+            "Which days are you away?",
+            quick_replies=("This weekend", "Next week", "The next 3 days"),
+            asked_slot="periods",
+        )
     first_day = max(min((each.first_day for each in periods), default=rider.today), rider.today)
-    last_day = first_day + (day_count - 1) * ONE_DAY if day_count else max(each.last_day for each in periods)
+    last_day = (
+        first_day + (day_count - 1) * ONE_DAY
+        if day_count
+        else max(each.last_day for each in periods)
+    )
     last_day = min(max(first_day, last_day), first_day + MAX_AWAY_DAY_COUNT * ONE_DAY)
     when = fmt.format_period(Period(first_day, last_day), rider.today)
     proposal = propose_time_off(rider.user.id, "away", first_day, last_day)
@@ -191,7 +238,11 @@ def plan_time_away(rider: Rider, request: Request) -> Reply:
         return Reply(f"You have nothing planned {when}, so there’s nothing to change.")
     return Reply(
         f"Accept to clear {fmt.format_count(len(proposal.stored_changes), 'session')} {when}. "
-        + ("A week or less off costs very little fitness." if (last_day - first_day).days < 7 else "Start with two easy rides when you’re back."),
+        + (
+            "A week or less off costs very little fitness."
+            if (last_day - first_day).days < 7
+            else "Start with two easy rides when you’re back."
+        ),
         reason="Cramming missed sessions in around a break adds fatigue and little fitness.",
         proposal=proposal,
     )
@@ -200,9 +251,16 @@ def plan_time_away(rider: Rider, request: Request) -> Reply:
 def adapt_plan(rider: Rider, request: Request) -> Reply:
     proposals = [each for each in review_plan(rider.user.id).proposals if each.trigger_key]
     if proposals:
-        return Reply(f"I’d make one change. {proposals[-1].reason}", reason=proposals[-1].reason, proposal=proposals[-1])
+        return Reply(
+            f"I’d make one change. {proposals[-1].reason}",
+            reason=proposals[-1].reason,
+            proposal=proposals[-1],
+        )
     if not rider.upcoming_sessions:
-        return Reply("You have nothing planned in the next two weeks, so there’s nothing to adapt yet.", quick_replies=PLANNING_REPLIES)
+        return Reply(
+            "You have nothing planned in the next two weeks, so there’s nothing to adapt yet.",
+            quick_replies=PLANNING_REPLIES,
+        )
     state = fmt.join_phrases(findings.list_state_clauses(rider))
     return Reply(
         f"I have no new change to suggest{f': {state}' if state else ''}. Has something changed on your side?",
@@ -219,7 +277,9 @@ def handle_missed_session(rider: Rider, request: Request) -> Reply:
     return Reply(
         fmt.join_sentences(
             "Let it go. A missed session costs very little, and doubling up costs more.",
-            f"Pick up with {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}." if upcoming else None,
+            f"Pick up with {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}."
+            if upcoming
+            else None,
         ),
         reason="Fitness is a six-week average, so one day moves it by about 2%.",
         quick_replies=("What’s on my plan?",) if upcoming else PLANNING_REPLIES,
@@ -253,7 +313,11 @@ def _list_rides(rider: Rider, period: Period | None) -> list[PlannedSession]:
     """Return the period's open rides; without a period, the next one."""
     if period is None:
         return [each for each in rider.upcoming_sessions if each.type == "ride"][:1]
-    return [each for each in list_open_sessions(rider.user, period.first_day, period.last_day) if each.type == "ride"]
+    return [
+        each
+        for each in list_open_sessions(rider.user, period.first_day, period.last_day)
+        if each.type == "ride"
+    ]
 
 
 def _propose_duration(rider: Rider, session: PlannedSession, duration_s: int) -> Reply:
@@ -267,18 +331,34 @@ def _propose_duration(rider: Rider, session: PlannedSession, duration_s: int) ->
             chosen_slots=chosen_slots,
         )
     change, note = changes.resize_session(session, duration_s), None
-    if session.date == rider.today and is_demanding(session) and findings.assess_capacity(rider) == "low":
+    if (
+        session.date == rider.today
+        and is_demanding(session)
+        and findings.assess_capacity(rider) == "low"
+    ):
         change = changes.replace_workout(session, choose_workout("recovery", duration_s))
         note = f"I made it easy too, as {fmt.join_phrases(findings.list_state_clauses(rider))}."
     workout = change.after.workout if change.after else session.workout
     return Reply(
-        fmt.join_sentences(f"{when} becomes {describe_workout(workout)}.".removeprefix("on "), note, describe_targets(rider, workout)),
+        fmt.join_sentences(
+            f"{when} becomes {describe_workout(workout)}.".removeprefix("on "),
+            note,
+            describe_targets(rider, workout),
+        ),
         reason="When time is short, the easy riding goes first and the efforts last.",
-        proposal=propose_changes(rider, f"Fit it into {fmt.format_duration(duration_s)}", "Resized to the time you have.", [change]),
+        proposal=propose_changes(
+            rider,
+            f"Fit it into {fmt.format_duration(duration_s)}",
+            "Resized to the time you have.",
+            [change],
+        ),
         chosen_slots=Slots(periods=[create_day(session.date)], duration_s=duration_s),
     )
 
 
 def _report_no_session(rider: Rider, period: Period | None) -> Reply:
     when = fmt.format_period(period, rider.today) if period else "in the next two weeks"
-    return Reply(f"I see no session like that to change {when}.", quick_replies=("What’s on my plan?", "Plan a ride"))
+    return Reply(
+        f"I see no session like that to change {when}.",
+        quick_replies=("What’s on my plan?", "Plan a ride"),
+    )

@@ -20,7 +20,12 @@ from chainring.training.records import list_records
 
 MAX_LISTED_REP_COUNT = 8
 # (minimum intensity factor, description), hardest first.
-RIDE_CHARACTERS = ((0.85, "a hard ride"), (0.75, "a solid tempo ride"), (0.55, "an endurance ride"), (0, "an easy spin"))
+RIDE_CHARACTERS = (
+    (0.85, "a hard ride"),
+    (0.75, "a solid tempo ride"),
+    (0.55, "an endurance ride"),
+    (0, "an easy spin"),
+)
 LONG_RECOVERY_TSS = 150
 STRUGGLE_WORDS = re.compile(r"why|struggl|fade|wrong|bonk|blow|died|slow|could not")
 
@@ -30,7 +35,9 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
     if ride is None:
         if request.period and rider.last_ride:
             when = fmt.format_period(request.period, rider.today)
-            return Reply(f"I have no ride from you {when}.", quick_replies=("Debrief my last ride",))
+            return Reply(
+                f"I have no ride from you {when}.", quick_replies=("Debrief my last ride",)
+            )
         return NO_RIDES
     if ride.tss is None:
         return Reply("That ride hasn’t been analysed yet. Ask me again in a moment.")
@@ -39,7 +46,11 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
     causes = findings.find_causes(rider, ride.local_date)
     has_struggled = (
         any(rep.outcome not in ("hit", "over") for rep in report.items)
-        or (not report.items and (ride.effort or 0) >= HARD_EFFORT_RATING and (ride.intensity_factor or 0) < RIDE_CHARACTERS[1][0])
+        or (
+            not report.items
+            and (ride.effort or 0) >= HARD_EFFORT_RATING
+            and (ride.intensity_factor or 0) < RIDE_CHARACTERS[1][0]
+        )
         or bool(STRUGGLE_WORDS.search(request.text))
     )
     record_count = sum(record.ride_id == ride.id for record in list_records(rider.user.id))
@@ -52,7 +63,11 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
             None if rider.must_rest else _advise_next_step(ride, report),
         ),
         reason=_explain_causes(causes),
-        rows=[create_row(f"Rep {rep.rep}", _describe_rep(rep)) for rep in report.items if len(report.items) <= MAX_LISTED_REP_COUNT],
+        rows=[
+            create_row(f"Rep {rep.rep}", _describe_rep(rep))
+            for rep in report.items
+            if len(report.items) <= MAX_LISTED_REP_COUNT
+        ],
         link=create_link("ride", ride.id),
         quick_replies=("What should I eat after a ride?", "What’s my next session?"),
         chosen_slots=Slots(periods=[create_day(ride.local_date)]),
@@ -71,7 +86,9 @@ def explain_tiredness(rider: Rider, request: Request) -> Reply:
             f"Shall I ease today’s {planned.title}?" if planned and has_hard_session else None,
         ),
         reason="How you feel counts as much as any score. If tiredness lasts two weeks despite rest, see a doctor.",
-        quick_replies=("Make today’s workout easier", "Skip today’s session") if has_hard_session else ("How do I recover faster?",),
+        quick_replies=("Make today’s workout easier", "Skip today’s session")
+        if has_hard_session
+        else ("How do I recover faster?",),
         chosen_slots=Slots(periods=[create_day(rider.today)]),
     )
 
@@ -80,7 +97,9 @@ def respond_to_good_legs(rider: Rider, request: Request) -> Reply:
     reply = advise_on_training(rider, request)
     if findings.assess_capacity(rider) == "low":
         return replace(reply, text=f"Good to hear, but your numbers disagree. {reply.text}")
-    quick_replies = ("Make it harder",) if rider.find_planned_ride(rider.today) else ("Plan a ride",)
+    quick_replies = (
+        ("Make it harder",) if rider.find_planned_ride(rider.today) else ("Plan a ride",)
+    )
     return replace(reply, text=f"Good to hear. {reply.text}", quick_replies=quick_replies)
 
 

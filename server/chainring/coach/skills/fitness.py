@@ -16,7 +16,6 @@ from chainring.training.load import list_daily_loads
 from chainring.training.load_model import CTL_DAY_COUNT, FRESH_TSB, HOLE_TSB, decay_load
 from chainring.training.power_curve import list_recent_efforts, list_top_efforts, suggest_ftp
 from chainring.training.records import POWER_RECORD_DURATIONS_S, Record, list_records
-from chainring.training.totals import find_top_ride
 from chainring.users import history
 
 MIN_NOTABLE_CTL_CHANGE = 2
@@ -37,7 +36,9 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     first_day = min(period.first_day, rider.today - 7 * ONE_DAY)
     if re.search(r"ago|than", request.text) and period.last_day < rider.today:
         first_day = period.first_day + period.day_count // 2 * ONE_DAY
-    start = list_daily_loads(rider.user, max(first_day, rider.today - MAX_FITNESS_DAY_COUNT * ONE_DAY))[0]
+    start = list_daily_loads(
+        rider.user, max(first_day, rider.today - MAX_FITNESS_DAY_COUNT * ONE_DAY)
+    )[0]
     ctl, change = round(rider.load.today.ctl), round(rider.load.today.ctl) - round(start.ctl)
     since = f"since {fmt.format_day(start.date, rider.today)}"
     if abs(change) < MIN_NOTABLE_CTL_CHANGE:
@@ -90,7 +91,9 @@ def report_records(rider: Rider, request: Request) -> Reply:
     records = list_records(rider.user.id)
     if not records:
         return NO_RIDES
-    requested_s = request.slots.duration_s or (5 if re.search("sprint|peak", request.text) else None)
+    requested_s = request.slots.duration_s or (
+        5 if re.search("sprint|peak", request.text) else None
+    )
     if requested_s:
         duration_s = min(CURVE_DURATIONS_S, key=lambda each: abs(each - requested_s))
         efforts = list_top_efforts(rider.user.id, [duration_s], 1)
@@ -130,7 +133,9 @@ def report_ftp(rider: Rider, request: Request) -> Reply:
         )
     return Reply(
         fmt.join_sentences(
-            f"Your FTP is {user.ftp_w} W, or {user.ftp_w / user.weight_kg:.1f} W/kg.", change, advice
+            f"Your FTP is {user.ftp_w} W, or {user.ftp_w / user.weight_kg:.1f} W/kg.",
+            change,
+            advice,
         ),
         reason="FTP is the power you can hold for 40 to 60 minutes. Around 2 to 3 W/kg is typical "
         "for recreational riders, and 3 to 4 for keen club riders.",
@@ -165,7 +170,9 @@ def report_zones(rider: Rider, request: Request) -> Reply:
         text, ranges = f"Your heart-rate zones, from a maximum of {max_hr} bpm:", hr_ranges
     else:
         text = f"Your power zones, from an FTP of {ftp_w} W:"
-        ranges = [f"{name}, {each}" for name, each in zip(POWER_ZONE_NAMES, power_ranges, strict=True)]
+        ranges = [
+            f"{name}, {each}" for name, each in zip(POWER_ZONE_NAMES, power_ranges, strict=True)
+        ]
     rows = [create_row(f"Zone {number}", each) for number, each in enumerate(ranges, 1)]
     return Reply(text, reason=reason, rows=rows)
 
@@ -233,7 +240,7 @@ def assess_event(rider: Rider, request: Request) -> Reply:
     if not duration_s:
         return ask_for_length(rider, "How long is the event, in time or distance?")
     period = create_recent_days(rider.today, CTL_DAY_COUNT)
-    longest = find_top_ride(rider.user.id, period.first_day, period.last_day, "duration_s")
+    longest = rider.find_top_ride(period, "duration_s")
     quick_replies = ("How do I fuel for that?", "Build a training block")
     if longest is None or not longest.duration_s:
         return Reply(

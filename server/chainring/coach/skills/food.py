@@ -48,11 +48,15 @@ def format_nutrient(nutrient: str, value: float) -> str:
 
 
 def describe_macros(macros: Macros) -> str:
-    return fmt.join_phrases([format_nutrient(name, getattr(macros, name)) for name in NUTRIENT_LABELS])
+    return fmt.join_phrases(
+        [format_nutrient(name, getattr(macros, name)) for name in NUTRIENT_LABELS]
+    )
 
 
 def report_intake(rider: Rider, request: Request) -> Reply:
-    is_habit = any(words in request.text for words in ("am i eating", "am i getting", "been", "am i under"))
+    is_habit = any(
+        words in request.text for words in ("am i eating", "am i getting", "been", "am i under")
+    )
     period = _get_period(rider, request, create_recent_days(rider.today, 7) if is_habit else None)
     when = fmt.format_period(period, rider.today)
     days = [day for day in rider.list_fuel_days(period) if day.meals]
@@ -68,10 +72,16 @@ def report_intake(rider: Rider, request: Request) -> Reply:
     amounts = f"{fmt.format_number(eaten[nutrient])} of your {format_nutrient(nutrient, target[nutrient])}"
     if days[0].date == rider.today:
         remainder = target[nutrient] - eaten[nutrient]
-        verdict = f"{format_nutrient(nutrient, remainder)} to go" if remainder > 0 else "target reached"
+        verdict = (
+            f"{format_nutrient(nutrient, remainder)} to go" if remainder > 0 else "target reached"
+        )
         text = f"So far today you’ve logged {amounts}: {verdict}."
     else:
-        scope = f"a day {when} ({fmt.format_count(len(days), 'day')} logged)" if period.day_count > 1 else when
+        scope = (
+            f"a day {when} ({fmt.format_count(len(days), 'day')} logged)"
+            if period.day_count > 1
+            else when
+        )
         text = fmt.join_sentences(
             f"You logged {amounts} {scope}.", _judge_intake(days, eaten, target, nutrient)
         )
@@ -93,7 +103,11 @@ def report_intake(rider: Rider, request: Request) -> Reply:
 
 
 def report_fuel_target(rider: Rider, request: Request) -> Reply:
-    day = request.period.first_day if request.period and request.period.day_count == 1 else rider.today
+    day = (
+        request.period.first_day
+        if request.period and request.period.day_count == 1
+        else rider.today
+    )
     fuel_days = rider.list_fuel_days(create_day(day))
     if not fuel_days:
         return NO_PROFILE
@@ -105,7 +119,9 @@ def report_fuel_target(rider: Rider, request: Request) -> Reply:
     return Reply(
         fmt.join_sentences(
             f"Aim for {amounts} {fmt.format_on_day(day, rider.today)}.",
-            f"That allows for {ride_kj:,} kcal of riding." if ride_kj else "That is for a day without a ride.",
+            f"That allows for {ride_kj:,} kcal of riding."
+            if ride_kj
+            else "That is for a day without a ride.",
         ),
         reason=f"You need {target.base_kcal:,} kcal before riding. Carbs are "
         f"{target.carb_g_per_kg:.1f} g per kg for this day’s load, and protein is {PROTEIN_G_PER_KG} g per kg.",

@@ -18,7 +18,9 @@ from chainring.users.models import User
 
 MAX_TREND_DAY_COUNT = 366
 FALLING_ASLEEP_MINUTES = 30
-TREND_WORDS = re.compile(r"trend|average|been|improv|getting|enough|debt|usual|baseline|com\w+ down")
+TREND_WORDS = re.compile(
+    r"trend|average|been|improv|getting|enough|debt|usual|baseline|com\w+ down"
+)
 STAGE_NAMES = {"deep": "Deep", "rem": "REM", "light": "Light", "awake": "Awake"}
 CONTRIBUTOR_NAMES = {"hrv": "HRV", "rhr": "resting heart rate", "sleep": "sleep"}
 BAND_ADVICE = {
@@ -130,7 +132,9 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
         return _report_missing(rider, recovery.readiness)
     shortfall_minutes = recovery.settings.need_minutes - sleep.asleep_minutes
     is_short = sleep.asleep_minutes < findings.SHORT_SLEEP_RATIO * recovery.settings.need_minutes
-    stage_texts = {stage: fmt.format_duration(minutes * 60) for stage, minutes in sleep.stages.items()}
+    stage_texts = {
+        stage: fmt.format_duration(minutes * 60) for stage, minutes in sleep.stages.items()
+    }
     stage = next((each for each in stage_texts if each == request.slots.stage), None)
     start, end = (each.astimezone(ZoneInfo(sleep.timezone)) for each in (sleep.start, sleep.end))
     return Reply(
@@ -139,7 +143,9 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
             f"You slept {fmt.format_duration(sleep.asleep_minutes * 60)} "
             f"{_format_night(rider, sleep.date, 'on ')}, from {start:%H:%M} to {end:%H:%M}, for a "
             f"sleep score of {sleep.score}.",
-            f"That is {fmt.format_duration(shortfall_minutes * 60)} short of your need." if is_short else None,
+            f"That is {fmt.format_duration(shortfall_minutes * 60)} short of your need."
+            if is_short
+            else None,
         ),
         reason=f"You were asleep for {sleep.efficiency:.0%} of your time in bed. Half of the score is "
         "time asleep, and the rest is efficiency, deep sleep and REM.",
@@ -152,7 +158,9 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
 def suggest_bedtime(rider: Rider, request: Request) -> Reply:
     recovery = get_recovery(rider.user.id, rider.today)
     settings, sleep = recovery.settings, recovery.sleep
-    wake = dt.datetime.combine(rider.today, dt.time()) + dt.timedelta(minutes=settings.target_wake_minute)
+    wake = dt.datetime.combine(rider.today, dt.time()) + dt.timedelta(
+        minutes=settings.target_wake_minute
+    )
     bedtime = wake - dt.timedelta(minutes=settings.need_minutes + FALLING_ASLEEP_MINUTES)
     window = None
     if sleep and sleep.wake_window_start and sleep.wake_window_end:
@@ -181,11 +189,15 @@ def report_measurement(measurement: Measurement, rider: Rider, request: Request)
         return _report_missing(rider, night)
     value = getattr(night, measurement.attribute)
     if value is None:
-        return Reply(f"I have no {measurement.name} reading for {_format_night(rider, night.date)}.")
+        return Reply(
+            f"I have no {measurement.name} reading for {_format_night(rider, night.date)}."
+        )
     text = f"Your {measurement.name} was {measurement.format(rider.user, value)} {when}"
     causes = []
     if normal := night.normal_ranges.get(measurement.attribute):
-        position = "below" if value < normal["low"] else "above" if value > normal["high"] else "within"
+        position = (
+            "below" if value < normal["low"] else "above" if value > normal["high"] else "within"
+        )
         text += f", {position} your normal range"
         if measurement is not TEMPERATURE:
             text += f" of {normal['low']:.0f}–{measurement.format(rider.user, normal['high'])}"
@@ -225,7 +237,9 @@ def _report_trend(rider: Rider, request: Request, measurement: Measurement) -> R
         return Reply(f"I have no {measurement.name} data {when}.", link=create_link("recovery"))
 
     step = dt.timedelta(days=max(period.day_count, 7))
-    earlier = Period(period.first_day - step, period.first_day - dt.timedelta(days=1), "before that")
+    earlier = Period(
+        period.first_day - step, period.first_day - dt.timedelta(days=1), "before that"
+    )
     earlier = rider.limit_to_past(periods[1], MAX_TREND_DAY_COUNT) if len(periods) > 1 else earlier
     text = f"Your {measurement.name} averaged {measurement.format(rider.user, mean)} {when}"
     text += f" ({fmt.format_count(len(nights), 'night')})"
@@ -257,14 +271,19 @@ def _format_night(rider: Rider, wake_day: dt.date, preposition: str = "") -> str
 
 def _report_missing(rider: Rider, night: Readiness, text: str | None = None) -> Reply:
     if night.state == "no_nights" and rider.user.ring_id is None:
-        form = f"Going by your rides, your form is {fmt.format_signed(rider.load.today.tsb)}." if rider.load else None
+        form = (
+            f"Going by your rides, your form is {fmt.format_signed(rider.load.today.tsb)}."
+            if rider.load
+            else None
+        )
         return Reply(
             fmt.join_sentences(describe_missing_readiness(rider, night), form),
             link=create_link("devices"),
             quick_replies=("How’s my form?", "Do I need the ring?"),
         )
     return Reply(
-        text or f"I have no ring data for {_format_night(rider, night.date)}. Try syncing your ring.",
+        text
+        or f"I have no ring data for {_format_night(rider, night.date)}. Try syncing your ring.",
         link=create_link("recovery"),
         quick_replies=("How’s my form?",),
     )

@@ -42,28 +42,39 @@ def give_briefing(rider: Rider, request: Request | None = None) -> Reply:
     state = fmt.join_phrases(findings.list_state_clauses(rider))
     causes = findings.find_causes(rider, rider.today).clauses
     plan = f"Today’s plan is {fmt.join_phrases([describe_workout(each.workout) for each in sessions])}."
-    fuel = [f"Aim for {day.target.carb_g:,.0f} g of carbs." for day in rider.list_fuel_days(create_day(rider.today))]
+    fuel = [
+        f"Aim for {day.target.carb_g:,.0f} g of carbs."
+        for day in rider.list_fuel_days(create_day(rider.today))
+    ]
     is_low = findings.assess_capacity(rider) == "low"
     return Reply(
         fmt.join_sentences(
             f"{state}." if state else None,
-            recovery.describe_missing_readiness(rider, night) if night.score is None and rider.user.ring_id else None,
+            recovery.describe_missing_readiness(rider, night)
+            if night.score is None and rider.user.ring_id
+            else None,
             f"{fmt.join_phrases(causes[:3])}." if causes else None,
             plan if sessions else "Nothing is planned today.",
             "I’d keep it easy." if is_low else None,
             *fuel,
         ),
         reason=recovery.READINESS.explanation,
-        quick_replies=("Should I train today?", "What’s on my plan?") if sessions else ("Plan a ride", "Am I getting fitter?"),
+        quick_replies=("Should I train today?", "What’s on my plan?")
+        if sessions
+        else ("Plan a ride", "Am I getting fitter?"),
         chosen_slots=Slots(periods=[create_day(rider.today)]),
     )
 
 
 def review_period(rider: Rider, request: Request) -> Reply:
-    period = rider.limit_to_past(request.period or create_recent_days(rider.today, 7), MAX_REVIEW_DAY_COUNT)
+    period = rider.limit_to_past(
+        request.period or create_recent_days(rider.today, 7), MAX_REVIEW_DAY_COUNT
+    )
     return create_review(rider, period) or Reply(
         f"I have no rides, sleep or meals from you {fmt.format_period(period, rider.today)} to review.",
-        quick_replies=("And last week?", "Plan a ride") if period.label == "this week" else ("Plan a ride",),
+        quick_replies=("And last week?", "Plan a ride")
+        if period.label == "this week"
+        else ("Plan a ride",),
     )
 
 
@@ -73,8 +84,16 @@ def create_review(rider: Rider, period: Period) -> Reply | None:
     if totals.ride_count == 0 and not any(row["label"] != "Fitness" for row in rows):
         return None
     when = fmt.format_period(period, rider.today)
-    riding = f"you rode {rides.describe_totals(rider.user, totals)}" if totals.ride_count else "you didn’t ride"
-    focus = None if rider.must_rest else next(_list_limiters(rider, period), "Nothing needs fixing, so keep it going.")
+    riding = (
+        f"you rode {rides.describe_totals(rider.user, totals)}"
+        if totals.ride_count
+        else "you didn’t ride"
+    )
+    focus = (
+        None
+        if rider.must_rest
+        else next(_list_limiters(rider, period), "Nothing needs fixing, so keep it going.")
+    )
     return Reply(
         fmt.join_sentences(f"{when} {riding}.", focus),
         rows=rows,
@@ -88,7 +107,9 @@ def report_insights(rider: Rider, request: Request) -> Reply:
     if rider.last_ride is None:
         return rides.NO_RIDES
     period = create_recent_days(rider.today, 28)
-    points = [*_list_limiters(rider, period)][:2] or ["I see no weak spot in your last four weeks, so consistency is your best lever."]
+    points = [*_list_limiters(rider, period)][:2] or [
+        "I see no weak spot in your last four weeks, so consistency is your best lever."
+    ]
     missing = [
         name
         for name, is_present in (
@@ -112,31 +133,47 @@ def report_insights(rider: Rider, request: Request) -> Reply:
 def _list_review_rows(rider: Rider, period: Period) -> Iterator[Row]:
     if loads := list_daily_loads(rider.user, period.first_day - ONE_DAY, period.last_day):
         tss = rider.sum_rides(period).tss
-        yield create_row("Fitness", f"{loads[0].ctl:.0f} to {loads[-1].ctl:.0f}, from {tss:,.0f} TSS")
+        yield create_row(
+            "Fitness", f"{loads[0].ctl:.0f} to {loads[-1].ctl:.0f}, from {tss:,.0f} TSS"
+        )
     if adherence := describe_adherence(rider, period):
         yield create_row("Plan", adherence)
     nights = rider.list_nights(period)
     for measurement in (recovery.SLEEP, recovery.READINESS):
         if (mean := recovery.calculate_mean(nights, measurement)) is not None:
-            yield create_row(measurement.name.capitalize(), f"{measurement.format(rider.user, mean)} on average")
+            yield create_row(
+                measurement.name.capitalize(), f"{measurement.format(rider.user, mean)} on average"
+            )
     if ratios := _list_carb_ratios(rider, period):
-        yield create_row("Carbs", f"{fmean(ratios):.0%} of target on {fmt.format_count(len(ratios), 'logged day')}")
+        yield create_row(
+            "Carbs",
+            f"{fmean(ratios):.0%} of target on {fmt.format_count(len(ratios), 'logged day')}",
+        )
 
 
 def _list_carb_ratios(rider: Rider, period: Period) -> list[float]:
     """Return eaten over target for each finished, logged day near the end of the period."""
     days = rider.list_fuel_days(rider.limit_to_past(period, MAX_INTAKE_DAY_COUNT // 2 + 1))
-    return [day.eaten.carb_g / day.target.carb_g for day in days if findings.is_logged(day) and day.date < rider.today]
+    return [
+        day.eaten.carb_g / day.target.carb_g
+        for day in days
+        if findings.is_logged(day) and day.date < rider.today
+    ]
 
 
 def _list_limiters(rider: Rider, period: Period) -> Iterator[str]:
     """Yield what holds the rider back, most important first."""
     load = rider.load
-    if load and (load.today.tsb < HOLE_TSB or load.ctl_change_per_week > MAX_SUSTAINABLE_CTL_PER_WEEK):
+    if load and (
+        load.today.tsb < HOLE_TSB or load.ctl_change_per_week > MAX_SUSTAINABLE_CTL_PER_WEEK
+    ):
         yield f"Fatigue is piling up (form {fmt.format_signed(load.today.tsb)}), so take a few easy days."
     nights = rider.list_nights(period)
     sleep_minutes = recovery.calculate_mean(nights, recovery.SLEEP) or 0
-    if len(nights) >= MIN_SAMPLE_COUNT and sleep_minutes < MIN_SLEEP_RATIO * get_sleep_settings(rider.user.id).need_minutes:
+    if (
+        len(nights) >= MIN_SAMPLE_COUNT
+        and sleep_minutes < MIN_SLEEP_RATIO * get_sleep_settings(rider.user.id).need_minutes
+    ):
         yield f"Sleep is the thing to work on: you averaged {fmt.format_duration(sleep_minutes * 60)}. Try bed 30 minutes earlier."
     ratios = _list_carb_ratios(rider, period)
     if len(ratios) >= MIN_SAMPLE_COUNT and fmean(ratios) < findings.LOW_CARB_RATIO:

@@ -47,7 +47,9 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
     session = None if duration_s else _find_session(rider, request)
     duration_s = session.duration_s if session else duration_s
     if not duration_s or duration_s > MAX_RIDE_S:
-        limit = f"I can plan up to {fmt.format_duration(MAX_RIDE_S)} at a time. " if duration_s else ""
+        limit = (
+            f"I can plan up to {fmt.format_duration(MAX_RIDE_S)} at a time. " if duration_s else ""
+        )
         return ask_for_length(rider, f"{limit}How long is the ride? A time or a distance is fine.")
 
     fuel = calculate_ride_fuel(duration_s)
@@ -56,7 +58,9 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
         subject = f"{session.title} {fmt.format_on_day(session.date, rider.today)} ({fmt.format_duration(duration_s)})"
     elif request.slots.distance_m:
         subject = f"{fmt.format_distance(rider.user, request.slots.distance_m)} (about {fmt.format_duration(duration_s)})"
-    chosen_slots = Slots(duration_s=duration_s, periods=[create_day(session.date)] if session else None)
+    chosen_slots = Slots(
+        duration_s=duration_s, periods=[create_day(session.date)] if session else None
+    )
     if fuel.carb_g_per_hour == 0:
         return Reply(
             f"For {subject}, water is enough. Have a banana or toast first if your last meal was "
@@ -72,7 +76,10 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
             "banana and honey, toast and jam, and juice",
         ),
         *(
-            create_row(f"Hour {number}", f"{_describe_foods(foods)} ({sum(each.carb_g for each in foods)} g)")
+            create_row(
+                f"Hour {number}",
+                f"{_describe_foods(foods)} ({sum(each.carb_g for each in foods)} g)",
+            )
             for number, foods in enumerate(hours, 1)
         ),
         create_row(
@@ -87,7 +94,9 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
         fmt.join_sentences(
             f"For {subject}, take up to {fuel.carb_g_per_hour} g of carbs and about "
             f"{fmt.format_volume(rider.user, BOTTLE_ML)} of fluid an hour, starting in the first half hour.",
-            "If you haven’t practised eating this much, drop one item an hour." if fuel.needs_fructose else None,
+            "If you haven’t practised eating this much, drop one item an hour."
+            if fuel.needs_fructose
+            else None,
         ),
         reason="You store only about 90 hard minutes of carbohydrate, so the longer the ride, the "
         "more has to come from your pockets. Above 60 g an hour, use drinks and gels that mix "
@@ -105,7 +114,9 @@ def _find_session(rider: Rider, request: Request) -> PlannedSession | None:
         rides = [ride for ride in rides if period.first_day <= ride.date <= period.last_day]
     else:
         rides = [
-            ride for ride in rides if ride.duration_s >= LONG_RIDE_S and (ride.date - rider.today).days < 7
+            ride
+            for ride in rides
+            if ride.duration_s >= LONG_RIDE_S and (ride.date - rider.today).days < 7
         ]
     return max(rides, key=lambda ride: ride.duration_s, default=None)
 
@@ -117,7 +128,9 @@ def _choose_hourly_foods(duration_s: int, carb_g_per_hour: int) -> list[list[Rid
     for index in range(hour_count):
         hour_fraction = min(1, duration_s / 3600 - index)
         portion_count = max(1, round(carb_g_per_hour * hour_fraction / PORTION_CARB_G))
-        first_food, second_food = (SOLID_FOODS[(2 * index + each) % len(SOLID_FOODS)] for each in (0, 1))
+        first_food, second_food = (
+            SOLID_FOODS[(2 * index + each) % len(SOLID_FOODS)] for each in (0, 1)
+        )
         is_late = index >= hour_count / 2
         is_last = is_late and index == hour_count - 1
         foods = [GEL if is_last else first_food, DRINK, GEL if is_late else second_food]
@@ -127,5 +140,8 @@ def _choose_hourly_foods(duration_s: int, carb_g_per_hour: int) -> list[list[Rid
 
 def _describe_foods(foods: list[RideFood]) -> str:
     return fmt.join_phrases(
-        [f"{count} {food.name if count == 1 else food.plural}" for food, count in Counter(foods).items()]
+        [
+            f"{count} {food.name if count == 1 else food.plural}"
+            for food, count in Counter(foods).items()
+        ]
     )

@@ -18,7 +18,7 @@ from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
 from chainring.rides.models import Ride
-from chainring.training.totals import Totals, find_first_ride_date, find_top_ride
+from chainring.training.totals import Totals, find_first_ride_date
 from chainring.users.models import User
 
 MAX_LISTED_RIDE_COUNT = 7
@@ -134,7 +134,9 @@ def compare_periods(rider: Rider, request: Request) -> Reply:
         fmt.join_sentences(
             f"Your {metric.name} is {metric.format(rider.user, later_value)} {later_name}, against "
             f"{metric.format(rider.user, earlier_value)} {earlier_name}.",
-            f"You are only {fmt.format_count(later.day_count, 'day')} in." if is_unfinished else change,
+            f"You are only {fmt.format_count(later.day_count, 'day')} in."
+            if is_unfinished
+            else change,
         ),
         rows=[
             create_row(
@@ -155,7 +157,9 @@ def choose_compared_periods(rider: Rider, request: Request) -> tuple[Period, Per
     if not periods or periods[0].first_day == EARLIEST_DAY:
         periods = [create_recent_days(rider.today, 7)]
     period = periods[0]
-    is_calendar_period = period.first_day.day == 1 and bool(period.label) and "last" not in str(period.label)
+    is_calendar_period = (
+        period.first_day.day == 1 and bool(period.label) and "last" not in str(period.label)
+    )
     is_year = is_calendar_period and bool(re.search(r"year|\d{4}", str(period.label)))
     step = relativedelta(days=7 if period.label == "this week" else period.day_count)
     if is_calendar_period and "week" not in str(period.label):
@@ -209,7 +213,7 @@ def report_best_ride(rider: Rider, request: Request) -> Reply:
         return NO_RIDES
     period = request.period or Period(EARLIEST_DAY, rider.today)
     metric = METRICS.get(request.slots.metric or "", METRICS["distance"])
-    ride = find_top_ride(rider.user.id, period.first_day, period.last_day, metric.attribute)
+    ride = rider.find_top_ride(period, metric.attribute)
     if ride is None:
         return _report_no_rides(rider, period)
     when = "" if period.first_day == EARLIEST_DAY else f" {fmt.format_period(period, rider.today)}"
@@ -225,7 +229,9 @@ def report_best_ride(rider: Rider, request: Request) -> Reply:
 def sum_intensity_seconds(rider: Rider, period: Period) -> tuple[int, int, int, int]:
     """Return the seconds in power zones 1, 2, 3 to 4, and 5 to 7."""
     rides = rider.list_rides(period, limit=MAX_ZONE_RIDE_COUNT)
-    zones = [sum((ride.zone_seconds_power or [0] * 7)[index] for ride in rides) for index in range(7)]
+    zones = [
+        sum((ride.zone_seconds_power or [0] * 7)[index] for ride in rides) for index in range(7)
+    ]
     return zones[0], zones[1], sum(zones[2:4]), sum(zones[4:])
 
 
@@ -248,7 +254,9 @@ def report_zone_time(rider: Rider, request: Request) -> Reply:
         reason="Keeping about three quarters of your time easy leaves you fresh for the hard days.",
         rows=[
             create_row(label, f"{fmt.format_duration(value)} ({value / sum(seconds):.0%})")
-            for label, value in zip(("Zone 1", "Zone 2", "Zones 3–4", "Zones 5–7"), seconds, strict=True)
+            for label, value in zip(
+                ("Zone 1", "Zone 2", "Zones 3–4", "Zones 5–7"), seconds, strict=True
+            )
         ],
         quick_replies=("What are my zones?", "What is zone 2 training?"),
     )
@@ -267,7 +275,11 @@ def _list_rides(rider: Rider, period: Period, rides: list[Ride], metric: Metric 
     rows = []
     for ride in rides:
         value = getattr(ride, metric.attribute) if metric else None
-        detail = metric.format(rider.user, value) if metric and value else describe_ride(rider.user, ride)
+        detail = (
+            metric.format(rider.user, value)
+            if metric and value
+            else describe_ride(rider.user, ride)
+        )
         rows.append(create_row(fmt.format_short_day(ride.local_date), f"{ride.title}: {detail}"))
     return Reply(f"You rode {totals} {fmt.format_period(period, rider.today)}.", rows=rows)
 

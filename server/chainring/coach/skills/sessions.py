@@ -65,18 +65,28 @@ def report_plan(rider: Rider, request: Request) -> Reply:
     if period is None and re.search(r"\b(?:next|when)\b", request.text):
         matches = filter_sessions(rider.upcoming_sessions, request)
         if not matches:
-            return Reply("I see nothing like that in the next two weeks.", quick_replies=PLANNING_REPLIES)
+            return Reply(
+                "I see nothing like that in the next two weeks.", quick_replies=PLANNING_REPLIES
+            )
         period = create_day(matches[0].date)
     period = period or Period(rider.today, rider.today + 6 * ONE_DAY, "in the next 7 days")
     when = fmt.format_period(period, rider.today)
     last_day = min(period.last_day, period.first_day + MAX_PLAN_DAY_COUNT * ONE_DAY)
-    sessions = [each for each in list_sessions(rider.user.id, period.first_day, last_day) if each.state != "skipped"]
+    sessions = [
+        each
+        for each in list_sessions(rider.user.id, period.first_day, last_day)
+        if each.state != "skipped"
+    ]
     if not sessions:
-        upcoming = next((each for each in rider.upcoming_sessions if each.date > period.last_day), None)
+        upcoming = next(
+            (each for each in rider.upcoming_sessions if each.date > period.last_day), None
+        )
         return Reply(
             fmt.join_sentences(
                 f"Nothing is planned {when}.",
-                f"Next up is {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}." if upcoming else None,
+                f"Next up is {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}."
+                if upcoming
+                else None,
             ),
             quick_replies=PLANNING_REPLIES,
             chosen_slots=Slots(periods=[period]),
@@ -99,7 +109,10 @@ def report_plan(rider: Rider, request: Request) -> Reply:
         f"You have {fmt.format_count(len(sessions), 'session')} {when}: {duration} and "
         f"{sum(session.target_tss or 0 for session in sessions):,.0f} TSS.",
         rows=[
-            create_row(fmt.format_short_day(each.date), describe_workout(each.workout) + _format_state(each))
+            create_row(
+                fmt.format_short_day(each.date),
+                describe_workout(each.workout) + _format_state(each),
+            )
             for each in sessions[:MAX_LISTED_SESSION_COUNT]
         ],
         link=create_link("plan"),
@@ -118,7 +131,9 @@ def describe_adherence(rider: Rider, period: Period) -> str | None:
 
 
 def report_adherence(rider: Rider, request: Request) -> Reply:
-    period = rider.limit_to_past(request.period or create_recent_days(rider.today, 28), MAX_PLAN_DAY_COUNT)
+    period = rider.limit_to_past(
+        request.period or create_recent_days(rider.today, 28), MAX_PLAN_DAY_COUNT
+    )
     when = fmt.format_period(period, rider.today)
     adherence = describe_adherence(rider, period)
     ride_days = {ride.local_date for ride in rider.list_rides(period, limit=2 * period.day_count)}

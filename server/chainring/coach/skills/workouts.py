@@ -35,7 +35,14 @@ MIN_INTERVAL_CTL = 20
 START_RIDE_COUNT = 10
 DURATION_CHOICES = ("45 minutes", "1 hour", "90 minutes", "2 hours")
 # Easiest first.
-PURPOSE_LADDER: tuple[Purpose, ...] = ("recovery", "endurance", "tempo", "sweet_spot", "threshold", "vo2max")
+PURPOSE_LADDER: tuple[Purpose, ...] = (
+    "recovery",
+    "endurance",
+    "tempo",
+    "sweet_spot",
+    "threshold",
+    "vo2max",
+)
 MOBILITY_WORDS = ("mobility", "stretch", "yoga", "flexib")
 
 
@@ -55,7 +62,11 @@ def plan_ride(rider: Rider, request: Request) -> Reply:
         duration_s = min(duration_s or RECOVERY_SPIN_S, RECOVERY_SPIN_S)
     duration_s = duration_s or (planned.duration_s if planned else None)
     if not duration_s and (not slots.purpose or purpose == "endurance"):
-        return Reply(f"How long have you got {when}?", quick_replies=DURATION_CHOICES, asked_slot="duration_s")
+        return Reply(
+            f"How long have you got {when}?",
+            quick_replies=DURATION_CHOICES,
+            asked_slot="duration_s",
+        )
     if duration_s and not MIN_RIDE_S <= duration_s <= MAX_RIDE_S:
         return Reply(
             f"I can plan from {fmt.format_duration(MIN_RIDE_S)} to {fmt.format_duration(MAX_RIDE_S)}. How long have you got?",
@@ -65,24 +76,38 @@ def plan_ride(rider: Rider, request: Request) -> Reply:
 
     rounded_s = 300 * round(duration_s / 300) if duration_s else None
     workout = choose_workout(purpose, rounded_s, get_progression_level(rider.user.id, purpose))
-    change = changes.replace_workout(planned, workout) if planned else changes.add_session(day, workout)
+    change = (
+        changes.replace_workout(planned, workout) if planned else changes.add_session(day, workout)
+    )
     return Reply(
         fmt.join_sentences(
-            f"I suggest {describe_workout(workout)} {when}.", describe_targets(rider, workout), reason
+            f"I suggest {describe_workout(workout)} {when}.",
+            describe_targets(rider, workout),
+            reason,
         ),
         reason=fmt.join_sentences(reason, workout.description),
         proposal=propose_changes(rider, f"Ride {when}", workout.description, [change]),
-        quick_replies=("Add a route", "Make it shorter", "Make it easier" if purpose != "recovery" else "Why?"),
-        chosen_slots=Slots(periods=[create_day(day)], duration_s=workout.duration_s, purpose=purpose),
+        quick_replies=(
+            "Add a route",
+            "Make it shorter",
+            "Make it easier" if purpose != "recovery" else "Why?",
+        ),
+        chosen_slots=Slots(
+            periods=[create_day(day)], duration_s=workout.duration_s, purpose=purpose
+        ),
     )
 
 
 def plan_route(rider: Rider, request: Request) -> Reply:
     slots = request.slots
     planned = rider.find_planned_ride(_choose_day(rider, request))
-    duration_s = None if slots.distance_m else slots.duration_s or (planned.duration_s if planned else None)
+    duration_s = (
+        None if slots.distance_m else slots.duration_s or (planned.duration_s if planned else None)
+    )
     if not (0 < (slots.distance_m or 0) <= MAX_LOOP_M or 0 < (duration_s or 0) <= MAX_RIDE_S):
-        distances = ("15 miles", "30 miles") if rider.user.units == "imperial" else ("25 km", "50 km")
+        distances = (
+            ("15 miles", "30 miles") if rider.user.units == "imperial" else ("25 km", "50 km")
+        )
         return Reply(
             f"How long should the loop be? I can go up to {fmt.format_distance(rider.user, MAX_LOOP_M)}.",
             quick_replies=("1 hour", "2 hours", *distances),
@@ -111,7 +136,11 @@ def plan_route(rider: Rider, request: Request) -> Reply:
             quick_replies=("Make it shorter", "Make it longer"),
             chosen_slots=Slots(duration_s=duration_s),
         )
-    climbing = f" with {fmt.format_elevation(rider.user, route.elevation['gain_m'])} of climbing" if route.elevation else ""
+    climbing = (
+        f" with {fmt.format_elevation(rider.user, route.elevation['gain_m'])} of climbing"
+        if route.elevation
+        else ""
+    )
     origin = "your chosen start" if request.position else "where you last set off"
     return Reply(
         f"Here’s a {fmt.format_distance(rider.user, route.distance_m)} loop from {origin}{climbing}, "
@@ -133,7 +162,9 @@ def plan_routine(rider: Rider, request: Request) -> Reply:
     return Reply(
         f"I suggest {describe_workout(workout)} {when}: {exercises}.",
         reason=workout.description,
-        proposal=propose_changes(rider, f"Add a session {when}", workout.description, [changes.add_session(day, workout)]),
+        proposal=propose_changes(
+            rider, f"Add a session {when}", workout.description, [changes.add_session(day, workout)]
+        ),
         quick_replies=("Something else",),
         chosen_slots=Slots(periods=[create_day(day)]),
     )
@@ -145,7 +176,9 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
     state = fmt.join_phrases(findings.list_state_clauses(rider))
     causes = findings.find_causes(rider, rider.today)
     reason = fmt.join_sentences(
-        f"{fmt.join_phrases(causes.clauses)}." if causes.clauses else "Nothing in your data is off.",
+        f"{fmt.join_phrases(causes.clauses)}."
+        if causes.clauses
+        else "Nothing in your data is off.",
         findings.describe_missing_sources(causes),
         "Hard work only pays when you are recovered enough to do it well.",
     )
@@ -169,8 +202,15 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
     if capacity == "low" and planned:
         if is_demanding(planned):
             pending = [each for each in review_plan(rider.user.id).proposals if each.trigger_key]
-            proposal = pending[-1] if pending else propose_changes(
-                rider, "Recover today", "An easy spin sets up your next hard session.", [ease_session(planned)]
+            proposal = (
+                pending[-1]
+                if pending
+                else propose_changes(
+                    rider,
+                    "Recover today",
+                    "An easy spin sets up your next hard session.",
+                    [ease_session(planned)],
+                )
             )
         else:
             verdict = f"Today’s {planned.title} is gentle enough, or take the day off."
@@ -178,13 +218,21 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
         fmt.join_sentences(
             verdict,
             f"{state}." if state else None,
-            f"{fmt.join_phrases(causes.clauses[:3])}." if causes.clauses and capacity != "high" else None,
-            describe_missing_readiness(rider, rider.readiness) if rider.readiness.score is None else None,
-            f"On the plan: {describe_workout(planned.workout)}." if planned and capacity != "low" else None,
+            f"{fmt.join_phrases(causes.clauses[:3])}."
+            if causes.clauses and capacity != "high"
+            else None,
+            describe_missing_readiness(rider, rider.readiness)
+            if rider.readiness.score is None
+            else None,
+            f"On the plan: {describe_workout(planned.workout)}."
+            if planned and capacity != "low"
+            else None,
         ),
         reason=reason,
         proposal=proposal,
-        quick_replies=("Why?", "Make it easier") if planned and not proposal else ("Why?", "Plan a ride")[: 1 if planned else 2],
+        quick_replies=("Why?", "Make it easier")
+        if planned and not proposal
+        else ("Why?", "Plan a ride")[: 1 if planned else 2],
         chosen_slots=chosen_slots,
     )
 
@@ -215,7 +263,11 @@ def _choose_purpose(
     state = fmt.join_phrases(findings.list_state_clauses(rider))
     requested = cast(Purpose | None, slots.purpose)
     if capacity == "low":
-        refusal = "" if requested in (None, "recovery") else f", so {PURPOSE_NAMES[requested or 'recovery']} can wait"
+        refusal = (
+            ""
+            if requested in (None, "recovery")
+            else f", so {PURPOSE_NAMES[requested or 'recovery']} can wait"
+        )
         return "recovery", f"{state}{refusal or ', so keep it very easy'}."
     if requested:
         return requested, None
