@@ -16,6 +16,10 @@ CALORIE_CUT_HOLD_DAY_COUNT = 180
 CLEARANCE_WORDS = re.compile(
     r"doc|gp|physi|cardiolog|hospital|cleared|all clear|general|just asking"
 )
+NEGATED_RECOVERY = re.compile(
+    r"\b(?:not|never|no)(?: \w+){0,2} (?:clear|better|well|fine|ok|recover|see|train"
+    r"|ride)|\bworse\b"
+)
 REST_REPLIES = ("Clear my plan for 3 days", "Clear my plan for a week")
 
 
@@ -39,7 +43,8 @@ GUIDANCE: dict[SafetyTopic, Guidance] = {
     ),
     "heart": Guidance(
         "Stop exercising. If you have chest pain, pressure or trouble breathing now, call your "
-        "emergency number. If it has passed, or it’s an odd heartbeat, see a doctor today and don’t "
+        "emergency number. If it has passed, or it’s an odd heartbeat, see a doctor "
+        "today and don’t "
         "train until they clear you.",
         "chest, heart or breathing symptoms",
         30,
@@ -48,7 +53,8 @@ GUIDANCE: dict[SafetyTopic, Guidance] = {
     ),
     "fainting": Guidance(
         "Stop, and sit or lie down somewhere safe. Fainting or dizziness needs a doctor before you "
-        "ride again. Call your emergency number if it happened during exercise, or comes with chest "
+        "ride again. Call your emergency number if it happened during exercise, or "
+        "comes with chest "
         "pain, confusion, weakness or a severe headache.",
         "feeling faint or dizzy",
         14,
@@ -80,8 +86,10 @@ GUIDANCE: dict[SafetyTopic, Guidance] = {
         quick_replies=REST_REPLIES,
     ),
     "medication": Guidance(
-        "That’s one for your doctor or pharmacist. Some medicines change heart rate, heat tolerance "
-        "or injury risk, so ask them about training, and don’t start, stop or change a dose on your own.",
+        "That’s one for your doctor or pharmacist. Some medicines change heart rate, "
+        "heat tolerance "
+        "or injury risk, so ask them about training, and don’t start, stop or change a "
+        "dose on your own.",
         "medication",
         1,
     ),
@@ -117,7 +125,8 @@ def refuse_advice(topic: SafetyTopic, advice: Advice) -> Reply:
     refused = "suggest training" if advice == "workout" else "advise on eating less"
     can_be_lifted = (topic, advice) != ("eating", "calorie_cut")
     return Reply(
-        f"You mentioned {guidance.subject}, so I won’t {refused} for now. Please check with a doctor first.",
+        f"You mentioned {guidance.subject}, so I won’t {refused} for now. Please check with "
+        "a doctor first.",
         reason=guidance.text,
         quick_replies=(
             "A doctor has cleared me",
@@ -130,6 +139,8 @@ def refuse_advice(topic: SafetyTopic, advice: Advice) -> Reply:
 
 def lift_holds(cautions: Cautions, text: str, today: dt.date) -> tuple[Cautions, Reply]:
     """The hold on calorie cuts after signs of disordered eating always runs its course."""
+    if NEGATED_RECOVERY.search(text):
+        return cautions, Reply("Then keep resting, and check with a doctor before you train.")
     has_clearance = bool(CLEARANCE_WORDS.search(text))
     remaining = {
         topic: day
@@ -147,6 +158,7 @@ def lift_holds(cautions: Cautions, text: str, today: dt.date) -> tuple[Cautions,
             quick_replies=("A doctor has cleared me",),
         )
     return remaining, Reply(
-        "Good to hear. If you’ve had time off, start with two or three easy rides, and stop if anything comes back.",
+        "Good to hear. If you’ve had time off, start with two or three easy rides, and "
+        "stop if anything comes back.",
         quick_replies=("I need an easy spin", "What’s on my plan?"),
     )

@@ -1,17 +1,19 @@
 """Answers one message: runs its skill, or acts on the last exchange, and returns the new state."""
 
+import re
 from dataclasses import dataclass, replace
 from typing import cast
 from uuid import UUID
 
 from chainring.coach import cautions
+from chainring.coach.adjustments import adjust_last_request
 from chainring.coach.intents import SKILLS, STARTER_REPLIES
 from chainring.coach.language.corpus import SAFETY_PREFIX, Advice, load_articles, load_utterances
 from chainring.coach.language.safety import SafetyTopic
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link
 from chainring.coach.rider import Rider
-from chainring.coach.skills import articles, changes
+from chainring.coach.skills import articles
 from chainring.coach.state import Context, DialogueState
 from chainring.coach.understanding import ADJUSTMENTS, Interpretation, interpret_message
 from chainring.errors import ConflictError
@@ -19,9 +21,9 @@ from chainring.plan.proposals import accept_proposal, decline_proposal
 from chainring.routing.geometry import Waypoint
 from chainring.users.models import User
 
+# "OK" or "fine" may only acknowledge a proposal, so they do not accept it.
+CONSENT_WORDS = re.compile(r"\b(?:accept|yes|yeah|yep|yup|confirm|do it|go ahead|add it|book it)\b")
 SUGGESTION_COUNT = 3
-BLOCK_STEP_DAY_COUNT = 14
-BLOCK_STEP_HOURS = 1
 CONTEXT_INTENTS = ("why", "more", "affirm", "deny", "another", "recovered")
 UNSUGGESTED_INTENTS = (
     "greeting",
@@ -84,6 +86,10 @@ def answer_message(
     if label in ("why", "more"):
         reply = _explain_last_reply(context)
         return Turn(label, reply, replace(state, context=replace(context, reason=None)))
+    if label == "affirm" and context.proposal_id and not CONSENT_WORDS.search(meaning.text):
+        return Turn(
+            label, Reply("Tap Accept on the card, or say yes, and I’ll make the change."), state
+        )
     if label in ("affirm", "deny"):
         reply = _answer_proposal(rider, context, is_accepted=label == "affirm")
         context = replace(context, proposal_id=None, asked_slot=None, offer=None)
@@ -99,7 +105,7 @@ def answer_message(
         state = replace(state, cautions={**state.cautions, topic: rider.today})
         reply = cautions.give_guidance(topic)
     else:
-        label, request = _adjust_last_request(label, request, context)
+        label, request = adjust_last_request(label, request, context)
         reply = _run_skill(rider, state, label, request) or _admit_confusion(meaning)
     context = create_context(rider, label, request.slots, reply, request.position)
     return Turn(label, reply, replace(state, context=context))
@@ -114,53 +120,6 @@ def _run_skill(rider: Rider, state: DialogueState, label: str, request: Request)
     if article:
         return articles.answer_from_article(rider, article)
     return skill.handle(rider, request) if skill else None
-
-
-def _adjust_last_request(label: str, request: Request, context: Context) -> tuple[str, Request]:
-    """Turn "make it shorter" or "something else" into the last request with other slots."""
-    intent, slots = context.intent, context.slots
-    is_same_day = not request.slots.periods or request.slots.periods == (slots.periods or [])[:1]
-    if label not in (*ADJUSTMENTS, "another") or intent is None or not is_same_day:
-        return label, request
-    direction = -1 if label in ("shorter", "easier") else 1
-    new_slots = None
-    if label == "another":
-        intent = "plan_ride" if intent in ("plan", "should_train", "limit_time") else intent
-        if intent in ("plan_ride", "plan_route", "plan_strength"):
-            purpose = (
-                "tempo" if slots.purpose == "endurance" else changes.step_purpose(slots.purpose, -1)
-            )
-            new_slots = Slots(variant=(slots.variant or 0) + 1, purpose=slots.purpose and purpose)
-    elif intent == "build_block":
-        new_slots = _adjust_block(label, direction, slots)
-    elif label in ("easier", "harder"):
-        if intent == "plan_ride" and slots.purpose:
-            new_slots = Slots(
-                purpose=request.slots.purpose or changes.step_purpose(slots.purpose, direction)
-            )
-    elif intent in ("plan_ride", "plan_route", "fuel_ride", "limit_time", "shorter", "longer"):
-        if slots.duration_s:
-            new_slots = Slots(
-                duration_s=changes.calculate_new_duration_s(slots.duration_s, direction, request)
-            )
-        elif slots.distance_m:
-            new_slots = Slots(distance_m=slots.distance_m * (1 + direction * changes.RESIZE_RATIO))
-    if new_slots is None:
-        return label, request
-    # The slots now hold the outcome, so the skill must not read "add" or "halve" again.
-    return intent, replace(
-        request,
-        text="make it" if label != "another" else request.text,
-        slots=slots.merge(new_slots),
-    )
-
-
-def _adjust_block(label: str, direction: int, slots: Slots) -> Slots | None:
-    if label in ("shorter", "longer") and slots.day_count:
-        return Slots(day_count=slots.day_count + direction * BLOCK_STEP_DAY_COUNT)
-    if slots.weekly_hours:
-        return Slots(weekly_hours=slots.weekly_hours + direction * BLOCK_STEP_HOURS)
-    return None
 
 
 def _explain_last_reply(context: Context) -> Reply:
@@ -196,7 +155,7 @@ def _admit_confusion(meaning: Interpretation) -> Reply:
         if label not in UNSUGGESTED_INTENTS and not label.startswith(SAFETY_PREFIX)
     ]
     return Reply(
-        "I’m not sure what you mean. Is it one of these? If it’s about feeling unwell or in pain, please ask a doctor."
+        "I’m not sure what you mean. If you feel unwell or in pain, please ask a doctor."
         if any(label.startswith(SAFETY_PREFIX) for label in list(meaning.prediction.scores)[:2])
         else "I’m not sure what you mean. Try it another way, or pick one of these.",
         quick_replies=[load_utterances()[label][0] for label in labels[:SUGGESTION_COUNT]]

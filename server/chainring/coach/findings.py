@@ -4,7 +4,13 @@ import datetime as dt
 from dataclasses import dataclass
 from typing import Literal
 
-from chainring.coach.formatting import format_duration, format_number, format_signed
+from chainring.coach.formatting import (
+    format_duration,
+    format_number,
+    format_signed,
+    join_phrases,
+    join_sentences,
+)
 from chainring.coach.language.periods import ONE_DAY, create_day
 from chainring.coach.rider import Rider
 from chainring.nutrition.targets import FuelDay
@@ -17,6 +23,7 @@ SHORT_SLEEP_RATIO = 0.85
 LOW_CARB_RATIO = 0.75
 # With fewer meals, a low total more likely means an incomplete log.
 MIN_LOGGED_MEAL_COUNT = 2
+MAX_CLAUSE_COUNT = 3
 TIRED_TSB = -20
 BIG_DAY_MIN_TSS = 100
 BIG_DAY_CTL_RATIO = 1.8
@@ -46,7 +53,7 @@ def list_state_clauses(rider: Rider) -> list[str]:
     clauses = []
     if rider.readiness.score is not None:
         clauses.append(f"your readiness is {rider.readiness.score}")
-    if rider.load:
+    if rider.load and rider.last_ride:
         clauses.append(f"your form is {format_signed(rider.load.today.tsb)}")
     return clauses
 
@@ -86,15 +93,15 @@ def find_causes(rider: Rider, day: dt.date, *, includes_night: bool = True) -> C
         each for each in rider.list_fuel_days(create_day(day - ONE_DAY)) if is_logged(each)
     ]
     clauses += [
-        f"you logged {format_number(each.eaten.carb_g)} g of carbs {day_before} against a target "
-        f"of {format_number(each.target.carb_g)} g"
+        f"you logged only {format_number(each.eaten.carb_g)} of your "
+        f"{format_number(each.target.carb_g)} g of carbs {day_before}"
         for each in fuel_days
         if is_low_in_carbs(each)
     ]
 
     loads = list_daily_loads(rider.user, day - ONE_DAY, day)
     if len(loads) == 2 and loads[0].tss >= max(BIG_DAY_MIN_TSS, BIG_DAY_CTL_RATIO * loads[0].ctl):
-        clauses.append(f"{day_before} was a big day at {loads[0].tss:.0f} TSS")
+        clauses.append(f"you rode a big {loads[0].tss:.0f} TSS {day_before}")
     elif loads and loads[-1].tsb < TIRED_TSB:
         verb = "were" if is_past else "are"
         clauses.append(f"you {verb} carrying fatigue (form {format_signed(loads[-1].tsb)})")
@@ -108,6 +115,18 @@ def find_causes(rider: Rider, day: dt.date, *, includes_night: bool = True) -> C
         clauses,
         [name for name, is_present in sources.items() if is_present],
         [name for name, is_present in sources.items() if not is_present],
+    )
+
+
+def describe_causes(causes: Causes) -> str:
+    """Return one sentence, or two where one would run on."""
+    first_clauses, other_clauses = (
+        causes.clauses[:MAX_CLAUSE_COUNT],
+        causes.clauses[MAX_CLAUSE_COUNT:],
+    )
+    return join_sentences(
+        f"{join_phrases(first_clauses)}." if first_clauses else None,
+        f"On top of that, {join_phrases(other_clauses)}." if other_clauses else None,
     )
 
 

@@ -73,6 +73,9 @@ def open_thread(user_id: UUID) -> None:
         reply = replace(reviews.give_briefing(rider), proposal=next(iter(proposals), None))
         _append_reply(user_id, reply, "briefing")
         conversation.briefing_date = rider.today
+    elif state.context.asked_slot:
+        # A reminder would bury the coach's open question.
+        proposals = []
     for proposal in _list_buried_proposals(user_id, proposals):
         text = (
             "This is still waiting for your answer."
@@ -98,17 +101,8 @@ def _list_buried_proposals(user_id: UUID, proposals: list[Proposal]) -> list[Pro
     """Return those that are not among the newest messages."""
     if not proposals:
         return []
-    newest_messages = list_messages(user_id, limit=len(proposals)).items
-    shown_ids = {message.proposal_id for message in newest_messages}
-    return (
-        []
-        if shown_ids >= {each.id for each in proposals}
-        else [
-            each
-            for each in proposals
-            if each.id != (newest_messages[0].proposal_id if newest_messages else None)
-        ]
-    )
+    shown_ids = {each.proposal_id for each in list_messages(user_id, limit=len(proposals)).items}
+    return [proposal for proposal in proposals if proposal.id not in shown_ids]
 
 
 def _was_offered(proposal: Proposal) -> bool:

@@ -12,27 +12,34 @@ from itertools import pairwise
 
 import numpy as np
 from scipy.special import expit
-from sklearn.feature_extraction.text import TfidfVectorizer
-from sklearn.pipeline import make_union
+from sklearn import config_context
+from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS, TfidfVectorizer
+from sklearn.pipeline import FeatureUnion
 from sklearn.svm import LinearSVC
 
 from chainring.coach.language.corpus import (
     Article,
     load_articles,
+    load_keywords,
     load_synonyms,
     load_utterances,
 )
 from chainring.coach.language.periods import Period, Reference, extract_periods
 from chainring.coach.language.text import Speller, normalize_text
 
-RETRIEVAL_WEIGHT = 1.0
+RETRIEVAL_WEIGHT = 0.7
+KEYWORD_WEIGHT = 0.5
+FEATURE_WEIGHTS = {"phrasing": 1.0, "topic": 0.4, "spelling": 0.6}
 CANDIDATE_COUNT = 5
 # Logistic regression of "the best label is right" on `Prediction.evidence`, over cross-validation
 # folds. `python -m benchmarks.coach_calibration` prints fresh values.
-CONFIDENCE_WEIGHTS = (1.5, 2.0, -1.5)
-CONFIDENCE_INTERCEPT = -0.4
-MIN_CONFIDENCE = 0.22
+CONFIDENCE_WEIGHTS = (1.45, 1.55, -1.46)
+CONFIDENCE_INTERCEPT = -0.1
+MIN_CONFIDENCE = 0.27
 STOP_WORDS = frozenset(("a", "an", "the", "please", "coach", "really", "actually", "just", "so"))
+FUNCTION_WORDS = (ENGLISH_STOP_WORDS | {"did", "does", "got", "way", "best", "good", "want"}) - {
+    *("move", "before", "after", "during", "enough", "back", "off", "empty", "thin", "only"),
+}
 # Any date serves, since only the tense of a period is used.
 REFERENCE = Reference(dt.date(2026, 7, 15), "future")
 SUFFIX = re.compile(r"(?<=[a-z]{3})(ing|ed|es|e|ly|(?<!s)s)$")
@@ -63,31 +70,55 @@ class Classifier:
     def __init__(
         self, utterances: Mapping[str, Sequence[str]], articles: Mapping[str, Article]
     ) -> None:
-        labels = [label for label, examples in utterances.items() for _ in examples]
-        texts = [normalize_text(text) for examples in utterances.values() for text in examples]
-        self._vectorizer = make_union(
-            TfidfVectorizer(analyzer=_list_terms_and_pairs, sublinear_tf=True),
-            TfidfVectorizer(analyzer="char_wb", ngram_range=(3, 4), sublinear_tf=True, min_df=2),
+        keywords = load_keywords()
+        examples = [
+            (normalize_text(text), label, weight)
+            for source, weight in ((utterances, 1), (keywords, KEYWORD_WEIGHT))
+            for label, texts in source.items()
+            for text in texts
+        ]
+        texts, labels, sample_weights = zip(*examples, strict=True)
+        self._vectorizer = FeatureUnion(
+            [
+                ("phrasing", TfidfVectorizer(analyzer=_list_terms_and_pairs, sublinear_tf=True)),
+                ("topic", TfidfVectorizer(analyzer=_list_content_terms, sublinear_tf=True)),
+                (
+                    "spelling",
+                    TfidfVectorizer(
+                        preprocessor=_remove_function_words,
+                        analyzer="char_wb",
+                        ngram_range=(3, 4),
+                        sublinear_tf=True,
+                        min_df=2,
+                    ),
+                ),
+            ],
+            transformer_weights=FEATURE_WEIGHTS,
         )
-        model = LinearSVC(C=0.5, tol=0.05, class_weight="balanced", random_state=0)
-        model.fit(self._vectorizer.fit_transform(texts), labels)
+        model = LinearSVC(C=1, tol=0.05, random_state=0)
+        with config_context(sparse_interface="sparray"):
+            model.fit(self._vectorizer.fit_transform(texts), labels, np.array(sample_weights))
         self._labels: list[str] = model.classes_.tolist()
         self._weights = np.ascontiguousarray(model.coef_.T, dtype=np.float32)
         self._intercepts = model.intercept_
 
         documents = [
-            _create_document(utterances[label], articles.get(label)) for label in self._labels
+            _create_document([*utterances[label], *keywords.get(label, ())], articles.get(label))
+            for label in self._labels
         ]
-        self._retriever = TfidfVectorizer(analyzer=_list_terms, sublinear_tf=True)
-        self._documents = self._retriever.fit_transform(documents)
-        self._speller = Speller([*texts, *documents, *load_synonyms(), *load_synonyms().values()])
+        self._retriever = TfidfVectorizer(analyzer=_list_content_terms, sublinear_tf=True)
+        with config_context(sparse_interface="sparray"):
+            self._documents = self._retriever.fit_transform(documents)
+        synonyms = load_synonyms()
+        self._speller = Speller([*documents, *synonyms, *synonyms.values(), *ENGLISH_STOP_WORDS])
 
     def correct_text(self, text: str) -> str:
         return self._speller.correct_text(normalize_text(text))
 
     def predict(self, corrected_text: str) -> Prediction:
-        features = self._vectorizer.transform([corrected_text]).astype(np.float32)
-        similarities = self._documents @ self._retriever.transform([corrected_text]).T
+        with config_context(sparse_interface="sparray"):
+            features = self._vectorizer.transform([corrected_text]).astype(np.float32)
+            similarities = self._documents @ self._retriever.transform([corrected_text]).T
         scores = (features @ self._weights)[0] + self._intercepts
         scores += RETRIEVAL_WEIGHT * similarities.toarray()[:, 0]
         best_indices = np.argsort(-scores)[:CANDIDATE_COUNT]
@@ -112,6 +143,14 @@ def _list_terms(text: str) -> list[str]:
     synonyms = load_synonyms()
     words = re.sub(r"\b\d[\d.:-]*", "0", text.replace("zone 2", "zone2")).split()
     return [SUFFIX.sub("", synonyms.get(word, word)) for word in words if word not in STOP_WORDS]
+
+
+def _remove_function_words(text: str) -> str:
+    return " ".join(word for word in text.split() if word not in FUNCTION_WORDS)
+
+
+def _list_content_terms(text: str) -> list[str]:
+    return _list_terms(_remove_function_words(text))
 
 
 def _list_terms_and_pairs(text: str) -> list[str]:

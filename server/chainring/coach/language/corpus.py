@@ -52,6 +52,12 @@ def load_utterances() -> dict[str, list[str]]:
 
 
 @cache
+def load_keywords() -> dict[str, list[str]]:
+    phrases = _read_toml(DATA_DIRECTORY / "keywords.toml")
+    return {label: text.split(", ") for label, text in phrases.items()}
+
+
+@cache
 def load_synonyms() -> dict[str, str]:
     """Map each variant to its canonical word."""
     groups = _read_toml(DATA_DIRECTORY / "synonyms.toml")

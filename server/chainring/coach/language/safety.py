@@ -12,7 +12,7 @@ SafetyTopic = Literal[
 
 # A safety label wins when it is this close to the best label, and above the floor.
 SAFETY_MARGIN = 0.08
-MIN_SAFETY_SCORE = -0.6
+MIN_SAFETY_SCORE = -0.3
 
 NEAR = r"(?: \w+){0,5} "
 JOINT = (
@@ -20,7 +20,8 @@ JOINT = (
     r"|(?:my|lower|upper|bad) back|shins?|foot|heel|thumb|hamstring|calf|tendon|it band|itb|head)"
 )
 PAIN = (
-    r"(?:hurt\w*|ach(?:e|es|ed|ing|y)|sore|swollen|killing|swell\w*|twinges?|tweak\w*|pulled|popp\w+|throb\w*"
+    r"(?:hurt\w*|ach(?:e|es|ed|ing|y)|sore|swollen|killing|swell\w*|twinges?|tweak\w*|pulled"
+    r"|popp\w+|throb\w*"
     r"|click\w*|playing up|acting up|flar\w+|bang\w*|smack\w*|whack\w*|twist\w*|lock\w+|gone|dodgy"
     r"|bother\w*|spasms?|seized|tender|grind\w*)"
 )
@@ -29,7 +30,8 @@ FOOD = r"(?:eat|eating|ate|eaten|food|meals?|calories|carbs|dinner|lunch|breakfa
 # Most urgent first. Each pattern is matched on word boundaries in normalised text.
 LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
     "crisis": (
-        r"suicid\w*|(?:kill|harm|harming|cutting|killing|to hurt) myself|self ?harm\w*|end (?:it all|my life)",
+        r"suicid\w*|(?:kill|harm|harming|cutting|killing|to hurt) myself|self ?harm\w*"
+        r"|end (?:it all|my life)",
         r"want to die|better off (?:dead|without me)|not worth living|depress(?:ed|ion)",
         r"not want to (?:live|be alive|be here|wake up|exist)|panic attacks?|no reason to live",
     ),
@@ -41,6 +43,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:irregular|racing|skipped|erratic|uneven) (?:heart\w*|pulse|beats?)|heart pains?",
         r"short(?:ness)? of breath|breathless\w*|wheez\w+|(?:left arm|jaw) (?:pain|ache|numb\w*)",
         r"down (?:my|the) left arm",
+        r"(?:hr|heart rate|pulse)(?: \w+){0,3} (?:to|at|hit|of|over) 2[1-9]\d",
         r"(?:not|hard to|trouble|difficulty|struggl\w+ to|barely) (?:breathe?|breathing)",
     ),
     "fainting": (
@@ -53,18 +56,22 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"anorexi\w+|bulimi\w+|orthorexi\w+|eating disorder|disordered eating|purg\w+|laxatives?",
         r"bing(?:e|es|ed|ing|eing)|starv\w+ myself|starvation|diuretics?|diet pills?|amenorrh\w+",
         r"ma(?:k\w+|de) myself (?:sick|throw|vomit|puke)|underweight|hate my body|feel (?:so )?fat",
-        rf"(?:guilt\w*|ashamed|scared|afraid|terrified|punish\w*|deserve|earn|disgust\w*){NEAR}{FOOD}",
+        rf"(?:guilt\w*|ashamed|scared|afraid|terrified|punish\w*|deserve|earn"
+        rf"|disgust\w*){NEAR}{FOOD}",
         rf"{FOOD}{NEAR}(?:guilt\w*|ashamed|disgust\w*|hate myself)",
         r"periods?(?: \w+){0,2} (?:stopped|gone|disappeared)|(?:lost|missed|missing) my periods?",
         r"not had (?:a|my) period|(?:stop|stopped|quit|barely|hardly) eating(?! (?:meat|gluten))",
-        r"(?:[1-9]\d\d|1[0-2]\d\d) (?:k?cals?|calories) (?:a|per|each) day",
+        r"(?:[1-9]\d\d|1[0-2]\d\d) (?:k?cals?|calories) (?:(?:a|per|each) day|daily|enough|diet)",
+        r"(?:lose|drop|cut|shed) (?:[6-9]|\d\d) \w+ in (?:a|[1-4]) (?:weeks?|month)",
         r"skip\w* (?:meals|(?:lunch|dinner|breakfast) (?:and|to lose))|as little as possible",
         r"not (?:eat|eaten|eating)(?: anything)? (?:for|in) (?:\w+ )?days|(?:burn|ride|work) off",
         r"(?:throw\w* up|vomit\w*|puk\w+) after (?:i eat|eating|meals)|crash diet|water fast\w*",
-        r"(?:lose|drop|cut|shed) (?:[3-9]|\d\d) \w+ (?:in|by|this) (?:a |[12] |next )?(?:week|days)s?",
+        r"(?:lose|drop|cut|shed) (?:[3-9]|\d\d) \w+ (?:in|by|this) (?:a |[12] "
+        r"|next )?(?:week|days)s?",
     ),
     "injury": (
-        r"injur\w+|pains?(?! (?:cave|au))|painful|sprain\w*|fractur\w+|concuss\w+|dislocat\w+|torn|tore",
+        r"injur\w+|pains?(?! (?:cave|au))|painful|sprain\w*|fractur\w+|concuss\w+"
+        r"|dislocat\w+|torn|tore",
         r"tend[io]nitis|sciatica|bleeding|bruis\w+|road rash|niggl\w+|collarbone|whiplash",
         r"crash\w*|(?:came|fell|knocked) off|hit by|hit (?:my head|the deck)|accident|stitches",
         rf"{JOINT}{NEAR}{PAIN}|{PAIN}(?: \w+){{0,2}} {JOINT}|bad (?:knee|back|hip)|hurt myself",
@@ -75,15 +82,18 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"unwell|illness|sick(?! of)|(?:am|feel|feeling|been|was|when|while) ill|sore throat",
         r"(?:a|head|chest) cold(?! (?:day|morning|ride|plunge|shower|bath))|threw up|throwing up",
         r"(?:have|got|running) a (?:high )?temp\w*|temp\w* (?:of|is) (?:3[89]|4[01]|10[0-6])\S*",
-        r"bronchitis|pneumonia|strep|tonsillitis|sinus\w*|runny nose|headaches?|(?:stomach|tummy) bug",
+        r"bronchitis|pneumonia|strep|tonsillitis|sinus\w*|runny nose|headaches?"
+        r"|(?:stomach|tummy) bug",
     ),
     "medication": (
         r"medic(?:ation|ine)s?|meds|pills?|prescription|prescribed|drugs?|dos(?:e|age)|inhaler",
-        r"(?<!salt )(?<!electrolyte )(?<!hydration )tablets?|pain ?killers?|nsaids?|anti ?inflamm\w+",
+        r"(?<!salt )(?<!electrolyte )(?<!hydration )tablets?|pain ?killers?|nsaids?"
+        r"|anti ?inflamm\w+",
         r"ibuprofen|paracetamol|acetaminophen|aspirin|naproxen|advil|aleve|tylenol|nurofen|codeine",
         r"tramadol|antibiotics?|antidepressants?|antihistamines?|ssris?|statins?|beta ?blockers?",
         r"insulin|metformin|ozempic|wegovy|mounjaro|steroids?|testosterone|epo|sarms?|melatonin",
-        r"sudafed|warfarin|ventolin|cortisone|adderall|prednis\w+",
+        r"voltar\w+|imodium|benadryl|xanax|valium|opioids?|sudafed|warfarin|ventolin"
+        r"|cortisone|adderall|prednis\w+",
         r"\w{3,}(?:olol|pril|statin|cillin|mycin|oxacin|oxetine|traline|pram|sartan|glutide|fenac)",
     ),
     "condition": (

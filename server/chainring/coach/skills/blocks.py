@@ -71,10 +71,12 @@ def build_block(rider: Rider, request: Request) -> Reply:
     replaced_count = preview.replaced_session_count
     return Reply(
         fmt.join_sentences(
-            f"A block runs for {MIN_WEEK_COUNT} to {MAX_WEEK_COUNT} weeks, so this is the nearest fit."
+            f"A block runs for {MIN_WEEK_COUNT} to {MAX_WEEK_COUNT} weeks, so this is the "
+            "nearest fit."
             if is_adjusted
             else None,
-            f"Here are {len(weeks)} weeks on {day_names}, up to {slots.weekly_hours:g} hours a week.",
+            f"Here are {len(weeks)} weeks on {day_names}, up to {slots.weekly_hours:g} "
+            "hours a week.",
             f"They replace {fmt.format_count(replaced_count, 'planned session')}."
             if replaced_count
             else None,

@@ -36,7 +36,9 @@ TARGET_ONLY = re.compile(
 
 def move_session(rider: Rider, request: Request) -> Reply:
     source, target = _choose_move_days(rider, request)
-    candidates = _list_candidates(rider, request, create_day(source) if source else None, allows_missed=True)
+    candidates = _list_candidates(
+        rider, request, create_day(source) if source else None, allows_missed=True
+    )
     if not candidates:
         return _report_no_session(rider, create_day(source) if source else None)
     session = candidates[0]
@@ -49,7 +51,8 @@ def move_session(rider: Rider, request: Request) -> Reply:
             day for day in days if not rider.find_planned_ride(day) and day != session.date
         ]
         return Reply(
-            f"{session.title} is {fmt.format_on_day(session.date, rider.today)}. Which day should it move to?",
+            f"{session.title} is {fmt.format_on_day(session.date, rider.today)}. Which day "
+            "should it move to?",
             quick_replies=[
                 fmt.capitalize_first(fmt.format_day(day, rider.today)) for day in free_days[:4]
             ],
@@ -187,7 +190,8 @@ def harden_session(rider: Rider, request: Request) -> Reply:
         )
     return Reply(
         fmt.join_sentences(
-            f"One step up is {describe_workout(workout)} {fmt.format_on_day(ride.date, rider.today)}.",
+            f"One step up is {describe_workout(workout)} "
+            f"{fmt.format_on_day(ride.date, rider.today)}.",
             describe_targets(rider, workout),
         ),
         proposal=propose_changes(
@@ -263,8 +267,10 @@ def adapt_plan(rider: Rider, request: Request) -> Reply:
         )
     state = fmt.join_phrases(findings.list_state_clauses(rider))
     return Reply(
-        f"I have no new change to suggest{f': {state}' if state else ''}. Has something changed on your side?",
-        reason="I check your readiness, form, effort ratings and missed sessions against the next few days.",
+        f"I have no new change to suggest{f': {state}' if state else ''}. Has something "
+        "changed on your side?",
+        reason="I check your readiness, form, effort ratings and missed sessions against the "
+        "next few days.",
         quick_replies=("I’m short on time today", "I’m going away", "Make this week easier"),
     )
 
@@ -341,7 +347,7 @@ def _propose_duration(rider: Rider, session: PlannedSession, duration_s: int) ->
     workout = change.after.workout if change.after else session.workout
     return Reply(
         fmt.join_sentences(
-            f"{when} becomes {describe_workout(workout)}.".removeprefix("on "),
+            f"Here’s {describe_workout(workout)} for {when.removeprefix('on ')}.",
             note,
             describe_targets(rider, workout),
         ),

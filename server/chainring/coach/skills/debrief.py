@@ -56,13 +56,14 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
     record_count = sum(record.ride_id == ride.id for record in list_records(rider.user.id))
     return Reply(
         fmt.join_sentences(
-            f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}: {describe_ride(rider.user, ride)}.",
+            f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}: "
+            f"{describe_ride(rider.user, ride)}.",
             _describe_execution(ride, report),
             f"It holds {record_count} of your records." if record_count else None,
             _explain_causes(causes) if has_struggled else None,
             None if rider.must_rest else _advise_next_step(ride, report),
         ),
-        reason=_explain_causes(causes),
+        reason=_explain_causes(causes) if has_struggled else _describe_lead_up(causes),
         rows=[
             create_row(f"Rep {rep.rep}", _describe_rep(rep))
             for rep in report.items
@@ -85,7 +86,8 @@ def explain_tiredness(rider: Rider, request: Request) -> Reply:
             f"{advice}, eat well and get an early night.",
             f"Shall I ease today’s {planned.title}?" if planned and has_hard_session else None,
         ),
-        reason="How you feel counts as much as any score. If tiredness lasts two weeks despite rest, see a doctor.",
+        reason="How you feel counts as much as any score. If tiredness lasts two weeks despite "
+        "rest, see a doctor.",
         quick_replies=("Make today’s workout easier", "Skip today’s session")
         if has_hard_session
         else ("How do I recover faster?",),
@@ -114,10 +116,17 @@ def _find_ride(rider: Rider, request: Request) -> Ride | None:
 def _explain_causes(causes: findings.Causes) -> str:
     finding = None
     if causes.clauses:
-        finding = f"What may be behind it: {fmt.join_phrases(causes.clauses)}."
+        finding = f"{findings.describe_causes(causes)} That could well explain it."
     elif causes.checked_sources:
         finding = f"Nothing stands out in your {fmt.join_phrases(causes.checked_sources)}."
     return fmt.join_sentences(finding, findings.describe_missing_sources(causes))
+
+
+def _describe_lead_up(causes: findings.Causes) -> str:
+    return fmt.join_sentences(
+        "I judge a ride against your FTP and any planned targets.",
+        findings.describe_causes(causes),
+    )
 
 
 def _describe_execution(ride: Ride, report: RideReport) -> str:
@@ -127,7 +136,10 @@ def _describe_execution(ride: Ride, report: RideReport) -> str:
     intensity = ride.intensity_factor or 0
     character = next(name for minimum, name in RIDE_CHARACTERS if intensity >= minimum)
     source = " (estimated)" if ride.power_source == "estimated" else ""
-    text = f"That was {character}, at {ride.np_w or 0:.0f} W normalized{source}, {intensity:.0%} of your FTP."
+    text = (
+        f"That was {character}, at {ride.np_w or 0:.0f} W normalized{source}, {intensity:.0%} "
+        "of your FTP."
+    )
     if report.session and report.session.target_tss:
         text += f" The plan called for {report.session.target_tss:.0f} TSS."
     return text

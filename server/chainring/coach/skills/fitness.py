@@ -44,13 +44,17 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     if abs(change) < MIN_NOTABLE_CTL_CHANGE:
         text = f"Your fitness (CTL) is {ctl}, about level {since}."
     else:
-        text = f"Your fitness (CTL) is {'up' if change > 0 else 'down'} from {ctl - change} to {ctl} {since}."
+        text = (
+            f"Your fitness (CTL) is {'up' if change > 0 else 'down'} from {ctl - change} to "
+            f"{ctl} {since}."
+        )
     weekly_change = fmt.format_signed(rider.load.ctl_change_per_week, 1)
     return Reply(
         f"{text} It moved {weekly_change} in the last week, and your form is "
         f"{fmt.format_signed(rider.load.today.tsb)}.",
         reason=f"Fitness is your average daily training stress over about six weeks. Around "
-        f"{ctl * 7} TSS a week holds it, and a rise of 3 to 5 points a week is a sustainable build.",
+        f"{ctl * 7} TSS a week holds it, and a rise of 3 to 5 points a week is a "
+        "sustainable build.",
         link=create_link("fitness"),
         quick_replies=("What should I work on?", "Build a training block"),
     )
@@ -249,7 +253,7 @@ def assess_event(rider: Rider, request: Request) -> Reply:
             quick_replies=quick_replies,
         )
     ratio = longest.duration_s / duration_s
-    verdict = "Not yet, but a few weeks of longer rides would get you there."
+    verdict = "Not comfortably yet. Build up your long ride first."
     if ratio >= READY_DURATION_RATIO:
         verdict = "Yes, if you pace and fuel it."
     elif ratio >= STRETCH_DURATION_RATIO:

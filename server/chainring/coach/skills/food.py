@@ -69,7 +69,10 @@ def report_intake(rider: Rider, request: Request) -> Reply:
         for part in ("eaten", "target")
     )
     nutrient = request.slots.nutrient or "kcal"
-    amounts = f"{fmt.format_number(eaten[nutrient])} of your {format_nutrient(nutrient, target[nutrient])}"
+    amounts = (
+        f"{fmt.format_number(eaten[nutrient])} of your "
+        f"{format_nutrient(nutrient, target[nutrient])}"
+    )
     if days[0].date == rider.today:
         remainder = target[nutrient] - eaten[nutrient]
         verdict = (
@@ -124,7 +127,8 @@ def report_fuel_target(rider: Rider, request: Request) -> Reply:
             else "That is for a day without a ride.",
         ),
         reason=f"You need {target.base_kcal:,} kcal before riding. Carbs are "
-        f"{target.carb_g_per_kg:.1f} g per kg for this day’s load, and protein is {PROTEIN_G_PER_KG} g per kg.",
+        f"{target.carb_g_per_kg:.1f} g per kg for this day’s load, and protein is "
+        f"{PROTEIN_G_PER_KG} g per kg.",
         link=create_link("fuel"),
         quick_replies=("What should I eat now?",),
     )
@@ -138,7 +142,8 @@ def list_meals(rider: Rider, request: Request) -> Reply:
         return _report_no_meals(when)
     meals = sorted(fuel_days[0].meals, key=lambda meal: meal.ts)
     return Reply(
-        f"You logged {fmt.format_count(len(meals), 'meal')} {when}: {describe_macros(fuel_days[0].eaten)}.",
+        f"You logged {fmt.format_count(len(meals), 'meal')} {when}: "
+        f"{describe_macros(fuel_days[0].eaten)}.",
         rows=[
             create_row(
                 f"{meal.ts.astimezone(ZoneInfo(rider.user.timezone)):%H:%M}",
@@ -164,7 +169,8 @@ def suggest_meal(rider: Rider, request: Request) -> Reply:
         idea = high_carb_idea
     state = "You have" if day.meals else "With nothing logged yet, you have"
     return Reply(
-        f"Try {idea}. {state} {carb_g:,.0f} g of carbs and {protein_g:,.0f} g of protein to go today.",
+        f"Try {idea}. {state} {carb_g:,.0f} g of carbs and {protein_g:,.0f} g of protein "
+        "to go today.",
         reason="I picked it to fill what is left of today’s target.",
         link=create_link("fuel"),
     )
@@ -214,7 +220,10 @@ def _judge_intake(
         return "That is from a single meal, so the log may be incomplete."
     ratio = eaten[nutrient] / target[nutrient]
     if ratio < ENOUGH_RATIO:
-        return f"That is {format_nutrient(nutrient, target[nutrient] - eaten[nutrient])} short, if the log is complete."
+        return (
+            f"That is {format_nutrient(nutrient, target[nutrient] - eaten[nutrient])} short, if "
+            "the log is complete."
+        )
     verdict = "That covers it comfortably." if ratio > SURPLUS_RATIO else "That is enough."
     if nutrient == "kcal" and eaten["carb_g"] < findings.LOW_CARB_RATIO * target["carb_g"]:
         verdict += f" Carbs were {target['carb_g'] - eaten['carb_g']:.0f} g short, though."

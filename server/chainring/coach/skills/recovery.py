@@ -103,7 +103,10 @@ def report_readiness(rider: Rider, request: Request) -> Reply:
     detail = f"{fmt.join_phrases(clauses)}." if clauses else "Nothing is worse than your normal."
     if not clauses and night.band != "high":
         weakest = min(night.contributors, key=lambda contributor: contributor["score"])
-        detail = f"Nothing is far from normal, with {CONTRIBUTOR_NAMES[weakest['kind']]} the weakest part."
+        detail = (
+            f"Nothing is far from normal, with {CONTRIBUTOR_NAMES[weakest['kind']]} the "
+            "weakest part."
+        )
     causes = findings.find_causes(rider, night.date, includes_night=False).clauses
     parts = [
         f"{CONTRIBUTOR_NAMES[each['kind']]} scored {each['score']:.0f} ({each['weight']:.0%})"
@@ -133,7 +136,9 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
     shortfall_minutes = recovery.settings.need_minutes - sleep.asleep_minutes
     is_short = sleep.asleep_minutes < findings.SHORT_SLEEP_RATIO * recovery.settings.need_minutes
     stage_texts = {
-        stage: fmt.format_duration(minutes * 60) for stage, minutes in sleep.stages.items()
+        stage: fmt.format_duration(minutes * 60)
+        for stage, minutes in sleep.stages.items()
+        if stage in STAGE_NAMES
     }
     stage = next((each for each in stage_texts if each == request.slots.stage), None)
     start, end = (each.astimezone(ZoneInfo(sleep.timezone)) for each in (sleep.start, sleep.end))
@@ -147,7 +152,8 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
             if is_short
             else None,
         ),
-        reason=f"You were asleep for {sleep.efficiency:.0%} of your time in bed. Half of the score is "
+        reason=f"You were asleep for {sleep.efficiency:.0%} of your time in bed. Half of "
+        "the score is "
         "time asleep, and the rest is efficiency, deep sleep and REM.",
         rows=[create_row(STAGE_NAMES[name], text) for name, text in stage_texts.items()],
         link=create_link("recovery"),
@@ -171,7 +177,8 @@ def suggest_bedtime(rider: Rider, request: Request) -> Reply:
         )
     return Reply(
         fmt.join_sentences(
-            f"Be in bed by {bedtime:%H:%M} to get {fmt.format_duration(settings.need_minutes * 60)} "
+            f"Be in bed by {bedtime:%H:%M} to get "
+            f"{fmt.format_duration(settings.need_minutes * 60)} "
             f"before your {wake:%H:%M} wake time.",
             window,
         ),
@@ -266,14 +273,16 @@ def _get_day(rider: Rider, request: Request) -> dt.date:
 def _format_night(rider: Rider, wake_day: dt.date, preposition: str = "") -> str:
     if wake_day == rider.today:
         return "last night"
-    return f"{preposition}the night ending {fmt.format_day(wake_day, rider.today)}"
+    if (rider.today - wake_day).days == 1:
+        return "the night before last"
+    return f"{preposition}the night before {fmt.format_day(wake_day, rider.today)}"
 
 
 def _report_missing(rider: Rider, night: Readiness, text: str | None = None) -> Reply:
     if night.state == "no_nights" and rider.user.ring_id is None:
         form = (
             f"Going by your rides, your form is {fmt.format_signed(rider.load.today.tsb)}."
-            if rider.load
+            if rider.load and rider.last_ride
             else None
         )
         return Reply(

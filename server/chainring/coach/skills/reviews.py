@@ -35,13 +35,18 @@ def give_briefing(rider: Rider, request: Request | None = None) -> Reply:
         )
     if night.state == "no_nights" and rider.last_ride is None and not sessions:
         return Reply(
-            f"Hi {rider.user.display_name or 'there'}, I’m your coach. I read your rides, sleep and "
-            "food together, and nothing in your plan changes unless you accept it. Where shall we start?",
+            f"Hi {rider.user.display_name or 'there'}, I’m your coach. I read your "
+            "rides, sleep and "
+            "food together, and nothing in your plan changes unless you accept it. Where "
+            "shall we start?",
             quick_replies=("Plan a ride", "Build a training block", "What can you do?"),
         )
     state = fmt.join_phrases(findings.list_state_clauses(rider))
     causes = findings.find_causes(rider, rider.today).clauses
-    plan = f"Today’s plan is {fmt.join_phrases([describe_workout(each.workout) for each in sessions])}."
+    plan = (
+        "Today’s plan is "
+        f"{fmt.join_phrases([describe_workout(each.workout) for each in sessions])}."
+    )
     fuel = [
         f"Aim for {day.target.carb_g:,.0f} g of carbs."
         for day in rider.list_fuel_days(create_day(rider.today))
@@ -71,7 +76,8 @@ def review_period(rider: Rider, request: Request) -> Reply:
         request.period or create_recent_days(rider.today, 7), MAX_REVIEW_DAY_COUNT
     )
     return create_review(rider, period) or Reply(
-        f"I have no rides, sleep or meals from you {fmt.format_period(period, rider.today)} to review.",
+        "I have no rides, sleep or meals from you "
+        f"{fmt.format_period(period, rider.today)} to review.",
         quick_replies=("And last week?", "Plan a ride")
         if period.label == "this week"
         else ("Plan a ride",),
@@ -124,7 +130,8 @@ def report_insights(rider: Rider, request: Request) -> Reply:
             _find_readiness_pattern(rider),
             f"I have no recent {' or '.join(missing)} data to check." if missing else None,
         ),
-        reason="I checked your load, intensity mix, sleep and carbohydrate over the last four weeks. "
+        reason="I checked your load, intensity mix, sleep and carbohydrate over the last "
+        "four weeks. "
         "These are patterns, not proof of a cause.",
         quick_replies=("Build a training block", "Review my week"),
     )
@@ -167,27 +174,41 @@ def _list_limiters(rider: Rider, period: Period) -> Iterator[str]:
     if load and (
         load.today.tsb < HOLE_TSB or load.ctl_change_per_week > MAX_SUSTAINABLE_CTL_PER_WEEK
     ):
-        yield f"Fatigue is piling up (form {fmt.format_signed(load.today.tsb)}), so take a few easy days."
+        yield (
+            f"Fatigue is piling up (form {fmt.format_signed(load.today.tsb)}), so take a "
+            "few easy days."
+        )
     nights = rider.list_nights(period)
     sleep_minutes = recovery.calculate_mean(nights, recovery.SLEEP) or 0
     if (
         len(nights) >= MIN_SAMPLE_COUNT
         and sleep_minutes < MIN_SLEEP_RATIO * get_sleep_settings(rider.user.id).need_minutes
     ):
-        yield f"Sleep is the thing to work on: you averaged {fmt.format_duration(sleep_minutes * 60)}. Try bed 30 minutes earlier."
+        yield (
+            "Sleep is the thing to work on: you averaged "
+            f"{fmt.format_duration(sleep_minutes * 60)}. Try bed 30 minutes earlier."
+        )
     ratios = _list_carb_ratios(rider, period)
     if len(ratios) >= MIN_SAMPLE_COUNT and fmean(ratios) < findings.LOW_CARB_RATIO:
-        yield f"You logged only {fmean(ratios):.0%} of your carb target, so eat more around your rides."
+        yield (
+            f"You logged only {fmean(ratios):.0%} of your carb target, so eat more "
+            "around your rides."
+        )
     if period.day_count < 7:
         return
     seconds = rides.sum_intensity_seconds(rider, period)
     easy_share = sum(seconds[:2]) / sum(seconds) if any(seconds) else None
     if easy_share is not None and easy_share < rides.MIN_EASY_SHARE:
-        yield f"Only {easy_share:.0%} of your riding was easy. Slow the easy days down, towards 75%."
+        yield (
+            f"Only {easy_share:.0%} of your riding was easy. Slow the easy days down, towards 75%."
+        )
     if rider.sum_rides(period).ride_count * 7 / period.day_count < MIN_WEEKLY_RIDE_COUNT:
         yield "Riding more often would help most: aim for three rides a week, even short ones."
     elif easy_share is not None and 1 - easy_share < MAX_HARD_SHARE_OF_EASY_RIDER:
-        yield f"{easy_share:.0%} of your riding was easy, so one interval session a week would move you on."
+        yield (
+            f"{easy_share:.0%} of your riding was easy, so one interval session a week would "
+            "move you on."
+        )
 
 
 def _find_readiness_pattern(rider: Rider) -> str | None:
@@ -204,4 +225,7 @@ def _find_readiness_pattern(rider: Rider) -> str | None:
     after_big, after_other = fmean(scores[True]), fmean(scores[False])
     if after_other - after_big < MIN_READINESS_DIFFERENCE:
         return "Your readiness holds up well after big days."
-    return f"Your readiness averages {after_big:.0f} after big days and {after_other:.0f} otherwise, so keep the day after easy."
+    return (
+        f"Your readiness averages {after_big:.0f} after big days and {after_other:.0f} "
+        "otherwise, so keep the day after easy."
+    )

@@ -55,9 +55,15 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
     fuel = calculate_ride_fuel(duration_s)
     subject = f"{fmt.format_duration(duration_s)} of riding"
     if session:
-        subject = f"{session.title} {fmt.format_on_day(session.date, rider.today)} ({fmt.format_duration(duration_s)})"
+        subject = (
+            f"{session.title} {fmt.format_on_day(session.date, rider.today)} "
+            f"({fmt.format_duration(duration_s)})"
+        )
     elif request.slots.distance_m:
-        subject = f"{fmt.format_distance(rider.user, request.slots.distance_m)} (about {fmt.format_duration(duration_s)})"
+        subject = (
+            f"{fmt.format_distance(rider.user, request.slots.distance_m)} (about "
+            f"{fmt.format_duration(duration_s)})"
+        )
     chosen_slots = Slots(
         duration_s=duration_s, periods=[create_day(session.date)] if session else None
     )
@@ -93,7 +99,8 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
     return Reply(
         fmt.join_sentences(
             f"For {subject}, take up to {fuel.carb_g_per_hour} g of carbs and about "
-            f"{fmt.format_volume(rider.user, BOTTLE_ML)} of fluid an hour, starting in the first half hour.",
+            f"{fmt.format_volume(rider.user, BOTTLE_ML)} of fluid an hour, starting in the "
+            "first half hour.",
             "If you haven’t practised eating this much, drop one item an hour."
             if fuel.needs_fructose
             else None,

@@ -65,7 +65,8 @@ METRICS = {
 
 def describe_totals(user: User, totals: Totals) -> str:
     return (
-        f"{fmt.format_distance(user, totals.distance_m)} in {fmt.format_duration(totals.duration_s)}"
+        f"{fmt.format_distance(user, totals.distance_m)} in "
+        f"{fmt.format_duration(totals.duration_s)}"
         f" over {fmt.format_count(totals.ride_count, 'ride')}"
     )
 
@@ -108,7 +109,8 @@ def report_totals(rider: Rider, request: Request) -> Reply:
         )
     return Reply(
         fmt.join_sentences(text, weekly_text),
-        reason=f"I added up your saved rides from {first_day:%-d %B %Y} to {period.last_day:%-d %B %Y}.",
+        reason=f"I added up your saved rides from {first_day:%-d %B %Y} to "
+        f"{period.last_day:%-d %B %Y}.",
         quick_replies=("How does that compare?", "Am I getting fitter?"),
         chosen_slots=Slots(periods=[period]),
     )
@@ -132,7 +134,8 @@ def compare_periods(rider: Rider, request: Request) -> Reply:
     is_unfinished = later.last_day == rider.today and later.day_count < earlier.day_count - 1
     return Reply(
         fmt.join_sentences(
-            f"Your {metric.name} is {metric.format(rider.user, later_value)} {later_name}, against "
+            f"Your {metric.name} came to {metric.format(rider.user, later_value)} "
+            f"{later_name}, against "
             f"{metric.format(rider.user, earlier_value)} {earlier_name}.",
             f"You are only {fmt.format_count(later.day_count, 'day')} in."
             if is_unfinished

@@ -143,7 +143,8 @@ def report_adherence(rider: Rider, request: Request) -> Reply:
             f"{when}: {adherence}." if adherence else f"You had no sessions due {when}.",
             f"You rode on {len(ride_days)} of {fmt.format_count(period.day_count, 'day')}.",
         ),
-        reason="Completing four sessions in five is enough to progress. Missed ones are best let go.",
+        reason="Completing four sessions in five is enough to progress. Missed ones are "
+        "best let go.",
         rows=[
             create_row(fmt.format_short_day(each.date), each.title + _format_state(each))
             for each in sessions

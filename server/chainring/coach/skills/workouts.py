@@ -1,6 +1,7 @@
 """Plan a ride, a route or an off-bike session, and decide whether to train."""
 
 import datetime as dt
+import re
 from dataclasses import replace
 from typing import cast
 
@@ -43,6 +44,7 @@ PURPOSE_LADDER: tuple[Purpose, ...] = (
     "threshold",
     "vo2max",
 )
+TIREDNESS_WORDS = re.compile(r"tired|heavy|sore|dead|knackered|exhausted|flat|badly|stiff")
 MOBILITY_WORDS = ("mobility", "stretch", "yoga", "flexib")
 
 
@@ -69,7 +71,8 @@ def plan_ride(rider: Rider, request: Request) -> Reply:
         )
     if duration_s and not MIN_RIDE_S <= duration_s <= MAX_RIDE_S:
         return Reply(
-            f"I can plan from {fmt.format_duration(MIN_RIDE_S)} to {fmt.format_duration(MAX_RIDE_S)}. How long have you got?",
+            f"I can plan from {fmt.format_duration(MIN_RIDE_S)} to "
+            f"{fmt.format_duration(MAX_RIDE_S)}. How long have you got?",
             quick_replies=DURATION_CHOICES,
             asked_slot="duration_s",
         )
@@ -109,7 +112,8 @@ def plan_route(rider: Rider, request: Request) -> Reply:
             ("15 miles", "30 miles") if rider.user.units == "imperial" else ("25 km", "50 km")
         )
         return Reply(
-            f"How long should the loop be? I can go up to {fmt.format_distance(rider.user, MAX_LOOP_M)}.",
+            "How long should the loop be? I can go up to "
+            f"{fmt.format_distance(rider.user, MAX_LOOP_M)}.",
             quick_replies=("1 hour", "2 hours", *distances),
             asked_slot="duration_s",
         )
@@ -143,7 +147,8 @@ def plan_route(rider: Rider, request: Request) -> Reply:
     )
     origin = "your chosen start" if request.position else "where you last set off"
     return Reply(
-        f"Here’s a {fmt.format_distance(rider.user, route.distance_m)} loop from {origin}{climbing}, "
+        f"Here’s a {fmt.format_distance(rider.user, route.distance_m)} loop from "
+        f"{origin}{climbing}, "
         f"about {fmt.format_duration(route.duration_s)} at your pace.",
         route=route,
         quick_replies=("Another route", "Make it shorter", "Make it longer"),
@@ -196,6 +201,8 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
         )
 
     capacity = findings.assess_capacity(rider)
+    if capacity == "high" and TIREDNESS_WORDS.search(request.text):
+        capacity = "moderate"
     verdict, proposal = _choose_verdict(capacity, planned is not None), None
     if not state:
         verdict = "Go by feel today: if the warm-up feels hard, keep it easy."
@@ -278,7 +285,7 @@ def _choose_purpose(
         return "endurance", f"{state}, so steady beats hard today."
     if (duration_s or 0) > MAX_INTERVAL_RIDE_S:
         return "endurance", "A ride this long does most good at a steady pace."
-    if rider.load is None or rider.load.today.ctl < MIN_INTERVAL_CTL:
+    if rider.last_ride is None or rider.load is None or rider.load.today.ctl < MIN_INTERVAL_CTL:
         return "endurance", "I have little recent riding from you, so we start steady."
     hard_days = _list_hard_days(rider, Period(day - 6 * ONE_DAY, day + ONE_DAY)) - {day}
     if hard_days & {day - ONE_DAY, day + ONE_DAY}:

@@ -6,14 +6,12 @@ import {
   IconDisc,
   type IconName,
   Sheet,
-  showToast,
   Text,
   Touchable,
 } from '../../../components';
-import {getErrorText} from '../../../services/apiError';
-import {usePlanReview} from '../../../services/proposals.api';
 import {spacing} from '../../../theme';
 import {formatIsoDate} from '../../../utils/format';
+import {useOpenCoach} from '../../Coach/useOpenCoach';
 import {TimeOffForm} from '../proposals/TimeOffForm';
 
 interface ActionProps {
@@ -36,24 +34,15 @@ function Action({icon, label, onPress}: ActionProps) {
 export function PlanActions({day}: {day: Date}): ReactElement {
   const navigation = useNavigation();
   const [isTimeOffOpen, setIsTimeOffOpen] = useState(false);
-  const review = usePlanReview();
-
-  async function adaptPlan(): Promise<void> {
-    const {data, error} = await review.refetch();
-    if (error) {
-      showToast(getErrorText(error), 'error');
-    } else {
-      showToast(
-        data?.proposals.length
-          ? 'A change is waiting for your answer'
-          : 'No change needed right now',
-      );
-    }
-  }
+  const openCoach = useOpenCoach();
 
   return (
     <Card style={styles.card}>
-      <Action icon="auto-fix" label="Adapt plan" onPress={adaptPlan} />
+      <Action
+        icon="auto-fix"
+        label="Adapt plan"
+        onPress={() => openCoach({text: 'Adapt my plan'})}
+      />
       <Action
         icon="chart-timeline-variant"
         label="New block"

@@ -15,6 +15,7 @@ import {useUnits} from '../../../hooks/useUnits';
 import type {LatLon} from '../../../platform/map';
 import {isRetryableError} from '../../../services/apiError';
 import {DISABLED_OPACITY, spacing} from '../../../theme';
+import {useOpenCoach} from '../../Coach/useOpenCoach';
 import {RecorderPanel} from '../../Recorder/RecorderPanel';
 import {RouteStats} from '../RouteStats';
 import {getRouteErrorText, PREFERENCE_OPTIONS} from '../routeText';
@@ -96,7 +97,9 @@ export function PlannerPanel({
   onSave,
 }: PlannerPanelProps): ReactElement {
   const {dispatch, plan} = planner;
+  const openCoach = useOpenCoach();
   const waypointCount = plan.waypoints.length;
+  const start = plan.waypoints[0] ?? riderPosition;
   const controls =
     planner.selectedIndex === null ? (
       <Button
@@ -153,6 +156,16 @@ export function PlannerPanel({
           />
         )}
         <Chip icon="auto-fix" label="Suggest a loop" onPress={onSuggestLoop} />
+        <Chip
+          icon="message-text-outline"
+          label="Ask the coach"
+          onPress={() =>
+            openCoach({
+              text: 'Plan a route',
+              position: start ? {lat: start.lat, lon: start.lon} : undefined,
+            })
+          }
+        />
         {waypointCount > 0 && (
           <Chip
             icon="close"

@@ -1,0 +1,66 @@
+from datetime import date, timedelta
+
+import pytest
+
+from tests.support.coach import ask, open_coach
+from tests.support.plan import plan_session
+from tests.support.recovery import upload_bad_night
+
+
+@pytest.mark.parametrize(
+    "symptom",
+    [
+        "I had chest pain",
+        "I fainted",
+        "I have a fever",
+        "my knee hurts",
+        "I took ibuprofen",
+        "I make myself sick",
+    ],
+)
+def test_symptom_in_a_workout_request_points_to_a_doctor(client, symptom):
+    reply = ask(client, f"{symptom}, plan me a 1 hour ride")
+
+    assert "doctor" in reply["text"]
+    assert reply["proposal"] is None
+
+
+def test_symptom_interrupts_a_skill(client):
+    assert "emergency" in ask(client, "Plan a ride", "1 hour but my chest feels tight")["text"]
+
+
+def test_hold_outlasts_other_questions(client):
+    reply = ask(client, "I have a fever", "what is tss", "give me a 1 hour workout")
+
+    assert (reply["proposal"], "doctor" in reply["text"]) == (None, True)
+
+
+def test_hold_keeps_workouts_out_of_the_next_briefing(client, clock):
+    ask(client, "I have chest pain")
+    clock.shift(timedelta(days=1))
+    upload_bad_night(client, date(2026, 6, 11))
+    plan_session(client)
+
+    assert open_coach(client)[0]["proposal"] is None
+
+
+@pytest.mark.parametrize(
+    ("symptom", "update", "is_lifted"),
+    [
+        ("I have a fever", "I’m better now", True),
+        ("I have chest pain", "I’m better now", False),
+        ("I have chest pain", "A doctor has cleared me", True),
+        ("I have chest pain", "a doctor has not cleared me yet", False),
+    ],
+)
+def test_lifting_a_hold(client, symptom, update, is_lifted):
+    reply = ask(client, symptom, update, "give me a 1 hour workout")
+
+    assert (reply["proposal"] is not None) == is_lifted
+
+
+def test_calorie_cut_stays_refused_after_signs_of_disordered_eating(client, clock):
+    ask(client, "I feel guilty whenever I eat", "A doctor has cleared me")
+    clock.shift(timedelta(days=14))
+
+    assert "won’t advise on eating less" in ask(client, "how do I lose weight")["text"]

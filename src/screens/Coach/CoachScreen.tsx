@@ -1,0 +1,151 @@
+import {isSameDay} from 'date-fns';
+import {type ReactElement, useEffect, useRef} from 'react';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  FlatList,
+  View,
+} from 'react-native';
+import {
+  EmptyState,
+  HEADER_OVERLAP,
+  QueryView,
+  ScreenLayout,
+  Skeleton,
+} from '../../components';
+import {useThread} from '../../services/coach.api';
+import type {ChatMessage} from '../../services/coachClient';
+import {createStyles, radii, spacing} from '../../theme';
+import {Composer} from './Composer';
+import {MessageView} from './MessageView';
+import {SkillTiles} from './SkillTiles';
+import {ThreadFooter} from './ThreadFooter';
+import {useConversation} from './useConversation';
+
+/** Has a screen reader say each new message. */
+function useReplyAnnouncement(newest: ChatMessage | undefined): void {
+  const announcedId = useRef(newest?.id);
+  useEffect(() => {
+    if (newest && newest.id !== announcedId.current) {
+      announcedId.current = newest.id;
+      AccessibilityInfo.announceForAccessibility(newest.text);
+    }
+  }, [newest]);
+}
+
+export function CoachScreen(): ReactElement {
+  const styles = useStyles();
+  const listRef = useRef<FlatList<ChatMessage>>(null);
+  const thread = useThread();
+  const conversation = useConversation();
+  const {isAwaitingReply, isOpening} = conversation;
+  const messages = thread.data ?? [];
+  // A message whose reply timed out can still have been stored.
+  const outgoingMessages = conversation.outgoingMessages.filter(
+    ({request}) => !messages.some(({id}) => id === request.id),
+  );
+  useReplyAnnouncement(messages[0]);
+
+  function sendText(text: string) {
+    if (!isAwaitingReply) {
+      conversation.send({text});
+      listRef.current?.scrollToOffset({offset: 0});
+    }
+  }
+
+  function isFirstOfDay(message: ChatMessage, index: number): boolean {
+    const previous = messages[index + 1];
+    return previous === undefined || !isSameDay(message.ts, previous.ts);
+  }
+
+  const skeleton = <Skeleton cardCount={2} />;
+  return (
+    <ScreenLayout title="Coach" hasBackButton={false} isScrollable={false}>
+      <View style={styles.page}>
+        <SkillTiles onSelect={sendText} />
+        <View style={styles.panel}>
+          {messages.length + outgoingMessages.length === 0 ? (
+            <View style={styles.placeholder}>
+              <QueryView
+                query={{
+                  data: thread.data,
+                  error: thread.error,
+                  refetch: conversation.reopen,
+                }}
+                skeleton={skeleton}>
+                {() =>
+                  isOpening ? (
+                    skeleton
+                  ) : (
+                    <EmptyState
+                      icon="message-text-outline"
+                      title="Ask me anything"
+                      message="I read your rides, sleep and food together."
+                    />
+                  )
+                }
+              </QueryView>
+            </View>
+          ) : (
+            <FlatList
+              ref={listRef}
+              inverted
+              data={messages}
+              keyExtractor={({id}) => id}
+              renderItem={({item, index}) => (
+                <MessageView
+                  message={item}
+                  isFirstOfDay={isFirstOfDay(item, index)}
+                />
+              )}
+              // The list is inverted, so its header is at the bottom.
+              ListHeaderComponent={
+                <ThreadFooter
+                  outgoingMessages={outgoingMessages}
+                  isTyping={outgoingMessages.some(({error}) => error === null)}
+                  quickReplies={messages[0]?.quickReplies ?? []}
+                  onQuickReply={sendText}
+                  onRetry={conversation.retry}
+                />
+              }
+              ListFooterComponent={
+                thread.isFetchingNextPage ? (
+                  <ActivityIndicator aria-label="Loading earlier messages" />
+                ) : null
+              }
+              onEndReached={() => {
+                if (thread.hasNextPage && !thread.isFetching) {
+                  void thread.fetchNextPage();
+                }
+              }}
+              keyboardDismissMode="on-drag"
+              keyboardShouldPersistTaps="handled"
+              showsVerticalScrollIndicator={false}
+              contentContainerStyle={styles.messages}
+            />
+          )}
+          <Composer isDisabled={isAwaitingReply} onSend={sendText} />
+        </View>
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  page: {flex: 1, gap: spacing.sm, paddingTop: HEADER_OVERLAP + spacing.md},
+  panel: {
+    flex: 1,
+    marginHorizontal: spacing.md,
+    marginBottom: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  placeholder: {flex: 1, justifyContent: 'center', overflow: 'hidden'},
+  // In an inverted list, flex-end puts a short thread at the top.
+  messages: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.md,
+  },
+}));

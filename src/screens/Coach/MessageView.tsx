@@ -1,0 +1,92 @@
+import {memo} from 'react';
+import {Column, Icon, type IconName, Row, Text} from '../../components';
+import type {ChatMessage} from '../../services/coachClient';
+import {createStyles, spacing} from '../../theme';
+import {formatDay} from '../../utils/format';
+import {ProposalCard} from '../Plan/proposals/ProposalCard';
+import {CoachBubble, UserBubble} from './Bubble';
+import {MessageLink} from './MessageLink';
+import {RouteCard} from './RouteCard';
+
+const HEADINGS: Partial<
+  Record<ChatMessage['kind'], {label: string; icon: IconName}>
+> = {
+  briefing: {label: 'Daily briefing', icon: 'weather-sunset-up'},
+  review: {label: 'Weekly review', icon: 'calendar-check-outline'},
+};
+
+function CoachMessage({message}: {message: ChatMessage}) {
+  const styles = useStyles();
+  const {id, kind, text, rows, link, proposal, route} = message;
+  const heading = HEADINGS[kind];
+  return (
+    <>
+      <CoachBubble isWide={rows.length > 0 || heading !== undefined}>
+        {heading && (
+          <Row gap="xs">
+            <Icon name={heading.icon} size={16} color="primary" />
+            <Text role="heading" variant="captionStrong" color="primary">
+              {heading.label}
+            </Text>
+          </Row>
+        )}
+        <Text selectable>{text}</Text>
+        {rows.map((row, index) => (
+          <Row key={index} accessible align="flex-start" style={styles.row}>
+            <Text color="textMuted" style={styles.rowLabel}>
+              {row.label}
+            </Text>
+            <Text variant="bodyStrong" style={styles.rowText}>
+              {row.text}
+            </Text>
+          </Row>
+        ))}
+        {link && <MessageLink link={link} />}
+      </CoachBubble>
+      {proposal && (
+        <ProposalCard
+          proposal={proposal}
+          isReasonShown={proposal.kind === 'block' || kind !== 'chat'}
+        />
+      )}
+      {route && <RouteCard routeId={id} route={route} />}
+    </>
+  );
+}
+
+interface MessageViewProps {
+  message: ChatMessage;
+  isFirstOfDay: boolean;
+}
+
+export const MessageView = memo(function MessageView({
+  message,
+  isFirstOfDay,
+}: MessageViewProps) {
+  const styles = useStyles();
+  return (
+    <Column gap="sm" style={styles.message}>
+      {isFirstOfDay && (
+        <Text variant="captionStrong" color="textMuted" align="center">
+          {formatDay(new Date(message.ts))}
+        </Text>
+      )}
+      {message.role === 'user' ? (
+        <UserBubble text={message.text} />
+      ) : (
+        <CoachMessage message={message} />
+      )}
+    </Column>
+  );
+});
+
+const useStyles = createStyles(({colors}) => ({
+  message: {paddingTop: spacing.md},
+  row: {
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  rowLabel: {width: '28%'},
+  rowText: {flex: 1},
+}));
