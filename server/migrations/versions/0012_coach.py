@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "0011_coach"
-down_revision = "0010_lights"
+revision = "0012_coach"
+down_revision = "0011_sharing"
 
 
 def upgrade() -> None:
