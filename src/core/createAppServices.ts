@@ -6,6 +6,8 @@ import {readPhoneTimezone} from '../devices/ring/ringClock';
 import type {PlatformServices} from '../platform/services';
 import {createRecorder, type Recorder} from '../recording/recorder';
 import {startWorkoutCues} from '../recording/workout/workoutCues';
+import type {ApiClient} from '../services/apiClient';
+import {type CoachClient, createCoachClient} from '../services/coachClient';
 import {
   createImportUploader,
   type ImportUploader,
@@ -38,6 +40,7 @@ import {type AppStore, createStore} from './store';
 /** The objects that outlive every screen. */
 export interface AppServices extends AccountServices, RoutingServices {
   apiBaseUrl: string;
+  coach: CoachClient;
   importUploader: ImportUploader;
   devices: Devices;
   lights: LightManager;
@@ -53,11 +56,13 @@ export interface AppServices extends AccountServices, RoutingServices {
 interface AppDependencies {
   platform: PlatformServices;
   apiBaseUrl: string;
+  createCoach?(api: ApiClient): CoachClient;
 }
 
 export function createAppServices({
   platform,
   apiBaseUrl,
+  createCoach = createCoachClient,
 }: AppDependencies): AppServices {
   const {files, network, storage} = platform;
   const {store, persistor} = createStore(storage);
@@ -121,6 +126,7 @@ export function createAppServices({
     ...account,
     ...routing,
     apiBaseUrl,
+    coach: createCoach(api),
     devices,
     importUploader,
     lights,

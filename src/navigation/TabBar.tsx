@@ -10,6 +10,7 @@ const TABS: Record<keyof TabParams, {label: string; icon: IconName}> = {
   RidesTab: {label: 'Rides', icon: 'bike'},
   PlanTab: {label: 'Plan', icon: 'calendar-blank-outline'},
   FuelTab: {label: 'Fuel', icon: 'food-apple-outline'},
+  CoachTab: {label: 'Coach', icon: 'message-text-outline'},
 };
 
 export function TabBar({

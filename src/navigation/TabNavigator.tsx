@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {ActiveRideBar} from '../screens/Recorder/ActiveRideBar';
 import {InterruptedRidePrompt} from '../screens/Recorder/InterruptedRidePrompt';
 import {useHiddenZone} from '../services/sharing.api';
+import {CoachStack} from './CoachStack';
 import {FuelStack} from './FuelStack';
 import {PlanStack} from './PlanStack';
 import {RidesStack} from './RidesStack';
@@ -29,6 +30,7 @@ export function TabNavigator(): ReactElement {
         <Tab.Screen name="RidesTab" component={RidesStack} />
         <Tab.Screen name="PlanTab" component={PlanStack} />
         <Tab.Screen name="FuelTab" component={FuelStack} />
+        <Tab.Screen name="CoachTab" component={CoachStack} />
       </Tab.Navigator>
       <InterruptedRidePrompt />
     </>

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {RideOptions} from '../recording/pointLog';
+import type {CoachStackParams} from '../screens/Coach/types';
 import type {FuelStackParams, MealLogParams} from '../screens/Fuel/types';
 import type {DevicesParamList} from '../screens/Devices/types';
 import type {LightsParamList} from '../screens/Lights/types';
@@ -28,6 +29,7 @@ export type TabParams = {
   RidesTab: NavigatorScreenParams<RidesStackParams> | undefined;
   PlanTab: NavigatorScreenParams<PlanStackParams> | undefined;
   FuelTab: NavigatorScreenParams<FuelStackParams> | undefined;
+  CoachTab: NavigatorScreenParams<CoachStackParams> | undefined;
 };
 
 export type RootStackParams = {

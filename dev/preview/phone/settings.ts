@@ -1,6 +1,7 @@
 import type {BluetoothState} from '../../../src/platform/bluetooth';
 import type {LatLon} from '../../../src/platform/map';
 import type {PermissionStatus} from '../../../src/platform/permissions';
+import type {CoachMode} from '../../fakes/coach';
 import type {PermissionStatuses} from '../../fakes/permissions';
 import type {TRACKS} from '../../rider';
 import {DEFAULT_DEVICE_SETTINGS, type DeviceSettings} from './deviceSettings';
@@ -18,6 +19,7 @@ export interface SimulatorSettings extends DeviceSettings, LightSettings {
   bluetoothState: BluetoothState;
   /** Simulated time minus real time. */
   clockOffsetMs: number;
+  coachMode: CoachMode;
   gpsSignal: GpsSignal;
   isBatteryRestricted: boolean;
   isInBackground: boolean;
@@ -38,6 +40,7 @@ const DEFAULT_SETTINGS: SimulatorSettings = {
   ...DEFAULT_LIGHT_SETTINGS,
   bluetoothState: 'on',
   clockOffsetMs: 0,
+  coachMode: 'server',
   gpsSignal: 'good',
   isBatteryRestricted: false,
   isInBackground: false,

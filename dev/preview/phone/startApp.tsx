@@ -1,6 +1,8 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../../../src/App';
 import {createAppServices} from '../../../src/core/createAppServices';
+import {createCoachClient} from '../../../src/services/coachClient';
+import {createSwitchableCoach} from '../../fakes/coach';
 import type {FakeNetwork} from '../../fakes/network';
 import {createBrowserPlatform} from './browserPlatform';
 import {startDeviceSimulators} from './devices';
@@ -13,7 +15,15 @@ export async function startApp(network: FakeNetwork): Promise<void> {
   const simulator = createSimulator(platform);
   startDeviceSimulators(platform, simulator);
   startLightSimulators(platform, simulator);
-  const services = createAppServices({platform, apiBaseUrl: location.origin});
+  const services = createAppServices({
+    platform,
+    apiBaseUrl: location.origin,
+    createCoach: api =>
+      createSwitchableCoach(
+        createCoachClient(api),
+        () => simulator.getSettings().coachMode,
+      ),
+  });
   createRoot(document.getElementById('root')!).render(
     <App services={services} />,
   );

@@ -4,6 +4,7 @@ import {QueryView, ScreenLayout} from '../../components';
 import type {RootStackParams} from '../../navigation/types';
 import {type Ride, type SyncState, useRide} from '../../services/rides.api';
 import {useSyncNow} from '../../services/uploads/useUploads';
+import {DebriefButton} from '../Coach/DebriefButton';
 import {IntervalReportCard} from '../Plan/report/IntervalReportCard';
 import {AnalysisCard} from './AnalysisCard';
 import {DeletedRideState} from './DeletedRideState';
@@ -29,6 +30,7 @@ function RideCards({ride}: {ride: Ride & SyncState}): ReactElement {
       <DetailsCard ride={ride} />
       <LapsCard laps={ride.laps} />
       <EffortCard ride={ride} />
+      <DebriefButton ride={ride} />
     </>
   );
 }

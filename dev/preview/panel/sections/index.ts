@@ -1,4 +1,5 @@
 import {CameraSection} from './CameraSection';
+import {CoachSection} from './CoachSection';
 import {DevicesSection} from './DevicesSection';
 import {GpsSection} from './GpsSection';
 import {LightsSection} from './LightsSection';
@@ -15,6 +16,7 @@ export const SECTIONS = [
   DevicesSection,
   LightsSection,
   CameraSection,
+  CoachSection,
   PhoneSection,
   PermissionsSection,
   OutputSection,
