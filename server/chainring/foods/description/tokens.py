@@ -53,7 +53,8 @@ FILLER_TERMS = create_term_set(
     restaurant ride roughly run served shared size sized snack snacked so some starter stop supper
     that the them then there these this those to today together tonight too took top topped topping
     total training up usual very was we went were what when which while work workout yesterday
-    weight weighed another any cut inside into other spread stirred sprinkled drizzled dipped covered smothered
+    weight weighed another
+    any cut inside into other spread stirred sprinkled drizzled dipped covered smothered
     """
 )
 

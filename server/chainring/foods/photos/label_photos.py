@@ -5,7 +5,7 @@ import statistics
 
 from PIL import Image, ImageOps
 
-from chainring.foods.photos.labels import parse_label
+from chainring.foods.photos.labels import ParsedLabel, parse_label
 from chainring.foods.photos.layout import TextBox
 from chainring.foods.photos.ocr import read_text_boxes
 from chainring.foods.terms import fold_text
@@ -14,6 +14,7 @@ from chainring.foods.types import LabelReading
 OCR_SIZE_PX = 1280
 ZOOM_SIZE_PX = 1000
 MIN_ZOOM_FACTOR = 1.3
+MAX_EARLY_STOP_COST = 1.2
 MAX_CERTAIN_COST = 3.75
 MIN_TABLE_BOX_COUNT = 2
 # OCR enlarges the short side to 736 px, which would exhaust the memory for a thin strip.
@@ -30,8 +31,7 @@ def read_label(image: Image.Image) -> LabelReading | None:
     if max(image.size) > MAX_ASPECT_RATIO * min(image.size):
         return None
     scale = min(OCR_SIZE_PX / max(image.size), 1)
-    boxes = read_text_boxes(ImageOps.scale(image, scale))
-    label = parse_label(boxes)
+    label, boxes = _read_until_certain(ImageOps.scale(image, scale))
     if label.cost > MAX_CERTAIN_COST and (region := _find_table_region(boxes)):
         left, top, right, bottom = (coordinate / scale for coordinate in region)
         table = image.crop(
@@ -39,8 +39,20 @@ def read_label(image: Image.Image) -> LabelReading | None:
         )
         if ZOOM_SIZE_PX / max(table.size) >= MIN_ZOOM_FACTOR * scale:
             zoomed_table = ImageOps.pad(table, (ZOOM_SIZE_PX, ZOOM_SIZE_PX), color="white")
-            label = min(label, parse_label(read_text_boxes(zoomed_table)), key=lambda x: x.cost)
+            label = min(label, _read_until_certain(zoomed_table)[0], key=lambda x: x.cost)
     return label.reading
+
+
+def _read_until_certain(image: Image.Image) -> tuple[ParsedLabel, list[TextBox]]:
+    """Most of the time would go on the vitamins and ingredients below the four values."""
+    boxes: list[TextBox] = []
+    label = parse_label(boxes)
+    for batch in read_text_boxes(image):
+        boxes += batch
+        label = parse_label(boxes)
+        if label.cost <= MAX_EARLY_STOP_COST:
+            break
+    return label, boxes
 
 
 def _find_table_region(boxes: list[TextBox]) -> Region | None:
