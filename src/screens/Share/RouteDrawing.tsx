@@ -15,8 +15,8 @@ import {fitLines, formatPath, type Size} from './routePath';
 const MARGIN = 12;
 const LINE_WIDTH = 3.5;
 /** Faint copies below the line raise it off the card, like the flyover's curtain. */
-const CURTAIN_OFFSETS = [2, 4, 6, 8, 10];
-const GLOW_WIDTHS = [8, 13, 20];
+const CURTAIN_OFFSETS = [3, 6, 9];
+const GLOW_WIDTHS = [9, 17];
 
 /** Fills the remaining space of its parent with the route. */
 export function RouteDrawing({lines}: {lines: LatLon[][]}): ReactElement {
@@ -68,7 +68,7 @@ export function RouteDrawing({lines}: {lines: LatLon[][]}): ReactElement {
               key={width}
               d={path}
               strokeWidth={width}
-              strokeOpacity={0.05}
+              strokeOpacity={0.07}
             />
           ))}
           {CURTAIN_OFFSETS.map(offset => (
@@ -76,7 +76,7 @@ export function RouteDrawing({lines}: {lines: LatLon[][]}): ReactElement {
               key={offset}
               d={path}
               transform={`translate(0 ${offset})`}
-              strokeOpacity={0.24 - offset * 0.02}
+              strokeOpacity={0.36 - offset * 0.033}
             />
           ))}
           <Path d={path} stroke={`url(#${gradientId})`} />

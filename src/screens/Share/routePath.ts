@@ -2,7 +2,7 @@ import type {LatLon} from '../../platform/map';
 import {calculateOffsetM} from '../../utils/geo';
 
 /** Closer vertices add nothing to the drawing. */
-const MIN_STEP = 0.5;
+const MIN_STEP = 1.5;
 
 export interface Size {
   width: number;

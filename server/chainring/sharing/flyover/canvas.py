@@ -31,6 +31,11 @@ def convert_to_fixed_point(pixels: FloatArray) -> NDArray[np.int32]:
     return np.round(pixels * (1 << FRACTION_BIT_COUNT)).astype(np.int32)
 
 
+def create_solid_image(height_px: int, width_px: int, color: Color) -> Image:
+    # Copying whole rows is many times faster than broadcasting one pixel.
+    return np.repeat(np.full((1, width_px, 3), color, np.uint8), height_px, axis=0)
+
+
 def draw_lines(
     image: Image, lines: Iterable[FloatArray], color: Color | int, width_px: int
 ) -> None:
@@ -58,7 +63,7 @@ def draw_mask(
         return
     visible_mask = mask[max(-y, 0) :, max(-x, 0) :][: region.shape[0], : region.shape[1]]
     alpha = visible_mask.astype(np.float32) * np.float32(opacity / 255)
-    paint = cv2.repeat(np.array([[color]], np.uint8), *alpha.shape)
+    paint = create_solid_image(len(alpha), alpha.shape[1], color)
     region[:] = cv2.blendLinear(paint, region, alpha, 1 - alpha)
 
 

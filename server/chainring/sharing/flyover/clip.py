@@ -20,6 +20,9 @@ from chainring.sharing.flyover.route import Route
 ENCODER_OPTIONS = {
     "preset": "veryfast",
     "crf": "21",
+    # B-frames would keep more frames in memory, and take longer.
+    "bf": "0",
+    "rc-lookahead": "4",
     # At most 15 s × 3.7 Mbit/s plus one buffer, which is 7.4 MB.
     "maxrate": "3700k",
     "bufsize": "3700k",
@@ -37,6 +40,8 @@ def render_clip(
     report_progress: Callable[[float], None],
 ) -> None:
     """`report_progress` gets a fraction after each second of video."""
+    # The encoder occupies the second core, on which OpenCV's idle threads would spin.
+    cv2.setNumThreads(1)
     # faststart puts the index first, so that the clip plays while it downloads.
     with av.open(str(output_path), "w", "mp4", options={"movflags": "faststart"}) as container:
         stream = container.add_stream("libx264", rate=FRAME_RATE, options=ENCODER_OPTIONS)
@@ -62,8 +67,8 @@ def draw_frames(route: Route, captions: Captions, read_tiles: TileReader) -> Ite
     for shot in plan_shots(route):
         ground.draw(frame, shot.camera)
         draw_ribbon(frame, route, shot)
-        draw_landmarks(frame, landmarks, shot)
         draw_markers(frame, route, shot)
+        draw_landmarks(frame, landmarks, shot)
         draw_figure_scrim(frame)
         overlay.draw(frame, shot)
         yield frame

@@ -8,7 +8,15 @@ import numpy as np
 
 from chainring.rides.metrics import FloatArray
 from chainring.sharing.flyover.camera import CENTER_PX, FOCAL_LENGTH_PX, Camera
-from chainring.sharing.flyover.canvas import HEIGHT_PX, LAND, NIGHT, WIDTH_PX, Image, ease
+from chainring.sharing.flyover.canvas import (
+    HEIGHT_PX,
+    LAND,
+    NIGHT,
+    WIDTH_PX,
+    Image,
+    create_solid_image,
+    ease,
+)
 from chainring.sharing.flyover.map_texture import SIZE_PX, MapTexture
 
 MIPMAP_COUNT = 4
@@ -37,7 +45,8 @@ class Ground:
         inverse_depths = np.maximum(frame_to_ground[2, 1] * ROWS + frame_to_ground[2, 2], 1e-9)
         texels_per_pixel = 1 / (inverse_depths * FOCAL_LENGTH_PX * self.meters_per_texel)
         levels = np.clip(np.floor(np.log2(texels_per_pixel) + 0.3), 0, MIPMAP_COUNT)
-        frame[: np.count_nonzero(levels == MIPMAP_COUNT)] = LAND
+        sky_height_px = int(np.count_nonzero(levels == MIPMAP_COUNT))
+        frame[:sky_height_px] = create_solid_image(sky_height_px, WIDTH_PX, LAND)
         for level, mipmap in enumerate(self.mipmaps):
             rows = np.flatnonzero(levels == level)
             if len(rows) == 0:
@@ -69,12 +78,14 @@ def _apply_veil(image: Image, veil: tuple[Image, Image]) -> None:
 
 def _create_veil(colors: FloatArray, opacities: FloatArray) -> tuple[Image, Image]:
     """Return the transmission and the premultiplied light of one colour and opacity a row."""
-    alpha = np.repeat(opacities[:, None], 3, axis=1)
-    transmission, light = (
-        cv2.repeat(column.round().astype(np.uint8)[:, None], 1, WIDTH_PX)
-        for column in (255 * (1 - alpha), colors * alpha)
+    return _stretch_rows(np.outer(255 * (1 - opacities), (1, 1, 1))), _stretch_rows(
+        colors * opacities[:, None]
     )
-    return transmission, light
+
+
+def _stretch_rows(colors: FloatArray) -> Image:
+    channels = colors.round().astype(np.uint8).T
+    return cv2.merge([np.repeat(channel[:, None], WIDTH_PX, axis=1) for channel in channels])
 
 
 @lru_cache(maxsize=1)

@@ -11,15 +11,23 @@ import numpy as np
 from chainring.rides.metrics import FloatArray
 from chainring.routing.geometry import Bounds
 from chainring.routing.regions.tile_pack import MAX_ZOOM, MIN_ZOOM, VectorTile
-from chainring.sharing.flyover.canvas import LAND, Color, Image, draw_lines, ease, fill_polygon
+from chainring.sharing.flyover.canvas import (
+    LAND,
+    Color,
+    Image,
+    create_solid_image,
+    draw_lines,
+    ease,
+    fill_polygon,
+)
 from chainring.sharing.flyover.contours import draw_contours
 from chainring.sharing.flyover.route import MAX_MERCATOR_LAT, Route, split_lines
 
 type TileReader = Callable[[Bounds, int], Iterable[VectorTile]]
 
-SIZE_PX = 4096
-SIZE_IN_EXTENTS = 2.6
-TILES_PER_SIDE = 5
+SIZE_PX = 3072
+SIZE_IN_EXTENTS = 2.2
+TILES_PER_SIDE = 4
 # A line's width is a multiple of one texel or of this, whichever is more.
 MIN_LINE_UNIT_M = 2
 # A route with less of the map along it gets contours as well.
@@ -71,7 +79,7 @@ class MapTexture:
 def draw_map_texture(route: Route, read_tiles: TileReader) -> MapTexture:
     """The centre of the texture is the origin of the route's projection, and north is up."""
     meters_per_texel = route.extent_m * SIZE_IN_EXTENTS / SIZE_PX
-    image = _create_land()
+    image = create_solid_image(SIZE_PX, SIZE_PX, LAND)
     line_scale = max(1, MIN_LINE_UNIT_M / meters_per_texel)
     places: list[Place] = []
     has_tiles = False
@@ -84,15 +92,11 @@ def draw_map_texture(route: Route, read_tiles: TileReader) -> MapTexture:
 
     texels = _convert_to_texels(route.points[:, :2], meters_per_texel)
     if _calculate_coverage(image, texels) < MIN_COVERAGE:
-        backdrop = _create_land()
+        backdrop = create_solid_image(SIZE_PX, SIZE_PX, LAND)
         draw_contours(backdrop, split_lines(texels, route.is_joined))
         cv2.max(image, backdrop, dst=image)
     _fade_edges(image)
     return MapTexture(image, meters_per_texel, places, has_tiles)
-
-
-def _create_land() -> Image:
-    return cv2.repeat(np.array([[LAND]], np.uint8), SIZE_PX, SIZE_PX)
 
 
 def _calculate_coverage(image: Image, texels: FloatArray) -> float:

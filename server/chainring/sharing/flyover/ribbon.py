@@ -65,24 +65,29 @@ def _draw_glow(frame: Image, ridden_lines: list[FloatArray]) -> None:
     lines = [
         np.vstack((line[:-1:CURTAIN_POINT_STEP], line[-1])) / GLOW_DIVISOR for line in ridden_lines
     ]
-    panels = [panel for line in lines for panel in _split_at_folds(line)]
-    for depth_fraction, intensity in CURTAIN_BANDS:
-        for panel in panels:
-            top, ground = panel[:, :2], panel[:, 2:]
-            outline = np.concatenate((top, (top + (ground - top) * depth_fraction)[::-1]))
-            canvas.fill_polygon(glow, [outline], intensity)
+    _draw_curtain(glow, lines)
     halo: Image = np.zeros_like(glow)
     draw_lines(halo, (line[:, 2:] for line in lines), FOOT_INTENSITY, 1)
     draw_lines(halo, (line[:, :2] for line in lines), 255, 5)
-    glow = cv2.max(cv2.blur(glow, (1, 5)), cv2.stackBlur(halo, (13, 13)))
+    glow = cv2.max(cv2.blur(glow, (3, 5)), cv2.stackBlur(halo, (13, 13)))
     light = cv2.resize(cv2.applyColorMap(glow, GLOW_PALETTE), (WIDTH_PX, HEIGHT_PX))
     cv2.add(frame, light, dst=frame)
 
 
-def _split_at_folds(line: FloatArray) -> list[FloatArray]:
-    """OpenCV fills by the even-odd rule, which leaves a hole where a curtain overlaps itself."""
-    fold_indices = np.flatnonzero(np.diff(np.diff(line[:, 0]) > 0)) + 1
-    return [line[start : end + 1] for start, end in pairwise([0, *fold_indices, len(line) - 1])]
+def _draw_curtain(glow: Image, lines: list[FloatArray]) -> None:
+    """OpenCV fills by the even-odd rule, so the curtain is split wherever it folds over itself."""
+    for line in lines:
+        fold_indices = np.flatnonzero(np.diff(np.diff(line[:, 0]) > 0)) + 1
+        panel_ranges = list(pairwise([0, *fold_indices.tolist(), len(line) - 1]))
+        top, ground = line[:, :2], line[:, 2:]
+        top_edge = canvas.convert_to_fixed_point(top)
+        for depth_fraction, intensity in CURTAIN_BANDS:
+            bottom_edge = canvas.convert_to_fixed_point(top + (ground - top) * depth_fraction)
+            for start, end in panel_ranges:
+                outline = np.concatenate(
+                    (top_edge[start : end + 1], bottom_edge[start : end + 1][::-1])
+                )
+                cv2.fillPoly(glow, [outline], intensity, shift=canvas.FRACTION_BIT_COUNT)
 
 
 def _draw_rider(frame: Image, center_px: FloatArray, time_s: float) -> None:

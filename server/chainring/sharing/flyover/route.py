@@ -14,12 +14,12 @@ from chainring.sharing.hidden_zone import HiddenZone, find_hidden_positions
 MIN_LENGTH_M = 100
 MIN_EXTENT_M = 700
 MAX_MERCATOR_LAT = 85
-POINT_COUNT = 1500
+POINT_COUNT = 1000
 # A longer step is a transfer during a pause, and is not drawn.
 MAX_STEP_M = 150
 # The most of the route's length that the camera spends on crossing one gap.
 MAX_GAP_FRACTION = 0.04
-ALTITUDE_WINDOW_POINT_COUNT = 15
+ALTITUDE_WINDOW_POINT_COUNT = 11
 # Heights are fractions of the extent. Less relief than FULL_RELIEF_M is drawn lower.
 BASE_HEIGHT = 0.022
 RELIEF_HEIGHT = 0.11
@@ -101,11 +101,12 @@ def build_route(streams: RideStreams, zone: HiddenZone | None) -> Route:
     figure_steps = (steps_m, streams.ascent_m[indices[1:]], np.ones(len(steps_m)))
     figure_fractions = [_accumulate_fraction(steps * is_joined) for steps in figure_steps]
     is_kept = _select_points(progress, is_joined)
+    is_joined = is_joined[is_kept[:-1]]
 
     projection = _center_projection(lat, lon)
     positions_m = projection.project(lat[is_kept], lon[is_kept])
     extent_m = max(float(np.ptp(positions_m, axis=0).max()), MIN_EXTENT_M)
-    alt_m = _smooth_altitude(progress[is_kept], streams.alt_m[indices][is_kept])
+    alt_m = _smooth_altitude(streams.alt_m[indices][is_kept], is_joined)
     heights = np.full(len(positions_m), BASE_HEIGHT)
     if alt_m is not None:
         heights += RELIEF_HEIGHT * calculate_relief(alt_m)
@@ -114,7 +115,7 @@ def build_route(streams: RideStreams, zone: HiddenZone | None) -> Route:
         extent_m=extent_m,
         length_m=length_m,
         points=np.column_stack((positions_m, heights * extent_m)),
-        is_joined=is_joined[is_kept[:-1]],
+        is_joined=is_joined,
         progress=progress[is_kept],
         alt_m=alt_m,
         figure_fractions=np.column_stack(figure_fractions)[is_kept],
@@ -149,7 +150,9 @@ def _center_projection(lat: FloatArray, lon: FloatArray) -> Projection:
     return Projection(float(lat.min() + lat.max()) / 2, float(center_lon))
 
 
-def _smooth_altitude(progress: FloatArray, alt_m: FloatArray) -> FloatArray | None:
+def _smooth_altitude(alt_m: FloatArray, is_joined: NDArray[np.bool_]) -> FloatArray | None:
     if np.isnan(alt_m).all():
         return None
-    return smooth(interpolate(progress, progress, alt_m), ALTITUDE_WINDOW_POINT_COUNT)
+    indices = np.arange(len(alt_m), dtype=float)
+    lines = np.split(interpolate(indices, indices, alt_m), np.flatnonzero(~is_joined) + 1)
+    return np.concatenate([smooth(line, ALTITUDE_WINDOW_POINT_COUNT) for line in lines])

@@ -132,5 +132,5 @@ export function CardEditor({
 }
 
 const styles = StyleSheet.create({
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });
