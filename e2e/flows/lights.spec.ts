@@ -73,3 +73,18 @@ test('a paired light unlocks Ride Mode, whose display needs a long press', async
 
   await expect(page.getByRole('heading', {name: 'Paused'})).toBeVisible();
 });
+
+test('a forgotten light can be paired again', async ({
+  page,
+  signInNewRider,
+}) => {
+  await signInNewRider();
+  await openSetting(page, 'Lights');
+  await pairLight(page, 'Flare RT');
+
+  await pressButton(page, 'Forget this light');
+  await pressButton(page, 'Forget light');
+  await expect(page.getByText('Lights that follow your ride')).toBeVisible();
+
+  await pairLight(page, 'Flare RT');
+});

@@ -44,13 +44,10 @@ export function useSaveLight(): UseMutationResult<unknown, Error, Light> {
 }
 
 export function useDeleteLight(): UseMutationResult<unknown, Error, string> {
-  const {api, lights} = useAppServices();
+  const {api} = useAppServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: id => api.DELETE('/lights/{id}', {params: {path: {id}}}),
-    onSuccess(_, id) {
-      lights.forget(id);
-      void queryClient.invalidateQueries({queryKey: LIGHTS_KEY});
-    },
+    onSuccess: () => void queryClient.invalidateQueries({queryKey: LIGHTS_KEY}),
   });
 }

@@ -35,7 +35,8 @@ export interface LightManager extends Observable<LightStatuses> {
     light: Light,
     saveLight: (light: Light) => Promise<unknown>,
   ): Promise<void>;
-  forget(lightId: string): void;
+  /** Removes the pairings of all other lights. */
+  retainPairings(lightIds: string[]): void;
   apply(lightId: string, setting: LightSetting | 'off'): Promise<void>;
   /** Keeps every paired light connected and current, for a screen. */
   monitor(): Unsubscribe;
@@ -155,8 +156,10 @@ export function createLightManager({
         {lightId, bleId, model, isOff: false, isSleepSuspended: false},
       ]);
     },
-    forget: lightId =>
-      savePairings(getPairings().filter(other => other.lightId !== lightId)),
+    retainPairings: lightIds =>
+      savePairings(
+        getPairings().filter(({lightId}) => lightIds.includes(lightId)),
+      ),
     async apply(lightId, setting) {
       const entry = sessions.get(lightId);
       if (entry === undefined) {

@@ -97,7 +97,7 @@ export function LightsScreen({
           title="Ride Mode"
           subtitle={
             hasRideMode
-              ? 'Choose what your handlebar display shows'
+              ? 'Your handlebar display'
               : 'Free when you pair a light'
           }
           onPress={() => rootNavigation.navigate('RideMode')}

@@ -5,11 +5,17 @@ import {useAppSelector} from '../../core/hooks';
 import {useUnits} from '../../hooks/useUnits';
 import {usePlatform} from '../../platform/PlatformContext';
 import {darkColors, fonts} from '../../theme';
+import {MISSING_VALUE} from '../../utils/format';
 import {useRecorder} from '../Recorder/useRecorder';
 import {type FieldInputs, type FieldName, FIELDS} from './fields';
 
 const LABEL_HEIGHT = 24;
+/** Below this height, digits are too small for a handlebar, so the last rows give way to the cues. */
+const MIN_ROW_HEIGHT = 60;
+const MAIN_ROW_FLEX = 1.7;
 const LINE_HEIGHT_EM = 1.2;
+/** Digits have no descenders, so the label moves up by this much. */
+const DESCENT_EM = 0.14;
 /** The widest digit of Poppins SemiBold, and the width of its punctuation. */
 const DIGIT_WIDTH_EM = 0.68;
 const SEPARATOR_WIDTH_EM = 0.3;
@@ -50,12 +56,16 @@ function FieldCell({name, inputs, style}: FieldCellProps): ReactElement {
       onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}
       style={[styles.cell, style]}>
       <Text
-        color="onHeader"
+        color={value === MISSING_VALUE ? 'textMuted' : 'onHeader'}
         numberOfLines={1}
         allowFontScaling={false}
         style={[
           styles.value,
-          {fontSize, lineHeight: fontSize * LINE_HEIGHT_EM},
+          {
+            fontSize,
+            lineHeight: fontSize * LINE_HEIGHT_EM,
+            marginBottom: -fontSize * DESCENT_EM,
+          },
         ]}>
         {value}
       </Text>
@@ -82,12 +92,19 @@ export function FieldGrid(): ReactElement {
     units: useUnits(),
     nowMs: usePlatform().clock.getTimeMs(),
   };
+  const [height, setHeight] = useState(Infinity);
+  const maxRowCount = Math.max(
+    0,
+    Math.floor(height / MIN_ROW_HEIGHT - MAIN_ROW_FLEX),
+  );
   const rows = Array.from(
-    {length: Math.ceil(otherNames.length / 2)},
+    {length: Math.min(maxRowCount, Math.ceil(otherNames.length / 2))},
     (_, index) => otherNames.slice(2 * index, 2 * index + 2),
   );
   return (
-    <View style={styles.grid}>
+    <View
+      style={styles.grid}
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
       <FieldCell name={mainName} inputs={inputs} style={styles.mainCell} />
       {rows.map(names => (
         <View key={names[0]} style={styles.row}>
@@ -119,7 +136,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  mainCell: {flex: 1.7},
+  mainCell: {flex: MAIN_ROW_FLEX},
   rightCell: {borderLeftWidth: 1, borderColor: darkColors.border},
   value: {fontFamily: fonts.semiBold},
 });

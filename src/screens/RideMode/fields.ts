@@ -10,7 +10,7 @@ import {
 import type {UnitSystem} from '../../utils/units';
 
 export interface FieldInputs {
-  /** Null outside a ride, where every figure of the ride is missing. */
+  /** Null outside a ride. */
   ride: RideSnapshot | null;
   sensors: SensorReadings;
   units: UnitSystem;
@@ -35,7 +35,12 @@ function getPower(
 export const FIELDS = {
   speed: {
     label: 'Speed',
-    getQuantity: ({ride, units}) => getQuantity(ride?.speedMs, 'speed', units),
+    getQuantity: ({ride, units}) =>
+      getQuantity(
+        ride === null || ride.status === 'autoPaused' ? 0 : ride.speedMs,
+        'speed',
+        units,
+      ),
   },
   power: {
     label: 'Power',

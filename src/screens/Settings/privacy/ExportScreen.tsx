@@ -20,6 +20,8 @@ import {formatDay, formatDayAndTime} from '../../../utils/format';
 import {formatSize} from '../../Routes/offlineMaps/packText';
 import {useQueuedGroups} from '../SyncQueueScreen';
 
+/** Anything smaller would be shown as 0.0 MB. */
+const MIN_SHOWN_SIZE_BYTES = 100_000;
 const SAVE_ERROR_TEXT =
   'The file couldn’t be saved. Free up some space and try again.';
 
@@ -80,7 +82,7 @@ function ExportStatus({
           icon="check-decagram"
           tone="success"
           title="Your export is ready"
-          message={`${formatDayAndTime(new Date(createdAt))} · ${formatSize(Math.max(sizeBytes ?? 0, 100_000))}\nExpires: ${formatDay(new Date(expiresAt))}`}
+          message={`${formatDayAndTime(new Date(createdAt))} · ${formatSize(Math.max(sizeBytes ?? 0, MIN_SHOWN_SIZE_BYTES))}\nExpires: ${formatDay(new Date(expiresAt))}`}
           action={{
             label: 'Save or share',
             icon: 'share-variant',
