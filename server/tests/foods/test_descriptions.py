@@ -140,3 +140,9 @@ def test_descriptor_after_the_food_applies_to_it(analyze):
 
 def test_descriptor_does_not_split_a_food_name(analyze):
     assert list_items(analyze("2 roast chicken legs")) == [("Chicken leg", 340)]
+
+
+def test_overnight_oats_with_milk_count_the_milk_once(analyze):
+    analysis = analyze("overnight oats with almond milk")
+
+    assert list_items(analysis) == [("Oats", 50), ("Almond milk", 150)]

@@ -47,6 +47,8 @@ def _resolve_dish_with_ingredients(
         return []
     if terms == ["oatmeal"] and (_is_dry_oatmeal(dish) or "milk" in ingredient_terms):
         return [replace(dish, foods=lexicon["oat"])]
+    if terms == ["overnight", "oat"] and ingredient_terms & {"milk", "yogurt"}:
+        return [replace(dish, foods=lexicon["oat"])]
     if terms == ["fry"]:
         return [replace(dish, foods=lexicon["vegetable stir fry"])]
     if terms == ["sandwich"] and not ingredient_terms & {"chip", "crisp", "fry", "soup"}:
