@@ -24,7 +24,7 @@ from chainring.rides.models import Ride
 from chainring.rides.tracks import load_track
 
 ROW_BATCH_SIZE = 50
-COMPRESSION_LEVEL = 3
+COMPRESSION_LEVEL = 1
 README = """Your Chainring data
 
 rides/  Each saved ride as GPX, or as TCX if it has no positions. To get them back, import this
