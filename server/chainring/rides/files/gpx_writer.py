@@ -3,12 +3,12 @@
 import math
 import re
 from collections.abc import Sequence
+from xml.sax.saxutils import escape
 
 import numpy as np
-from lxml import etree
+from numpy.typing import NDArray
 
 from chainring.rides.files.errors import RideFileError
-from chainring.rides.files.xml_points import Element
 from chainring.rides.metrics import AltitudeSource, PowerSource, RideEvent, Track
 from chainring.rides.metrics.timer import find_timer_intervals
 
@@ -36,44 +36,44 @@ def write_gpx(
         raise RideFileError("no_points", "This ride has no GPS track to export.")
     # Strava trusts the altitudes of a file whose creator ends in "with barometer".
     creator = "Chainring with barometer" if altitude_source == "barometric" else "Chainring"
-    root = etree.Element(
-        f"{{{GPX_NAMESPACE}}}gpx",
-        {"version": "1.1", "creator": creator},
-        nsmap={None: GPX_NAMESPACE, "gpxtpx": SENSOR_NAMESPACE},  # type: ignore[dict-item]
-    )
-    gpx_track = _add_element(root, "trk")
-    _add_element(gpx_track, "name").text = _XML_INVALID_CHARACTERS.sub("", title)
-    _add_element(gpx_track, "type").text = "virtual_ride" if is_virtual else "cycling"
+    name = escape(_XML_INVALID_CHARACTERS.sub("", title))
+    # Text templates, because an element tree is too slow for the export of a whole account.
+    lines = [
+        '<?xml version="1.0" encoding="UTF-8"?>',
+        f'<gpx xmlns="{GPX_NAMESPACE}" xmlns:gpxtpx="{SENSOR_NAMESPACE}"'
+        f' version="1.1" creator="{creator}">',
+        f"<trk><name>{name}</name><type>{'virtual_ride' if is_virtual else 'cycling'}</type>",
+    ]
     for start_s, end_s in find_timer_intervals(track.time_s, events):
-        segment = _add_element(gpx_track, "trkseg")
-        _add_points(segment, fixes.select_range(start_s, end_s), power_source)
-    return etree.tostring(root, encoding="UTF-8", xml_declaration=True, pretty_print=True)
+        points = _format_points(fixes.select_range(start_s, end_s), power_source)
+        lines += ["<trkseg>", *points, "</trkseg>"]
+    return "\n".join([*lines, "</trk></gpx>\n"]).encode()
 
 
-def _add_points(segment: Element, fixes: Track, power_source: PowerSource) -> None:
+def _format_points(fixes: Track, power_source: PowerSource) -> list[str]:
     times = np.datetime_as_string(
         np.round(fixes.time_s * 1000).astype("datetime64[ms]"), timezone="UTC"
     )
-    for index, time in enumerate(times.tolist()):
-        point = _add_element(segment, "trkpt")
-        point.set("lat", f"{fixes.lat[index]:.7f}")
-        point.set("lon", f"{fixes.lon[index]:.7f}")
-        _add_number(point, "ele", fixes.alt_m[index], 1)
-        _add_element(point, "time").text = time
-        extensions = _add_element(point, "extensions")
-        if power_source == "measured":
-            _add_number(extensions, "power", fixes.power_w[index], 0)
-        sensors = _add_element(extensions, "TrackPointExtension", SENSOR_NAMESPACE)
-        _add_number(sensors, "hr", fixes.hr[index], 0)
-        _add_number(sensors, "cad", fixes.cadence[index], 0)
-        _add_number(sensors, "speed", fixes.speed_ms[index], 3)
+    power_w = fixes.power_w if power_source == "measured" else np.full(len(fixes), np.nan)
+    return [
+        f'<trkpt lat="{lat:.7f}" lon="{lon:.7f}">{altitude}<time>{time}</time><extensions>{power}'
+        f"<gpxtpx:TrackPointExtension>{hr}{cadence}{speed}</gpxtpx:TrackPointExtension>"
+        "</extensions></trkpt>"
+        for lat, lon, time, altitude, power, hr, cadence, speed in zip(
+            fixes.lat.tolist(),
+            fixes.lon.tolist(),
+            times.tolist(),
+            _format_elements("ele", fixes.alt_m, 1),
+            _format_elements("power", power_w, 0),
+            _format_elements("gpxtpx:hr", fixes.hr, 0),
+            _format_elements("gpxtpx:cad", fixes.cadence, 0),
+            _format_elements("gpxtpx:speed", fixes.speed_ms, 3),
+            strict=True,
+        )
+    ]
 
 
-def _add_element(parent: Element, name: str, namespace: str | None = None) -> Element:
-    """The element is in its parent's namespace by default."""
-    return etree.SubElement(parent, etree.QName(namespace or etree.QName(parent).namespace, name))
-
-
-def _add_number(parent: Element, name: str, value: float, decimal_count: int) -> None:
-    if not math.isnan(value):
-        _add_element(parent, name).text = f"{value:.{decimal_count}f}"
+def _format_elements(name: str, values: NDArray[np.float64], decimal_count: int) -> list[str]:
+    """Return an element for each value, and an empty string for NaN."""
+    template = f"<{name}>%.{decimal_count}f</{name}>"
+    return ["" if math.isnan(value) else template % value for value in values.tolist()]
