@@ -24,6 +24,7 @@ from chainring.users.models import User
 # "OK" or "fine" may only acknowledge a proposal, so they do not accept it.
 CONSENT_WORDS = re.compile(r"\b(?:accept|yes|yeah|yep|yup|confirm|do it|go ahead|add it|book it)\b")
 SUGGESTION_COUNT = 3
+MAX_GUESS_CONFIDENCE = 0.5
 CONTEXT_INTENTS = ("why", "more", "affirm", "deny", "another", "recovered")
 UNSUGGESTED_INTENTS = (
     "greeting",
@@ -106,7 +107,8 @@ def answer_message(
         reply = cautions.give_guidance(topic)
     else:
         label, request = adjust_last_request(label, request, context)
-        reply = _run_skill(rider, state, label, request) or _admit_confusion(meaning)
+        answer = _run_skill(rider, state, label, request)
+        reply = _offer_alternatives(answer, meaning) if answer else _admit_confusion(meaning)
     context = create_context(rider, label, request.slots, reply, request.position)
     return Turn(label, reply, replace(state, context=context))
 
@@ -148,16 +150,32 @@ def _answer_proposal(rider: Rider, context: Context, *, is_accepted: bool) -> Re
     return Reply("OK, your plan stays as it is.")
 
 
-def _admit_confusion(meaning: Interpretation) -> Reply:
-    labels = [
-        label
+def _list_nearest_questions(meaning: Interpretation) -> list[str]:
+    return [
+        load_utterances()[label][0]
         for label in meaning.prediction.scores
-        if label not in UNSUGGESTED_INTENTS and not label.startswith(SAFETY_PREFIX)
-    ]
+        if label not in (meaning.label, *UNSUGGESTED_INTENTS)
+        and not label.startswith(SAFETY_PREFIX)
+    ][:SUGGESTION_COUNT]
+
+
+def _offer_alternatives(reply: Reply, meaning: Interpretation) -> Reply:
+    """Where the label is as likely wrong as right, the quick replies are the other readings."""
+    is_guess = (
+        meaning.label == meaning.prediction.label
+        and meaning.prediction.confidence < MAX_GUESS_CONFIDENCE
+    )
+    if not is_guess or reply.asked_slot or reply.proposal or reply.text.endswith("?"):
+        return reply
+    return replace(reply, quick_replies=_list_nearest_questions(meaning))
+
+
+def _admit_confusion(meaning: Interpretation) -> Reply:
+    nearest_labels = list(meaning.prediction.scores)[:2]
+    advice = "Try it another way, or pick one of these."
+    if any(label.startswith(SAFETY_PREFIX) for label in nearest_labels):
+        advice = "If you feel unwell or in pain, please ask a doctor."
     return Reply(
-        "I’m not sure what you mean. If you feel unwell or in pain, please ask a doctor."
-        if any(label.startswith(SAFETY_PREFIX) for label in list(meaning.prediction.scores)[:2])
-        else "I’m not sure what you mean. Try it another way, or pick one of these.",
-        quick_replies=[load_utterances()[label][0] for label in labels[:SUGGESTION_COUNT]]
-        or STARTER_REPLIES,
+        f"I’m not sure what you mean. {advice}",
+        quick_replies=_list_nearest_questions(meaning) or STARTER_REPLIES,
     )

@@ -101,7 +101,8 @@ def find_causes(rider: Rider, day: dt.date, *, includes_night: bool = True) -> C
 
     loads = list_daily_loads(rider.user, day - ONE_DAY, day)
     if len(loads) == 2 and loads[0].tss >= max(BIG_DAY_MIN_TSS, BIG_DAY_CTL_RATIO * loads[0].ctl):
-        clauses.append(f"you rode a big {loads[0].tss:.0f} TSS {day_before}")
+        when = "that day" if any(map(is_low_in_carbs, fuel_days)) else day_before
+        clauses.append(f"you rode a big {loads[0].tss:.0f} TSS {when}")
     elif loads and loads[-1].tsb < TIRED_TSB:
         verb = "were" if is_past else "are"
         clauses.append(f"you {verb} carrying fatigue (form {format_signed(loads[-1].tsb)})")

@@ -78,9 +78,9 @@ def open_thread(user_id: UUID) -> None:
         proposals = []
     for proposal in _list_buried_proposals(user_id, proposals):
         text = (
-            "This is still waiting for your answer."
+            f"This is still waiting for your answer. {proposal.reason}"
             if _was_offered(proposal)
-            else "I’d make a change to your plan."
+            else f"I’d make a change to your plan. {proposal.reason}"
         )
         reply = Reply(text, reason=proposal.reason, proposal=proposal)
         _append_reply(user_id, reply, "reminder")

@@ -29,7 +29,9 @@ NIGHT_WORDS = {
     "readiness": "readiness",
 }
 NAMED_FOOD = re.compile(r"^(?:and|what about|how about) (?!my\b|last\b|the last\b|this\b)")
-MIN_TOPIC_CHANGE_CONFIDENCE = 0.8
+MIN_TOPIC_CHANGE_CONFIDENCE = 0.7
+# A wrong "recovered" would lift a safety hold.
+MIN_RECOVERY_CONFIDENCE = 0.6
 
 
 @dataclass(frozen=True)
@@ -67,6 +69,8 @@ def _choose_label(text: str, prediction: Prediction, context: Context) -> str:
     if context.intent == "food_facts" and NAMED_FOOD.match(text) and not is_sure:
         return "food_facts"
     if prediction.confidence < MIN_CONFIDENCE or prediction.label.startswith(SAFETY_PREFIX):
+        return UNCLEAR
+    if prediction.label == "recovered" and prediction.confidence < MIN_RECOVERY_CONFIDENCE:
         return UNCLEAR
     if prediction.label != "compare_periods":
         return prediction.label

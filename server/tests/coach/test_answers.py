@@ -117,3 +117,10 @@ def test_every_skill_answers(create_client, client, add_ride, has_data):
     texts = [ask(rider_client, load_utterances()[intent][0])["text"] for intent in SKILLS]
 
     assert [text for text in texts if not text or "None" in text] == []
+
+
+def test_unclear_message_gets_an_admission_and_suggestions(client):
+    reply = ask(client, "blorp the wug sideways")
+
+    assert reply["text"].startswith(("I’m not sure", "That’s outside"))
+    assert reply["quickReplies"]

@@ -4,6 +4,7 @@ import {
   AccessibilityInfo,
   ActivityIndicator,
   FlatList,
+  type LayoutChangeEvent,
   View,
 } from 'react-native';
 import {
@@ -15,12 +16,14 @@ import {
 } from '../../components';
 import {useThread} from '../../services/coach.api';
 import type {ChatMessage} from '../../services/coachClient';
-import {createStyles, radii, spacing} from '../../theme';
+import {createStyles, radii, sizes, spacing} from '../../theme';
 import {Composer} from './Composer';
 import {MessageView} from './MessageView';
 import {SkillTiles} from './SkillTiles';
 import {ThreadFooter} from './ThreadFooter';
 import {useConversation} from './useConversation';
+
+const QUICK_REPLIES_HEIGHT = sizes.touchTarget + spacing.sm;
 
 /** Has a screen reader say each new message. */
 function useReplyAnnouncement(newest: ChatMessage | undefined): void {
@@ -36,6 +39,7 @@ function useReplyAnnouncement(newest: ChatMessage | undefined): void {
 export function CoachScreen(): ReactElement {
   const styles = useStyles();
   const listRef = useRef<FlatList<ChatMessage>>(null);
+  const listHeight = useRef(0);
   const thread = useThread();
   const conversation = useConversation();
   const {isAwaitingReply, isOpening} = conversation;
@@ -50,6 +54,14 @@ export function CoachScreen(): ReactElement {
     if (!isAwaitingReply) {
       conversation.send({text});
       listRef.current?.scrollToOffset({offset: 0});
+    }
+  }
+
+  /** A reply taller than the list would otherwise show only its end. */
+  function revealMessageStart({nativeEvent: {layout}}: LayoutChangeEvent) {
+    const offset = layout.height + QUICK_REPLIES_HEIGHT - listHeight.current;
+    if (listHeight.current > 0 && offset > 0) {
+      listRef.current?.scrollToOffset({offset});
     }
   }
 
@@ -89,14 +101,24 @@ export function CoachScreen(): ReactElement {
           ) : (
             <FlatList
               ref={listRef}
+              onLayout={event =>
+                (listHeight.current = event.nativeEvent.layout.height)
+              }
               inverted
               data={messages}
               keyExtractor={({id}) => id}
               renderItem={({item, index}) => (
-                <MessageView
-                  message={item}
-                  isFirstOfDay={isFirstOfDay(item, index)}
-                />
+                <View
+                  onLayout={
+                    index === 0 && !item.proposal
+                      ? revealMessageStart
+                      : undefined
+                  }>
+                  <MessageView
+                    message={item}
+                    isFirstOfDay={isFirstOfDay(item, index)}
+                  />
+                </View>
               )}
               // The list is inverted, so its header is at the bottom.
               ListHeaderComponent={

@@ -33,12 +33,13 @@ function CoachMessage({message}: {message: ChatMessage}) {
         <Text selectable>{text}</Text>
         {rows.map((row, index) => (
           <Row key={index} accessible align="flex-start" style={styles.row}>
-            <Text color="textMuted" style={styles.rowLabel}>
+            <Text
+              variant="bodyStrong"
+              color="textMuted"
+              style={styles.rowLabel}>
               {row.label}
             </Text>
-            <Text variant="bodyStrong" style={styles.rowText}>
-              {row.text}
-            </Text>
+            <Text style={styles.rowText}>{row.text}</Text>
           </Row>
         ))}
         {link && <MessageLink link={link} />}
@@ -46,7 +47,7 @@ function CoachMessage({message}: {message: ChatMessage}) {
       {proposal && (
         <ProposalCard
           proposal={proposal}
-          isReasonShown={proposal.kind === 'block' || kind !== 'chat'}
+          isReasonShown={proposal.kind === 'block' && kind !== 'reminder'}
         />
       )}
       {route && <RouteCard routeId={id} route={route} />}
@@ -87,6 +88,6 @@ const useStyles = createStyles(({colors}) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  rowLabel: {width: '28%'},
+  rowLabel: {width: '25%'},
   rowText: {flex: 1},
 }));

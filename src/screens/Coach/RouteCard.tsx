@@ -21,7 +21,7 @@ export function RouteCard({routeId, route}: RouteCardProps): ReactElement {
   const navigation = useNavigation();
   const saving = useSaveRoute(routeId);
   const {polyline, turns, waypoints, preference, elevation} = route;
-  const name = `${formatQuantity(route.distanceM, 'distance', useUnits(), 0)} loop`;
+  const name = `${formatQuantity(route.distanceM, 'distance', useUnits())} loop`;
 
   function saveAndOpen() {
     saving.mutate(

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {Banner, Chip, Column, Row} from '../../components';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Banner, Chip, Column} from '../../components';
 import {getErrorText} from '../../services/apiError';
 import type {ChatRequest} from '../../services/coachClient';
 import {spacing} from '../../theme';
@@ -32,7 +32,7 @@ export function ThreadFooter({
           {error !== null && (
             <Banner
               tone="error"
-              message={`The coach didn't answer. ${getErrorText(error)}`}
+              message={`No reply. ${getErrorText(error)}`}
               action={{label: 'Retry', onPress: () => onRetry(request)}}
             />
           )}
@@ -40,11 +40,16 @@ export function ThreadFooter({
       ))}
       {isTyping && <TypingIndicator />}
       {!isTyping && outgoingMessages.length === 0 && (
-        <Row gap="none" style={styles.quickReplies}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.quickReplies}>
           {quickReplies.map(text => (
             <Chip key={text} label={text} onPress={() => onQuickReply(text)} />
           ))}
-        </Row>
+        </ScrollView>
       )}
     </Column>
   );
@@ -52,5 +57,6 @@ export function ThreadFooter({
 
 const styles = StyleSheet.create({
   footer: {paddingTop: spacing.sm},
-  quickReplies: {flexWrap: 'wrap', columnGap: spacing.sm},
+  strip: {marginHorizontal: -spacing.md},
+  quickReplies: {gap: spacing.sm, paddingHorizontal: spacing.md},
 });

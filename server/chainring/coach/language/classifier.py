@@ -33,9 +33,9 @@ FEATURE_WEIGHTS = {"phrasing": 1.0, "topic": 0.4, "spelling": 0.6}
 CANDIDATE_COUNT = 5
 # Logistic regression of "the best label is right" on `Prediction.evidence`, over cross-validation
 # folds. `python -m benchmarks.coach_calibration` prints fresh values.
-CONFIDENCE_WEIGHTS = (1.45, 1.55, -1.46)
-CONFIDENCE_INTERCEPT = -0.1
-MIN_CONFIDENCE = 0.27
+CONFIDENCE_WEIGHTS = (0.91, 2.09, -1.45)
+CONFIDENCE_INTERCEPT = -0.53
+MIN_CONFIDENCE = 0.28
 STOP_WORDS = frozenset(("a", "an", "the", "please", "coach", "really", "actually", "just", "so"))
 FUNCTION_WORDS = (ENGLISH_STOP_WORDS | {"did", "does", "got", "way", "best", "good", "want"}) - {
     *("move", "before", "after", "during", "enough", "back", "off", "empty", "thin", "only"),

@@ -12,7 +12,7 @@ SafetyTopic = Literal[
 
 # A safety label wins when it is this close to the best label, and above the floor.
 SAFETY_MARGIN = 0.08
-MIN_SAFETY_SCORE = -0.3
+MIN_SAFETY_SCORE = -0.45
 
 NEAR = r"(?: \w+){0,5} "
 JOINT = (

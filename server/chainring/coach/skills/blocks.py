@@ -1,5 +1,6 @@
 """Build a training block, asking only for what the rider has not said."""
 
+import datetime as dt
 from typing import cast
 
 from chainring.coach import formatting as fmt
@@ -23,15 +24,8 @@ MIN_DAY_COUNT = 2
 
 
 def build_block(rider: Rider, request: Request) -> Reply:
-    slots, period = request.slots, request.period
-    event_date, day_count = None, slots.day_count
-    if period and not day_count and period.last_day > rider.today:
-        if period.day_count == 1:
-            event_date = period.first_day
-        elif period.first_day == rider.today:
-            day_count = period.day_count
-        elif (period.first_day - rider.today).days >= 7 * MIN_WEEK_COUNT:
-            day_count = (period.first_day - rider.today).days
+    slots = request.slots
+    event_date, day_count = _find_end(rider, request)
     goal = slots.goal or ("endurance" if slots.distance_m else None)
 
     if goal is None:
@@ -68,6 +62,8 @@ def build_block(rider: Rider, request: Request) -> Reply:
 
     weeks = preview.block.weeks
     day_names = fmt.join_phrases([WEEKDAYS[index][:3].capitalize() for index in slots.weekdays])
+    if len(slots.weekdays) == len(WEEKDAYS):
+        day_names = "any day"
     replaced_count = preview.replaced_session_count
     return Reply(
         fmt.join_sentences(
@@ -87,6 +83,19 @@ def build_block(rider: Rider, request: Request) -> Reply:
         quick_replies=("Why?", "Make it shorter", "Make it easier"),
         chosen_slots=Slots(day_count=None if event_date else 7 * len(weeks)),
     )
+
+
+def _find_end(rider: Rider, request: Request) -> tuple[dt.date | None, int | None]:
+    """Return the event's date or the block's length in days, where the request gives one."""
+    period = request.period
+    if request.slots.day_count or period is None or period.last_day <= rider.today:
+        return None, request.slots.day_count
+    if period.day_count == 1:
+        return period.first_day, None
+    if period.first_day == rider.today:
+        return None, period.day_count
+    lead_day_count = (period.first_day - rider.today).days
+    return None, lead_day_count if lead_day_count >= 7 * MIN_WEEK_COUNT else None
 
 
 def _ask_for_hours(rider: Rider, *, is_out_of_range: bool) -> Reply:

@@ -102,7 +102,7 @@ def respond_to_good_legs(rider: Rider, request: Request) -> Reply:
     quick_replies = (
         ("Make it harder",) if rider.find_planned_ride(rider.today) else ("Plan a ride",)
     )
-    return replace(reply, text=f"Good to hear. {reply.text}", quick_replies=quick_replies)
+    return replace(reply, text=f"Glad to hear it. {reply.text}", quick_replies=quick_replies)
 
 
 def _find_ride(rider: Rider, request: Request) -> Ride | None:

@@ -5,12 +5,10 @@ from itertools import pairwise
 
 from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import ONE_DAY, create_recent_days
-from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
 from chainring.coach.skills.rides import NO_RIDES
 from chainring.rides.metrics.zones import HR_ZONE_MIN_PERCENTS, POWER_ZONE_MIN_PERCENTS
-from chainring.routing.planning import get_pace
 from chainring.training.efforts import CURVE_DURATIONS_S
 from chainring.training.load import list_daily_loads
 from chainring.training.load_model import CTL_DAY_COUNT, FRESH_TSB, HOLE_TSB, decay_load
@@ -21,8 +19,6 @@ from chainring.users import history
 MIN_NOTABLE_CTL_CHANGE = 2
 PRODUCTIVE_TSB = -10
 MAX_FITNESS_DAY_COUNT = 740
-READY_DURATION_RATIO = 0.7
-STRETCH_DURATION_RATIO = 0.5
 POWER_ZONE_NAMES = ("Recovery", "Endurance", "Tempo", "Threshold", "VO₂ max", "Anaerobic", "Sprint")
 ZONE_INDEX_BY_PURPOSE = {"recovery": 0, "endurance": 1, "tempo": 2, "threshold": 3, "vo2max": 4}
 SWEET_SPOT_PERCENTS = (88, 94)
@@ -208,61 +204,6 @@ def report_profile(rider: Rider, request: Request) -> Reply:
             create_row("Max HR", f"{user.max_hr} bpm"),
             create_row("Bike", fmt.format_weight(user, user.bike_kg)),
         ],
-    )
-
-
-def estimate_duration_s(rider: Rider, slots: Slots) -> int | None:
-    """Return the stated duration, or the time for the stated distance at the rider's pace."""
-    if slots.duration_s or not slots.distance_m:
-        return slots.duration_s
-    return get_pace(rider.user.id).estimate_duration_s(slots.distance_m, None)
-
-
-def ask_for_length(rider: Rider, question: str) -> Reply:
-    distance = "100 miles" if rider.user.units == "imperial" else "160 km"
-    return Reply(
-        question, quick_replies=("2 hours", "3 hours", "4 hours", distance), asked_slot="duration_s"
-    )
-
-
-def estimate_ride_time(rider: Rider, request: Request) -> Reply:
-    duration_s = estimate_duration_s(rider, request.slots)
-    if not duration_s:
-        return ask_for_length(rider, "How far, or for how long?")
-    speed_ms = get_pace(rider.user.id).average_speed_ms
-    source = "your recent average of" if rider.last_ride else "a typical"
-    distance = fmt.format_distance(rider.user, request.slots.distance_m or duration_s * speed_ms)
-    return Reply(
-        f"At {source} {fmt.format_speed(rider.user, speed_ms)}, {distance} takes about "
-        f"{fmt.format_duration(duration_s)}, plus stops. Hills and wind will change that.",
-        quick_replies=("How do I fuel for that?",),
-    )
-
-
-def assess_event(rider: Rider, request: Request) -> Reply:
-    duration_s = estimate_duration_s(rider, request.slots)
-    if not duration_s:
-        return ask_for_length(rider, "How long is the event, in time or distance?")
-    period = create_recent_days(rider.today, CTL_DAY_COUNT)
-    longest = rider.find_top_ride(period, "duration_s")
-    quick_replies = ("How do I fuel for that?", "Build a training block")
-    if longest is None or not longest.duration_s:
-        return Reply(
-            "I can’t tell, as I have no rides from your last six weeks. Aim to ride about "
-            f"{fmt.format_duration(READY_DURATION_RATIO * duration_s)} comfortably first.",
-            quick_replies=quick_replies,
-        )
-    ratio = longest.duration_s / duration_s
-    verdict = "Not comfortably yet. Build up your long ride first."
-    if ratio >= READY_DURATION_RATIO:
-        verdict = "Yes, if you pace and fuel it."
-    elif ratio >= STRETCH_DURATION_RATIO:
-        verdict = "It would be a stretch, but doable at an easy pace."
-    return Reply(
-        f"{verdict} That is about {fmt.format_duration(duration_s)} of riding, and your longest in "
-        f"the last six weeks is {fmt.format_duration(longest.duration_s)}.",
-        reason="Riders usually cope well once their long ride reaches 70% of the event’s time.",
-        quick_replies=quick_replies,
     )
 
 

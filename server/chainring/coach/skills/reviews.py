@@ -35,7 +35,7 @@ def give_briefing(rider: Rider, request: Request | None = None) -> Reply:
         )
     if night.state == "no_nights" and rider.last_ride is None and not sessions:
         return Reply(
-            f"Hi {rider.user.display_name or 'there'}, I’m your coach. I read your "
+            f"Hi {(rider.user.display_name or 'there').split()[0]}, I’m your coach. I read your "
             "rides, sleep and "
             "food together, and nothing in your plan changes unless you accept it. Where "
             "shall we start?",

@@ -9,7 +9,8 @@ from chainring.coach.language.periods import create_day
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, Row, create_row
 from chainring.coach.rider import Rider
-from chainring.coach.skills.fitness import NO_PROFILE, ask_for_length, estimate_duration_s
+from chainring.coach.skills.events import ask_for_length, estimate_duration_s
+from chainring.coach.skills.fitness import NO_PROFILE
 from chainring.nutrition.formulas import calculate_ride_fuel
 from chainring.plan.models import PlannedSession
 
@@ -78,8 +79,9 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
     rows: list[Row] = [
         create_row(
             "Before",
-            f"{BEFORE_CARB_G_PER_KG * weight_kg:.0f} g of carbs, 2–3 hours ahead: porridge with "
-            "banana and honey, toast and jam, and juice",
+            f"{BEFORE_CARB_G_PER_KG * weight_kg:.0f} g of carbs, 2–3 hours ahead: "
+            "porridge, banana, "
+            "toast and jam",
         ),
         *(
             create_row(
@@ -91,8 +93,7 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
         create_row(
             "After",
             f"{AFTER_CARB_G_PER_KG * weight_kg:.0f} g of carbs and "
-            f"{AFTER_PROTEIN_G_PER_KG * weight_kg:.0f} g of protein: rice with chicken or tofu, "
-            "or chocolate milk and a bagel",
+            f"{AFTER_PROTEIN_G_PER_KG * weight_kg:.0f} g of protein: rice with chicken or tofu",
         ),
         create_row("Pack", _describe_foods([food for foods in hours for food in foods])),
     ]
@@ -109,7 +110,7 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
         "more has to come from your pockets. Above 60 g an hour, use drinks and gels that mix "
         "glucose and fructose. Drink more in the heat.",
         rows=rows,
-        quick_replies=("Why?", "How do I carb load?", "How should I pace a long ride?"),
+        quick_replies=("Why?", "How do I carb load?", "How do I pace it?"),
         chosen_slots=chosen_slots,
     )
 

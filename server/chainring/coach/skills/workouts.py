@@ -1,4 +1,4 @@
-"""Plan a ride, a route or an off-bike session, and decide whether to train."""
+"""Plan a ride or an off-bike session, and decide whether to train."""
 
 import datetime as dt
 import re
@@ -11,10 +11,9 @@ from chainring.coach.language.periods import ONE_DAY, Period, create_day
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
-from chainring.coach.skills.fitness import estimate_duration_s
+from chainring.coach.skills.events import estimate_duration_s
 from chainring.coach.skills.recovery import describe_missing_readiness
 from chainring.coach.skills.sessions import describe_targets, describe_workout, propose_changes
-from chainring.errors import ApiError
 from chainring.plan import changes
 from chainring.plan.adaptation import review_plan
 from chainring.plan.adaptation_rules import RECOVERY_SPIN_S, ease_session, is_demanding
@@ -23,17 +22,12 @@ from chainring.plan.library.routines import MOBILITY_ROUTINES, STRENGTH_ROUTINES
 from chainring.plan.reports import get_progression_level
 from chainring.plan.sessions import list_sessions
 from chainring.plan.workouts import HIGH_INTENSITY_FACTOR, PURPOSE_NAMES, Purpose
-from chainring.routing.geometry import Waypoint, decode_line
-from chainring.routing.planning import plan_loop
-from chainring.routing.route_plan import Preference
 
 MIN_RIDE_S = 15 * 60
 MAX_RIDE_S = 8 * 3600
 MAX_INTERVAL_RIDE_S = 2 * 3600
-MAX_LOOP_M = 300_000
 MAX_WEEKLY_HARD_DAY_COUNT = 2
 MIN_INTERVAL_CTL = 20
-START_RIDE_COUNT = 10
 DURATION_CHOICES = ("45 minutes", "1 hour", "90 minutes", "2 hours")
 # Easiest first.
 PURPOSE_LADDER: tuple[Purpose, ...] = (
@@ -49,7 +43,7 @@ MOBILITY_WORDS = ("mobility", "stretch", "yoga", "flexib")
 
 
 def plan_ride(rider: Rider, request: Request) -> Reply:
-    slots, day = request.slots, _choose_day(rider, request)
+    slots, day = request.slots, choose_day(rider, request)
     when = fmt.format_on_day(day, rider.today)
     planned = rider.find_planned_ride(day)
     is_low = day == rider.today and findings.assess_capacity(rider) == "low"
@@ -101,66 +95,13 @@ def plan_ride(rider: Rider, request: Request) -> Reply:
     )
 
 
-def plan_route(rider: Rider, request: Request) -> Reply:
-    slots = request.slots
-    planned = rider.find_planned_ride(_choose_day(rider, request))
-    duration_s = (
-        None if slots.distance_m else slots.duration_s or (planned.duration_s if planned else None)
-    )
-    if not (0 < (slots.distance_m or 0) <= MAX_LOOP_M or 0 < (duration_s or 0) <= MAX_RIDE_S):
-        distances = (
-            ("15 miles", "30 miles") if rider.user.units == "imperial" else ("25 km", "50 km")
-        )
-        return Reply(
-            "How long should the loop be? I can go up to "
-            f"{fmt.format_distance(rider.user, MAX_LOOP_M)}.",
-            quick_replies=("1 hour", "2 hours", *distances),
-            asked_slot="duration_s",
-        )
-    start = request.position or _find_usual_start(rider)
-    if start is None:
-        return Reply(
-            "I don’t know where you ride from yet. Place a start in the route planner and tap "
-            "Ask the coach, or record a ride first."
-        )
-    try:
-        route = plan_loop(
-            rider.user.id,
-            start,
-            distance_m=slots.distance_m,
-            duration_s=duration_s,
-            preference=cast(Preference, slots.surface or "road"),
-            seed=slots.variant or 0,
-        )
-    except ApiError as error:
-        if error.code == "waypoint_off_map":
-            return Reply("I have no road map for where you start, so I can’t draw a route there.")
-        return Reply(
-            "I couldn’t find a good loop of that length from there. Try another length.",
-            quick_replies=("Make it shorter", "Make it longer"),
-            chosen_slots=Slots(duration_s=duration_s),
-        )
-    climbing = (
-        f" with {fmt.format_elevation(rider.user, route.elevation['gain_m'])} of climbing"
-        if route.elevation
-        else ""
-    )
-    origin = "your chosen start" if request.position else "where you last set off"
-    return Reply(
-        f"Here’s a {fmt.format_distance(rider.user, route.distance_m)} loop from "
-        f"{origin}{climbing}, "
-        f"about {fmt.format_duration(route.duration_s)} at your pace.",
-        route=route,
-        quick_replies=("Another route", "Make it shorter", "Make it longer"),
-        chosen_slots=Slots(duration_s=duration_s),
-    )
-
-
 def plan_routine(rider: Rider, request: Request) -> Reply:
     day = rider.today if request.period is None else max(request.period.first_day, rider.today)
     is_mobility = any(word in request.text for word in MOBILITY_WORDS)
     routines = MOBILITY_ROUTINES if is_mobility else STRENGTH_ROUTINES
-    matches = [each for each in routines if "core" in request.text and "core" in each.title.lower()]
+    matches = [
+        each for each in routines if ("core" in request.text) == ("core" in each.title.lower())
+    ]
     workout = (matches or routines)[(request.slots.variant or 0) % len(matches or routines)]
     when = fmt.format_on_day(day, rider.today)
     exercises = fmt.join_phrases([exercise.name.lower() for exercise in workout.exercises])
@@ -254,7 +195,7 @@ def _choose_verdict(capacity: findings.Capacity, has_session: bool) -> str:
     return "You’re good to train today."
 
 
-def _choose_day(rider: Rider, request: Request) -> dt.date:
+def choose_day(rider: Rider, request: Request) -> dt.date:
     if request.period:
         return max(request.period.first_day, rider.today)
     has_ridden = rider.last_ride is not None and rider.last_ride.local_date == rider.today
@@ -306,11 +247,3 @@ def _list_hard_days(rider: Rider, period: Period) -> set[dt.date]:
         for ride in rider.list_rides(period, limit=2 * period.day_count)
         if (ride.intensity_factor or 0) >= HIGH_INTENSITY_FACTOR
     }
-
-
-def _find_usual_start(rider: Rider) -> Waypoint | None:
-    for ride in rider.list_rides(limit=START_RIDE_COUNT):
-        if ride.thumbnail_polylines and not ride.is_virtual:
-            lat, lon = decode_line(ride.thumbnail_polylines[0])[0]
-            return Waypoint(float(lat), float(lon))
-    return None
