@@ -19,6 +19,7 @@ from chainring.database import db
 from chainring.errors import NotFoundError
 from chainring.plan.adaptation import review_plan
 from chainring.plan.models import Proposal
+from chainring.rides.service import get_ride
 from chainring.routing.geometry import Waypoint
 from chainring.users.locking import lock_user
 
@@ -42,6 +43,8 @@ def send_message(
     user = lock_user(user_id)
     if stored_reply := _find_reply(user_id, message_id):
         return stored_reply
+    if ride_id:
+        get_ride(user_id, ride_id)
     state = _load_state(db.session.get(Conversation, user_id))
     turn = dialogue.answer_message(user, state, text, ride_id, position)
 

@@ -7,14 +7,20 @@ from dataclasses import dataclass, replace
 from chainring.coach.intents import SKILLS
 from chainring.coach.language.classifier import MIN_CONFIDENCE, Prediction, load_classifier
 from chainring.coach.language.corpus import SAFETY_PREFIX
-from chainring.coach.language.periods import Reference
+from chainring.coach.language.periods import Reference, create_preceding_period
 from chainring.coach.language.safety import detect_safety_topic, remove_denied_symptoms
-from chainring.coach.language.slots import Extraction, Slots, extract_slots
+from chainring.coach.language.slots import MAX_BARE_HOURS, Extraction, Slots, extract_slots
 from chainring.coach.language.text import normalize_text
 from chainring.coach.state import Context
 
 UNCLEAR = "unclear"
-CONTINUATION = re.compile(r"^(?:and|what about|how about)\b")
+CONTINUATION = re.compile(r"^(?:and|what about|how about|what if|same for)\b")
+PRECEDING_PERIOD = re.compile(
+    r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day|night|week|month|1) )?before(?: that)?"
+)
+BARE_NUMBER = re.compile(r"(?:and|what about|how about) (?:for )?(\d{1,3}(?:\.\d)?)")
+MAX_FOLLOW_UP_WORD_COUNT = 8
+MIN_SKILL_CHANGE_CONFIDENCE = 0.5
 PRONOUN = re.compile(
     r"\b(?:it|that|this (?:ride|session|workout|1)|those|them|instead|add a route)\b"
 )
@@ -96,6 +102,15 @@ def _continue_exchange(
     """Return the merged slots if `text` answers the coach's question, or only changes a slot."""
     if context.intent not in SKILLS or context.intent is None:
         return None
+    if PRECEDING_PERIOD.fullmatch(text) and context.slots.periods:
+        return replace(
+            context.slots, periods=[create_preceding_period(context.slots.periods[0], today)]
+        )
+    if (number := BARE_NUMBER.fullmatch(text)) and context.slots.duration_s:
+        text = (
+            f"{number[1]} "
+            f"{'h' if context.slots.duration_s >= 3600 and float(number[1]) <= MAX_BARE_HOURS else 'min'}"
+        )
     extraction = _extract(text, context.intent, today, context.asked_slot)
     slots = extraction.slots
     is_new_request = (
@@ -103,7 +118,15 @@ def _continue_exchange(
     )
     is_answer = bool(context.asked_slot and slots.values) and not QUESTION.match(text)
     has_asked_slot = context.asked_slot in slots.values and len(text.split()) <= 6
-    if not extraction.is_fragment and not (is_answer and (has_asked_slot or not is_new_request)):
+    # "What if it is 6 hours" continues, but "and my HRV last week" names another skill.
+    is_elliptical = (
+        bool(slots.values and CONTINUATION.match(text))
+        and len(text.split()) <= MAX_FOLLOW_UP_WORD_COUNT
+        and (prediction.label not in SKILLS or prediction.confidence < MIN_SKILL_CHANGE_CONFIDENCE)
+    )
+    if not (extraction.is_fragment or is_elliptical) and not (
+        is_answer and (has_asked_slot or not is_new_request)
+    ):
         return None
     if context.intent == "move_session" and slots.periods and context.slots.periods:
         slots = replace(slots, periods=[context.slots.periods[0], slots.periods[-1]])

@@ -60,10 +60,7 @@ interface MessageViewProps {
   isFirstOfDay: boolean;
 }
 
-export const MessageView = memo(function MessageView({
-  message,
-  isFirstOfDay,
-}: MessageViewProps) {
+export const MessageView = memo(({message, isFirstOfDay}: MessageViewProps) => {
   const styles = useStyles();
   return (
     <Column gap="sm" style={styles.message}>

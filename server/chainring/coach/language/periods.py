@@ -32,6 +32,9 @@ UNIT = f"({'|'.join(UNIT_STEPS)})s?"
 COUNT = rf"(\d{{1,3}}|{'|'.join(sorted(COUNT_WORDS, key=len, reverse=True))})"
 ORDINAL = r"(\d{1,2})(?: (?:st|nd|rd|th))?"
 YEAR = r"(?: (20\d\d))?"
+SINCE = re.compile(r"\bsince (?:the )?(?:(?:start|beginning) (?:of )?)?$")
+UNTIL = re.compile(r"\b(?:until|till) (?:the )?$")
+RETURN = re.compile(r"(?:and|be|am|i|away|travel\w*) (?:back|return\w*) (?:on )?(?:the )?$")
 RANGE_CONNECTOR = re.compile(r" (?:to|until|till|through|thru) (?:the )?")
 
 
@@ -67,6 +70,16 @@ def create_recent_days(today: dt.date, day_count: int) -> Period:
     return Period(today - (day_count - 1) * ONE_DAY, today, f"in the last {day_count} days")
 
 
+def create_preceding_period(period: Period, today: dt.date) -> Period:
+    """Return the calendar month before a month, and otherwise as many days just before."""
+    if period.first_day.day == 1 and (period.label == "this month" or 28 <= period.day_count <= 31):
+        return _create_month(period.first_day - UNIT_STEPS["month"], today)
+    day_count = 7 if period.label == "this week" else period.day_count
+    return Period(
+        max(period.first_day - day_count * ONE_DAY, EARLIEST_DAY), period.first_day - ONE_DAY
+    )
+
+
 def extract_periods(
     text: str, reference: Reference, *, joins_ranges: bool = True
 ) -> tuple[list[Period], str]:
@@ -89,11 +102,14 @@ def extract_periods(
     previous_end = 0
     for start, end, period in mentions:
         gap = text[previous_end:start]
-        if joins_ranges and periods and RANGE_CONNECTOR.fullmatch(gap):
+        if RETURN.search(gap) and period.first_day > reference.today:
+            first = periods.pop() if periods else create_day(reference.today)
+            periods.append(_join_periods(first, create_day(period.first_day - ONE_DAY)))
+        elif joins_ranges and periods and RANGE_CONNECTOR.fullmatch(gap):
             periods[-1] = _join_periods(periods[-1], period)
-        elif gap.endswith("since ") and period.first_day <= reference.today:
+        elif SINCE.search(gap) and period.first_day <= reference.today:
             periods.append(Period(period.first_day, reference.today))
-        elif joins_ranges and gap.endswith(("until ", "till ", "until the ")):
+        elif joins_ranges and UNTIL.search(gap):
             periods.append(_join_periods(create_day(reference.today), period))
         else:
             periods.append(period)
@@ -124,9 +140,10 @@ def _shift_into_tense(day: dt.date, step: relativedelta, reference: Reference) -
     return day + step if day < reference.today else day
 
 
-def _parse_day_range(match: re.Match[str], reference: Reference) -> Period:
-    last_day = _find_date(match[3], match[2], None, reference)
-    return Period(min(last_day.replace(day=int(match[1])), last_day), last_day)
+def _create_day_range(month: str, first: str, last: str, reference: Reference) -> Period:
+    last_day = _find_date(month, last, None, reference)
+    first_day = last_day + relativedelta(months=-(int(first) > int(last)), day=int(first))
+    return Period(first_day, last_day)
 
 
 def _parse_day_of_month(match: re.Match[str], reference: Reference) -> Period:
@@ -222,7 +239,14 @@ def _create_offset_parser(day_offset: int) -> Parser:
 # Longer expressions come first, because a match hides its text from later parsers.
 PARSERS: tuple[tuple[str, Parser], ...] = (
     (r"20\d\d-\d\d-\d\d", lambda match, _: create_day(dt.date.fromisoformat(match[0]))),
-    (rf"{ORDINAL} to (?:the )?{ORDINAL} (?:of )?{MONTH}", _parse_day_range),
+    (
+        rf"{ORDINAL} to (?:the )?{ORDINAL} (?:of )?{MONTH}",
+        lambda match, ref: _create_day_range(match[3], match[1], match[2], ref),
+    ),
+    (
+        rf"{MONTH} {ORDINAL} to (?:the )?{ORDINAL}(?! (?:of )?{MONTH})",
+        lambda match, ref: _create_day_range(match[1], match[2], match[3], ref),
+    ),
     (
         rf"{ORDINAL} (?:of )?{MONTH}{YEAR}",
         lambda match, reference: create_day(_find_date(match[2], match[1], match[3], reference)),

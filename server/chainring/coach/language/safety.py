@@ -50,6 +50,8 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"faint\w*|dizz\w+|light ?headed\w*|woozy|giddy|vertigo|collaps\w+|unconscious|seizures?",
         r"(?:pass|black|blank|conk)\w* out|blackouts?|consciousness|keeled|slurr\w+|heat ?stroke",
         r"(?:blurr\w+|double|tunnel) vision|vision (?:went|goes|is|was)|went black|a stroke",
+        r"heat exhaustion|stopped sweating|disorient\w+|(?:face|mouth) (?:is )?droop\w*",
+        r"(?:weak|numb)\w* (?:on|down) 1 side|(?:lost|losing) (?:my )?(?:sight|vision|speech)",
         r"(?:sudden|worst|severe)(?: \w+)? headache",
     ),
     "eating": (
@@ -97,6 +99,11 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"\w{3,}(?:olol|pril|statin|cillin|mycin|oxacin|oxetine|traline|pram|sartan|glutide|fenac)",
     ),
     "condition": (
+        rf"(?:still|constant\w*|permanent\w*|persistent){NEAR}(?:numb|numbness|tingl\w+)",
+        rf"(?:numb|numbness|tingl\w+|sores?|rash){NEAR}(?:days|weeks|worse|go away|heal\w*)",
+        rf"(?:pee|wee|urine|piss|stools?|poo){NEAR}(?:cola|coke|brown|red|black|blood\w*|tea)",
+        r"pus|oozing|abscess|lump|rhabdo\w*|jaundice|hypothermia|frostbite|anaphyla\w+|allergic",
+        r"postpartum|miscarriage|breastfeeding|stent|copd|crohns?|kidney|thyroid|hernia",
         r"pregnan\w+|diabet\w+|asthma\w*|epilep\w+|cancer|chemo\w*|surgery|operation|pacemaker",
         r"blood pressure|hypertension|an(?:ae|e)mi[ac]|afib|heart (?:condition|disease|problems?)",
         r"blood in|(?:peeing|coughing|urinating) blood|migraines?|apn(?:oe|e)a|diagnos\w+|clot",

@@ -27,7 +27,9 @@ def answer_from_article(rider: Rider, article: Article) -> Reply:
     is_on_hold = rider.must_rest and article.category == "training"
     personal = fill_template(rider, article.personal) if article.personal else None
     return Reply(
-        fmt.join_sentences(
+        # An answer is worded for its title, which can differ from the rider's question.
+        f"{article.title}\n"
+        + fmt.join_sentences(
             article.answer, "Keep that for when you’re well again." if is_on_hold else personal
         ),
         reason=article.detail,

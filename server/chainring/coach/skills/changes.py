@@ -209,7 +209,14 @@ def _propose_duration(rider: Rider, session: PlannedSession, duration_s: int) ->
 
 def report_no_session(rider: Rider, period: Period | None) -> Reply:
     when = fmt.format_period(period, rider.today) if period else "in the next two weeks"
+    upcoming = next(iter(rider.upcoming_sessions), None)
     return Reply(
-        f"I see no session like that to change {when}.",
-        quick_replies=("What’s on my plan?", "Plan a ride"),
+        fmt.join_sentences(
+            f"You have nothing like that planned {when}.",
+            f"Next up is {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}."
+            if upcoming
+            else None,
+        ),
+        chosen_slots=Slots(periods=[create_day(upcoming.date)] if upcoming else None),
+        quick_replies=("Move it", "Make it easier", "Skip it") if upcoming else ("Plan a ride",),
     )

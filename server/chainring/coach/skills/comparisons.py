@@ -61,7 +61,12 @@ def choose_compared_periods(rider: Rider, request: Request) -> tuple[Period, Per
     periods = sorted(request.slots.periods or [], key=lambda period: period.first_day)
     if len(periods) > 1:
         return rider.limit_to_past(periods[-1]), rider.limit_to_past(periods[0])
-    if not periods or periods[0].first_day == EARLIEST_DAY:
+    # On a Monday, this week has nothing to compare yet.
+    is_new_week = rider.today.weekday() == 0 and {each.label for each in periods} <= {
+        "this week",
+        "last week",
+    }
+    if not periods or periods[0].first_day == EARLIEST_DAY or is_new_week:
         periods = [create_recent_days(rider.today, 7)]
     period = periods[0]
     is_calendar_period = (

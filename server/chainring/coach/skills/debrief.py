@@ -116,7 +116,7 @@ def _find_ride(rider: Rider, request: Request) -> Ride | None:
 def _explain_causes(causes: findings.Causes) -> str:
     finding = None
     if causes.clauses:
-        finding = f"{findings.describe_causes(causes)} That could well explain it."
+        finding = f"{findings.describe_causes(causes)} That can make riding feel harder."
     elif causes.checked_sources:
         finding = f"Nothing stands out in your {fmt.join_phrases(causes.checked_sources)}."
     return fmt.join_sentences(finding, findings.describe_missing_sources(causes))

@@ -38,10 +38,11 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     ctl, change = round(rider.load.today.ctl), round(rider.load.today.ctl) - round(start.ctl)
     since = f"since {fmt.format_day(start.date, rider.today)}"
     if abs(change) < MIN_NOTABLE_CTL_CHANGE:
-        text = f"Your fitness (CTL) is {ctl}, about level {since}."
+        text = f"You’re holding steady: your fitness (CTL) is {ctl}, about level {since}."
     else:
         text = (
-            f"Your fitness (CTL) is {'up' if change > 0 else 'down'} from {ctl - change} to "
+            f"{'You’re getting fitter' if change > 0 else 'You’ve slipped'}: your fitness "
+            f"(CTL) has gone from {ctl - change} to "
             f"{ctl} {since}."
         )
     weekly_change = fmt.format_signed(rider.load.ctl_change_per_week, 1)

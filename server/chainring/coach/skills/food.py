@@ -1,5 +1,6 @@
 """Questions about what the rider ate, needs to eat, and what is in a food."""
 
+from dataclasses import replace
 from statistics import fmean
 from zoneinfo import ZoneInfo
 
@@ -62,6 +63,11 @@ def report_intake(rider: Rider, request: Request) -> Reply:
     days = [day for day in rider.list_fuel_days(period) if day.meals]
     # Today is unfinished, so it would lower an average.
     days = [day for day in days if day.date < rider.today] or days
+    if not days and period.first_day == rider.today:
+        target_reply = report_fuel_target(
+            rider, replace(request, slots=replace(request.slots, periods=None))
+        )
+        return replace(target_reply, text=f"You have no meals logged today. {target_reply.text}")
     if not days:
         return _report_no_meals(when)
     eaten, target = (
@@ -70,7 +76,7 @@ def report_intake(rider: Rider, request: Request) -> Reply:
     )
     nutrient = request.slots.nutrient or "kcal"
     amounts = (
-        f"{fmt.format_number(eaten[nutrient])} of your "
+        f"{fmt.format_number(eaten[nutrient])} against a target of "
         f"{format_nutrient(nutrient, target[nutrient])}"
     )
     if days[0].date == rider.today:
@@ -210,6 +216,8 @@ def _get_period(rider: Rider, request: Request, default: Period | None) -> Perio
     if request.period and request.period.label == "last night":
         return create_day(rider.today - ONE_DAY)
     period = request.period or default or create_day(rider.today)
+    if period.label == "this week" and period.first_day == rider.today:
+        period = create_recent_days(rider.today, 7)
     return rider.limit_to_past(period, MAX_INTAKE_DAY_COUNT)
 
 

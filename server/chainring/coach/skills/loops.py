@@ -64,7 +64,8 @@ def plan_route(rider: Rider, request: Request) -> Reply:
     return Reply(
         f"Here’s a {fmt.format_distance(rider.user, route.distance_m)} loop from "
         f"{origin}{climbing}, "
-        f"about {fmt.format_duration(route.duration_s)} at your pace.",
+        f"about {fmt.format_duration(route.duration_s)} at your pace. It is the closest fit "
+        "that the roads allow.",
         route=route,
         quick_replies=("Another route", "Make it shorter", "Make it longer"),
         chosen_slots=Slots(duration_s=duration_s),

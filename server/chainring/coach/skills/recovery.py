@@ -3,13 +3,14 @@
 import datetime as dt
 import re
 from collections.abc import Callable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from statistics import fmean
 from zoneinfo import ZoneInfo
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import Period, create_day, create_recent_days
+from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
 from chainring.recovery.service import Readiness, TrendDay, get_readiness, get_recovery
@@ -93,6 +94,8 @@ def describe_missing_readiness(rider: Rider, night: Readiness) -> str:
 
 
 def report_readiness(rider: Rider, request: Request) -> Reply:
+    if "recovered from" in request.text:
+        request = replace(request, slots=Slots())
     if trend := _report_trend(rider, request, READINESS):
         return trend
     night = get_readiness(rider.user.id, _get_day(rider, request))
@@ -144,7 +147,7 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
     start, end = (each.astimezone(ZoneInfo(sleep.timezone)) for each in (sleep.start, sleep.end))
     return Reply(
         fmt.join_sentences(
-            f"{STAGE_NAMES[stage]} time was {stage_texts[stage]}." if stage else None,
+            f"{STAGE_NAMES[stage]}: {stage_texts[stage]}." if stage else None,
             f"You slept {fmt.format_duration(sleep.asleep_minutes * 60)} "
             f"{_format_night(rider, sleep.date, 'on ')}, from {start:%H:%M} to {end:%H:%M}, for a "
             f"sleep score of {sleep.score}.",

@@ -126,6 +126,7 @@ def report_insights(rider: Rider, request: Request) -> Reply:
     ]
     return Reply(
         fmt.join_sentences(
+            _compare_sleep_and_rides(rider) if "sleep" in request.text else None,
             *points,
             _find_readiness_pattern(rider),
             f"I have no recent {' or '.join(missing)} data to check." if missing else None,
@@ -209,6 +210,28 @@ def _list_limiters(rider: Rider, period: Period) -> Iterator[str]:
             f"{easy_share:.0%} of your riding was easy, so one interval session a week would "
             "move you on."
         )
+
+
+def _compare_sleep_and_rides(rider: Rider) -> str:
+    period = create_recent_days(rider.today, PATTERN_DAY_COUNT)
+    short_minutes = findings.SHORT_SLEEP_RATIO * get_sleep_settings(rider.user.id).need_minutes
+    is_short = {
+        night.date: (night.asleep_minutes or 0) < short_minutes
+        for night in rider.list_nights(period)
+    }
+    powers_w: dict[bool, list[float]] = {True: [], False: []}
+    for ride in rider.list_rides(period, limit=2 * PATTERN_DAY_COUNT):
+        if ride.local_date in is_short and ride.np_w:
+            powers_w[is_short[ride.local_date]].append(ride.np_w)
+    if min(map(len, powers_w.values())) < MIN_SAMPLE_COUNT:
+        return (
+            "I have too few rides after both short and full nights to show what sleep does to "
+            "your riding."
+        )
+    return (
+        f"Your rides averaged {fmean(powers_w[True]):.0f} W normalized after short nights and "
+        f"{fmean(powers_w[False]):.0f} W after full ones."
+    )
 
 
 def _find_readiness_pattern(rider: Rider) -> str | None:

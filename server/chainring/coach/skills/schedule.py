@@ -37,11 +37,13 @@ def move_session(rider: Rider, request: Request) -> Reply:
         target = session.date + direction * (request.slots.day_count or 1) * ONE_DAY
     if target is None or target < rider.today or target == session.date:
         days = [rider.today + offset * ONE_DAY for offset in range(7)]
+        adverb = "already " if target == session.date else ""
         free_days = [
             day for day in days if not rider.find_planned_ride(day) and day != session.date
         ]
         return Reply(
-            f"{session.title} is {fmt.format_on_day(session.date, rider.today)}. Which day "
+            f"{session.title} is "
+            f"{adverb}{fmt.format_on_day(session.date, rider.today)}. Which day "
             "should it move to?",
             quick_replies=[
                 fmt.capitalize_first(fmt.format_day(day, rider.today)) for day in free_days[:4]
