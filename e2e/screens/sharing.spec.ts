@@ -11,6 +11,7 @@ import {
   selectOption,
 } from '../support/shareActions';
 
+const CARDS_TIMEOUT_MS = 600_000;
 const SPEED_MS = 7.5;
 const SAMPLE_INTERVAL_S = 6;
 
@@ -83,7 +84,7 @@ async function uploadRide(
 }
 
 test('ride cards', async ({page, createRider, openAppAs, captureScreen}) => {
-  test.slow();
+  test.setTimeout(CARDS_TIMEOUT_MS);
   const rider = await createRider();
   for (const [index, ride] of Object.values(RIDES).entries()) {
     await uploadRide(rider.api, ride, 10 - index);

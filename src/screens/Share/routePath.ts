@@ -3,6 +3,8 @@ import {calculateOffsetM} from '../../utils/geo';
 
 /** Closer vertices add nothing to the drawing. */
 const MIN_STEP = 1.5;
+/** A route is turned by a quarter only if that draws it this many times larger. */
+const MIN_ROTATION_GAIN = 1.5;
 
 export interface Size {
   width: number;
@@ -14,7 +16,32 @@ export interface Point {
   y: number;
 }
 
-/** Centres `lines` in `size`, undistorted and with north up. */
+function fitPoints(
+  lines: Point[][],
+  size: Size,
+  margin: number,
+): {scale: number; lines: Point[][]} {
+  let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
+  for (const {x, y} of lines.flat()) {
+    [left, right] = [Math.min(left, x), Math.max(right, x)];
+    [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
+  }
+  const scale = Math.min(
+    (size.width - 2 * margin) / Math.max(right - left, 1),
+    (size.height - 2 * margin) / Math.max(bottom - top, 1),
+  );
+  return {
+    scale,
+    lines: lines.map(line =>
+      line.map(({x, y}) => ({
+        x: size.width / 2 + (x - (left + right) / 2) * scale,
+        y: size.height / 2 + (y - (top + bottom) / 2) * scale,
+      })),
+    ),
+  };
+}
+
+/** Centres `lines` in `size`, undistorted. North is up, or right if that fits far better. */
 export function fitLines(
   lines: LatLon[][],
   size: Size,
@@ -27,21 +54,21 @@ export function fitLines(
   const offsets = lines.map(line =>
     line.map(position => calculateOffsetM(origin, position)),
   );
-  let [west, east, south, north] = [0, 0, 0, 0];
-  for (const {eastM, northM} of offsets.flat()) {
-    [west, east] = [Math.min(west, eastM), Math.max(east, eastM)];
-    [south, north] = [Math.min(south, northM), Math.max(north, northM)];
-  }
-  const scale = Math.min(
-    (size.width - 2 * margin) / Math.max(east - west, 1),
-    (size.height - 2 * margin) / Math.max(north - south, 1),
+  const northUp = fitPoints(
+    offsets.map(line =>
+      line.map(({eastM, northM}) => ({x: eastM, y: -northM})),
+    ),
+    size,
+    margin,
   );
-  return offsets.map(line =>
-    line.map(({eastM, northM}) => ({
-      x: size.width / 2 + (eastM - (west + east) / 2) * scale,
-      y: size.height / 2 - (northM - (south + north) / 2) * scale,
-    })),
+  const northRight = fitPoints(
+    offsets.map(line => line.map(({eastM, northM}) => ({x: northM, y: eastM}))),
+    size,
+    margin,
   );
+  return northRight.scale > northUp.scale * MIN_ROTATION_GAIN
+    ? northRight.lines
+    : northUp.lines;
 }
 
 /** Returns SVG path data. */

@@ -12,15 +12,18 @@ const PROFILE_BASE_HEIGHT = 8;
 function ProfileChart({
   profile,
   width,
-  height,
+  height: maxHeight,
 }: Size & {profile: Point[]}): ReactElement {
   const {primary} = useTheme().colors;
   const gradientId = useId();
-  const range = height - PROFILE_INSET - PROFILE_BASE_HEIGHT;
+  const range = maxHeight - PROFILE_INSET - PROFILE_BASE_HEIGHT;
+  // A flat ride's chart is lower, which leaves the space to the route.
+  const peak = Math.max(...profile.map(({y}) => y));
+  const height = maxHeight - (1 - peak) * range;
   const line = formatPath(
     profile.map(({x, y}) => ({
       x: x * width,
-      y: PROFILE_INSET + (1 - y) * range,
+      y: PROFILE_INSET + (peak - y) * range,
     })),
   );
   return (
