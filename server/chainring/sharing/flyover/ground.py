@@ -85,7 +85,10 @@ def _create_veil(colors: FloatArray, opacities: FloatArray) -> tuple[Image, Imag
 
 def _stretch_rows(colors: FloatArray) -> Image:
     channels = colors.round().astype(np.uint8).T
-    return cv2.merge([np.repeat(channel[:, None], WIDTH_PX, axis=1) for channel in channels])
+    image: Image = cv2.merge(
+        [np.repeat(channel[:, None], WIDTH_PX, axis=1) for channel in channels]
+    )
+    return image
 
 
 @lru_cache(maxsize=1)
