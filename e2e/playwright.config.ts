@@ -1,13 +1,14 @@
 import {defineConfig} from '@playwright/test';
 import {findChromium} from './support/chromium';
-import {VIEWPORT} from './support/variant';
+import {HAS_LONG_HISTORY, VIEWPORT} from './support/variant';
 
 export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // A new sign-in code invalidates the previous one, and there is one long history.
+  workers: HAS_LONG_HISTORY ? 1 : 2,
   reporter: 'list',
   timeout: 90_000,
   expect: {timeout: 15_000},

@@ -12,7 +12,7 @@ test('acceptance check 5: a ring with 7 nights gives readiness and sleep stages'
   await pairRing(page);
 
   await pressButton(page, /^Readiness: \d+$/);
-  await expect(page.getByRole('img', {name: /^Sleep stages/})).toBeVisible();
+  await expect(page.getByRole('slider', {name: /^Sleep stages/})).toBeVisible();
   for (const stage of ['Awake', 'REM', 'Light', 'Deep']) {
     await expect(page.getByLabel(new RegExp(`^${stage}: [1-9]`))).toBeVisible();
   }

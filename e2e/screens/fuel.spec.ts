@@ -239,6 +239,6 @@ test('fuel error and denied camera', async ({
   await openFuelTab(page);
   await captureScreen('fuel-loading');
   respond();
-  await waitForText(page, "That didn't load");
+  await waitForText(page, 'That didn’t load');
   await captureScreen('fuel-error');
 });

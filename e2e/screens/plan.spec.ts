@@ -1,5 +1,6 @@
 import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
+import {holdRequests} from '../support/holdRequests';
 import {
   openPlanTab,
   planWorkout,
@@ -110,12 +111,11 @@ test('unavailable plan', async ({
   signInNewRider,
   captureScreen,
 }) => {
-  await page.route(/\/plan\/calendar/, route =>
-    route.fulfill({status: 500, json: {code: 'error', message: 'Failed'}}),
-  );
+  const failRequests = await holdRequests(page, /\/plan\/calendar/);
   await signInNewRider();
   await openPlanTab(page);
   await captureScreen('plan-loading');
+  failRequests();
   await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
   await captureScreen('plan-error');
   await phone.setOnline(false);
@@ -145,4 +145,20 @@ test('workout in the recorder', async ({
   await finishRide(page);
   await expect(page.getByLabel(/^Rep 4:/)).toBeAttached();
   await captureScreen('workout-report', FULL);
+});
+
+test('refused edit', async ({page, signInNewRider, captureScreen}) => {
+  await signInNewRider();
+  await page.route(/\/[\w-]{36}$/, route =>
+    route.fulfill({
+      status: 422,
+      json: {code: 'invalid', message: 'That day is too far ahead.'},
+    }),
+  );
+  await openPlanTab(page);
+  await pressButton(page, 'Library');
+  await pressRow(page, /4 × 8 min/);
+  await pressButton(page, 'Add to plan');
+  await expect(page.getByRole('button', {name: 'Undo change'})).toBeVisible();
+  await captureScreen('plan-refused-edit', FULL);
 });

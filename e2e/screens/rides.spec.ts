@@ -1,5 +1,6 @@
 import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
+import {holdRequests} from '../support/holdRequests';
 import {openRidesTab, recordRide} from '../support/rides';
 
 const RIDE_URL = /\/rides\/[\w-]{36}$/;
@@ -102,22 +103,14 @@ test('ride list loading and error', async ({
   signInNewRider,
   captureScreen,
 }) => {
-  let respond = () => {};
-  const response = new Promise<void>(resolve => (respond = resolve));
-  await page.route(RIDE_LIST_URL, async route => {
-    await response;
-    await route.fulfill({
-      status: 500,
-      json: {code: 'internal', message: 'Failed'},
-    });
-  });
+  const failRequests = await holdRequests(page, RIDE_LIST_URL);
   await signInNewRider();
   await openRidesTab(page);
   await captureScreen('rides-loading');
 
-  respond();
+  failRequests();
   await expect(
-    page.getByText("That didn't load").filter({visible: true}),
+    page.getByText('That didn’t load').filter({visible: true}),
   ).toBeVisible();
   await captureScreen('rides-error');
 });

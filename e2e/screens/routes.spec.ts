@@ -3,6 +3,7 @@ import {seedRoutes} from '../../dev/seed/routes';
 import {decodePolyline} from '../../src/utils/geo';
 import {openSetting, pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
+import {holdRequests} from '../support/holdRequests';
 import {
   changeRegions,
   openRoutes,
@@ -128,4 +129,19 @@ test('offline maps', async ({page, phone, signInNewRider, captureScreen}) => {
   await phone.ride(2);
   await expect(page.getByText(/Get the map of Switzerland/)).toBeVisible();
   await captureScreen('offline-maps-offer');
+});
+
+test('route list loading and error', async ({
+  page,
+  signInNewRider,
+  captureScreen,
+}) => {
+  const failRequests = await holdRequests(page, /\/routes(\?.*)?$/);
+  await signInNewRider();
+  await openRoutes(page);
+  await captureScreen('routes-loading');
+
+  failRequests();
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await captureScreen('routes-error');
 });

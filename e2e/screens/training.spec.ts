@@ -47,7 +47,7 @@ test('ride analysis and trim', async ({
 
   await pressButton(page, 'Analysis');
   await captureScreen('ride-analysis');
-  await touchChart(page.getByRole('img', {name: /^Elevation chart/}), 0.55);
+  await touchChart(page.getByRole('slider', {name: /^Elevation chart/}), 0.55);
   await captureScreen('ride-analysis-cursor', {fullContent: true});
 
   await pressButton(page, 'Back');
@@ -70,7 +70,7 @@ test('fitness', async ({page, signInDemoRider, captureScreen}) => {
   await captureScreen('fitness', {fullContent: true});
   await selectOption(page, 'All');
   await selectOption(page, 'Zone 2');
-  await touchChart(page.getByRole('img', {name: 'Form by day'}), 0.6);
+  await touchChart(page.getByRole('slider', {name: 'Form by day'}), 0.6);
   await captureScreen('fitness-all-time', {fullContent: true});
 });
 

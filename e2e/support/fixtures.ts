@@ -11,8 +11,10 @@ import {PROJECT_DIRECTORY} from '../../dev/stack/directories';
 import {type Account, signIn, waitForSignInCode} from '../../dev/stack/signIn';
 import {getData, type Schemas} from '../../src/services/apiClient';
 import {type CaptureOptions, saveScreenshot} from './captureScreen';
+import {signInLongHistoryRider} from './longHistory';
 import {Phone} from './phone';
-import {UNITS, VARIANT_SUFFIX} from './variant';
+import {findScreenProblems} from './screenProblems';
+import {HAS_LONG_HISTORY, UNITS, VARIANT_SUFFIX} from './variant';
 
 type Profile = Schemas['UserUpdate'];
 
@@ -40,7 +42,7 @@ interface Fixtures {
   ): Promise<Rider>;
   /** The tests of one worker share this rider, so they must not depend on changes to it. */
   signInDemoRider(settings?: Partial<SimulatorSettings>): Promise<Rider>;
-  /** Writes `screenshots/<name>-<project>.png`. */
+  /** Writes `screenshots/<name>-<project>.png`, and fails the test for a problem of accessibility or layout. */
   captureScreen(name: string, options?: CaptureOptions): Promise<void>;
 }
 
@@ -90,7 +92,12 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       const email =
         parallelIndex === 0 ? DEMO_EMAIL : `${parallelIndex}.${DEMO_EMAIL}`;
       let seeding: Promise<Account> | undefined;
-      await provide(() => (seeding ??= seedDemoAccount(urls, email)));
+      await provide(
+        () =>
+          (seeding ??= HAS_LONG_HISTORY
+            ? signInLongHistoryRider(urls)
+            : seedDemoAccount(urls, email)),
+      );
     },
     {scope: 'worker'},
   ],
@@ -151,6 +158,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
         path.join(PROJECT_DIRECTORY, 'screenshots', filename),
         options,
       );
+      expect.soft(await findScreenProblems(page), filename).toEqual([]);
       await phone.updateSettings({timeMultiplier});
     }),
 });

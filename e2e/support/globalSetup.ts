@@ -1,21 +1,26 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {build, preview} from 'vite';
 import {
   createServerConfig,
   createViteConfig,
 } from '../../dev/preview/viteConfig';
 import {findFreePort} from '../../dev/stack/ports';
+import {createLongHistoryRider} from './longHistory';
 import {startTestBackend} from './testBackend';
+import {HAS_LONG_HISTORY} from './variant';
 
 /** Serves a production build of the preview on a new backend, unless PREVIEW_URL names a running one. */
-export default async function startStack(): Promise<
-  (() => Promise<void>) | undefined
-> {
+export async function startStack({
+  hasLongHistory,
+}: {
+  hasLongHistory: boolean;
+}): Promise<(() => Promise<void>) | undefined> {
   if (process.env.PREVIEW_URL !== undefined) {
     return undefined;
   }
+  // Under tsx, a static import is transpiled, which breaks the helpers that Vite copies into the bundle.
+  const {build, preview} = await import('vite');
   const outDir = await mkdtemp(path.join(tmpdir(), 'chainring-preview-'));
   const config = createViteConfig('production');
   config.build = {...config.build, outDir, emptyOutDir: true};
@@ -28,6 +33,9 @@ export default async function startStack(): Promise<
 
   try {
     const [backend] = await Promise.all([backendStart, build(config)]);
+    if (hasLongHistory) {
+      await createLongHistoryRider(backend);
+    }
     const port = await findFreePort();
     const server = await preview({
       ...config,
@@ -42,4 +50,8 @@ export default async function startStack(): Promise<
     await stopBackend();
     throw error;
   }
+}
+
+export default function setUpGlobally(): ReturnType<typeof startStack> {
+  return startStack({hasLongHistory: HAS_LONG_HISTORY});
 }

@@ -11,6 +11,7 @@ import type {
   PermissionName,
   PermissionStatus,
 } from '../../src/platform/permissions';
+import {TEXT_SCALE} from './variant';
 
 const INITIAL_SETTINGS: Partial<SimulatorSettings> = {
   permissions: {
@@ -20,6 +21,7 @@ const INITIAL_SETTINGS: Partial<SimulatorSettings> = {
     bluetooth: 'granted',
     camera: 'granted',
   },
+  textScale: TEXT_SCALE,
 };
 
 /** Controls the simulated phone in `page`. Settings survive `restartApp`. */

@@ -9,7 +9,7 @@ import {getErrorText} from '../services/apiError';
 import {Banner} from './Banner';
 import {Button} from './Button';
 import {ScreenLayout} from './ScreenLayout';
-import {ConfirmSheet} from './Sheet';
+import {ConfirmSheet} from './Confirmation';
 
 interface FormLayoutProps {
   title: string;

@@ -58,7 +58,7 @@ export function Header({title, onBack, actions}: HeaderProps): ReactElement {
         <Row gap="sm" style={styles.offlineNotice}>
           <Icon name="cloud-off-outline" size={16} color="onHeaderMuted" />
           <Text variant="caption" color="onHeaderMuted" style={styles.title}>
-            Offline · showing what's on your phone
+            Offline · showing what’s on your phone
           </Text>
         </Row>
       )}

@@ -14,7 +14,7 @@ interface ErrorStateProps {
 export function ErrorState({
   error,
   onRetry,
-  title = "That didn't load",
+  title = 'That didn’t load',
 }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
@@ -51,7 +51,7 @@ export function QueryView<Data>({
         icon="cloud-off-outline"
         tone="neutral"
         title="Not on this phone yet"
-        message="This will load as soon as you're back online."
+        message="This will load as soon as you’re back online."
       />
     );
   }

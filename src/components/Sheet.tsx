@@ -10,7 +10,7 @@ import RBSheet from 'react-native-raw-bottom-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, radii, spacing} from '../theme';
-import {Button, IconButton} from './Button';
+import {IconButton} from './Button';
 import {Row} from './Layout';
 import {Text} from './Text';
 
@@ -93,50 +93,6 @@ function OpenSheet({
         {children}
       </ScrollView>
     </RBSheet>
-  );
-}
-
-interface ConfirmSheetProps {
-  isVisible: boolean;
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-  isLoading?: boolean;
-  error?: string;
-  onConfirm: () => void;
-  onCancel: () => void;
-}
-
-export function ConfirmSheet({
-  isVisible,
-  title,
-  message,
-  confirmLabel,
-  cancelLabel = 'Cancel',
-  isDestructive = true,
-  isLoading,
-  error,
-  onConfirm,
-  onCancel,
-}: ConfirmSheetProps): ReactElement {
-  return (
-    <Sheet isVisible={isVisible} title={title} onClose={onCancel}>
-      <Text color="textMuted">{message}</Text>
-      {error ? (
-        <Text role="alert" color="error">
-          {error}
-        </Text>
-      ) : null}
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
-        isLoading={isLoading}
-        onPress={onConfirm}
-      />
-      <Button label={cancelLabel} variant="plain" onPress={onCancel} />
-    </Sheet>
   );
 }
 

@@ -42,7 +42,7 @@ export const GLOSSARY = {
   },
   tsb: {
     title: 'Form (TSB)',
-    text: "Yesterday's fitness minus yesterday's fatigue. Above +5 you are fresh, from −10 to −30 you are building, and below −30 you are digging a hole.",
+    text: 'Yesterday’s fitness minus yesterday’s fatigue. Above +5 you are fresh, from −10 to −30 you are building, and below −30 you are digging a hole.',
   },
   readiness: {
     title: 'Readiness',
@@ -66,7 +66,7 @@ export const GLOSSARY = {
   },
   spo2: {
     title: 'Blood oxygen (SpO₂)',
-    text: "The ring's overnight average. It drops at altitude or when the ring is loose, and is not a medical reading.",
+    text: 'The ring’s overnight average. It drops at altitude or when the ring is loose, and is not a medical reading.',
   },
   wakeWindow: {
     title: 'Wake window',

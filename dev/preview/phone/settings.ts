@@ -31,6 +31,8 @@ export interface SimulatorSettings extends DeviceSettings, LightSettings {
   promptResult: PermissionStatus;
   riderDistanceM: number;
   riderPowerW: number;
+  /** The system text size, from the next start of the app. */
+  textScale: number;
   timeMultiplier: number;
   track: TrackName | LatLon[];
 }
@@ -57,6 +59,7 @@ const DEFAULT_SETTINGS: SimulatorSettings = {
   promptResult: 'granted',
   riderDistanceM: 0,
   riderPowerW: 190,
+  textScale: 1,
   timeMultiplier: 1,
   track: 'hills',
 };

@@ -9,6 +9,7 @@ import {startDeviceSimulators} from './devices';
 import {startLightSimulators} from './lights';
 import {createSimulator} from './simulator';
 import {PHONE_READY_EVENT} from './phoneHandle';
+import {installTextScale} from './textScale';
 
 export async function startApp(network: FakeNetwork): Promise<void> {
   const platform = await createBrowserPlatform(network);
@@ -24,6 +25,7 @@ export async function startApp(network: FakeNetwork): Promise<void> {
         () => simulator.getSettings().coachMode,
       ),
   });
+  installTextScale(simulator.getSettings().textScale);
   createRoot(document.getElementById('root')!).render(
     <App services={services} />,
   );

@@ -44,6 +44,11 @@ export function BarChart({
         0,
         ...bars.flatMap(bar => [bar.value, bar.target ?? null]),
       ])}
+      cursorStops={indexes}
+      cursorIndex={cursorIndex}
+      describeCursor={index =>
+        `${axisProps.formatX(index)}: ${axisProps.formatY(bars[index]!.value)}`
+      }
       onTouchX={x =>
         onCursorChange(Math.max(0, Math.min(bars.length - 1, Math.round(x))))
       }>

@@ -1,12 +1,18 @@
 import {type ScaleLinear, scaleLinear} from 'd3-scale';
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {type GestureResponderEvent, View} from 'react-native';
+import {
+  type AccessibilityActionEvent,
+  type GestureResponderEvent,
+  View,
+} from 'react-native';
 import Svg, {G, Line, Text as SvgText} from 'react-native-svg';
 import {fonts, useTheme} from '../../theme';
 
 const MARGIN = {top: 8, right: 6, bottom: 22};
 const LABEL_FONT_SIZE = 11;
 const LABEL_CHARACTER_WIDTH = 6.8;
+const MAX_CURSOR_STEP_COUNT = 50;
+const CURSOR_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 export type Domain = [min: number, max: number];
 
@@ -30,7 +36,13 @@ interface ChartFrameProps extends AxisProps {
   xDomain: Domain;
   yDomain: Domain;
   /** Called with the x value under a touch or drag. */
-  onTouchX?: (x: number) => void;
+  onTouchX: (x: number) => void;
+  /** The x values, ascending, that a screen reader moves the cursor between. */
+  cursorStops: readonly number[];
+  /** The index in `cursorStops`. */
+  cursorIndex: number | null;
+  /** What a screen reader says for the cursor at `index`. */
+  describeCursor: (index: number) => string;
   children: (scales: ChartScales) => ReactNode;
 }
 
@@ -55,6 +67,9 @@ export function ChartFrame({
   xDomain,
   yDomain,
   onTouchX,
+  cursorStops,
+  cursorIndex,
+  describeCursor,
   children,
 }: ChartFrameProps): ReactElement {
   const {colors} = useTheme();
@@ -81,17 +96,39 @@ export function ChartFrame({
   }
 
   function handleTouch(event: GestureResponderEvent): void {
-    onTouchX?.(xScale.invert(event.nativeEvent.locationX));
+    onTouchX(xScale.invert(event.nativeEvent.locationX));
+  }
+
+  function moveCursor({nativeEvent}: AccessibilityActionEvent): void {
+    const isForward = nativeEvent.actionName === 'increment';
+    const step = Math.ceil(cursorStops.length / MAX_CURSOR_STEP_COUNT);
+    const lastIndex = cursorStops.length - 1;
+    const firstIndex = isForward ? 0 : lastIndex;
+    const index =
+      cursorIndex === null
+        ? firstIndex
+        : cursorIndex + (isForward ? step : -step);
+    const x = cursorStops[Math.max(0, Math.min(lastIndex, index))];
+    if (x !== undefined) {
+      onTouchX(x);
+    }
   }
 
   return (
     <View
       accessible
-      role="img"
+      role="slider"
       aria-label={accessibilityLabel}
+      aria-valuetext={
+        cursorIndex === null || cursorIndex >= cursorStops.length
+          ? 'Nothing selected'
+          : describeCursor(cursorIndex)
+      }
+      accessibilityActions={CURSOR_ACTIONS}
+      onAccessibilityAction={moveCursor}
       style={{height}}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => onTouchX !== undefined}
+      onStartShouldSetResponder={() => true}
       onResponderGrant={handleTouch}
       onResponderMove={handleTouch}>
       {width > 0 && (

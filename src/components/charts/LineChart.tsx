@@ -33,11 +33,23 @@ export function LineChart({
     [series, band],
   );
   const cursorX = xValues[cursorIndex ?? -1];
+
+  function describeCursor(index: number): string {
+    const valueTexts = series
+      .map(({values}) => values[index])
+      .filter(value => typeof value === 'number')
+      .map(value => axisProps.formatY(value));
+    return `${axisProps.formatX(xValues[index]!)}: ${valueTexts.join(', ') || 'no value'}`;
+  }
+
   return (
     <ChartFrame
       {...axisProps}
       xDomain={xDomain}
       yDomain={yDomain ?? valueDomain}
+      cursorStops={xValues}
+      cursorIndex={cursorIndex}
+      describeCursor={describeCursor}
       onTouchX={x => onCursorChange(findNearestIndex(xValues, x))}>
       {({xScale, yScale}) => (
         <>

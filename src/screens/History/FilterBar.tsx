@@ -13,7 +13,12 @@ import {
 import {useToday} from '../../hooks/useToday';
 import {useUnits} from '../../hooks/useUnits';
 import {MAX_TITLE_LENGTH} from '../../services/rides.api';
-import {createFilterGroups, type FilterSelection} from './historyFilter';
+import {DateRangeFields} from './DateRangeFields';
+import {
+  createFilterGroups,
+  DATE_GROUP_TITLE,
+  type FilterSelection,
+} from './historyFilter';
 
 interface FilterBarProps {
   searchText: string;
@@ -103,6 +108,14 @@ export function FilterBar({
                 );
               })}
             </Row>
+            {title === DATE_GROUP_TITLE && selection[title] && (
+              <DateRangeFields
+                option={selection[title]}
+                onChange={option =>
+                  onSelectionChange({...selection, [title]: option})
+                }
+              />
+            )}
           </Column>
         ))}
         <Button label="Show rides" onPress={() => setIsSheetVisible(false)} />

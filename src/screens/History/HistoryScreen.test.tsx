@@ -146,3 +146,20 @@ it('links a record to its ride', async () => {
 
   expect(navigation.getCurrentRoute()?.params).toEqual({rideId: 'ride-1'});
 });
+
+it('filters by a chosen first day', async () => {
+  const {api} = await renderHistory(addOneRide);
+  const year = new Date().getFullYear() - 1;
+  fireEvent.press(await screen.findByRole('button', {name: 'Filter rides'}));
+  fireEvent.press(await screen.findByRole('checkbox', {name: String(year)}));
+  fireEvent.press(screen.getByText('From'));
+
+  fireEvent.press(await screen.findByLabelText(`20 January ${year}`));
+
+  await waitFor(() =>
+    expect(api.getRequests('GET', '/rides').at(-1)?.query).toMatchObject({
+      from: `${year}-01-20`,
+      to: `${year}-12-31`,
+    }),
+  );
+});

@@ -1,8 +1,16 @@
-import {endOfYear, startOfYear, subDays, subYears} from 'date-fns';
+import {
+  endOfYear,
+  format,
+  parseISO,
+  startOfYear,
+  subDays,
+  subYears,
+} from 'date-fns';
 import type {RideFilter} from '../../services/rides.api';
 import {formatIsoDate, formatQuantity, getQuantity} from '../../utils/format';
 import {convertToStored, type UnitSystem} from '../../utils/units';
 
+export const DATE_GROUP_TITLE = 'Date';
 const YEAR_OPTION_COUNT = 5;
 /** In km and in mi, so that both systems get round numbers. */
 const DISTANCE_BOUNDS: Record<UnitSystem, number[]> = {
@@ -22,6 +30,13 @@ export interface FilterGroup {
 
 /** The chosen option of each group, by the group's title. */
 export type FilterSelection = Record<string, FilterOption | undefined>;
+
+export function createDateRangeOption(from: string, to: string): FilterOption {
+  const label = [from, to]
+    .map(date => format(parseISO(date), 'd MMM yyyy'))
+    .join(' – ');
+  return {label, filter: {from, to}};
+}
 
 function createDateOptions(today: Date): FilterOption[] {
   return [
@@ -65,7 +80,7 @@ export function createFilterGroups(
   units: UnitSystem,
 ): FilterGroup[] {
   return [
-    {title: 'Date', options: createDateOptions(today)},
+    {title: DATE_GROUP_TITLE, options: createDateOptions(today)},
     {title: 'Distance', options: createDistanceOptions(units)},
     {
       title: 'Type',

@@ -107,3 +107,18 @@ it('keeps the answers when going back', async () => {
   await pressButton('Back');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam');
 });
+
+it('restores the answers after a restart', async () => {
+  const {platform} = await renderOnboarding();
+  await fillField('Name', 'Sam');
+  await waitFor(
+    async () =>
+      expect(await platform.storage.getItem('queryCache')).toContain('"Sam"'),
+    {timeout: 3000},
+  );
+  await screen.unmountAsync();
+
+  await renderScreen(OnboardingScreen, {platform, user: NEW_USER});
+
+  expect(await screen.findByDisplayValue('Sam')).toBeOnTheScreen();
+});

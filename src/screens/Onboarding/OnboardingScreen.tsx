@@ -1,7 +1,8 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {Formik} from 'formik';
-import {type ReactElement, useState} from 'react';
+import {Formik, useFormikContext} from 'formik';
+import {type ReactElement, useEffect, useState} from 'react';
 import {QueryView} from '../../components';
+import {type DraftStorage, useDraftStorage} from '../../hooks/useDraftStorage';
 import {
   getPhoneTimezone,
   type User,
@@ -9,7 +10,11 @@ import {
   useUser,
 } from '../../services/users.api';
 import {createUserFormSchema} from '../Settings/userForm/schema';
-import {createFormValues, getUserChanges} from '../Settings/userForm/values';
+import {
+  createFormValues,
+  getUserChanges,
+  type UserFormValues,
+} from '../Settings/userForm/values';
 import {OnboardingStep} from './OnboardingStep';
 import {ONBOARDING_STEPS} from './steps';
 
@@ -18,36 +23,50 @@ const schema = createUserFormSchema(
   ONBOARDING_STEPS.flatMap(step => step.fieldNames),
 );
 
+function SaveDraft({storage}: {storage: DraftStorage<UserFormValues>}): null {
+  const {values} = useFormikContext<UserFormValues>();
+  useEffect(() => storage.save(values), [storage, values]);
+  return null;
+}
+
 /** One form across a stack of steps, so that going back keeps what was typed. */
 function OnboardingForm({user}: {user: User}): ReactElement {
   const updateUser = useUpdateUser();
   const [initialValues] = useState(() => createFormValues(user, user.units));
+  const draftStorage = useDraftStorage<UserFormValues>('onboarding');
+  const [restoredValues] = useState(draftStorage.load);
   return (
     <Formik
-      initialValues={initialValues}
+      initialValues={restoredValues ?? initialValues}
       validationSchema={schema}
       onSubmit={values =>
-        updateUser.mutate({
-          ...getUserChanges(initialValues, values),
-          timezone: getPhoneTimezone(),
-        })
+        updateUser.mutate(
+          {
+            ...getUserChanges(initialValues, values),
+            timezone: getPhoneTimezone(),
+          },
+          {onSuccess: draftStorage.remove},
+        )
       }>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
-        {ONBOARDING_STEPS.map((step, stepIndex) => (
-          <Stack.Screen key={step.routeName} name={step.routeName}>
-            {({navigation}) => (
-              <OnboardingStep
-                step={step}
-                stepIndex={stepIndex}
-                email={user.email}
-                isSaving={updateUser.isPending}
-                saveError={updateUser.error}
-                onNavigate={navigation.navigate}
-              />
-            )}
-          </Stack.Screen>
-        ))}
-      </Stack.Navigator>
+      <>
+        <SaveDraft storage={draftStorage} />
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          {ONBOARDING_STEPS.map((step, stepIndex) => (
+            <Stack.Screen key={step.routeName} name={step.routeName}>
+              {({navigation}) => (
+                <OnboardingStep
+                  step={step}
+                  stepIndex={stepIndex}
+                  email={user.email}
+                  isSaving={updateUser.isPending}
+                  saveError={updateUser.error}
+                  onNavigate={navigation.navigate}
+                />
+              )}
+            </Stack.Screen>
+          ))}
+        </Stack.Navigator>
+      </>
     </Formik>
   );
 }

@@ -2,9 +2,14 @@ import uuid from 'react-native-uuid';
 import type {IconName, Tone} from '../../components';
 import type {RideOptions} from '../../recording/pointLog';
 import {getTargetW} from '../../recording/workout/intervals';
-import type {PlannedSession} from '../../services/plan.api';
+import type {PlanCalendar, PlannedSession} from '../../services/plan.api';
 import type {Workout} from '../../services/workouts.api';
-import {formatCount, formatDuration, formatNumber} from '../../utils/format';
+import {
+  formatCount,
+  formatDuration,
+  formatIsoDate,
+  formatNumber,
+} from '../../utils/format';
 
 export const SESSION_TYPES: Record<
   Workout['type'],
@@ -41,6 +46,17 @@ export function describeWorkout(
     ftpW && repTargetsW.length && `${Math.max(...repTargetsW)} W`,
   ];
   return parts.filter(Boolean).join(' · ') || SESSION_TYPES[workout.type].label;
+}
+
+/** The sessions still to do after `day`, earliest first. */
+export function listUpcomingSessions(
+  calendar: PlanCalendar,
+  day: Date,
+): PlannedSession[] {
+  const firstDate = formatIsoDate(day);
+  return calendar.sessions
+    .filter(({state, date}) => state === 'planned' && date > firstDate)
+    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
 }
 
 export function createSession(workout: Workout, date: string): PlannedSession {

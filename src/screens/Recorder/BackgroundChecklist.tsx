@@ -98,7 +98,7 @@ export function BackgroundChecklist({
               <ListRow
                 icon="battery-charging-high"
                 title="Battery use"
-                subtitle="Set Chainring to Unrestricted so long rides aren't stopped."
+                subtitle="Set Chainring to Unrestricted so long rides aren’t stopped."
               />
               <Button
                 label="Open battery settings"

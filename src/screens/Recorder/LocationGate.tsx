@@ -15,7 +15,7 @@ export function LocationGate({
           icon="map-marker-off-outline"
           tone="warning"
           title="Location is blocked"
-          message="Chainring can't record a ride without it. In Settings, allow location for Chainring and switch on precise location, then come back."
+          message="Chainring can’t record a ride without it. In Settings, allow location for Chainring and switch on precise location, then come back."
           action={{
             label: 'Open settings',
             icon: 'cog-outline',

@@ -26,7 +26,7 @@ function getNotice({
     return {
       tone: 'error',
       message:
-        "Your ride couldn't be saved. Leave Chainring running, free up some storage and try again.",
+        'Your ride couldn’t be saved. Leave Chainring running, free up some storage and try again.',
     };
   }
   if (ride.hasStorageError) {
@@ -34,7 +34,7 @@ function getNotice({
       tone: 'error',
       icon: 'harddisk-remove',
       message:
-        "Your phone's storage is full. Still recording, but don't close Chainring until you've freed some space.",
+        'Your phone’s storage is full. Still recording, but don’t close Chainring until you’ve freed some space.',
     };
   }
   if (ride.status === 'paused' || ride.status === 'interrupted') {
@@ -42,7 +42,7 @@ function getNotice({
       gps.signal === 'good' &&
       (gps.lastFix?.speedMs ?? 0) >= MIN_RIDING_SPEED_MS;
     return isRiding
-      ? {tone: 'warning', message: "You're moving, but the ride is paused."}
+      ? {tone: 'warning', message: 'You’re moving, but the ride is paused.'}
       : null;
   }
   const {rideNotice, icon, tone, needsSettings} = GPS_DESCRIPTIONS[gps.signal];
@@ -55,7 +55,7 @@ function getNotice({
     return {
       tone: 'warning',
       message:
-        "Your phone won't let Chainring record in the background. Keep this screen open.",
+        'Your phone won’t let Chainring record in the background. Keep this screen open.',
       needsSettings: true,
     };
   }

@@ -60,8 +60,8 @@ export const GPS_DESCRIPTIONS: Record<GpsSignal, GpsDescription> = {
     tone: 'error',
     shortLabel: 'GPS off',
     title: 'Location is switched off',
-    advice: "Switch on Location in your phone's settings to record a track.",
-    rideNotice: "Location is switched off, so your track isn't being recorded.",
+    advice: 'Switch on Location in your phone’s settings to record a track.',
+    rideNotice: 'Location is switched off, so your track isn’t being recorded.',
     needsSettings: true,
   },
   permissionDenied: {
@@ -70,7 +70,7 @@ export const GPS_DESCRIPTIONS: Record<GpsSignal, GpsDescription> = {
     shortLabel: 'GPS off',
     title: 'Location is blocked',
     advice: 'Allow location for Chainring in Settings to record a track.',
-    rideNotice: "Location is blocked, so your track isn't being recorded.",
+    rideNotice: 'Location is blocked, so your track isn’t being recorded.',
     needsSettings: true,
   },
 };

@@ -106,6 +106,9 @@ export function StagesChart({sleep}: {sleep: SleepSession}): ReactElement {
         yTicks={STAGES.map(({y}) => y)}
         formatX={timeMs => formatClockTime(timeMs, sleep.timezone)}
         formatY={formatStageLabel}
+        cursorStops={bars.map(bar => (bar.startMs + bar.endMs) / 2)}
+        cursorIndex={selectedBar ? bars.indexOf(selectedBar) : null}
+        describeCursor={index => `${bars[index]!.label}, ${range}`}
         onTouchX={setCursorMs}>
         {({xScale, yScale}) => (
           <G>

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Button, showToast, Text} from '../../components';
+import {Confirmation, showToast} from '../../components';
 import {useDeleteRide} from '../../services/rideActions.api';
 import type {Ride} from '../../services/rides.api';
 
@@ -25,17 +25,12 @@ export function DeleteConfirmation({
   }
 
   return (
-    <>
-      <Text color="textMuted">
-        “{ride.title}” will be gone for good. Your records, fitness and heat map
-        will be worked out again without it.
-      </Text>
-      <Button
-        label="Delete ride"
-        variant="destructive"
-        onPress={confirmDeletion}
-      />
-      <Button label="Keep ride" variant="plain" onPress={onClose} />
-    </>
+    <Confirmation
+      message={`“${ride.title}” will be gone for good. Your records, fitness and heat map will be worked out again without it.`}
+      confirmLabel="Delete ride"
+      cancelLabel="Keep ride"
+      onConfirm={confirmDeletion}
+      onCancel={onClose}
+    />
   );
 }

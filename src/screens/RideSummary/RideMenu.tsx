@@ -26,6 +26,12 @@ export function RideMenu({ride}: {ride: Ride & SyncState}): ReactElement {
   return (
     <>
       <IconButton
+        icon="share-variant"
+        label="Share ride"
+        variant="header"
+        onPress={() => navigation.navigate('Share', {rideId: ride.id})}
+      />
+      <IconButton
         icon="dots-vertical"
         label="Ride options"
         variant="header"

@@ -10,6 +10,7 @@ import {
   Icon,
   QueryView,
   Row,
+  showToast,
   ScreenLayout,
   Skeleton,
   Text,
@@ -79,9 +80,16 @@ export function RouteListScreen({
   } as const;
 
   async function pickGpxFile(): Promise<void> {
-    const [file] = await filePicker.pickFiles({allowMultiple: false});
-    if (file) {
-      importRoute.mutate(file, {onSuccess: openRoute});
+    try {
+      const [file] = await filePicker.pickFiles({allowMultiple: false});
+      if (file) {
+        importRoute.mutate(file, {onSuccess: openRoute});
+      }
+    } catch {
+      showToast(
+        'That file couldn’t be opened. Download it to your phone and try again.',
+        'error',
+      );
     }
   }
 

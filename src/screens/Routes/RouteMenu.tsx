@@ -1,22 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {
-  Banner,
-  Button,
+  Confirmation,
   IconButton,
   ListRow,
+  NameForm,
   Sheet,
   showToast,
-  Text,
 } from '../../components';
 import {getErrorText} from '../../services/apiError';
 import {
+  MAX_ROUTE_NAME_LENGTH,
   type Route,
   useDeleteRoute,
   useRenameRoute,
   useShareRoute,
 } from '../../services/routes.api';
-import {RouteNameForm} from './RouteNameForm';
 
 const PAGE_TITLES = {
   options: 'Route options',
@@ -32,9 +31,12 @@ interface PageProps {
 function RenamePage({route, onClose}: PageProps): ReactElement {
   const renameRoute = useRenameRoute(route.id);
   return (
-    <RouteNameForm
+    <NameForm
+      subject="Route"
+      maxLength={MAX_ROUTE_NAME_LENGTH}
       initialName={route.name}
-      mutation={renameRoute}
+      isSaving={renameRoute.isPending}
+      error={renameRoute.error && getErrorText(renameRoute.error)}
       onSubmit={name => renameRoute.mutate(name, {onSuccess: onClose})}
     />
   );
@@ -51,23 +53,17 @@ function DeletePage({route, onClose}: PageProps): ReactElement {
   }
 
   return (
-    <>
-      <Text color="textMuted">
-        “{route.name}” will be gone for good. Your rides on it stay.
-      </Text>
-      {deleteRoute.error && (
-        <Banner tone="error" message={getErrorText(deleteRoute.error)} />
-      )}
-      <Button
-        label="Delete route"
-        variant="destructive"
-        isLoading={deleteRoute.isPending}
-        onPress={() =>
-          deleteRoute.mutate(undefined, {onSuccess: handleDeleted})
-        }
-      />
-      <Button label="Keep route" variant="plain" onPress={onClose} />
-    </>
+    <Confirmation
+      message={`“${route.name}” will be gone for good. Your rides on it stay.`}
+      confirmLabel="Delete route"
+      cancelLabel="Keep route"
+      isLoading={deleteRoute.isPending}
+      error={deleteRoute.error && getErrorText(deleteRoute.error)}
+      onConfirm={() =>
+        deleteRoute.mutate(undefined, {onSuccess: handleDeleted})
+      }
+      onCancel={onClose}
+    />
   );
 }
 

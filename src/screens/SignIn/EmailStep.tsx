@@ -5,6 +5,7 @@ import {Banner, Button, FormTextField} from '../../components';
 import {useSession} from '../../hooks/useSession';
 import {ApiError, getErrorText} from '../../services/apiError';
 import {useSendCode} from '../../services/auth.api';
+import {useIsRideActive} from '../Recorder/useRecorder';
 import {SignInLayout} from './SignInLayout';
 import type {SignInStepProps} from './types';
 
@@ -17,6 +18,7 @@ export function EmailStep({
   navigation,
 }: SignInStepProps<'SignInEmail'>): ReactElement {
   const session = useSession();
+  const isRideActive = useIsRideActive();
   const sendCode = useSendCode();
   const form = useFormik({
     initialValues: {email: ''},
@@ -40,7 +42,11 @@ export function EmailStep({
       {session.status === 'signedOut' && session.hasExpired && (
         <Banner
           tone="primary"
-          message="Your session has ended. Sign in again and any unsynced rides will upload."
+          message={
+            isRideActive
+              ? 'Your session has ended, but your ride is still recording. Sign in again to finish and save it.'
+              : 'Your session has ended. Sign in again and any unsynced rides will upload.'
+          }
         />
       )}
       <FormikProvider value={form}>

@@ -21,9 +21,9 @@ import {
 } from '../../services/plan.api';
 import {usePlanReview} from '../../services/proposals.api';
 import {useUser} from '../../services/users.api';
-import {formatDay, formatIsoDate} from '../../utils/format';
+import {formatDay} from '../../utils/format';
 import {SessionRow} from '../Plan/SessionRow';
-import {describeWorkout} from '../Plan/sessions';
+import {describeWorkout, listUpcomingSessions} from '../Plan/sessions';
 import {WorkoutProfile} from '../Plan/WorkoutProfile';
 
 function useOpenPlan(): () => void {
@@ -101,11 +101,7 @@ export function SessionCard(): ReactElement | null {
   }
   const sessions = selectDaySessions(calendar, today);
   if (sessions.length === 0) {
-    const [next] = calendar.sessions
-      .filter(
-        ({state, date}) => state === 'planned' && date > formatIsoDate(today),
-      )
-      .sort((first, second) => first.date.localeCompare(second.date));
+    const [next] = listUpcomingSessions(calendar, today);
     return (
       <Card>
         <ListRow

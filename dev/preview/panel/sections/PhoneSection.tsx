@@ -46,6 +46,14 @@ export function PhoneSection(): ReactElement {
           ['off', 'Off'],
         ]}
       />
+      <SettingChoice
+        label="Text (reopen)"
+        name="textScale"
+        options={[
+          [1, '100%'],
+          [1.3, '130%'],
+        ]}
+      />
       <div className="row">
         <span>
           {platform.keepAwake.isActive()

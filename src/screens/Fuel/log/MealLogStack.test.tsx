@@ -238,3 +238,22 @@ it('offers Retry when a photo has not uploaded within 15 s', async () => {
   expect(screen.getByText(/took too long/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
 });
+
+it('restores an unsaved meal after a restart', async () => {
+  const {platform} = await startMeal('Describe');
+  await type('What did you eat?', 'two bananas');
+  await waitFor(
+    async () =>
+      expect(await platform.storage.getItem('queryCache')).toContain('bananas'),
+    {timeout: 3000},
+  );
+  await screen.unmountAsync();
+
+  await renderScreen(MealLogStack, {
+    platform,
+    params: {date: '2027-01-11', method: 'Search'},
+    setUpApi: addFuelServer,
+  });
+
+  expect(await screen.findByDisplayValue('two bananas')).toBeOnTheScreen();
+});

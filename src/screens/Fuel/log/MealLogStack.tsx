@@ -4,7 +4,8 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import {type ReactElement, useEffect, useState} from 'react';
-import {ConfirmSheet} from '../../../components';
+import {ConfirmSheet, showToast} from '../../../components';
+import {useDraftStorage} from '../../../hooks/useDraftStorage';
 import {usePreferences} from '../../../hooks/usePreferences';
 import {STACK_OPTIONS} from '../../../navigation/stackOptions';
 import type {MealLogParams} from '../types';
@@ -28,6 +29,10 @@ function hasUnsavedChanges(draft: Draft, initialDraft: Draft): boolean {
   );
 }
 
+function getResumeRoute({description}: Draft): keyof MealLogStackParams {
+  return description.trim() === '' ? 'Review' : 'Describe';
+}
+
 /** Holds one draft for all the ways of adding food, and asks before it is lost. */
 export function MealLogStack({
   navigation,
@@ -37,13 +42,29 @@ export function MealLogStack({
   const [initialDraft] = useState(() =>
     createDraft(params, foodUnit, new Date()),
   );
-  const [draft, setDraft] = useState(initialDraft);
+  const draftStorage = useDraftStorage<Draft>('meal');
+  const method = 'method' in params ? params.method : undefined;
+  const [restoredDraft] = useState(() => method && draftStorage.load());
+  const [draft, setDraft] = useState(restoredDraft ?? initialDraft);
   const [isClosing, setIsClosing] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  usePreventRemove(!isClosing && hasUnsavedChanges(draft, initialDraft), () =>
-    setIsConfirming(true),
-  );
+  const isUnsaved = !isClosing && hasUnsavedChanges(draft, initialDraft);
+
+  usePreventRemove(isUnsaved, () => setIsConfirming(true));
+  useEffect(() => {
+    if (method && isUnsaved) {
+      // The system can delete the photo's cache file while the app is closed.
+      draftStorage.save({...draft, photo: null});
+    } else if (method) {
+      draftStorage.remove();
+    }
+  }, [draft, draftStorage, isUnsaved, method]);
+  useEffect(() => {
+    if (restoredDraft) {
+      showToast('Here’s the meal you hadn’t saved');
+    }
+  }, [restoredDraft]);
   useEffect(() => {
     if (isClosing) {
       navigation.pop();
@@ -65,7 +86,9 @@ export function MealLogStack({
   return (
     <MealLogContext value={mealLog}>
       <Stack.Navigator
-        initialRouteName={'method' in params ? params.method : 'Review'}
+        initialRouteName={
+          restoredDraft ? getResumeRoute(restoredDraft) : (method ?? 'Review')
+        }
         screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />

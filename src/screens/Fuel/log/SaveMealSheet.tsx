@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import uuid from 'react-native-uuid';
-import {Button, Sheet, showToast, Text, TextField} from '../../../components';
+import {NameForm, Sheet, showToast, Text} from '../../../components';
 import {getErrorText} from '../../../services/apiError';
 import {useStoreSavedMeal} from '../../../services/meals.api';
 import {getItemsError} from './draft';
@@ -18,12 +18,15 @@ export function SaveMealSheet({
 }): ReactElement {
   const storeSavedMeal = useStoreSavedMeal();
   const [id] = useState(() => uuid.v4());
-  const [name, setName] = useState('');
+  const itemsError = getItemsError(items);
   const error =
-    getItemsError(items) ??
+    itemsError ??
     (storeSavedMeal.error ? getErrorText(storeSavedMeal.error) : undefined);
 
-  function save(): void {
+  function saveMeal(name: string): void {
+    if (itemsError) {
+      return;
+    }
     storeSavedMeal.mutate(
       {id, name, items: items.map(createMealItem)},
       {
@@ -40,20 +43,14 @@ export function SaveMealSheet({
       <Text color="textMuted">
         You’ll find it under Search, ready to log in one go.
       </Text>
-      <TextField
-        label="Meal name"
+      <NameForm
+        subject="Meal"
+        initialName=""
         placeholder="Race-day porridge"
-        autoFocus
         maxLength={MAX_NAME_LENGTH}
-        value={name}
+        isSaving={storeSavedMeal.isPending}
         error={error}
-        onChangeText={setName}
-      />
-      <Button
-        label="Add"
-        isDisabled={name.trim() === '' || getItemsError(items) !== undefined}
-        isLoading={storeSavedMeal.isPending}
-        onPress={save}
+        onSubmit={saveMeal}
       />
     </Sheet>
   );

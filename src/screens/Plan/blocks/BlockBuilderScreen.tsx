@@ -15,7 +15,7 @@ import {getErrorText} from '../../../services/apiError';
 import {type BlockRequest, usePreviewBlock} from '../../../services/plan.api';
 import {useUser} from '../../../services/users.api';
 import {formatIsoDate} from '../../../utils/format';
-import {DateField} from '../DateField';
+import {DateField} from '../../../components/DateField';
 import {GoalChoice, WeekdayChoice} from './BlockChoices';
 import {Stepper} from './Stepper';
 

@@ -13,6 +13,7 @@ import {
   formatQuantity,
 } from '../../../utils/format';
 import {SessionRow} from '../SessionRow';
+import {listUpcomingSessions} from '../sessions';
 import {StartSessionButton} from '../StartSessionButton';
 import {WorkoutProfile} from '../WorkoutProfile';
 
@@ -104,12 +105,10 @@ export function DayCard({
 
 /** The sessions still to do in the week after `day`. */
 export function UpcomingCard({calendar, day}: DayProps): ReactElement | null {
-  const firstDate = formatIsoDate(day);
   const lastDate = formatIsoDate(addWeeks(day, 1));
-  const sessions = calendar.sessions
-    .filter(({date}) => firstDate < date && date <= lastDate)
-    .filter(({state}) => state === 'planned')
-    .sort((first, second) => first.date.localeCompare(second.date));
+  const sessions = listUpcomingSessions(calendar, day).filter(
+    ({date}) => date <= lastDate,
+  );
   if (sessions.length === 0) {
     return null;
   }

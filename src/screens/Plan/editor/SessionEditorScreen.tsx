@@ -5,7 +5,7 @@ import {Banner, Card, FormTextField} from '../../../components';
 import {FormLayout} from '../../../components/FormLayout';
 import type {RootStackParams} from '../../../navigation/types';
 import {useWriteSession} from '../../../services/plan.api';
-import {DateField} from '../DateField';
+import {DateField} from '../../../components/DateField';
 import {WorkoutFigures} from '../session/WorkoutFigures';
 import {SESSION_TYPES} from '../sessions';
 import {ExerciseFields} from './ExerciseFields';

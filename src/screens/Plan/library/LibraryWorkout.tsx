@@ -11,7 +11,7 @@ import {
 import {getErrorText} from '../../../services/apiError';
 import {useWriteSession} from '../../../services/plan.api';
 import type {Workout} from '../../../services/workouts.api';
-import {DateField} from '../DateField';
+import {DateField} from '../../../components/DateField';
 import {describeSets} from '../session/ExerciseCard';
 import {StepList} from '../session/StepList';
 import {WorkoutFigures} from '../session/WorkoutFigures';

@@ -6,7 +6,7 @@ import type {Schemas} from '../../../services/apiClient';
 import {getErrorText} from '../../../services/apiError';
 import {useProposeTimeOff} from '../../../services/proposals.api';
 import {formatIsoDate} from '../../../utils/format';
-import {DateField} from '../DateField';
+import {DateField} from '../../../components/DateField';
 import {ProposalCard} from './ProposalCard';
 
 const DEFAULT_DAY_COUNT = 3;

@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
+import {NameForm} from '../../../components';
 import {useUnits} from '../../../hooks/useUnits';
+import {getErrorText} from '../../../services/apiError';
 import {
+  MAX_ROUTE_NAME_LENGTH,
   type Route,
   type RouteDraft,
   useSaveRoute,
 } from '../../../services/routes.api';
 import {formatQuantity} from '../../../utils/format';
-import {RouteNameForm} from '../RouteNameForm';
 
 interface SaveRouteFormProps {
   routeId: string;
@@ -27,12 +29,15 @@ export function SaveRouteForm({
   const saveRoute = useSaveRoute(routeId);
   const distance = formatQuantity(draft.distanceM, 'distance', units, 0);
   return (
-    <RouteNameForm
+    <NameForm
+      subject="Route"
+      maxLength={MAX_ROUTE_NAME_LENGTH}
       initialName={
         savedName ??
         `${distance} ${draft.preference} ${isLoop ? 'loop' : 'ride'}`
       }
-      mutation={saveRoute}
+      isSaving={saveRoute.isPending}
+      error={saveRoute.error && getErrorText(saveRoute.error)}
       onSubmit={name =>
         saveRoute.mutate({...draft, name}, {onSuccess: onSaved})
       }

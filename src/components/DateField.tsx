@@ -1,8 +1,9 @@
 import {parseISO} from 'date-fns';
 import {type ReactElement, useState} from 'react';
-import {ListRow, Sheet} from '../../components';
-import {DatePicker} from '../../components/DatePicker';
-import {formatDay} from '../../utils/format';
+import {formatDay} from '../utils/format';
+import {DatePicker} from './DatePicker';
+import {ListRow} from './ListRow';
+import {Sheet} from './Sheet';
 
 interface DateFieldProps {
   label: string;

@@ -1,0 +1,119 @@
+import AxeBuilder from '@axe-core/playwright';
+import type {Page} from '@playwright/test';
+import {sizes} from '../../src/theme/tokens';
+
+/** The rules that apply to a phone: contrast, names and roles, but not landmarks or keyboard focus. */
+const AXE_RULES = [
+  'aria-allowed-attr',
+  'aria-command-name',
+  'aria-dialog-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-required-attr',
+  'aria-roles',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'label',
+  'nested-interactive',
+  'role-img-alt',
+];
+const CONTROL_SELECTOR = [
+  'button',
+  'checkbox',
+  'link',
+  'radio',
+  'slider',
+  'switch',
+  'tab',
+]
+  .map(role => `[role="${role}"]`)
+  .join();
+/** react-native-web gives every `Text` and `TextInput` a direction. */
+const TEXT_SELECTOR = '[dir="auto"]:not(input, textarea)';
+
+/** Runs in the page. Only the top sheet, or else the current screen, is measured. */
+function findLayoutProblems({
+  controlSelector,
+  textSelector,
+  minTargetSize,
+}: {
+  controlSelector: string;
+  textSelector: string;
+  minTargetSize: number;
+}): string[] {
+  const root =
+    [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document;
+  const elements = [
+    ...root.querySelectorAll<HTMLElement>(`${controlSelector},${textSelector}`),
+  ].filter(
+    element =>
+      element.checkVisibility({opacityProperty: true}) &&
+      element.closest('[aria-hidden="true"]') === null,
+  );
+
+  return elements.flatMap(element => {
+    const {left, right, width, height} = element.getBoundingClientRect();
+    const name = element.ariaLabel ?? element.textContent;
+    if (element.matches(controlSelector)) {
+      // Seven days share a row, so on a narrow phone they cannot be wider than this.
+      const minWidth = element.closest('[data-testid="week-days"]')
+        ? 40
+        : minTargetSize;
+      return Math.round(width) < minWidth || Math.round(height) < minTargetSize
+        ? [`target of ${Math.round(width)}x${Math.round(height)}: ${name}`]
+        : [];
+    }
+    if (
+      element.scrollWidth > element.clientWidth + 1 ||
+      element.scrollHeight > element.clientHeight * 1.4
+    ) {
+      return [`clipped text: ${name}`];
+    }
+    let parent = element.parentElement;
+    while (parent && !/auto|scroll/.test(getComputedStyle(parent).overflowX)) {
+      const parentBox = parent.getBoundingClientRect();
+      if (
+        parentBox.width > 0 &&
+        (left < parentBox.left - 1 || right > parentBox.right + 1)
+      ) {
+        return [`overflowing text: ${name}`];
+      }
+      parent = parent.parentElement;
+    }
+    const brokenWord = [...element.childNodes]
+      .filter(node => node instanceof Text)
+      .flatMap(node =>
+        [...node.data.matchAll(/[\p{L}\d]{2,20}/gu)].filter(
+          ({0: word, index}) => {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return range.getClientRects().length > 1;
+          },
+        ),
+      )
+      .at(0);
+    return brokenWord ? [`line break inside "${brokenWord[0]}": ${name}`] : [];
+  });
+}
+
+/** Describes each axe violation, small control, and clipped, overflowing or broken text. */
+export async function findScreenProblems(page: Page): Promise<string[]> {
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .options({runOnly: AXE_RULES, resultTypes: ['violations']})
+    .analyze();
+  const layoutProblems = await page.evaluate(findLayoutProblems, {
+    controlSelector: CONTROL_SELECTOR,
+    textSelector: TEXT_SELECTOR,
+    minTargetSize: sizes.touchTarget,
+  });
+  const axeProblems = violations.flatMap(({id, nodes}) =>
+    nodes.map(
+      ({html, any}) =>
+        `${id}: ${any[0]?.message ?? ''} ${html.replace(/ (class|style)="[^"]*"/g, '')}`,
+    ),
+  );
+  return [...new Set([...axeProblems, ...layoutProblems])];
+}

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {Column} from '../../components';
+import {DateField} from '../../components/DateField';
+import {useToday} from '../../hooks/useToday';
+import {formatIsoDate} from '../../utils/format';
+import {createDateRangeOption, type FilterOption} from './historyFilter';
+
+/** The limits of the chosen date option, which the rider can move to any day. */
+export function DateRangeFields({
+  option: {filter},
+  onChange,
+}: {
+  option: FilterOption;
+  onChange: (option: FilterOption) => void;
+}): ReactElement {
+  const today = formatIsoDate(useToday());
+  const from = filter.from ?? today;
+  const to = filter.to ?? today;
+  return (
+    <Column gap="sm">
+      <DateField
+        label="From"
+        value={from}
+        maxDate={to}
+        onChange={date => onChange(createDateRangeOption(date, to))}
+      />
+      <DateField
+        label="To"
+        value={to}
+        minDate={from}
+        onChange={date => onChange(createDateRangeOption(from, date))}
+      />
+    </Column>
+  );
+}
