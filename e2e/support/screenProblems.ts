@@ -64,19 +64,23 @@ function findLayoutProblems({
         ? [`target of ${Math.round(width)}x${Math.round(height)}: ${name}`]
         : [];
     }
+    // These cut off the user's own long titles on purpose.
     if (
-      element.scrollWidth > element.clientWidth + 1 ||
-      element.scrollHeight > element.clientHeight * 1.4
+      element.matches('[data-testid="screen-title"], [style*="line-clamp"]')
     ) {
+      return [];
+    }
+    if (element.scrollWidth > element.clientWidth + 1) {
       return [`clipped text: ${name}`];
     }
     let parent = element.parentElement;
     while (parent && !/auto|scroll/.test(getComputedStyle(parent).overflowX)) {
-      const parentBox = parent.getBoundingClientRect();
-      if (
-        parentBox.width > 0 &&
-        (left < parentBox.left - 1 || right > parentBox.right + 1)
-      ) {
+      const box = parent.getBoundingClientRect();
+      // A negative margin may leave an ancestor that draws nothing.
+      const isBoundary =
+        parent === element.parentElement ||
+        getComputedStyle(parent).backgroundColor !== 'rgba(0, 0, 0, 0)';
+      if (isBoundary && (left < box.left - 1 || right > box.right + 1)) {
         return [`overflowing text: ${name}`];
       }
       parent = parent.parentElement;

@@ -5,6 +5,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {type ColorName, radii, sizes, spacing, useTheme} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -58,6 +59,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const {colors} = useTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   const {foreground, background} = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -68,6 +70,7 @@ export function Button({
       style={[
         styles.base,
         styles.labelled,
+        isNarrowLayout && styles.narrow,
         {minHeight: HEIGHTS[size]},
         background && {backgroundColor: colors[background]},
         style,
@@ -75,7 +78,8 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && (
+        icon &&
+        !isNarrowLayout && (
           <Icon
             name={icon}
             size={size === 'small' ? 18 : 22}
@@ -87,6 +91,7 @@ export function Button({
         variant={size === 'small' ? 'bodyStrong' : 'heading'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={1.3}
         style={styles.label}>
         {label}
       </Text>
@@ -133,5 +138,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  narrow: {paddingHorizontal: spacing.md},
   label: {flexShrink: 1},
 });

@@ -47,7 +47,10 @@ export function Header({title, onBack, actions}: HeaderProps): ReactElement {
           role="heading"
           variant="title"
           color="onHeader"
+          testID="screen-title"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
           maxFontSizeMultiplier={1.3}
           style={[styles.title, !onBack && styles.leadingTitle]}>
           {title}

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {createStyles, radii, sizes, spacing} from '../theme';
 import {Icon, IconDisc, type IconName} from './Icon';
 import {Column} from './Layout';
@@ -15,9 +16,10 @@ interface RowTextProps {
 }
 
 function RowText({title, subtitle, icon, tone}: RowTextProps): ReactElement {
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <>
-      {icon && <IconDisc name={icon} tone={tone} />}
+      {icon && !isNarrowLayout && <IconDisc name={icon} tone={tone} />}
       <Column gap="none" isFlexible>
         <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
           {title}

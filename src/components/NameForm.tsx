@@ -35,6 +35,7 @@ export function NameForm({
   return (
     <Formik
       initialValues={{name: initialName}}
+      validateOnBlur={false}
       validationSchema={schema}
       onSubmit={({name}) => onSubmit(name.trim())}>
       {({submitForm}) => (

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     height: SCORE_RING_SIZE,
     marginHorizontal: -spacing.sm,
   },
-  stat: {flex: 1, marginTop: spacing.md},
+  stat: {flex: 1, marginTop: spacing.md, paddingHorizontal: spacing.xs},
   card: {marginTop: -RING_OVERLAP, paddingTop: RING_OVERLAP + spacing.md},
 });

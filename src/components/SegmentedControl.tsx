@@ -42,6 +42,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="bodyStrong"
                 color={isSelected ? 'onPrimary' : 'textMuted'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
                 adjustsFontSizeToFit>
                 {option.label}
               </Text>
@@ -71,7 +72,7 @@ const useStyles = createStyles(({colors}) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
   selectedSegment: {backgroundColor: colors.primary},

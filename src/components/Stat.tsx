@@ -27,6 +27,8 @@ export function Stat({
 }: StatProps): ReactElement {
   const align = isOnGradient ? 'center' : 'left';
   const captionColor = isOnGradient ? 'onHeader' : 'textMuted';
+  // Beside the ring there is no room to grow.
+  const maxFontScale = isOnGradient ? 1.1 : 1.3;
   const unitSuffix = unit ? ` ${unit}` : '';
   const isLong = value.length > (isOnGradient ? 6 : 7);
   return (
@@ -42,17 +44,26 @@ export function Stat({
           variant={isLong ? 'title' : 'figure'}
           color={isOnGradient ? 'onHeader' : color}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
           adjustsFontSizeToFit
           style={styles.value}>
           {value}
         </Text>
         {unit ? (
-          <Text variant="caption" color={captionColor} style={styles.unit}>
+          <Text
+            variant="caption"
+            color={captionColor}
+            maxFontSizeMultiplier={maxFontScale}
+            style={styles.unit}>
             {unit}
           </Text>
         ) : null}
       </Row>
-      <Text variant="caption" color={captionColor} align={align}>
+      <Text
+        variant="caption"
+        color={captionColor}
+        align={align}
+        maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </Explainable>

@@ -1,8 +1,14 @@
 import {type ReactElement, type Ref, useLayoutEffect, useRef} from 'react';
-import {StyleSheet, Text, TextInput, type TextProps} from 'react-native';
+import {
+  Dimensions,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextProps,
+} from 'react-native';
 
-/** The smallest fraction of its size that `adjustsFontSizeToFit` gives a text. */
-const MIN_FIT_RATIO = 0.6;
+const DEFAULT_MIN_FONT_SCALE = 0.6;
+const FONT_SIZE_STEP = 0.5;
 
 type Render = (props: TextProps, ref: Ref<HTMLElement>) => ReactElement;
 
@@ -19,7 +25,10 @@ function scaleProps(props: TextProps, textScale: number): TextProps {
   return {...props, style: [props.style, scaledStyle]};
 }
 
-function useFittedFontSize({style}: TextProps): Ref<HTMLElement> {
+function useFittedFontSize({
+  style,
+  minimumFontScale = DEFAULT_MIN_FONT_SCALE,
+}: TextProps): Ref<HTMLElement> {
   const elementRef = useRef<HTMLElement>(null);
   const {fontSize = 0} = StyleSheet.flatten([style]);
   useLayoutEffect(() => {
@@ -28,10 +37,21 @@ function useFittedFontSize({style}: TextProps): Ref<HTMLElement> {
       return undefined;
     }
     const observer = new ResizeObserver(() => {
-      element.style.fontSize = `${fontSize}px`;
-      if (element.scrollWidth > element.clientWidth) {
-        const ratio = (element.clientWidth - 1) / (element.scrollWidth + 1);
-        element.style.fontSize = `${fontSize * Math.max(MIN_FIT_RATIO, ratio)}px`;
+      const range = new Range();
+      range.selectNodeContents(element);
+      for (
+        let size = fontSize;
+        size >= fontSize * minimumFontScale;
+        size -= FONT_SIZE_STEP
+      ) {
+        element.style.fontSize = `${size}px`;
+        // A truncated line has one rectangle for its text and one for its visible part.
+        if (
+          element.scrollWidth <= element.clientWidth &&
+          range.getClientRects().length <= element.childNodes.length
+        ) {
+          break;
+        }
       }
     });
     observer.observe(element.parentElement!);
@@ -42,6 +62,10 @@ function useFittedFontSize({style}: TextProps): Ref<HTMLElement> {
 
 /** Adds the system text size and `adjustsFontSizeToFit`, which react-native-web lacks. */
 export function installTextScale(textScale: number): void {
+  Dimensions.get('window').fontScale = textScale;
+  Dimensions.addEventListener('change', ({window}) => {
+    window.fontScale = textScale;
+  });
   // In react-native-web, both are `forwardRef` components.
   for (const component of [Text, TextInput] as unknown as {render: Render}[]) {
     const {render} = component;

@@ -7,6 +7,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import type {Meal} from '../../services/mealCache';
 import {formatMealTitle} from '../../services/uploads/mealItems';
 import {sizes, spacing} from '../../theme';
@@ -33,12 +34,13 @@ export function MealRow({
   accessory,
   onPress,
 }: MealRowProps): ReactElement {
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {meal.photoRef ? (
         <MealPhoto mediaId={meal.photoRef} size={sizes.touchTarget} />
       ) : (
-        <IconDisc name={getMealtimeIcon(meal)} />
+        !isNarrowLayout && <IconDisc name={getMealtimeIcon(meal)} />
       )}
       <Column gap="none" isFlexible>
         <Text variant="bodyStrong" numberOfLines={2}>
