@@ -1,4 +1,5 @@
 import type {Unsubscribe} from '../platform/types';
+import {createEmitter} from '../utils/emitter';
 
 /** Has the shape that `useSyncExternalStore` takes. */
 export interface Observable<State> {
@@ -9,17 +10,14 @@ export interface Observable<State> {
 export function createObservable<State extends object>(
   initialState: State,
 ): Observable<State> & {update(changes: Partial<State>): void} {
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   let state = initialState;
   return {
     getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     update(changes) {
       state = {...state, ...changes};
-      listeners.forEach(listener => listener());
+      emitter.emit();
     },
   };
 }

@@ -21,8 +21,6 @@ export function createForegroundServiceUpdater(
   onResult: (hasFailed: boolean) => void,
 ): (status: RideStatus | undefined) => void {
   let current: (typeof NOTIFICATIONS)[RideStatus];
-  // Calls are serialized so that a stop cannot overtake a start.
-  let lastCall = Promise.resolve();
 
   return status => {
     const notification = status && NOTIFICATIONS[status];
@@ -30,11 +28,10 @@ export function createForegroundServiceUpdater(
       return;
     }
     current = notification;
-    lastCall = lastCall
-      .then(() => (notification ? service.start(notification) : service.stop()))
-      .then(
-        () => onResult(false),
-        () => onResult(true),
-      );
+    const call = notification ? service.start(notification) : service.stop();
+    call.then(
+      () => onResult(false),
+      () => onResult(true),
+    );
   };
 }

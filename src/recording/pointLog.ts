@@ -1,4 +1,5 @@
 import type {FileSystem} from '../platform/files';
+import {createTaskQueue} from '../utils/taskQueue';
 import type {RideEvent, RiderProfile, TrackPoint} from './metrics/types';
 import type {RideWorkout} from './workout/types';
 
@@ -63,7 +64,7 @@ export function createLogWriter(
 ): LogWriter {
   const pendingLines: string[] = [];
   let sequence = nextSequence;
-  let lastWrite: Promise<void> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function append(record: LogRecord) {
     // The newline comes first, so that a torn line never absorbs the next one.
@@ -85,10 +86,7 @@ export function createLogWriter(
 
   return {
     append,
-    flush() {
-      lastWrite = lastWrite.then(writePendingLines, writePendingLines);
-      return lastWrite;
-    },
+    flush: () => enqueueTask(writePendingLines),
   };
 }
 
@@ -133,8 +131,9 @@ export async function readOpenLogs(
   const logs = await Promise.all(
     names
       .filter(name => name.endsWith(LOG_EXTENSION))
-      .map(async name =>
-        parseLog(await files.readText(`${directory}/${name}`)),
+      // An unreadable log stays on disk for the next launch and must not hide the others.
+      .map(name =>
+        files.readText(`${directory}/${name}`).then(parseLog, () => null),
       ),
   );
   return logs.flatMap(log => (log?.header.userId === userId ? [log] : []));

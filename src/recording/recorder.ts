@@ -1,5 +1,6 @@
 import uuid from 'react-native-uuid';
 import type {Unsubscribe} from '../platform/types';
+import {createEmitter} from '../utils/emitter';
 import {createActiveRide, type ActiveRide} from './activeRide';
 import {createForegroundServiceUpdater} from './foregroundServiceUpdater';
 import {createGpsMonitor} from './gpsMonitor';
@@ -24,7 +25,7 @@ export function createRecorder({
   sensors,
   onRideFinished,
 }: RecorderDependencies): Recorder {
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   const inputMonitors = new Set<symbol>();
   let ride: ActiveRide | null = null;
   let userId: string | null = null;
@@ -89,7 +90,7 @@ export function createRecorder({
     updateInputs();
     updateForegroundService(ride?.getStatus());
     snapshot = createSnapshot();
-    listeners.forEach(listener => listener());
+    emitter.emit();
   }
 
   function setRide(nextRide: ActiveRide | null) {
@@ -134,7 +135,7 @@ export function createRecorder({
     previousRide?.pause();
     setRide(null);
     await previousRide?.flush();
-    // An unreadable log stays on disk for the next launch and must not block Start.
+    // An unreadable directory must not block Start.
     const logs =
       nextUserId === null
         ? []
@@ -163,10 +164,7 @@ export function createRecorder({
 
   return {
     getSnapshot: () => snapshot,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     monitorInputs() {
       const token = Symbol();
       inputMonitors.add(token);
@@ -217,7 +215,7 @@ export function createRecorder({
     },
     dispose() {
       unsubscribeSession();
-      listeners.clear();
+      emitter.removeListeners();
       inputMonitors.clear();
       setRide(null);
     },

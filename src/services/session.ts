@@ -1,5 +1,6 @@
 import type {KeyValueStorage} from '../platform/storage';
 import type {Unsubscribe} from '../platform/types';
+import {createEmitter} from '../utils/emitter';
 import {isRetryableError} from './apiError';
 
 const STORAGE_KEY = 'session';
@@ -46,7 +47,7 @@ export function createSession({
   cache,
   revokeToken,
 }: SessionDependencies): Session {
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   let state: SessionState = {status: 'loading', userId: null, token: null};
   let stored: StoredSession = {
     version: 1,
@@ -56,7 +57,7 @@ export function createSession({
 
   function setState(nextState: SessionState) {
     state = nextState;
-    listeners.forEach(listener => listener());
+    emitter.emit();
   }
 
   function setSignedOut(hasExpired: boolean) {
@@ -99,10 +100,7 @@ export function createSession({
 
   return {
     getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     async restore() {
       // Android cannot decrypt an entry after a keystore reset; sign-in replaces it.
       const json = await secureStorage.getItem(STORAGE_KEY).catch(() => null);

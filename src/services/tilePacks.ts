@@ -1,6 +1,8 @@
 import type {FileSystem} from '../platform/files';
 import type {NetworkStatus} from '../platform/network';
 import type {Unsubscribe} from '../platform/types';
+import {createEmitter} from '../utils/emitter';
+import {createTaskQueue} from '../utils/taskQueue';
 import type {Schemas} from './apiClient';
 
 export const CHUNK_SIZE_BYTES = 4 * 1024 * 1024;
@@ -57,23 +59,17 @@ export function createTilePacks({
   downloadRange,
 }: TilePackDependencies): TilePacks {
   const directory = `${files.documentDirectory}/maps`;
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   let packs: readonly TilePack[] = [];
   // File operations run one at a time, so that none sees another's half-written files.
-  let lastTask = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   const getPath = (region: Region, suffix: string) =>
     `${directory}/${getKey(region)}${suffix}`;
 
-  function enqueue(task: () => Promise<void>): Promise<void> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
-  }
-
   function setPacks(nextPacks: readonly TilePack[]) {
     packs = nextPacks;
-    listeners.forEach(listener => listener());
+    emitter.emit();
   }
 
   function updatePack(region: Region, changes: Partial<TilePack>) {
@@ -155,7 +151,7 @@ export function createTilePacks({
     }
     try {
       while (findPack(packs, region)?.status === 'downloading') {
-        await enqueue(() => downloadNextChunk(region));
+        await enqueueTask(() => downloadNextChunk(region));
       }
     } catch (error) {
       updatePack(region, {status: 'failed', error});
@@ -171,7 +167,7 @@ export function createTilePacks({
     }
   }
 
-  void enqueue(async () => {
+  void enqueueTask(async () => {
     const names = await files.listDirectory(directory);
     // A pack whose manifest is unreadable is offered for download again.
     await Promise.allSettled(
@@ -181,14 +177,11 @@ export function createTilePacks({
 
   return {
     getPacks: () => packs,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     download,
     pause: region => updatePack(region, {status: 'paused'}),
     remove: regionId =>
-      enqueue(() => removePacks(pack => pack.region.id === regionId)),
+      enqueueTask(() => removePacks(pack => pack.region.id === regionId)),
     dispose: network.subscribe(isOnline => {
       for (const {region, status} of packs) {
         if (isOnline && status === 'failed') {

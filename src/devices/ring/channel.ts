@@ -1,5 +1,7 @@
 import type {BleConnection} from '../../platform/bluetooth';
 import type {Unsubscribe} from '../../platform/types';
+import {createEmitter} from '../../utils/emitter';
+import {createTaskQueue} from '../../utils/taskQueue';
 import {
   BULK_MAGIC,
   createBulkAssembler,
@@ -62,16 +64,16 @@ function describeRequest(request: Uint8Array): string {
 /** Frames have no transaction id, so one request at a time is outstanding on both services. */
 export function openRingChannel(connection: BleConnection): RingChannel {
   const assembler = createBulkAssembler();
-  const frameListeners = new Set<(frame: Uint8Array) => void>();
+  const frameEmitter = createEmitter<Uint8Array>();
+  const enqueueTask = createTaskQueue();
   let pending: PendingResponse | null = null;
-  let queueTail: Promise<unknown> = Promise.resolve();
   let isOpen = true;
 
   function handleCommandFrame(frame: Uint8Array): void {
     if (!isValidCommand(frame)) {
       return;
     }
-    frameListeners.forEach(listener => listener(frame));
+    frameEmitter.emit(frame);
     if (pending !== null && !isBulkRequest(pending.request)) {
       const [opcode = 0] = pending.request;
       if (frame[0] === opcode) {
@@ -159,12 +161,6 @@ export function openRingChannel(connection: BleConnection): RingChannel {
     return parse(parts);
   }
 
-  function enqueue<Result>(run: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(run, run);
-    queueTail = result;
-    return result;
-  }
-
   const unsubscribes = [
     connection.subscribe(RING_ADDRESSES.commandResponse, handleCommandFrame),
     connection.subscribe(RING_ADDRESSES.bulkResponse, handleBulkFragment),
@@ -177,7 +173,7 @@ export function openRingChannel(connection: BleConnection): RingChannel {
 
   return {
     request: exchange =>
-      enqueue(() =>
+      enqueueTask(() =>
         attempt(exchange.request, exchange).catch(error => {
           if (!(error instanceof RingProtocolError)) {
             throw error;
@@ -185,11 +181,8 @@ export function openRingChannel(connection: BleConnection): RingChannel {
           return attempt(exchange.retryRequest ?? exchange.request, exchange);
         }),
       ),
-    send: frame => enqueue(() => write(frame)),
-    onFrame(listener) {
-      frameListeners.add(listener);
-      return () => void frameListeners.delete(listener);
-    },
+    send: frame => enqueueTask(() => write(frame)),
+    onFrame: frameEmitter.subscribe,
     isOpen: () => isOpen,
   };
 }

@@ -1,3 +1,5 @@
+import {createEmitter} from '../../utils/emitter';
+import {createTaskQueue} from '../../utils/taskQueue';
 import type {PairedRing} from '../devicesSlice';
 import {inspectDevice, type Link, openLink} from '../link';
 import {createObservable} from '../observable';
@@ -30,12 +32,12 @@ export function createRingManager({
 }: RingManagerDependencies): RingManager {
   const {bluetooth, clock} = platform;
   const state = createObservable(IDLE_STATE);
-  const heartRateListeners = new Set<() => void>();
+  const heartRateEmitter = createEmitter();
+  const enqueueTask = createTaskQueue();
   let owner: {userId: string; bleId: string} | null = null;
   let link: Link | null = null;
   let session: RingSession | null = null;
   let stopStream: (() => Promise<void>) | null = null;
-  let syncQueue = Promise.resolve();
   /** Syncs and stream stops in progress, which keep the link open in the background. */
   let pendingTaskCount = 0;
   let isStopped = false;
@@ -85,16 +87,17 @@ export function createRingManager({
   }
 
   function enqueueSync({isFull}: {isFull: boolean}): Promise<void> {
-    syncQueue = syncQueue.then(() => runSync(isFull));
-    return keepLinkOpen(syncQueue);
+    return keepLinkOpen(enqueueTask(() => runSync(isFull)));
   }
 
   function updateStream(): void {
-    const channel = heartRateListeners.size > 0 ? session?.channel : undefined;
+    const channel = heartRateEmitter.hasListeners()
+      ? session?.channel
+      : undefined;
     if (channel && stopStream === null) {
       stopStream = streamHeartRate(channel, bpm => {
         heartRate = {bpm, timeMs: clock.getTimeMs()};
-        heartRateListeners.forEach(listener => listener());
+        heartRateEmitter.emit();
       });
     } else if (!channel && stopStream !== null) {
       void keepLinkOpen(stopStream());
@@ -117,10 +120,7 @@ export function createRingManager({
         const {ring} = pairings.getDevices();
         if (ring !== null) {
           session = await startRingSession(connection, ring, clock, updateRing);
-          stopOrphanedWorkouts(
-            session.channel,
-            () => heartRateListeners.size > 0,
-          );
+          stopOrphanedWorkouts(session.channel, heartRateEmitter.hasListeners);
         }
       },
       onStatusChange(linkStatus) {
@@ -150,7 +150,7 @@ export function createRingManager({
     }
     const isNeeded =
       appFocus.isFocused() ||
-      heartRateListeners.size > 0 ||
+      heartRateEmitter.hasListeners() ||
       pendingTaskCount > 0;
     if (owner !== null && isNeeded) {
       link ??= connect(owner.bleId);
@@ -219,12 +219,12 @@ export function createRingManager({
       return enqueueSync({isFull: true});
     },
     monitorHeartRate(listener) {
-      heartRateListeners.add(listener);
+      const unsubscribe = heartRateEmitter.subscribe(listener);
       link?.reconnect();
       updateLink();
       updateStream();
       return () => {
-        heartRateListeners.delete(listener);
+        unsubscribe();
         updateStream();
         updateLink();
       };

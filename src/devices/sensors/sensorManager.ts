@@ -2,6 +2,7 @@ import type {Advertisement, BleConnection} from '../../platform/bluetooth';
 import type {PlatformServices} from '../../platform/services';
 import type {Unsubscribe} from '../../platform/types';
 import type {SensorReadings} from '../../recording/sensorSource';
+import {createEmitter} from '../../utils/emitter';
 import {BATTERY_LEVEL, parseBatteryLevel} from '../gatt';
 import {
   inspectDevice,
@@ -50,7 +51,7 @@ export function createSensorManager({
   pairings,
 }: SensorManagerDependencies): SensorManager {
   const statuses = createObservable<Partial<Record<string, SensorStatus>>>({});
-  const listeners = new Set<() => void>();
+  const readingEmitter = createEmitter();
   const links = new Map<string, Link>();
   const decodersByBleId = new Map<string, ProfileDecoder[]>();
 
@@ -75,7 +76,7 @@ export function createSensorManager({
         MEASUREMENT_ADDRESSES[profile],
         bytes => {
           decoder.addNotification(bytes, platform.clock.getTimeMs());
-          listeners.forEach(listener => listener());
+          readingEmitter.emit();
         },
       );
       const unsubscribeDisconnect = connection.onDisconnect(() => {
@@ -95,7 +96,9 @@ export function createSensorManager({
   }
 
   function updateLinks(): void {
-    const sensors = listeners.size > 0 ? pairings.getDevices().sensors : [];
+    const sensors = readingEmitter.hasListeners()
+      ? pairings.getDevices().sensors
+      : [];
     for (const [bleId, link] of links) {
       if (!sensors.some(sensor => sensor.bleId === bleId)) {
         link.close();
@@ -146,11 +149,11 @@ export function createSensorManager({
     setWheelCircumferenceMm: wheelCircumferenceMm =>
       pairings.change({wheelCircumferenceMm}),
     monitorReadings(listener) {
-      listeners.add(listener);
+      const unsubscribe = readingEmitter.subscribe(listener);
       links.forEach(link => link.reconnect());
       updateLinks();
       return () => {
-        listeners.delete(listener);
+        unsubscribe();
         updateLinks();
       };
     },
@@ -163,7 +166,7 @@ export function createSensorManager({
     getSensorReadings,
     stop() {
       unsubscribePairings();
-      listeners.clear();
+      readingEmitter.removeListeners();
       updateLinks();
     },
   };

@@ -3,6 +3,7 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
 } from 'react-native-notify-kit';
+import {createTaskQueue} from '../../utils/taskQueue';
 import type {ForegroundService} from '../background';
 import {
   ANDROID_NOTIFICATION_OPTIONS,
@@ -41,14 +42,13 @@ async function getServiceTypes(): Promise<AndroidForegroundServiceType[]> {
 
 export function createForegroundService(): ForegroundService {
   let isRunning = false;
-  let lastOperation = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   /** Keeps calls in order, so that a slow `start` cannot outlast the following `stop`. */
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    if (Platform.OS === 'android') {
-      lastOperation = lastOperation.then(operation, operation);
-    }
-    return lastOperation;
+    return Platform.OS === 'android'
+      ? enqueueTask(operation)
+      : Promise.resolve();
   }
 
   return {

@@ -1,4 +1,5 @@
 import type {LocationFix} from '../../platform/location';
+import {createEmitter} from '../../utils/emitter';
 import {calculateDistanceM} from '../../utils/geo';
 import {type Course, createCourse, planDetour} from './course';
 import {getTurnCue, INITIAL_CUE_STATE} from './cues';
@@ -30,7 +31,7 @@ export function createGuidance({
   getUnits,
   requestRoute,
 }: GuidanceDependencies): Guidance {
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   const guidanceStorage = createGuidanceStorage(storage);
   let snapshot: GuidanceSnapshot | null = null;
   let cueState = INITIAL_CUE_STATE;
@@ -42,7 +43,7 @@ export function createGuidance({
 
   function publish(nextSnapshot: GuidanceSnapshot | null) {
     snapshot = nextSnapshot;
-    listeners.forEach(listener => listener());
+    emitter.emit();
   }
 
   function speak(text: string | null) {
@@ -193,10 +194,7 @@ export function createGuidance({
 
   return {
     getSnapshot: () => snapshot,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     setRoute(route) {
       if (route === null) {
         setCourse(null);

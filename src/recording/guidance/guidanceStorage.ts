@@ -1,4 +1,5 @@
 import type {KeyValueStorage} from '../../platform/storage';
+import {createTaskQueue} from '../../utils/taskQueue';
 import {
   type Course,
   createCourse,
@@ -28,24 +29,23 @@ export interface GuidanceStorage {
 export function createGuidanceStorage(
   storage: KeyValueStorage,
 ): GuidanceStorage {
-  let lastWrite = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function enqueueWrite(
     key: string,
     value: StoredCourse | Progress | null,
   ): void {
-    lastWrite = lastWrite
-      .then(() =>
-        value
-          ? storage.setItem(key, JSON.stringify(value))
-          : storage.removeItem(key),
-      )
-      .catch(() => undefined);
+    enqueueTask(() =>
+      value
+        ? storage.setItem(key, JSON.stringify(value))
+        : storage.removeItem(key),
+    ).catch(() => undefined);
   }
 
   async function read<Value>(key: string): Promise<Value | null> {
-    await lastWrite;
-    return JSON.parse((await storage.getItem(key)) ?? 'null');
+    return JSON.parse(
+      (await enqueueTask(() => storage.getItem(key))) ?? 'null',
+    );
   }
 
   return {

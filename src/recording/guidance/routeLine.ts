@@ -4,8 +4,10 @@ import {
   calculateCumulativeDistancesM,
   calculateOffsetM,
   interpolatePosition,
-  METERS_PER_DEGREE,
 } from '../../utils/geo';
+
+/** Below 1, because an offset on the tangent plane can exceed the distance on the globe. */
+const SKIP_FRACTION = 0.8;
 
 export interface RouteLine {
   positions: LatLon[];
@@ -59,22 +61,26 @@ export function projectPosition(
   maxOffsetM = Infinity,
 ): Projection[] {
   const projections: Projection[] = [];
-  const maxOffsetDeg = maxOffsetM / METERS_PER_DEGREE;
   const lastIndex = findSegmentIndex(line, toM);
-  for (let index = findSegmentIndex(line, fromM); index <= lastIndex; index++) {
-    const fromOffsetDeg = (line.positions[index]?.lat ?? 0) - position.lat;
-    const toOffsetDeg = (line.positions[index + 1]?.lat ?? 0) - position.lat;
-    // Latitude alone rules out most segments of a long route.
-    if (
-      Math.min(fromOffsetDeg, toOffsetDeg) <= maxOffsetDeg &&
-      Math.max(fromOffsetDeg, toOffsetDeg) >= -maxOffsetDeg
-    ) {
-      projections.push(
-        projectOntoSegment(getSegment(line, index), position, fromM, toM),
-      );
+  let index = findSegmentIndex(line, fromM);
+  while (index <= lastIndex) {
+    const projection = projectOntoSegment(
+      getSegment(line, index),
+      position,
+      fromM,
+      toM,
+    );
+    const excessM = projection.offsetM - maxOffsetM;
+    if (excessM <= 0) {
+      projections.push(projection);
+      index++;
+    } else {
+      // The line needs at least `excessM` to come within `maxOffsetM` of `position`.
+      const nextDistanceM = projection.distanceM + SKIP_FRACTION * excessM;
+      index = Math.max(index + 1, findSegmentIndex(line, nextDistanceM));
     }
   }
-  return projections.filter(({offsetM}) => offsetM <= maxOffsetM);
+  return projections;
 }
 
 export function findCheapest(
