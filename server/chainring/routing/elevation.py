@@ -4,7 +4,7 @@ from dataclasses import replace
 from typing import TypedDict
 
 import numpy as np
-from scipy.ndimage import uniform_filter1d
+from numpy.lib.stride_tricks import sliding_window_view
 
 from chainring.rides.metrics import FloatArray
 from chainring.rides.metrics.altitude import ALTITUDE_SETTINGS, calculate_ascent
@@ -35,7 +35,8 @@ def create_profile(distances_m: FloatArray, altitudes_m: FloatArray) -> Elevatio
     sample_count = int(distances_m[-1] / SAMPLE_INTERVAL_M) + 2
     sample_distances_m = np.linspace(0, distances_m[-1], sample_count)
     samples_m = np.interp(sample_distances_m, distances_m[is_known], altitudes_m[is_known])
-    smoothed_m = uniform_filter1d(samples_m, SMOOTHING_SAMPLE_COUNT, mode="nearest")
+    padded_m = np.pad(samples_m, SMOOTHING_SAMPLE_COUNT // 2, mode="edge")
+    smoothed_m = sliding_window_view(padded_m, SMOOTHING_SAMPLE_COUNT).mean(axis=1)
     profile_distances_m = np.linspace(0, distances_m[-1], min(sample_count, MAX_SAMPLE_COUNT))
     return ElevationProfile(
         altitudes_m=np.interp(profile_distances_m, sample_distances_m, smoothed_m)

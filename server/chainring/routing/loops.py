@@ -21,6 +21,8 @@ from chainring.routing.regions.catalog import Region
 from chainring.routing.route_plan import Preference, RoutePlan, create_unmatched_plan
 
 MAX_LENGTH_ERROR = 0.15
+# Routing a draft again changes its length and adds its elevation.
+MAX_DRAFT_LENGTH_ERROR = 2 * MAX_LENGTH_ERROR
 # The cost of a loop is its length error plus its fraction of backtracking.
 GOOD_COST = 0.16
 # CPU time after which the best loop so far is returned, and after which the search fails.
@@ -41,6 +43,9 @@ ELLIPSES = (
 )
 
 
+type DraftFilter = Callable[[RoutePlan], bool]
+
+
 @dataclass(frozen=True)
 class LoopRequest:
     start: Waypoint
@@ -57,8 +62,16 @@ def generate_loop(region: Region, request: LoopRequest) -> RoutePlan:
     # Raises waypoint_off_map for a start that is far from every road.
     calculate_route(region, [request.start] * 2, request.preference)
     best_plan, best_cost = None, math.inf
+    
+
+    def can_improve(draft: RoutePlan) -> bool:
+        return (
+            abs(request.calculate_length_ratio(draft) - 1) <= MAX_DRAFT_LENGTH_ERROR
+            and calculate_backtracking(draft.line) < best_cost
+        )
+
     start_time_s = time.thread_time()
-    for plan in _iterate_candidates(region, request):
+    for plan in _iterate_candidates(region, request, can_improve):
         length_error = abs(request.calculate_length_ratio(plan) - 1)
         cost = length_error + calculate_backtracking(plan.line)
         if length_error <= MAX_LENGTH_ERROR and cost < best_cost:
@@ -91,7 +104,9 @@ def remove_spurs(line: FloatArray) -> FloatArray:
     return np.array(points)
 
 
-def _iterate_candidates(region: Region, request: LoopRequest) -> Iterator[RoutePlan]:
+def _iterate_candidates(
+    region: Region, request: LoopRequest, can_improve: DraftFilter
+) -> Iterator[RoutePlan]:
     first_angle = Random(request.seed).uniform(0, math.tau)
     for index in range(DIRECTION_COUNT):
         ellipse = ELLIPSES[index % len(ELLIPSES)]
@@ -100,7 +115,7 @@ def _iterate_candidates(region: Region, request: LoopRequest) -> Iterator[RouteP
         )
         previous_ratio = 0.0
         for _ in range(RESCALE_COUNT):
-            plan = _route_around(region, request, [axis * point for point in ellipse])
+            plan = _route_around(region, request, [axis * point for point in ellipse], can_improve)
             if plan is None:
                 break
             yield plan
@@ -115,7 +130,7 @@ def _iterate_candidates(region: Region, request: LoopRequest) -> Iterator[RouteP
 
 
 def _route_around(
-    region: Region, request: LoopRequest, offsets_m: list[complex]
+    region: Region, request: LoopRequest, offsets_m: list[complex], can_improve: DraftFilter
 ) -> RoutePlan | None:
     start, preference = request.start, request.preference
     points = [offset_waypoint(start, offset.real, offset.imag) for offset in offsets_m]
@@ -124,7 +139,7 @@ def _route_around(
         draft = create_unmatched_plan(remove_spurs(line))
         if draft.distance_m == 0:
             return None
-        if abs(request.calculate_length_ratio(draft) - 1) > 2 * MAX_LENGTH_ERROR:
+        if not can_improve(draft):
             # It cannot become the result, and its length is all that the rescaling needs.
             return draft
         return calculate_route(region, _select_waypoints(draft.line), preference)

@@ -1,4 +1,5 @@
 from typing import Any
+from urllib.parse import unquote
 from uuid import UUID
 
 from flask import Response, send_file
@@ -80,7 +81,8 @@ def delete_route(id: UUID) -> None:
 def import_route(upload: dict[str, Any]) -> Route:
     """Save a GPX file as a route, with turns where it follows known roads. 422 `invalid_gpx`."""
     file = upload["file"]
-    return service.import_gpx(get_current_user().id, file.filename or "", file.read())
+    # React Native percent-encodes the filename.
+    return service.import_gpx(get_current_user().id, unquote(file.filename or ""), file.read())
 
 
 @blueprint.get("/routes/<uuid:id>/gpx")

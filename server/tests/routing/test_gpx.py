@@ -68,6 +68,12 @@ def test_unnamed_track_takes_the_filename(client):
     assert import_file(client, data)["name"] == "Sunday"
 
 
+def test_percent_encoded_filename_is_decoded(client):
+    data = create_gpx([(52, 4), (52.01, 4)])
+
+    assert import_file(client, data, "Caf%C3%A9%20ride.gpx")["name"] == "Café ride"
+
+
 @pytest.mark.parametrize(
     "data",
     [

@@ -7,6 +7,7 @@ from chainring.routing import region_service
 from chainring.routing.regions import importer
 from chainring.routing.regions.catalog import SAMPLE_DIRECTORY, TILE_PACK_FILENAME
 from chainring.routing.regions.hgt import convert_hgt_tile
+from chainring.routing.regions.tile_pack import create_tilemaker_config
 from tests.support.routing import SCHAAN, VADUZ, plan_route
 
 EXTRACT_PATH = SAMPLE_DIRECTORY / "liechtenstein.osm.pbf"
@@ -18,7 +19,9 @@ def run_import(app, tmp_path, monkeypatch):
     """Runs the operator's command. The sample's tile pack stands in for tilemaker's output."""
     monkeypatch.setitem(app.config, "DATA_DIRECTORY", tmp_path)
     monkeypatch.setattr(
-        importer, "build_tile_pack", lambda _, path: shutil.copyfile(SAMPLE_PACK_PATH, path)
+        importer,
+        "build_tile_pack",
+        lambda _, path, _sea_path: shutil.copyfile(SAMPLE_PACK_PATH, path),
     )
     return lambda *args: app.test_cli_runner().invoke(args=["regions", "import", *map(str, args)])
 
@@ -94,3 +97,9 @@ def test_elevation_tile_is_resampled_and_its_voids_are_filled(tmp_path):
 
     heights_m = np.fromfile(tmp_path / "output/N47E009.hgt", ">i2").reshape(3601, 3601)
     assert heights_m[1800, 1800] == pytest.approx(600, abs=1)
+
+
+def test_sea_polygons_are_written_to_the_water_layer(tmp_path):
+    sea_layer = create_tilemaker_config(tmp_path / "sea.shp")["layers"]["sea"]
+
+    assert (sea_layer["source"], sea_layer["write_to"]) == (f"{tmp_path}/sea.shp", "water")

@@ -25,12 +25,13 @@ class RegionSource:
     name: str
     extract_path: Path
     hgt_paths: Sequence[Path] = ()
+    sea_path: Path | None = None
 
 
 def build_region(source: RegionSource, directory: Path, report: Callable[[str], None]) -> None:
     pack_path = directory / catalog.TILE_PACK_FILENAME
     report("[1/3] Building the tile pack")
-    build_tile_pack(source.extract_path, pack_path)
+    build_tile_pack(source.extract_path, pack_path, source.sea_path)
     report(f"[2/3] Building the routing graph (elevation tiles: {len(source.hgt_paths)})")
     build_graph(source.extract_path, directory / catalog.GRAPH_DIRECTORY_NAME, source.hgt_paths)
     report("[3/3] Writing the manifest")

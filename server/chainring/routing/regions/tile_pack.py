@@ -1,6 +1,7 @@
 """Builds and reads tile packs: PMTiles archives with the schema in docs/maps.md."""
 
 import gzip
+import json
 import math
 import sqlite3
 from collections.abc import Iterator
@@ -30,15 +31,17 @@ class VectorTile(NamedTuple):
     """By name: `extent` and GeoJSON `features`, in tile coordinates whose y axis points down."""
 
 
-def build_tile_pack(extract_path: Path, output_path: Path) -> None:
+def build_tile_pack(extract_path: Path, output_path: Path, sea_path: Path | None = None) -> None:
     with TemporaryDirectory(dir=output_path.parent) as work_directory:
+        config_path = Path(work_directory) / "config.json"
+        config_path.write_text(json.dumps(create_tilemaker_config(sea_path)))
         mbtiles_path = Path(work_directory) / "tiles.mbtiles"
         run_program(
             [
                 "tilemaker",
                 f"--input={extract_path}",
                 f"--output={mbtiles_path}",
-                f"--config={PROFILE_DIRECTORY / 'config.json'}",
+                f"--config={config_path}",
                 f"--process={PROFILE_DIRECTORY / 'process.lua'}",
                 # Ways at the edge of an extract can refer to nodes outside it.
                 "--skip-integrity",
@@ -46,6 +49,15 @@ def build_tile_pack(extract_path: Path, output_path: Path) -> None:
         )
         _fill_missing_bounds(mbtiles_path, extract_path.name)
         mbtiles_to_pmtiles(mbtiles_path, output_path, maxzoom=None)
+
+
+def create_tilemaker_config(sea_path: Path | None) -> dict[str, Any]:
+    """An extract has coastlines but no sea polygons, so these come from a WGS 84 shapefile."""
+    config: dict[str, Any] = json.loads((PROFILE_DIRECTORY / "config.json").read_text())
+    if sea_path is not None:
+        layers = config["layers"]
+        layers["sea"] = layers["water"] | {"source": str(sea_path), "write_to": "water"}
+    return config
 
 
 def read_bounds(pack_path: Path) -> Bounds:
