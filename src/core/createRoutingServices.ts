@@ -5,13 +5,17 @@ import type {Recorder} from '../recording/recorder';
 import type {PlatformServices} from '../platform/services';
 import {getData} from '../services/apiClient';
 import {downloadFile} from '../services/fileTransfer';
+import {createRouteFiles, type RouteFiles} from '../services/routeFiles';
+import {fetchRoute} from '../services/routes.api';
 import {createTilePacks, type TilePacks} from '../services/tilePacks';
 import {getCachedUser} from '../services/users.api';
+import type {UnitSystem} from '../utils/units';
 import type {AccountServices} from './createAccountServices';
 import type {PreferencesState} from './preferencesSlice';
 
 export interface RoutingServices {
   guidance: Guidance;
+  routeFiles: RouteFiles;
   tilePacks: TilePacks;
 }
 
@@ -25,7 +29,9 @@ interface RoutingDependencies extends AccountServices {
 export function createRoutingServices(
   dependencies: RoutingDependencies,
 ): RoutingServices {
-  const {api, platform, queryClient, store} = dependencies;
+  const {api, platform, queryClient, session, store} = dependencies;
+  // A token that expires during a ride clears the cached user, and must not change the units.
+  let units: UnitSystem = 'metric';
   return {
     guidance: createGuidance({
       ...dependencies,
@@ -33,9 +39,15 @@ export function createRoutingServices(
         const user = getCachedUser(queryClient);
         const unsynced =
           user && store.getState().preferences.unsyncedByUserId[user.id];
-        return unsynced?.units ?? user?.units ?? 'metric';
+        units = unsynced?.units ?? user?.units ?? units;
+        return units;
       },
       requestRoute: body => getData(api.POST('/routes', {body})),
+    }),
+    routeFiles: createRouteFiles({
+      files: platform.files,
+      session,
+      fetchRoute: id => fetchRoute(api, id),
     }),
     tilePacks: createTilePacks({
       files: platform.files,

@@ -1,9 +1,5 @@
 import {
   keepPreviousData,
-  type QueryClient,
-  queryOptions,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -22,58 +18,60 @@ export type RoutePreference = Route['preference'];
 
 export const MAX_ROUTE_NAME_LENGTH = 100;
 export const MAX_WAYPOINT_COUNT = 50;
-/** The routes of the first page are fetched ahead, so that they open offline. */
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 100;
 
-export const routeKeys = {
+const routeKeys = {
   list: ['routes', 'list'],
   detail: (id: string) => ['routes', 'detail', id],
+  stored: (id: string) => ['storedRoutes', id],
   draft: (request: Schemas['RouteRequest']) => ['routeDrafts', request],
 } as const;
 
-function getRouteOptions(api: ApiClient, id: string) {
-  return queryOptions({
-    queryKey: routeKeys.detail(id),
-    queryFn: () => getData(api.GET('/routes/{id}', {params: {path: {id}}})),
-    meta: {isEssential: true},
-  });
+export function fetchRoute(api: ApiClient, id: string): Promise<Route> {
+  return getData(api.GET('/routes/{id}', {params: {path: {id}}}));
 }
 
-function prefetchChangedRoutes(
+async function fetchSummaries(
   api: ApiClient,
-  queryClient: QueryClient,
-  summaries: RouteSummary[],
-): void {
-  for (const {id, updatedAt} of summaries) {
-    const options = getRouteOptions(api, id);
-    if (queryClient.getQueryData(options.queryKey)?.updatedAt !== updatedAt) {
-      void queryClient.prefetchQuery({...options, staleTime: 0});
-    }
-  }
+  cursor?: string,
+): Promise<RouteSummary[]> {
+  const {items, nextCursor} = await getData(
+    api.GET('/routes', {params: {query: {cursor, limit: PAGE_SIZE}}}),
+  );
+  return nextCursor === null
+    ? items
+    : [...items, ...(await fetchSummaries(api, nextCursor))];
 }
 
-export function useRouteList(): UseInfiniteQueryResult<RouteSummary[]> {
-  const {api, queryClient} = useAppServices();
-  return useInfiniteQuery({
+/** Every saved route, newest first. Fetching the list also stores the routes for offline use. */
+export function useRouteList(): UseQueryResult<RouteSummary[]> {
+  const {api, routeFiles} = useAppServices();
+  return useQuery({
     queryKey: routeKeys.list,
-    async queryFn({pageParam: cursor}) {
-      const page = await getData(
-        api.GET('/routes', {params: {query: {cursor, limit: PAGE_SIZE}}}),
-      );
-      if (cursor === undefined) {
-        prefetchChangedRoutes(api, queryClient, page.items);
-      }
-      return page;
+    async queryFn() {
+      const summaries = await fetchSummaries(api);
+      void routeFiles.sync(summaries);
+      return summaries;
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
     meta: {isEssential: true},
   });
 }
 
-export function useSavedRoute(id: string): UseQueryResult<Route> {
-  return useQuery(getRouteOptions(useAppServices().api, id));
+/** Returns the stored copy until the server answers. */
+export function useSavedRoute(
+  id: string,
+): Pick<UseQueryResult<Route>, 'data' | 'error' | 'refetch'> {
+  const {api, routeFiles} = useAppServices();
+  const {data: storedRoute} = useQuery({
+    queryKey: routeKeys.stored(id),
+    queryFn: () => routeFiles.read(id),
+    gcTime: 0,
+  });
+  const {data, error, refetch} = useQuery({
+    queryKey: routeKeys.detail(id),
+    queryFn: () => fetchRoute(api, id),
+  });
+  return {data: data ?? storedRoute ?? undefined, error, refetch};
 }
 
 /** Keeps the previous draft, with the request that produced it, while the next one loads. */

@@ -12,7 +12,6 @@ import {
   Row,
   showToast,
   ScreenLayout,
-  Skeleton,
   Text,
   usePagePadding,
   useRefreshControl,
@@ -115,7 +114,6 @@ export function RouteListScreen({
         refreshControl={useRefreshControl(query.refetch)}
         showsVerticalScrollIndicator={false}
         maintainVisibleContentPosition={{disabled: true}}
-        onEndReached={() => void query.fetchNextPage({cancelRefetch: false})}
         renderItem={({item}) => (
           <RouteCard route={item} onPress={() => openRoute(item)} />
         )}
@@ -151,9 +149,6 @@ export function RouteListScreen({
               </EmptyState>
             )}
           </QueryView>
-        }
-        ListFooterComponent={
-          query.isFetchingNextPage ? <Skeleton cardCount={1} /> : null
         }
       />
     </ScreenLayout>
