@@ -16,6 +16,36 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-view-shot',
   'react-native-vision-camera',
 ];
+const GLOBALS_MISSING_ON_PHONE = [
+  'Buffer',
+  'crypto',
+  'document',
+  'localStorage',
+  'navigator',
+  'structuredClone',
+  'TextDecoder',
+  'window',
+];
+const PROPERTIES_MISSING_ON_PHONE = [
+  {object: 'AbortSignal', property: 'any'},
+  {object: 'AbortSignal', property: 'timeout'},
+  {object: 'Intl', property: 'ListFormat'},
+  {object: 'Intl', property: 'PluralRules'},
+  {object: 'Intl', property: 'RelativeTimeFormat'},
+  {object: 'Intl', property: 'Segmenter'},
+  {property: 'getReader', message: "React Native's fetch has no streams."},
+];
+const SYNTAX_FAILING_ON_PHONE = [
+  {
+    selector:
+      'JSXExpressionContainer > LogicalExpression[operator="&&"][left.property.name="length"]',
+    message: 'A length of 0 is rendered as text outside <Text>; compare it.',
+  },
+  {
+    selector: 'Property[key.name="fontWeight"]',
+    message: 'Android does not map fontWeight to font files; use `fonts`.',
+  },
+];
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', '**/__tests__/**'];
 
 function restrictImports(...patterns) {
@@ -56,11 +86,13 @@ module.exports = {
       rules: {
         ...restrictImports(devModules, nativeModules),
         'no-console': 'error',
-        'no-restricted-globals': [
+        'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONE],
+        'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONE],
+        'no-restricted-syntax': ['error', ...SYNTAX_FAILING_ON_PHONE],
+        // A phone crashes on text outside <Text>; a browser draws it.
+        'react-native/no-raw-text': [
           'error',
-          'document',
-          'localStorage',
-          'window',
+          {skip: ['CardText', 'SignInLayout']},
         ],
       },
     },

@@ -1,5 +1,5 @@
 import {focusManager, onlineManager, QueryClient} from '@tanstack/react-query';
-import {AppState} from 'react-native';
+import {AppState, type AppStateStatus} from 'react-native';
 import type {NetworkStatus} from '../platform/network';
 import {ApiError, isRetryableError} from '../services/apiError';
 
@@ -23,9 +23,12 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 export function createQueryClient(network: NetworkStatus): QueryClient {
   onlineManager.setEventListener(setOnline => network.subscribe(setOnline));
   focusManager.setEventListener(setFocused => {
-    const subscription = AppState.addEventListener('change', appState =>
-      setFocused(appState === 'active'),
-    );
+    // iOS is `inactive` behind every system prompt, which must not disconnect the ring.
+    const updateFocus = (appState: AppStateStatus) =>
+      setFocused(appState !== 'background');
+    // Android starts the app without an activity to deliver a reminder.
+    updateFocus(AppState.currentState);
+    const subscription = AppState.addEventListener('change', updateFocus);
     return () => subscription.remove();
   });
 

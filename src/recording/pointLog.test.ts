@@ -70,3 +70,13 @@ it('ignores a log whose header is torn', async () => {
 
   expect(await readOpenLogs(files, 'user-1')).toEqual([]);
 });
+
+it('returns the readable logs when another is unreadable', async () => {
+  const {files} = await createLog();
+  await files.writeText(LOG_PATH.replace('ride-1', 'ride-0'), '');
+  const {readText} = files;
+  files.readText = path =>
+    path === LOG_PATH ? readText(path) : Promise.reject(new Error('EIO'));
+
+  expect(await readOpenLogs(files, 'user-1')).toHaveLength(1);
+});

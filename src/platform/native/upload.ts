@@ -7,7 +7,10 @@ import {convertPathToUri} from './fileUri';
  */
 const STALL_TIMEOUT_MS = 120_000;
 
-/** React Native streams a `{uri}` form part from disk. Unlike fetch, XMLHttpRequest reports progress. */
+/**
+ * Android streams a `{uri}` form part from disk; iOS reads it into native memory. Unlike fetch,
+ * XMLHttpRequest reports progress.
+ */
 export const upload: FileSystem['upload'] = ({
   url,
   headers,

@@ -12,6 +12,13 @@ const EAN_13_MODULES = [
   .join('')
   .replace(/ /g, '');
 
+// 04252614 by the UPC-E symbol tables; the check digit 4 selects the parity EOEEOO.
+const UPC_E_MODULES =
+  '101 0011101 0010011 0111001 0011011 0101111 0011001 010101'.replace(
+    / /g,
+    '',
+  );
+
 function createImage(modules: string) {
   const row = [...`${QUIET_ZONE}${modules}${QUIET_ZONE}`].flatMap(module =>
     Array(3).fill(module === '1' ? [30, 30, 30, 255] : [220, 220, 220, 255]),
@@ -33,4 +40,15 @@ it('decodes an upside-down barcode', () => {
 
 it('returns null for an image without a barcode', () => {
   expect(decodeBarcode(createImage('0'.repeat(95)))).toBeNull();
+});
+
+it('decodes a UPC-E barcode', () => {
+  expect(decodeBarcode(createImage(UPC_E_MODULES))).toBe('04252614');
+});
+
+it('returns null for a UPC-E barcode with a wrong check digit', () => {
+  // Replaces the first digit, 4, with 7 of the same parity.
+  const modules = UPC_E_MODULES.replace('0011101', '0010001');
+
+  expect(decodeBarcode(createImage(modules))).toBeNull();
 });

@@ -7,6 +7,7 @@ import {
   NotFoundException,
   RGBLuminanceSource,
 } from '@zxing/library';
+import {UpcEReader} from './UpcEReader';
 
 const BYTES_PER_PIXEL = 4;
 const GREEN_BYTE_OFFSET = 1;
@@ -39,12 +40,14 @@ export function decodeBarcode({
       new RGBLuminanceSource(luminances, width, height),
     ),
   );
-  try {
-    return new MultiFormatOneDReader(HINTS).decode(bitmap, HINTS).getText();
-  } catch (error) {
-    if (error instanceof NotFoundException) {
-      return null;
+  for (const reader of [new MultiFormatOneDReader(HINTS), new UpcEReader()]) {
+    try {
+      return reader.decode(bitmap, HINTS).getText();
+    } catch (error) {
+      if (!(error instanceof NotFoundException)) {
+        throw error;
+      }
     }
-    throw error;
   }
+  return null;
 }
