@@ -107,10 +107,8 @@ def _continue_exchange(
             context.slots, periods=[create_preceding_period(context.slots.periods[0], today)]
         )
     if (number := BARE_NUMBER.fullmatch(text)) and context.slots.duration_s:
-        text = (
-            f"{number[1]} "
-            f"{'h' if context.slots.duration_s >= 3600 and float(number[1]) <= MAX_BARE_HOURS else 'min'}"
-        )
+        is_hours = context.slots.duration_s >= 3600 and float(number[1]) <= MAX_BARE_HOURS
+        text = f"{number[1]} {'h' if is_hours else 'min'}"
     extraction = _extract(text, context.intent, today, context.asked_slot)
     slots = extraction.slots
     is_new_request = (
