@@ -3,7 +3,7 @@ export const POWER_ZONE_NAMES = [
   'Endurance',
   'Tempo',
   'Threshold',
-  'VO2 max',
+  'VO₂ max',
   'Anaerobic',
   'Sprint',
 ] as const;
