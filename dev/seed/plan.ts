@@ -135,7 +135,7 @@ export async function seedTrainingBlock({api, userId}: Account): Promise<void> {
     body: {
       goal: 'climbing',
       weekdays: [...new Set([weekday, (weekday + 2) % 7, ...WEEKEND])],
-      weeklyHours: 9,
+      weeklyHours: 7,
       weekCount: 8,
     },
   });

@@ -65,7 +65,7 @@ const LONG_RIDE: RideTemplate = {
   intensity: 0.7,
 };
 const SWEET_SPOT: RideTemplate = {
-  titles: ['Sweet spot 3 × 12'],
+  titles: ['Sweet spot 3 × 12 min'],
   track: 'valley',
   lapCount: 2,
   startHour: 17,
@@ -73,7 +73,7 @@ const SWEET_SPOT: RideTemplate = {
   intervals: {count: 3, workS: 720, restS: 300, intensity: 0.9},
 };
 const VO2_MAX: RideTemplate = {
-  titles: ['VO2 max 5 × 3'],
+  titles: ['VO₂ max 5 × 3 min'],
   track: 'valley',
   lapCount: 1,
   startHour: 17,
