@@ -83,7 +83,7 @@ export function createAppServices({
   });
   const importUploader = createImportUploader({
     apiBaseUrl,
-    files,
+    platform,
     queryClient,
     session,
   });
@@ -114,6 +114,7 @@ export function createAppServices({
     lights.stop,
     importUploader.stop,
     routing.guidance.dispose,
+    routing.routeFiles.dispose,
     routing.tilePacks.dispose,
     startWorkoutCues(recorder, platform),
     recorder.dispose,

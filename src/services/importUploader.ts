@@ -1,8 +1,8 @@
 import {onlineManager, type QueryClient} from '@tanstack/react-query';
-import type {FileSystem} from '../platform/files';
 import type {LocalFile, Unsubscribe} from '../platform/types';
-import {createAuthHeaders} from './apiClient';
+import {createEmitter} from '../utils/emitter';
 import {ApiError} from './apiError';
+import {type TransferServices, uploadFile} from './fileTransfer';
 import type {Session} from './session';
 
 export const MAX_IMPORT_GB = 2;
@@ -30,20 +30,17 @@ export interface ImportUploader {
   stop(): void;
 }
 
-interface ImportUploaderDependencies {
-  apiBaseUrl: string;
-  files: FileSystem;
+interface ImportUploaderDependencies extends TransferServices {
   queryClient: QueryClient;
   session: Session;
 }
 
-async function uploadFile(
-  {apiBaseUrl, files, session}: ImportUploaderDependencies,
+async function uploadImport(
+  services: TransferServices,
   file: LocalFile,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
-  const token = session.getState().token ?? '';
-  const sizeBytes = await files.getSizeBytes(file.path);
+  const sizeBytes = await services.platform.files.getSizeBytes(file.path);
   if (sizeBytes > MAX_IMPORT_BYTES) {
     throw new ApiError({
       status: 413,
@@ -51,35 +48,19 @@ async function uploadFile(
       message: `File size must be at most ${MAX_IMPORT_BYTES} bytes, got ${sizeBytes}`,
     });
   }
-  const {status} = await files
-    .upload({
-      url: `${apiBaseUrl}/rides/imports`,
-      headers: createAuthHeaders(token),
-      file,
-      onProgress,
-    })
-    .catch((error: unknown) => {
-      const message = String(error);
-      throw new ApiError({status: null, code: 'network_error', message});
-    });
-  if (status === 401) {
-    await session.expireToken(token);
-  }
-  if (status >= 300) {
-    throw new ApiError({status, code: 'http_error', message: `HTTP ${status}`});
-  }
+  await uploadFile(services, '/rides/imports', {file, onProgress});
 }
 
 export function createImportUploader(
   dependencies: ImportUploaderDependencies,
 ): ImportUploader {
-  const {files, queryClient, session} = dependencies;
-  const listeners = new Set<() => void>();
+  const {platform, queryClient, session} = dependencies;
+  const emitter = createEmitter();
   let uploads: readonly ImportUpload[] = [];
 
   function setUploads(nextUploads: readonly ImportUpload[]): void {
     uploads = nextUploads;
-    listeners.forEach(listener => listener());
+    emitter.emit();
     void uploadNextFile();
   }
 
@@ -94,7 +75,9 @@ export function createImportUploader(
   function removeUploads(removedFiles: LocalFile[]): void {
     setUploads(uploads.filter(({file}) => !removedFiles.includes(file)));
     // The system purges the cache directory if this fails.
-    void Promise.allSettled(removedFiles.map(({path}) => files.remove(path)));
+    void Promise.allSettled(
+      removedFiles.map(({path}) => platform.files.remove(path)),
+    );
   }
 
   async function uploadNextFile(): Promise<void> {
@@ -105,7 +88,7 @@ export function createImportUploader(
     }
     updateUpload(file, {state: 'uploading', percent: 0});
     try {
-      await uploadFile(dependencies, file, fraction =>
+      await uploadImport(dependencies, file, fraction =>
         updateUpload(file, {percent: Math.floor(fraction * 100)}),
       );
       // The file's row stays until the list that replaces it has arrived.
@@ -129,10 +112,7 @@ export function createImportUploader(
 
   return {
     getUploads: () => uploads,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     addFiles: pickedFiles =>
       setUploads([
         ...uploads,

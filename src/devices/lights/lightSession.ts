@@ -1,5 +1,6 @@
 import type {BleConnection} from '../../platform/bluetooth';
 import type {PlatformServices} from '../../platform/services';
+import {createTaskQueue} from '../../utils/taskQueue';
 import {type LinkStatus, openLink} from '../link';
 import {LIGHT_MODELS} from './lightModels';
 import type {LightPairing} from './lightsSlice';
@@ -38,7 +39,7 @@ export function openLightSession({
   let {isOff, isSleepSuspended} = pairing;
   let rideSetting: LightSetting | 'off' | null = initialRideSetting;
   let active: {connection: BleConnection; driver: LightDriver} | null = null;
-  let lastCommand: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function handleReadings(changes: Partial<LightReadings>): void {
     if (
@@ -54,7 +55,7 @@ export function openLightSession({
   function enqueue(
     command: (driver: LightDriver) => Promise<void>,
   ): Promise<void> {
-    const result = lastCommand.then(async () => {
+    return enqueueTask(async () => {
       if (active === null) {
         throw new Error(`Light ${pairing.lightId} is not connected`);
       }
@@ -67,8 +68,6 @@ export function openLightSession({
         throw error;
       }
     });
-    lastCommand = result.catch(() => undefined);
-    return result;
   }
 
   function enqueueUnattended(
@@ -129,9 +128,6 @@ export function openLightSession({
       enqueueUnattended(followRide);
     },
     refresh: () => enqueueUnattended(driver => driver.refresh()),
-    async close() {
-      await lastCommand;
-      link.close();
-    },
+    close: () => enqueueTask(async () => link.close()),
   };
 }

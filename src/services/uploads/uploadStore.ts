@@ -1,5 +1,6 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../../platform/storage';
+import {createTaskQueue} from '../../utils/taskQueue';
 import type {UploadItem} from './types';
 import {uploadsLoaded, uploadsReducer, type UploadsState} from './uploadsSlice';
 
@@ -49,15 +50,7 @@ export function createUploadStore(
   store: UploadsReduxStore,
   storage: KeyValueStorage,
 ): UploadStore {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function runExclusively<Result>(
-    operation: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function ensureLoaded(): Promise<void> {
     if (!store.getState().uploads.isLoaded) {
@@ -66,9 +59,9 @@ export function createUploadStore(
   }
 
   return {
-    load: () => runExclusively(ensureLoaded),
+    load: () => enqueueTask(ensureLoaded),
     commit: createAction =>
-      runExclusively(async () => {
+      enqueueTask(async () => {
         await ensureLoaded();
         const previousState = store.getState().uploads;
         const action = createAction(previousState.items);
