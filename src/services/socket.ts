@@ -2,6 +2,8 @@ import type {QueryClient} from '@tanstack/react-query';
 import {io, type Socket} from 'socket.io-client';
 import type {Unsubscribe} from '../platform/types';
 
+const RECONNECT_DELAY_MS = 5000;
+
 interface ServerEvents {
   /** Each resource is the first element of a query key. */
   invalidate(event: {resources: string[]; id?: string}): void;
@@ -16,11 +18,12 @@ interface LiveUpdateDependencies {
   };
 }
 
+/** Returns a function that closes the socket. */
 function connectSocket(
   apiBaseUrl: string,
   token: string,
   queryClient: QueryClient,
-): Socket<ServerEvents> {
+): Unsubscribe {
   // Long polling would need sticky sessions on the server's load balancer.
   const socket: Socket<ServerEvents> = io(apiBaseUrl, {
     auth: {token},
@@ -34,7 +37,17 @@ function connectSocket(
   });
   // Events sent while disconnected are lost, including those before the first connection.
   socket.on('connect', () => void queryClient.invalidateQueries());
-  return socket;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  socket.on('connect_error', ({message}) => {
+    // socket.io-client reconnects after a network error, but not after the server's refusal.
+    if (message === 'unavailable') {
+      reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
+    }
+  });
+  return () => {
+    clearTimeout(reconnectTimer);
+    socket.disconnect();
+  };
 }
 
 /** Keeps one Socket.IO connection open while a user is signed in, and refetches what it names. */
@@ -43,15 +56,15 @@ export function startLiveUpdates({
   queryClient,
   session,
 }: LiveUpdateDependencies): Unsubscribe {
-  let socket: Socket<ServerEvents> | null = null;
+  let closeSocket: Unsubscribe | null = null;
   let socketToken: string | null = null;
 
   function updateConnection(): void {
     const {token} = session.getState();
     if (token !== socketToken) {
-      socket?.disconnect();
+      closeSocket?.();
       socketToken = token;
-      socket =
+      closeSocket =
         token === null ? null : connectSocket(apiBaseUrl, token, queryClient);
     }
   }
@@ -60,6 +73,6 @@ export function startLiveUpdates({
   updateConnection();
   return () => {
     unsubscribeSession();
-    socket?.disconnect();
+    closeSocket?.();
   };
 }
