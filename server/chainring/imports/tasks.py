@@ -79,7 +79,10 @@ def _store_remaining_results(ride_import: RideImport, upload: IO[bytes]) -> None
     file_results = read_upload(upload, ride_import.filename)
     invalidated_at_s = time.monotonic()
     for file_result in islice(file_results, ride_import.result_count, None):
-        add_result(lock_user(ride_import.user_id), ride_import, file_result)
+        user = lock_user(ride_import.user_id)
+        # replace_imported_copies changes the counts from another transaction.
+        db.session.refresh(ride_import)
+        add_result(user, ride_import, file_result)
         ride_import.attempt_count = 0
         if time.monotonic() - invalidated_at_s >= MIN_INVALIDATION_INTERVAL_S:
             invalidate_after_commit(ride_import.user_id, RIDE_RESOURCES)

@@ -23,7 +23,7 @@ class Media(Base):
 
 
 class FileDeletion(Base):
-    """A file whose Media row is gone. The store has no transactions, so a task deletes it."""
+    """A file without a Media row. The store has no transactions, so a task deletes it."""
 
     __tablename__ = "file_deletions"
 

@@ -4,7 +4,7 @@ from typing import IO
 from uuid import UUID, uuid4
 
 from flask import Response
-from sqlalchemy import ColumnElement, delete
+from sqlalchemy import ColumnElement, delete, insert
 
 from chainring.database import db
 from chainring.errors import ApiError, InvalidFieldsError, NotFoundError
@@ -82,6 +82,7 @@ def add_media(
     )
     db.session.add(media)
     db.session.flush()
+    _delete_file_unless_committed(media.storage_key)
     file.seek(0)
     get_file_store().write_file(media.storage_key, file)
     return media
@@ -99,3 +100,13 @@ def remove_media(condition: ColumnElement[bool]) -> None:
     if keys:
         db.session.add_all(FileDeletion(storage_key=key) for key in keys)
         enqueue_after_commit(delete_files)
+
+
+def _delete_file_unless_committed(storage_key: str) -> None:
+    """Commit a FileDeletion on another connection, and cancel it in the current transaction.
+
+    `delete_files` skips the row while it is locked, and finds it after a rollback or a crash.
+    """
+    with db.engine.begin() as connection:
+        connection.execute(insert(FileDeletion).values(storage_key=storage_key))
+    db.session.execute(delete(FileDeletion).filter_by(storage_key=storage_key))

@@ -9,6 +9,7 @@ from chainring.api.schema import (
     Instant,
     LocalDate,
     Schema,
+    Text,
     require_range,
 )
 from chainring.recovery.models import ReadingKind
@@ -68,7 +69,8 @@ class SleepUploadSchema(Schema):
     segments = BoundedList(
         fields.Nested(SleepSegmentSchema), max_length=MAX_SEGMENT_COUNT, required=True
     )
-    timezone = fields.String(
+    timezone = Text(
+        max_length=64,
         validate=validate_timezone,
         metadata={"description": "Where the user slept. Defaults to the user's timezone."},
     )

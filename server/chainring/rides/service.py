@@ -16,6 +16,7 @@ from chainring.realtime import invalidate_after_commit
 from chainring.rides.models import DETAIL_GROUP, DeletedRide, Ride
 from chainring.rides.signals import ride_deleted, ride_deleting
 from chainring.users.locking import lock_user
+from chainring.users.models import User
 
 # The app's queries whose results depend on a ride.
 RIDE_RESOURCES = ("rides", "training")
@@ -92,12 +93,17 @@ def delete_ride(user_id: UUID, ride_id: UUID) -> None:
     ride = find_ride(user_id, ride_id)
     db.session.merge(DeletedRide(user_id=user_id, ride_id=ride_id))
     if ride is not None:
-        ride_deleting.send(ride, user=user)
-        db.session.delete(ride)
-        db.session.flush()
-        ride_deleted.send(ride, user=user)
-        invalidate_ride(ride)
+        remove_ride(user, ride)
     db.session.commit()
+
+
+def remove_ride(user: User, ride: Ride) -> None:
+    """The caller holds the user's lock, and commits."""
+    ride_deleting.send(ride, user=user)
+    db.session.delete(ride)
+    db.session.flush()
+    ride_deleted.send(ride, user=user)
+    invalidate_ride(ride)
 
 
 def invalidate_ride(ride: Ride) -> None:

@@ -43,9 +43,15 @@ class Seed:
 
 
 def list_daily_loads(
-    user: User, first_day: dt.date | None = None, last_day: dt.date | None = None
+    user: User,
+    first_day: dt.date | None = None,
+    last_day: dt.date | None = None,
+    max_count: int | None = None,
 ) -> list[DailyLoad]:
-    """Return each day from the first ride or the seed, within the bounds; by default to today."""
+    """Return each day from the first ride or the seed, within the bounds; by default to today.
+
+    With `max_count`, return at most that many evenly spaced days, which include the last.
+    """
     first_ride_date = find_first_ride_date(user.id)
     seed = _find_seed(user, first_ride_date)
     start_dates = [day for day in (first_ride_date, seed.date if seed else None) if day]
@@ -54,12 +60,15 @@ def list_daily_loads(
     today = user.get_today()
     first_day = max(first_day or dt.date.min, min(start_dates))
     last_day = min(last_day or today, today + MAX_FORECAST_PERIOD)
+    step_days = max(0, (last_day - first_day).days) // max_count + 1 if max_count else 1
 
     if seed is None or seed.date > last_day:
-        return _calculate_days(user.id, first_day, last_day, None)
+        return _calculate_days(user.id, first_day, last_day, None, step_days)
+    seeded_step_count = (last_day - seed.date).days // step_days + 1
+    last_unseeded_day = last_day - seeded_step_count * step_days * ONE_DAY
     return [
-        *_calculate_days(user.id, first_day, seed.date - ONE_DAY, None),
-        *_calculate_days(user.id, max(first_day, seed.date), last_day, seed),
+        *_calculate_days(user.id, first_day, last_unseeded_day, None, step_days),
+        *_calculate_days(user.id, max(first_day, seed.date), last_day, seed, step_days),
     ]
 
 
@@ -87,19 +96,21 @@ def _find_seed(user: User, first_ride_date: dt.date | None) -> Seed | None:
 
 
 def _calculate_days(
-    user_id: UUID, first_day: dt.date, last_day: dt.date, seed: Seed | None
+    user_id: UUID, first_day: dt.date, last_day: dt.date, seed: Seed | None, step_days: int
 ) -> list[DailyLoad]:
     if first_day > last_day:
         return []
-    rows = db.session.execute(
-        select(Ride.local_date, func.sum(Ride.tss))
-        .where(match_analyzed_rides(user_id, first_day, last_day))
-        .group_by(Ride.local_date)
-    )
+    # Two arrays load several times faster than a row for each ride.
+    day_indexes, ride_tss = db.session.execute(
+        select(func.array_agg(Ride.local_date - first_day), func.array_agg(Ride.tss)).where(
+            match_analyzed_rides(user_id, first_day, last_day)
+        )
+    ).one()
     daily_tss = [0.0] * ((last_day - first_day).days + 1)
-    for day, tss in rows:
-        daily_tss[(day - first_day).days] = tss or 0.0
-    return project_load(_calculate_initial_load(user_id, first_day, seed), first_day, daily_tss)
+    for day_index, tss in zip(day_indexes or [], ride_tss or [], strict=True):
+        daily_tss[day_index] += tss
+    initial_load = _calculate_initial_load(user_id, first_day, seed)
+    return project_load(initial_load, first_day, daily_tss, step_days)
 
 
 def _calculate_initial_load(user_id: UUID, day: dt.date, seed: Seed | None) -> Load:

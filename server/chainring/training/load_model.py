@@ -1,8 +1,7 @@
 """The fitness and fatigue model: CTL, ATL, TSB, and what they mean."""
 
 import datetime as dt
-import math
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Literal
 
@@ -55,16 +54,21 @@ def estimate_load(weekly_hours: float) -> Load:
 
 
 def project_load(
-    initial_load: Load, first_day: dt.date, daily_tss: Iterable[float]
+    initial_load: Load, first_day: dt.date, daily_tss: Sequence[float], step_days: int = 1
 ) -> list[DailyLoad]:
-    """Continue `initial_load`, the load at the end of the day before `first_day`."""
+    """Continue `initial_load`, the load at the end of the day before `first_day`.
+
+    Return every `step_days`-th day, counted back from the last.
+    """
+    sampled_indexes = range(len(daily_tss) - 1, -1, -step_days)
     ctl, atl = initial_load.ctl, initial_load.atl
     days = []
     for day_index, tss in enumerate(daily_tss):
         tsb = ctl - atl
         ctl += (tss - ctl) / CTL_DAY_COUNT
         atl += (tss - atl) / ATL_DAY_COUNT
-        days.append(DailyLoad(ctl, atl, first_day + dt.timedelta(days=day_index), tss, tsb))
+        if day_index in sampled_indexes:
+            days.append(DailyLoad(ctl, atl, first_day + dt.timedelta(days=day_index), tss, tsb))
     return days
 
 
@@ -73,12 +77,6 @@ def decay_load(load: Load, rest_day_count: int) -> Load:
         load.ctl * (1 - 1 / CTL_DAY_COUNT) ** rest_day_count,
         load.atl * (1 - 1 / ATL_DAY_COUNT) ** rest_day_count,
     )
-
-
-def sample_days(days: list[DailyLoad], max_count: int) -> list[DailyLoad]:
-    """Return at most `max_count` evenly spaced days, which include the last."""
-    step = math.ceil(len(days) / max_count) or 1
-    return days[(len(days) - 1) % step :: step]
 
 
 def assess_load(week: Sequence[DailyLoad]) -> LoadStatus:

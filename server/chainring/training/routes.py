@@ -1,13 +1,14 @@
 from datetime import date
 from typing import Any
 
+from flask import Response, jsonify
+
 from chainring.api.blueprint import Blueprint
 from chainring.api.pagination import Page
 from chainring.rides.schemas import PeriodQuerySchema
 from chainring.training import load, power_curve, records, schemas, totals
 from chainring.training.heat_map import service as heat_map
 from chainring.training.heat_map.viewport import Bounds
-from chainring.training.load_model import sample_days
 from chainring.users.current import get_current_user
 
 blueprint = Blueprint("training", __name__)
@@ -30,21 +31,21 @@ def get_power_curve() -> power_curve.PowerCurve:
 @blueprint.get("/training-load")
 @blueprint.arguments(schemas.TrainingLoadQuerySchema, location="query")
 @blueprint.response(200, schemas.TrainingLoadSchema)
-def get_training_load(query: dict[str, Any]) -> dict[str, Any]:
+def get_training_load(query: dict[str, Any]) -> Response:
     """Get CTL, ATL and TSB for each day; by default from the first ride to today."""
     user = get_current_user()
-    days = load.list_daily_loads(user, query.get("first_day"), query.get("last_day"))
-    if "max_count" in query:
-        days = sample_days(days, query["max_count"])
-    return {"items": days, "status": load.get_load_status(user)}
+    summary = schemas.TrainingLoadSchema().dump({"status": load.get_load_status(user)})
+    # marshmallow would take longer than the query for hundreds of items.
+    return jsonify({**summary, "items": load.list_daily_loads(user, **query)})
 
 
 @blueprint.get("/training-weeks")
 @blueprint.arguments(PeriodQuerySchema, location="query")
 @blueprint.response(200, schemas.TrainingWeekPageSchema)
-def list_training_weeks(period: dict[str, date]) -> Page[totals.Week]:
+def list_training_weeks(period: dict[str, date]) -> Response:
     """List the totals of each week from Monday; by default from the first ride to today."""
-    return Page(totals.list_weeks(get_current_user(), **period))
+    weeks = totals.list_weeks(get_current_user(), **period)
+    return jsonify({"items": list(map(schemas.dump_week, weeks)), "nextCursor": None})
 
 
 @blueprint.get("/heat-map")

@@ -9,6 +9,7 @@ from chainring.rides.schemas import PeriodQuerySchema
 from chainring.training.heat_map.viewport import Bounds
 from chainring.training.load_model import Trend
 from chainring.training.records import RecordKind
+from chainring.training.totals import Week
 
 # Map libraries report longitudes beyond ±180° when the view wraps around the world.
 LONGITUDE_RANGE = require_range(-720, 720)
@@ -92,13 +93,27 @@ class TrainingLoadSchema(Schema):
 
 class TrainingWeekSchema(Schema):
     week_start = LocalDate(required=True)
-    ride_count = fields.Integer(attribute="totals.ride_count", required=True)
-    duration_s = fields.Integer(attribute="totals.duration_s", required=True)
-    distance_m = fields.Float(attribute="totals.distance_m", required=True)
-    elev_gain_m = fields.Float(attribute="totals.elev_gain_m", required=True)
-    tss = fields.Float(attribute="totals.tss", required=True)
-    z2_min = fields.Integer(attribute="totals.z2_min", required=True)
+    ride_count = fields.Integer(required=True)
+    duration_s = fields.Integer(required=True)
+    distance_m = fields.Float(required=True)
+    elev_gain_m = fields.Float(required=True)
+    tss = fields.Float(required=True)
+    z2_min = fields.Integer(required=True)
     watts_per_kg = fields.Float(required=True, allow_none=True)
+
+
+def dump_week(week: Week) -> dict[str, Any]:
+    """Return a TrainingWeek. marshmallow would take longer than the query for hundreds of them."""
+    return {
+        "weekStart": week.week_start,
+        "rideCount": week.totals.ride_count,
+        "durationS": week.totals.duration_s,
+        "distanceM": week.totals.distance_m,
+        "elevGainM": week.totals.elev_gain_m,
+        "tss": week.totals.tss,
+        "z2Min": week.totals.z2_min,
+        "wattsPerKg": week.watts_per_kg,
+    }
 
 
 class TrainingWeekPageSchema(PageSchema):

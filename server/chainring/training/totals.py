@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, DateTime, cast, func, select
+from sqlalchemy import ColumnElement, Integer, func, select, type_coerce
 
 from chainring.database import db
 from chainring.rides.models import Ride
@@ -64,7 +64,7 @@ def list_weeks(
         return []
     first_monday = get_week_start(first_day)
     last_monday = get_week_start(last_day or user.get_today())
-    totals_by_monday = _sum_weeks(user.id, first_monday, last_monday + MONDAY_TO_SUNDAY)
+    totals_by_week = _sum_weeks(user.id, first_monday, last_monday + MONDAY_TO_SUNDAY)
     ftp_entries = history.list_entries(user, "ftp_w")
     weight_entries = history.list_entries(user, "weight_kg")
 
@@ -74,7 +74,7 @@ def list_weeks(
         ftp_w = history.find_value(ftp_entries, monday + MONDAY_TO_SUNDAY)
         weight_kg = history.find_value(weight_entries, monday + MONDAY_TO_SUNDAY)
         watts_per_kg = ftp_w / weight_kg if ftp_w and weight_kg else None
-        weeks.append(Week(monday, totals_by_monday.get(monday, Totals()), watts_per_kg))
+        weeks.append(Week(monday, totals_by_week.get(week_index) or Totals(), watts_per_kg))
     return weeks
 
 
@@ -99,11 +99,12 @@ def match_analyzed_rides(
     )
 
 
-def _sum_weeks(user_id: UUID, first_day: dt.date, last_day: dt.date) -> dict[dt.date, Totals]:
-    monday = cast(func.date_trunc("week", cast(Ride.local_date, DateTime)), Date).label("monday")
+def _sum_weeks(user_id: UUID, first_day: dt.date, last_day: dt.date) -> dict[int, Totals]:
+    """`first_day` is a Monday. Return the totals by the number of weeks since it."""
+    week_index = (type_coerce(Ride.local_date - first_day, Integer) // 7).label("week_index")
     rows = db.session.execute(
-        select(monday, *TOTAL_COLUMNS)
+        select(week_index, *TOTAL_COLUMNS)
         .where(match_analyzed_rides(user_id, first_day, last_day))
-        .group_by(monday)
+        .group_by(week_index)
     )
-    return {row[0]: Totals(*row[1:]) for row in rows}
+    return {index: Totals(*totals) for index, *totals in rows.all()}

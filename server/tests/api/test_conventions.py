@@ -76,3 +76,7 @@ def test_health_fails_without_redis(anonymous_client, monkeypatch):
     response = anonymous_client.get("/health")
 
     assert (response.status_code, response.json["redis"]) == (503, "unavailable")
+
+
+def test_response_is_not_cached(client):
+    assert client.get("/users/me").headers["Cache-Control"] == "no-store"
