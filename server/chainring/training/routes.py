@@ -34,7 +34,7 @@ def get_power_curve() -> power_curve.PowerCurve:
 def get_training_load(query: dict[str, Any]) -> Response:
     """Get CTL, ATL and TSB for each day; by default from the first ride to today."""
     user = get_current_user()
-    summary = schemas.TrainingLoadSchema().dump({"status": load.get_load_status(user)})
+    summary = schemas.TrainingLoadSchema().dump({"items": [], "status": load.get_load_status(user)})
     # marshmallow would take longer than the query for hundreds of items.
     return jsonify({**summary, "items": load.list_daily_loads(user, **query)})
 

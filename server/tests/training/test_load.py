@@ -103,6 +103,13 @@ class TestSeed:
 
         assert get_days(client)["2026-06-08"]["ctl"] == pytest.approx(50 * 41 / 42)
 
+    def test_max_count_spaces_days_evenly_across_the_seed(self, client, create_ride):
+        create_ride("2026-01-01", **TEN_TSS)
+
+        # The 161 days up to 10 June need a step of 5.
+        expected_days = list(get_days(client).values())[::5]
+        assert list(get_days(client, maxCount=40).values()) == expected_days
+
     def test_current_history_replaces_the_seed(self, client, create_ride):
         for day in ("2024-06-01", "2026-06-01", "2026-06-02", "2026-06-03", "2026-06-04"):
             create_ride(day, **TEN_TSS)
