@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {Account} from '../../dev/stack/signIn';
 import {waitUntil} from '../../dev/stack/waitUntil';
 import {getData} from '../../src/services/apiClient';
@@ -52,15 +53,21 @@ function waitUntilAllPending() {
   });
 }
 
-/** Changes the profile from elsewhere until the phone hears of it. */
-function waitForLiveUpdate() {
+/** Each change names another resource, so a late event of one is never taken for the other's. */
+const CHANGES = {
+  user: () =>
+    account.api.PATCH('/users/me', {body: {displayName: randomUUID()}}),
+  recovery: () =>
+    account.api.PATCH('/sleep-settings', {body: {needMinutes: 450}}),
+};
+
+/** Repeats a change from another device until the phone invalidates the resource. */
+function waitForLiveUpdate(resource: keyof typeof CHANGES) {
   const {queryClient} = phone.app.services;
-  const queryKey = ['user', 'probe'];
-  let theme: 'light' | 'dark' = 'light';
+  const queryKey = [resource, 'probe'];
   queryClient.setQueryData(queryKey, true);
-  return waitUntil('an invalidate event', async () => {
-    theme = theme === 'light' ? 'dark' : 'light';
-    await account.api.PATCH('/users/me', {body: {theme}});
+  return waitUntil(`an invalidation of ${resource}`, async () => {
+    await CHANGES[resource]();
     return queryClient.getQueryState(queryKey)?.isInvalidated;
   });
 }
@@ -153,15 +160,15 @@ it.each([
 });
 
 it('resumes live updates after Redis was cut off', async () => {
-  await waitForLiveUpdate();
+  await waitForLiveUpdate('user');
 
   stack.redis.closeConnections();
 
-  await expect(waitForLiveUpdate()).resolves.toBe(true);
+  await expect(waitForLiveUpdate('recovery')).resolves.toBe(true);
 });
 
 it('resumes live updates after a connection attempt without PostgreSQL', async () => {
-  await waitForLiveUpdate();
+  await waitForLiveUpdate('user');
   stack.postgres.closeConnections();
   const tokenLookup = stack.postgres.holdRequest(/FROM sessions/);
   await phone.restart();
@@ -169,7 +176,7 @@ it('resumes live updates after a connection attempt without PostgreSQL', async (
 
   stack.postgres.closeConnections();
 
-  await expect(waitForLiveUpdate()).resolves.toBe(true);
+  await expect(waitForLiveUpdate('recovery')).resolves.toBe(true);
 });
 
 it('serves one account from two API processes and two workers', async () => {

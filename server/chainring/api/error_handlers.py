@@ -17,6 +17,7 @@ from chainring.errors import ApiError, InvalidFieldsError, UnavailableError
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELDS = 20
+DEPENDENCY_ERRORS = (exc.OperationalError, exc.TimeoutError, redis.RedisError)
 
 
 class ErrorSchema(Schema):
@@ -29,7 +30,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_error)
     app.register_error_handler(HTTPException, _handle_http_exception)
     app.register_error_handler(RequestEntityTooLarge, _handle_large_body)
-    for error_type in (exc.OperationalError, exc.TimeoutError, redis.RedisError):
+    for error_type in DEPENDENCY_ERRORS:
         app.register_error_handler(error_type, _handle_dependency_error)
 
 

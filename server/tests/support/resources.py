@@ -28,6 +28,7 @@ def create_bodies(text):
     """`text` goes into every name and title. Operations that take no body are absent."""
     items = [{**OATS, "name": text}]
     return {
+        "POST /coach/messages": {"text": text},
         "PUT /food/mine/{id}": {
             "name": text,
             "per100g": {"kcal": 380, "carbG": 68, "proteinG": 13, "fatG": 6},
@@ -50,7 +51,7 @@ def create_bodies(text):
         },
         "PUT /rides/{id}": {"title": text, "start": START.isoformat(), "state": "saved"},
         "PATCH /rides/{id}": {"title": text},
-        "PUT /rides/{id}/flyover": {},
+        "PUT /rides/{id}/flyover": {"areEndsHidden": False},
         "POST /rides/{id}/points": {"points": create_points(130)},
         "POST /rides/{id}/trim": {"startS": 5, "endS": 100},
         "PUT /routes/{id}": {"name": text, "polyline": "_sv~Gomby@wfDfhA", "turns": []},
@@ -73,7 +74,9 @@ def create_resources(client, run_tasks, text):
     )
     ids["/rides/imports"] = start_import(client, create_gpx([range(7200, 7261)])).split("/")[-1]
     run_tasks()
-    client.put(f"/rides/{ids['/rides']}/flyover", json={})
+    client.put(f"/rides/{ids['/rides']}/flyover", json=bodies["PUT /rides/{id}/flyover"])
+    ids["/coach/messages"] = str(uuid4())
+    client.post("/coach/messages", json={"id": ids["/coach/messages"], "text": text})
     ids["/routes"] = save_route(client, text, (VADUZ, SCHAAN))["id"]
     ids["/media"] = upload_file(client).json["id"]
     plan_session(client, date=get_date(1), title=text)
