@@ -28,7 +28,7 @@ def create_bodies(text):
     """`text` goes into every name and title. Operations that take no body are absent."""
     items = [{**OATS, "name": text}]
     return {
-        "POST /coach/messages": {"text": text},
+        "POST /coach/messages": {"text": "Debrief my ride"},
         "PUT /food/mine/{id}": {
             "name": text,
             "per100g": {"kcal": 380, "carbG": 68, "proteinG": 13, "fatG": 6},
