@@ -55,11 +55,14 @@ export async function startStack(): Promise<Stack> {
     },
     async killWorker() {
       await worker.stop('SIGKILL');
-      worker = startWorker(options);
+      worker = startWorker('worker', [], options);
     },
     async addProcesses() {
       const ports = {...options.ports, api: await findFreePort()};
-      addedProcesses.push(startApi({...options, ports}), startWorker(options));
+      addedProcesses.push(
+        startApi({...options, ports}),
+        startWorker('worker', [], options),
+      );
       return getBackendUrls({ports}).apiUrl;
     },
     requeueLostAnalyses: () =>

@@ -8,7 +8,7 @@ import datetime as dt
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, literal, select
+from sqlalchemy import Integer, func, literal, select, type_coerce
 
 from chainring.database import db
 from chainring.rides.models import Ride
@@ -100,9 +100,10 @@ def _calculate_days(
 ) -> list[DailyLoad]:
     if first_day > last_day:
         return []
+    day_offset = type_coerce(Ride.local_date - first_day, Integer)
     # Two arrays load several times faster than a row for each ride.
     day_indexes, ride_tss = db.session.execute(
-        select(func.array_agg(Ride.local_date - first_day), func.array_agg(Ride.tss)).where(
+        select(func.array_agg(day_offset), func.array_agg(Ride.tss)).where(
             match_analyzed_rides(user_id, first_day, last_day)
         )
     ).one()
