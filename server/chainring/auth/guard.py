@@ -6,6 +6,7 @@ from flask import Flask, current_app, g, request
 from flask_socketio import join_room
 from socketio.exceptions import ConnectionRefusedError
 
+from chainring.api.error_handlers import DEPENDENCY_ERRORS
 from chainring.auth.sessions import UnauthorizedError, attach_socket, authenticate_token
 from chainring.extensions import socketio
 from chainring.rate_limits import enforce_rate_limit
@@ -43,4 +44,7 @@ def _authenticate_socket(auth: object = None) -> None:
         attach_socket(session.id, request.sid)  # type: ignore[attr-defined]  # Set by SocketIO.
     except UnauthorizedError as error:
         raise ConnectionRefusedError(error.code) from error
+    except DEPENDENCY_ERRORS as error:
+        # After any other exception the client gets no answer, and waits for ever.
+        raise ConnectionRefusedError("unavailable") from error
     join_room(get_user_room(session.user_id))
