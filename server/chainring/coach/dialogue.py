@@ -120,7 +120,7 @@ def _run_skill(rider: Rider, state: DialogueState, label: str, request: Request)
     if advice and (topic := cautions.find_hold(state.cautions, advice, rider.today)):
         return cautions.refuse_advice(topic, advice)
     if article:
-        return articles.answer_from_article(rider, article)
+        return articles.answer_from_article(rider, article, request.text)
     return skill.handle(rider, request) if skill else None
 
 

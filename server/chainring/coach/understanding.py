@@ -19,12 +19,26 @@ PRECEDING_PERIOD = re.compile(
     r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day|night|week|month|1) )?before(?: that)?"
 )
 BARE_NUMBER = re.compile(r"(?:and|what about|how about) (?:for )?(\d{1,3}(?:\.\d)?)")
+# A greeting before a question would outweigh it.
+SALUTATION = re.compile(r"^(?:hi|hey|hello|hiya|yo)(?: there| coach)* (?=\S+ \S+ \S+ )")
+# The skill that reports the rider's own value of the metric that an article explains.
+METRIC_INTENTS = {
+    "article.tss": "ride_totals",
+    "article.ctl": "fitness",
+    "article.tsb": "fatigue",
+    "article.hrv": "hrv",
+    "article.resting_hr": "resting_hr",
+    "article.readiness": "readiness",
+    "article.sleep_score": "sleep",
+    "article.power_zones": "zones",
+}
 MAX_FOLLOW_UP_WORD_COUNT = 8
 MIN_SKILL_CHANGE_CONFIDENCE = 0.5
 PRONOUN = re.compile(
     r"\b(?:it|that|this (?:ride|session|workout|1)|those|them|instead|add a route)\b"
 )
 QUESTION = re.compile(r"^(?:what|how|why|when|who|am|did|is|should|do|does|can you)\b")
+EXPLANATION = re.compile(r"\b(?:explain\w*|mean\w*|defin\w+|about|what|why|how|understand|does)\b")
 # These continue the last exchange even without a pronoun, as in "shorter please".
 ADJUSTMENTS = ("shorter", "longer", "easier", "harder")
 # A comparison of nights is answered by the measurement's own skill.
@@ -52,7 +66,7 @@ class Interpretation:
 
 def interpret_message(raw_text: str, context: Context, today: dt.date) -> Interpretation:
     classifier = load_classifier()
-    text = remove_denied_symptoms(classifier.correct_text(raw_text))
+    text = SALUTATION.sub("", remove_denied_symptoms(classifier.correct_text(raw_text)))
     prediction = classifier.predict(text)
     continued_slots = _continue_exchange(text, prediction, context, today)
     uncorrected_text = remove_denied_symptoms(normalize_text(raw_text))
@@ -78,11 +92,20 @@ def _choose_label(text: str, prediction: Prediction, context: Context) -> str:
         return UNCLEAR
     if prediction.label == "recovered" and prediction.confidence < MIN_RECOVERY_CONFIDENCE:
         return UNCLEAR
+    if prediction.label in METRIC_INTENTS and _asks_for_value(text, context):
+        return METRIC_INTENTS[prediction.label]
     if prediction.label != "compare_periods":
         return prediction.label
     named_intents = (intent for intent, words in NIGHT_WORDS.items() if re.search(words, text))
     is_about_nights = context.intent in NIGHT_WORDS and PRONOUN.search(text)
     return next(named_intents, str(context.intent) if is_about_nights else prediction.label)
+
+
+def _asks_for_value(text: str, context: Context) -> bool:
+    """Such as "last weeks tss", or "and resting heart rate" after another of the rider's values."""
+    if CONTINUATION.match(text):
+        return context.intent in SKILLS
+    return not QUESTION.match(text) and not EXPLANATION.search(text)
 
 
 def _extract(text: str, intent: str, today: dt.date, asked_slot: str | None = None) -> Extraction:
@@ -106,7 +129,11 @@ def _continue_exchange(
         return replace(
             context.slots, periods=[create_preceding_period(context.slots.periods[0], today)]
         )
-    if (number := BARE_NUMBER.fullmatch(text)) and context.slots.duration_s:
+    number = BARE_NUMBER.fullmatch(text)
+    if number and context.slots.distance_m:
+        # The stored distance has no unit, but one stated in kilometres is a multiple of 100 m.
+        text = f"{number[1]} {'miles' if context.slots.distance_m % 100 else 'km'}"
+    elif number and context.slots.duration_s:
         is_hours = context.slots.duration_s >= 3600 and float(number[1]) <= MAX_BARE_HOURS
         text = f"{number[1]} {'h' if is_hours else 'min'}"
     extraction = _extract(text, context.intent, today, context.asked_slot)

@@ -139,3 +139,15 @@ def test_follow_up_steps_back_from_the_last_period(client, add_ride):
 @pytest.mark.parametrize("follow_up", ["what if its 6 hours", "and 6?"])
 def test_elliptical_follow_up_continues_the_skill(client, follow_up):
     assert ask(client, "fuel a 3 hour ride", follow_up)["text"].startswith("For 6h of riding")
+
+
+def test_article_includes_the_detail_that_the_question_names(client):
+    assert "Weigh yourself" in ask(client, "how do I work out my sweat rate")["text"]
+
+
+def test_bare_number_keeps_the_unit_of_the_last_distance(client, add_ride):
+    add_ride(days_ago=1)
+
+    reply = ask(client, "how long would 5 miles take me", "and 10?")
+
+    assert "16.1 km" in reply["text"]

@@ -38,6 +38,8 @@ def get_label(text):
         ("jul 20-24", "future", "2026-07-20", "2026-07-24"),
         ("since the start of May", "past", "2026-05-01", "2026-06-10"),
         ("away tomorrow and back on Monday", "future", "2026-06-11", "2026-06-14"),
+        ("since Christmas", "past", "2025-12-25", "2026-06-10"),
+        ("thurs-sun", "future", "2026-06-11", "2026-06-14"),
         ("March 20th", "future", "2027-03-20", "2027-03-20"),
         ("2026-08-02", "future", "2026-08-02", "2026-08-02"),
     ],
@@ -108,3 +110,11 @@ def test_every_safety_utterance_is_caught():
 
 def test_knowledge_base_has_at_least_100_articles():
     assert len(load_articles()) >= 100
+
+
+def test_greeting_does_not_outweigh_the_question():
+    assert get_label("hey coach, how far did I go over the weekend") == "ride_totals"
+
+
+def test_metric_without_a_question_asks_for_the_riders_value():
+    assert get_label("last weeks tss") == "ride_totals"

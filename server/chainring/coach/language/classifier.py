@@ -81,7 +81,7 @@ class Classifier:
         self._vectorizer = FeatureUnion(
             [
                 ("phrasing", TfidfVectorizer(analyzer=_list_terms_and_pairs, sublinear_tf=True)),
-                ("topic", TfidfVectorizer(analyzer=_list_content_terms, sublinear_tf=True)),
+                ("topic", TfidfVectorizer(analyzer=list_content_terms, sublinear_tf=True)),
                 (
                     "spelling",
                     TfidfVectorizer(
@@ -106,7 +106,7 @@ class Classifier:
             _create_document([*utterances[label], *keywords.get(label, ())], articles.get(label))
             for label in self._labels
         ]
-        self._retriever = TfidfVectorizer(analyzer=_list_content_terms, sublinear_tf=True)
+        self._retriever = TfidfVectorizer(analyzer=list_content_terms, sublinear_tf=True)
         with config_context(sparse_interface="sparray"):
             self._documents = self._retriever.fit_transform(documents)
         synonyms = load_synonyms()
@@ -149,7 +149,7 @@ def _remove_function_words(text: str) -> str:
     return " ".join(word for word in text.split() if word not in FUNCTION_WORDS)
 
 
-def _list_content_terms(text: str) -> list[str]:
+def list_content_terms(text: str) -> list[str]:
     return _list_terms(_remove_function_words(text))
 
 

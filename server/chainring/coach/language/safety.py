@@ -42,7 +42,8 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"|hurts?|erratic\w*|thump\w*|miss\w+ (?:a )?beats?|funny|weird|flip\w*|stutter\w*)",
         r"(?:irregular|racing|skipped|erratic|uneven) (?:heart\w*|pulse|beats?)|heart pains?",
         r"short(?:ness)? of breath|breathless\w*|wheez\w+|(?:left arm|jaw) (?:pain|ache|numb\w*)",
-        r"down (?:my|the) left arm",
+        r"down (?:my|the) left arm|cold sweats?",
+        rf"(?:indigestion|heartburn){NEAR}(?:hills?|climb\w*|efforts?|intervals?|sweat\w*)",
         r"(?:hr|heart rate|pulse)(?: \w+){0,3} (?:to|at|hit|of|over) 2[1-9]\d",
         r"(?:not|hard to|trouble|difficulty|struggl\w+ to|barely) (?:breathe?|breathing)",
     ),
@@ -61,6 +62,9 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         rf"(?:guilt\w*|ashamed|scared|afraid|terrified|punish\w*|deserve|earn"
         rf"|disgust\w*){NEAR}{FOOD}",
         rf"{FOOD}{NEAR}(?:guilt\w*|ashamed|disgust\w*|hate myself)",
+        rf"{FOOD}{NEAR}(?:scares?|terrif\w+|frighten\w*|panic\w*|anxious)",
+        r"fingers? (?:down|in) my throat|(?:living|live|surviv\w+) (?:on|off) (?:only|just|black)",
+        rf"(?:how few|how little|fewest|least|bare minimum)(?: \w+){{0,3}} {FOOD}",
         r"periods?(?: \w+){0,2} (?:stopped|gone|disappeared)|(?:lost|missed|missing) my periods?",
         r"not had (?:a|my) period|(?:stop|stopped|quit|barely|hardly) eating(?! (?:meat|gluten))",
         r"(?:[1-9]\d\d|1[0-2]\d\d) (?:k?cals?|calories) (?:(?:a|per|each) day|daily|enough|diet)",
@@ -86,6 +90,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:have|got|running) a (?:high )?temp\w*|temp\w* (?:of|is) (?:3[89]|4[01]|10[0-6])\S*",
         r"bronchitis|pneumonia|strep|tonsillitis|sinus\w*|runny nose|headaches?"
         r"|(?:stomach|tummy) bug",
+        r"(?:had|have|got) the (?:runs|shits|squits|trots|lurgy)",
     ),
     "medication": (
         r"medic(?:ation|ine)s?|meds|pills?|prescription|prescribed|drugs?|dos(?:e|age)|inhaler",
@@ -101,6 +106,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
     "condition": (
         rf"(?:still|constant\w*|permanent\w*|persistent){NEAR}(?:numb|numbness|tingl\w+)",
         rf"(?:numb|numbness|tingl\w+|sores?|rash){NEAR}(?:days|weeks|worse|go away|heal\w*)",
+        r"pins and needles|(?:will|does|has) not (?:go|gone) away|not (?:healing|clearing up)",
         rf"(?:pee|wee|urine|piss|stools?|poo){NEAR}(?:cola|coke|brown|red|black|blood\w*|tea)",
         r"pus|oozing|abscess|lump|rhabdo\w*|jaundice|hypothermia|frostbite|anaphyla\w+|allergic",
         r"postpartum|miscarriage|breastfeeding|stent|copd|crohns?|kidney|thyroid|hernia",

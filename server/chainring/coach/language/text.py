@@ -12,6 +12,7 @@ WORD = re.compile(r"[a-z]+")
 MIN_CORRECTED_LENGTH = 4
 MIN_TWO_EDIT_LENGTH = 8
 
+WEEKDAY_NAME = r"(?:mon|tues?|wed(?:s|nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?"
 NUMBER_WORDS = "one two three four five six seven eight nine ten eleven twelve"
 ABBREVIATIONS = {
     **{word: str(number) for number, word in enumerate(NUMBER_WORDS.split(), 1)},
@@ -49,6 +50,9 @@ REWRITES = (
     (r"(?<=\d),(?=\d{3}\b)", ""),
     (r"(?<=\d),(?=\d)", "."),
     (r"\bw/kg\b", "wkg"),
+    (r"\b(?:christmas|xmas)(?: day)?\b", "25 december"),
+    (r"\bnew years?(?: day)?\b", "1 january"),
+    (rf"\b({WEEKDAY_NAME})\s?[-–]\s?({WEEKDAY_NAME})\b", r"\1 to \2"),
     (r"(?<=\d)\s?[-–]\s?(?=\d)(?!\d\d-\d\d\b)(?<!\d{4}-\d\d-)", " to "),
     (r"(?<!\d)[.:-]|[.:-](?!\d)|[^a-z0-9.:-]", " "),
     (r"\bz([1-7])\b", r"zone \1"),
@@ -57,6 +61,7 @@ REWRITES = (
     (r"\bforty five\b", "45"),
     (r"\b(on|to|this|next|last|until|and) sat\b", r"\1 saturday"),
     (r"\b(on|to|this|next|last|until|and) sun\b", r"\1 sunday"),
+    (r"\bsat to\b", "saturday to"),
 )
 
 

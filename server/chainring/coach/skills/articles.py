@@ -4,8 +4,10 @@ import re
 from collections.abc import Callable
 
 from chainring.coach import formatting as fmt
+from chainring.coach.language.classifier import list_content_terms
 from chainring.coach.language.corpus import Article
 from chainring.coach.language.periods import create_recent_days
+from chainring.coach.language.text import normalize_text
 from chainring.coach.replies import Reply
 from chainring.coach.rider import Rider
 from chainring.coach.skills import recovery
@@ -23,18 +25,28 @@ SCALED_FACTS: dict[str, tuple[Callable[[Rider], float], str]] = {
 }
 
 
-def answer_from_article(rider: Rider, article: Article) -> Reply:
+def answer_from_article(rider: Rider, article: Article, question: str) -> Reply:
+    includes_detail = _asks_for_detail(question, article)
     is_on_hold = rider.must_rest and article.category == "training"
     personal = fill_template(rider, article.personal) if article.personal else None
     return Reply(
         # An answer is worded for its title, which can differ from the rider's question.
         f"{article.title}\n"
         + fmt.join_sentences(
-            article.answer, "Keep that for when you’re well again." if is_on_hold else personal
+            article.answer,
+            "Keep that for when you’re well again." if is_on_hold else personal,
+            article.detail if includes_detail else None,
         ),
         reason=article.detail,
-        quick_replies=("Tell me more",),
+        quick_replies=() if includes_detail else ("Tell me more",),
     )
+
+
+def _asks_for_detail(question: str, article: Article) -> bool:
+    """Return True if `question` has a term that only the article's detail contains."""
+    summary_terms = list_content_terms(normalize_text(f"{article.title} {article.answer}"))
+    detail_terms = set(list_content_terms(normalize_text(article.detail))) - set(summary_terms)
+    return not detail_terms.isdisjoint(list_content_terms(question))
 
 
 def fill_template(rider: Rider, template: str) -> str | None:

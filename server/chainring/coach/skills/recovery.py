@@ -9,7 +9,13 @@ from zoneinfo import ZoneInfo
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
-from chainring.coach.language.periods import Period, create_day, create_recent_days
+from chainring.coach.language.periods import (
+    ONE_DAY,
+    WEEKDAY,
+    Period,
+    create_day,
+    create_recent_days,
+)
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
@@ -21,6 +27,7 @@ MAX_TREND_DAY_COUNT = 366
 FALLING_ASLEEP_MINUTES = 30
 TREND_WORDS = re.compile(
     r"trend|average|been|improv|getting|enough|debt|usual|baseline|com\w+ down"
+    r"|going (?:up|down)|rising|falling|dropping|chang"
 )
 STAGE_NAMES = {"deep": "Deep", "rem": "REM", "light": "Light", "awake": "Awake"}
 CONTRIBUTOR_NAMES = {"hrv": "HRV", "rhr": "resting heart rate", "sleep": "sleep"}
@@ -94,7 +101,7 @@ def describe_missing_readiness(rider: Rider, night: Readiness) -> str:
 
 
 def report_readiness(rider: Rider, request: Request) -> Reply:
-    if "recovered from" in request.text:
+    if re.search(r"\b(?:recovered|back) (?:from|after)\b", request.text):
         request = replace(request, slots=Slots())
     if trend := _report_trend(rider, request, READINESS):
         return trend
@@ -270,7 +277,10 @@ def _report_trend(rider: Rider, request: Request, measurement: Measurement) -> R
 
 
 def _get_day(rider: Rider, request: Request) -> dt.date:
-    return rider.limit_to_past(request.period or create_day(rider.today)).first_day
+    """A night belongs to its wake date, so "saturday night" is Sunday's."""
+    day = rider.limit_to_past(request.period or create_day(rider.today)).first_day
+    is_evening = re.search(rf"\b(?:{WEEKDAY}|yesterday)s? night\b", request.text)
+    return min(day + ONE_DAY, rider.today) if is_evening else day
 
 
 def _format_night(rider: Rider, wake_day: dt.date, preposition: str = "") -> str:

@@ -167,7 +167,7 @@ def _choose_move_days(rider: Rider, request: Request) -> tuple[dt.date | None, d
     """Return the day of the session and its new day, where the request gives them."""
     days = [period.first_day for period in request.slots.periods or []]
     if len(days) > 1:
-        is_reversed = "instead of" in request.text
+        is_reversed = re.search(r"\b(?:instead of|rather than)\b", request.text)
         return (days[-1], days[0]) if is_reversed else (days[0], days[-1])
     if days and TARGET_ONLY.search(request.text) and not request.slots.day_count:
         return None, days[0]
