@@ -2,7 +2,7 @@ import type {
   BleConnection,
   CharacteristicAddress,
 } from '../../src/platform/bluetooth';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../src/utils/emitter';
 import type {SimulatedPeripheral} from './peripheral';
 
 function formatAddress(address: CharacteristicAddress): string {

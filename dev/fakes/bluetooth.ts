@@ -5,7 +5,7 @@ import type {
   BluetoothState,
 } from '../../src/platform/bluetooth';
 import {openConnection} from './bleConnection';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../src/utils/emitter';
 import type {SimulatedPeripheral} from './peripheral';
 
 export interface FakeBluetooth extends BleTransport {

@@ -3,7 +3,7 @@ import {useEffect, useImperativeHandle, useSyncExternalStore} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import type {CameraView, CameraViewProps} from '../../src/platform/camera';
 import {type FileContent, writeCacheFile} from './cacheFile';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../src/utils/emitter';
 import type {FakeFileSystem} from './files';
 
 export interface FakeCamera {

@@ -1,5 +1,5 @@
 import type {Unsubscribe} from '../../src/platform/types';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../src/utils/emitter';
 
 export type PlatformEventKind =
   | 'foregroundService'

@@ -3,12 +3,12 @@ import type {
   LocationFix,
   LocationProvider,
 } from '../../src/platform/location';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../src/utils/emitter';
 
 export interface FakeLocationProvider extends LocationProvider {
   emitFix(fix: LocationFix): void;
   emitError(error: LocationError): void;
-  getWatcherCount(): number;
+  hasWatchers(): boolean;
 }
 
 export function createFakeLocation(): FakeLocationProvider {
@@ -34,6 +34,6 @@ export function createFakeLocation(): FakeLocationProvider {
       latestFix = null;
       errors.emit(error);
     },
-    getWatcherCount: fixes.getListenerCount,
+    hasWatchers: fixes.hasListeners,
   };
 }

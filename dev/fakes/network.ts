@@ -1,5 +1,5 @@
 import type {NetworkStatus} from '../../src/platform/network';
-import {createEmitter} from './emitter';
+import {createEmitter} from '../../src/utils/emitter';
 
 export interface FakeNetwork extends NetworkStatus {
   isOnline(): boolean;

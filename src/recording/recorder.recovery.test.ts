@@ -57,7 +57,7 @@ describe('a killed app', () => {
 
     const {platform} = await restartApp(harness);
 
-    expect(platform.location.getWatcherCount()).toBe(0);
+    expect(platform.location.hasWatchers()).toBe(false);
   });
 
   it('completes a save that had not reached the upload queue', async () => {

@@ -189,7 +189,7 @@ describe('GPS', () => {
 
     await recorder.save();
 
-    expect(platform.location.getWatcherCount()).toBe(0);
+    expect(platform.location.hasWatchers()).toBe(false);
   });
 });
 

@@ -5,7 +5,7 @@ import type {
 } from '../../../src/platform/permissions';
 import type {Unsubscribe} from '../../../src/platform/types';
 import type {FakePlatform} from '../../fakes/createFakePlatform';
-import {createEmitter} from '../../fakes/emitter';
+import {createEmitter} from '../../../src/utils/emitter';
 import type {RiderSample} from '../../rider';
 import {createGps} from './gps';
 import {loadSettings, saveSettings, type SimulatorSettings} from './settings';

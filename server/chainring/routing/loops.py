@@ -62,7 +62,6 @@ def generate_loop(region: Region, request: LoopRequest) -> RoutePlan:
     # Raises waypoint_off_map for a start that is far from every road.
     calculate_route(region, [request.start] * 2, request.preference)
     best_plan, best_cost = None, math.inf
-    
 
     def can_improve(draft: RoutePlan) -> bool:
         return (
