@@ -1,12 +1,12 @@
 import {createFakeForegroundService} from '../../../dev/fakes/background';
 import {createFakeClock} from '../../../dev/fakes/clock';
-import {createEmitter} from '../../../dev/fakes/emitter';
 import {createEventLog} from '../../../dev/fakes/eventLog';
 import {createFakeFileSystem} from '../../../dev/fakes/files';
 import {createFakeLocation} from '../../../dev/fakes/location';
 import {createMemoryStorage} from '../../../dev/fakes/storage';
 import type {LocationFix} from '../../platform/location';
 import {createSession} from '../../services/session';
+import {createEmitter} from '../../utils/emitter';
 import {offsetPosition} from '../../utils/geo';
 import type {FinishedRide} from '../finishedRide';
 import {createRecorder} from '../recorder';

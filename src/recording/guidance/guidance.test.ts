@@ -1,5 +1,5 @@
-import {createEmitter} from '../../../dev/fakes/emitter';
 import {createFakePlatform} from '../../../dev/testing';
+import {createEmitter} from '../../utils/emitter';
 import {calculateDistanceM, encodePolyline} from '../../utils/geo';
 import {
   CORNER_POSITIONS,
