@@ -109,7 +109,7 @@ def _calculate_days(
     ).one()
     daily_tss = [0.0] * ((last_day - first_day).days + 1)
     for day_index, tss in zip(day_indexes or [], ride_tss or [], strict=True):
-        daily_tss[day_index] += tss
+        daily_tss[day_index] += tss or 0.0
     initial_load = _calculate_initial_load(user_id, first_day, seed)
     return project_load(initial_load, first_day, daily_tss, step_days)
 
