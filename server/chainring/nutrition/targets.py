@@ -30,7 +30,7 @@ class FuelTarget(Macros):
     completed_tss: int
     planned_kj: int
     planned_tss: int
-    # For the riding that is still planned; None without any.
+    # For the longest ride that is still planned; None without any.
     ride_fuel: formulas.RideFuel | None
 
 
@@ -55,6 +55,7 @@ def get_fuel_target(user: User, day: dt.date) -> FuelTarget:
     # Rounded before they are added, so that the parts on screen add up to the target.
     completed_kj, planned_kj = round(completed.work_kj), round(planned.work_kj)
     tss = completed.tss + planned.tss
+    longest_ride_s = planned.longest_duration_s
     return FuelTarget(
         **vars(formulas.calculate_macros(weight_kg, base_kcal, completed_kj + planned_kj, tss)),
         date=day,
@@ -65,7 +66,7 @@ def get_fuel_target(user: User, day: dt.date) -> FuelTarget:
         completed_tss=round(completed.tss),
         planned_kj=planned_kj,
         planned_tss=round(planned.tss),
-        ride_fuel=formulas.calculate_ride_fuel(planned.duration_s) if planned.duration_s else None,
+        ride_fuel=formulas.calculate_ride_fuel(longest_ride_s) if longest_ride_s else None,
     )
 
 

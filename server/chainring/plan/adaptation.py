@@ -40,26 +40,27 @@ class PlanReview:
 
 
 def review_plan(user_id: UUID) -> PlanReview:
-    """Propose the most urgent adaptation, unless one is pending. Repeating it adds nothing."""
+    """Propose the most urgent adaptation, and withdraw any other that a review made.
+
+    Repeating the call changes nothing.
+    """
     user = lock_user(user_id)
     rider = _get_rider_state(user)
-    proposals = refresh_pending_proposals(user)
     suggestion = next(filter(None, (check(rider) for check in RULES)), None)
-    if suggestion is not None:
-        trigger_key = f"{suggestion.kind}:{suggestion.trigger}"
-        if not _was_proposed(user, trigger_key):
-            for proposal in proposals:
-                if proposal.trigger_key is not None:
-                    proposal.state = "outdated"
-            add_proposal(
-                user,
-                suggestion.kind,
-                suggestion.title,
-                suggestion.reason,
-                suggestion.changes,
-                trigger_key,
-            )
-            proposals = refresh_pending_proposals(user)
+    trigger_key = suggestion.trigger_key if suggestion else None
+    for proposal in refresh_pending_proposals(user):
+        if proposal.trigger_key not in (None, trigger_key):
+            proposal.state = "outdated"
+    if suggestion and not _was_proposed(user, suggestion.trigger_key):
+        add_proposal(
+            user,
+            suggestion.kind,
+            suggestion.title,
+            suggestion.reason,
+            suggestion.changes,
+            trigger_key,
+        )
+    proposals = refresh_pending_proposals(user)
     db.session.commit()
     return PlanReview(proposals, rider.readiness, rider.tsb)
 

@@ -10,10 +10,10 @@ from chainring.plan.changes import Change
 from chainring.plan.library import choose_workout
 from chainring.plan.models import PlannedSession, ProposalKind, SessionState
 from chainring.plan.workouts import Purpose, get_reps
+from chainring.recovery.scores.readiness import get_band
 from chainring.rides.models import Ride
 from chainring.training.load_model import HOLE_TSB
 
-LOW_READINESS = 40
 RECOVERY_SPIN_S = 45 * 60
 MAX_EASY_TSS = 40
 MAX_EASY_INTENSITY_FACTOR = 0.72
@@ -26,6 +26,7 @@ BREAK_MISSED_RIDE_COUNT = 3
 RETURN_DURATION_RATIO = 0.7
 DURATION_STEP_S = 300
 RESCHEDULE_DAY_COUNT = 3
+MAX_REPLACED_DURATION_RATIO = 1.5
 
 
 @dataclass(frozen=True)
@@ -37,6 +38,10 @@ class RiderState:
     rides: Sequence[Ride]
     readiness: int | None
     tsb: float | None
+
+    @property
+    def has_low_readiness(self) -> bool:
+        return self.readiness is not None and get_band(self.readiness) == "low"
 
     def list_rides(
         self, state: SessionState, first_offset: int, last_offset: int
@@ -61,6 +66,10 @@ class Suggestion:
     reason: str
     changes: Sequence[Change]
 
+    @property
+    def trigger_key(self) -> str:
+        return f"{self.kind}:{self.trigger}"
+
 
 def ease_session(session: PlannedSession, purpose: Purpose = "recovery") -> Change:
     duration_s = session.duration_s or RECOVERY_SPIN_S
@@ -75,7 +84,7 @@ def is_demanding(session: PlannedSession) -> bool:
 
 def _check_readiness(rider: RiderState) -> Suggestion | None:
     hard_rides = _filter_hard(rider.list_rides("planned", 0, 0))
-    if rider.readiness is None or rider.readiness >= LOW_READINESS or not hard_rides:
+    if not rider.has_low_readiness or not hard_rides:
         return None
     return Suggestion(
         "low_readiness",
@@ -143,7 +152,7 @@ def _check_missed_key_ride(rider: RiderState) -> Suggestion | None:
     """A missed interval session takes the place of an easy ride, or else a free day."""
     missed_rides = rider.list_rides("missed", -RESCHEDULE_DAY_COUNT, -1)
     missed_ride = next(filter(_is_key_ride, reversed(missed_rides)), None)
-    if missed_ride is None or (rider.readiness is not None and rider.readiness < LOW_READINESS):
+    if missed_ride is None or not _can_reschedule(rider):
         return None
     options = []
     for offset in range(RESCHEDULE_DAY_COUNT + 1):
@@ -152,12 +161,13 @@ def _check_missed_key_ride(rider: RiderState) -> Suggestion | None:
             *rider.list_rides("done", offset - 1, offset + 1),
         ]
         easy_rides = rider.list_rides("planned", offset, offset)
-        # A long ride or an event is a key session too, and keeps its day.
-        is_replaceable = all(
-            0 < ride.duration_s <= 1.5 * missed_ride.duration_s for ride in easy_rides
-        )
+        # A long ride is a key session too, and keeps its day.
+        max_duration_s = MAX_REPLACED_DURATION_RATIO * missed_ride.duration_s
+        is_replaceable = all(ride.duration_s <= max_duration_s for ride in easy_rides)
+        # An event is a ride without a duration.
+        has_hard_neighbour = any(_is_key_ride(ride) or not ride.duration_s for ride in neighbours)
         is_ridden = bool(rider.list_rides("done", offset, offset))
-        if is_replaceable and not is_ridden and not any(map(_is_key_ride, neighbours)):
+        if is_replaceable and not is_ridden and not has_hard_neighbour:
             options.append((offset, easy_rides))
     if not options:
         return None
@@ -170,6 +180,19 @@ def _check_missed_key_ride(rider: RiderState) -> Suggestion | None:
         f"You missed {missed_ride.title} on {missed_ride.date:%A}. It fits "
         f"{f'on {day:%A}' if offset else 'today'} without two hard days in a row.",
         [changes.move_session(missed_ride, day), *map(changes.skip_session, easy_rides)],
+    )
+
+
+def _can_reschedule(rider: RiderState) -> bool:
+    """False while the rider needs rest, returns from a break, or has skipped rides for time off."""
+    is_fatigued = rider.tsb is not None and rider.tsb < HOLE_TSB
+    missed_count = len(rider.list_rides("missed", -RECENT_DAY_COUNT, -1))
+    skipped_rides = rider.list_rides("skipped", -RESCHEDULE_DAY_COUNT, RESCHEDULE_DAY_COUNT)
+    return not (
+        rider.has_low_readiness
+        or is_fatigued
+        or missed_count >= BREAK_MISSED_RIDE_COUNT
+        or skipped_rides
     )
 
 

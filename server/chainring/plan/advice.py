@@ -7,6 +7,7 @@ from typing import Literal
 
 from chainring.plan.execution import HIT_TOLERANCE, RepResult
 from chainring.plan.workouts import Purpose
+from chainring.users.defaults import MAX_FTP_W, MIN_FTP_W
 
 NextStep = Literal["progress", "repeat", "ease_off", "retest_ftp", "update_ftp"]
 
@@ -75,6 +76,12 @@ def _advise_on_test(execution: Execution) -> Advice:
     is_long_test = execution.reps[0].duration_s >= LONG_TEST_S
     power_w = fmean(rep.actual_avg_w or 0 for rep in execution.reps)
     ftp_w = round(power_w * (LONG_TEST_FTP_RATIO if is_long_test else SHORT_TEST_FTP_RATIO))
+    if not MIN_FTP_W <= ftp_w <= MAX_FTP_W:
+        return Advice(
+            "repeat",
+            f"An average of {power_w:.0f} W gives no usable FTP. Repeat the test with a power "
+            "meter, or on a steady climb.",
+        )
     text = f"You averaged {power_w:.0f} W, which puts your FTP at about {ftp_w} W."
     if not execution.is_power_measured:
         text += " Power was estimated, so trust this only from a steady climb in still air."

@@ -18,6 +18,11 @@ from chainring.users.models import User
 @ride_analyzed.connect
 def complete_session(ride: Ride, *, user: User, streams: RideStreams) -> None:
     dates = {ride.local_date}
+    # Trimming the start can move a ride to the next date.
+    completed_session = db.session.scalar(select(PlannedSession).filter_by(ride_id=ride.id))
+    if completed_session is not None and completed_session.date != ride.local_date:
+        dates.add(completed_session.date)
+        completed_session.ride_id = None
     if ride.workout_id is not None:
         session = db.session.scalar(
             select(PlannedSession).filter_by(id=ride.workout_id, user_id=user.id, type="ride")

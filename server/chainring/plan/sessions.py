@@ -24,8 +24,7 @@ from chainring.users.models import User
 class PlannedWork:
     tss: float
     work_kj: float
-    duration_s: int
-    session_count: int
+    longest_duration_s: int
 
 
 def list_sessions(user_id: UUID, first_day: dt.date, last_day: dt.date) -> Sequence[PlannedSession]:
@@ -56,8 +55,7 @@ def get_planned_work(user: User, day: dt.date) -> PlannedWork:
     return PlannedWork(
         tss=sum(ride.target_tss or 0 for ride in rides),
         work_kj=sum(ride.calculate_work_kj(user.ftp_w or 0) for ride in rides),
-        duration_s=sum(ride.duration_s for ride in rides),
-        session_count=len(rides),
+        longest_duration_s=max((ride.duration_s for ride in rides), default=0),
     )
 
 

@@ -49,6 +49,14 @@ def test_planned_ride_sets_the_fuel_to_carry(client):
     assert get_target(client, day)["rideFuel"]["carbG"] == 120
 
 
+def test_fuel_to_carry_is_that_of_the_longest_planned_ride(client):
+    day = get_date(1)
+    for duration_s in (3600, 5400):
+        plan_session(client, date=day, intervals=[{"durationS": duration_s, "targetPctFtp": 65}])
+
+    assert get_target(client, day)["rideFuel"]["carbG"] == 45
+
+
 def test_deleted_ride_leaves_the_target(client, run_tasks):
     ride_id = save_ride(client, create_points(600))
     run_tasks()

@@ -57,3 +57,9 @@ def test_maximal_effort_rating_prevents_progress():
 def test_20_minute_test_suggests_95_percent_as_ftp():
     execution = Execution([create_rep(300, duration_s=1200)], "ftp_test", is_power_measured=True)
     assert get_advice(execution).suggested_ftp_w == 285
+
+
+@pytest.mark.parametrize("actual_w", [0, 700])
+def test_ftp_outside_the_profile_limits_is_not_suggested(actual_w):
+    reps = [create_rep(actual_w, duration_s=1200)]
+    assert get_advice(Execution(reps, "ftp_test", is_power_measured=False)).suggested_ftp_w is None

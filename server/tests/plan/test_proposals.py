@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.background import run_in_parallel
 from tests.support.plan import get_date, get_session, plan_session, put_session
-from tests.support.recovery import upload_bad_night
+from tests.support.recovery import upload_bad_night, upload_night
 from tests.support.rides import create_points, save_ride
 
 EASY_RIDE = [{"durationS": 1800, "targetPctFtp": 65}]
@@ -144,3 +144,43 @@ def test_declined_proposal_cannot_be_accepted(client):
 def test_other_user_cannot_accept(client, other_client):
     plan_session(client)
     assert answer(other_client, propose_time_off(client, "away", 0, 6), "accept").status_code == 404
+
+
+def test_proposal_is_withdrawn_when_a_later_sync_raises_readiness(client, low_readiness):
+    plan_session(client)
+    review_plan(client)
+    upload_night(client, datetime.now(UTC).date())
+    assert review_plan(client) == []
+
+
+def test_review_keeps_a_pending_time_off_proposal(client):
+    plan_session(client, date=get_date(1))
+    proposal = propose_time_off(client, "away", 0, 6)
+    assert review_plan(client) == [proposal]
+
+
+def test_missed_key_ride_is_not_rescheduled_during_an_illness(client):
+    plan_session(client, date=get_date(-1))
+    plan_session(client, date=get_date(1))
+    answer(client, propose_time_off(client, "illness", 0, 4), "accept")
+    assert review_plan(client) == []
+
+
+def test_missed_key_ride_is_not_rescheduled_with_tsb_under_minus_30(client, run_tasks):
+    save_past_ride(client, 1, duration_s=3600, powerW=450)
+    run_tasks()
+    plan_session(client, date=get_date(-2))
+    assert review_plan(client) == []
+
+
+def test_missed_key_ride_is_not_rescheduled_after_three_missed_rides(client):
+    for day_offset in (-5, -3, -1):
+        plan_session(client, date=get_date(day_offset))
+    assert review_plan(client) == []
+
+
+def test_missed_key_ride_is_not_moved_to_the_day_before_an_event(client):
+    plan_session(client, date=get_date(-1))
+    plan_session(client, date=get_date(1), title="Event day", intervals=[])
+    [change] = review_plan(client)[0]["changes"]
+    assert change["after"]["date"] == get_date(3)

@@ -132,3 +132,16 @@ def test_ridden_session_cannot_be_moved(client, run_tasks):
     save_ride(client, workoutId=session_id)
     run_tasks()
     assert put_session(client, session_id, date=get_date(1)).json["code"] == "session_completed"
+
+
+def test_ride_trimmed_past_midnight_reopens_the_session_of_its_previous_date(client, run_tasks):
+    session_id = plan_session(client, date=RIDE_DATE)
+    ride_id = save_ride(client, create_points(900, start=START.replace(hour=23, minute=59)))
+    run_tasks()
+    client.post(f"/rides/{ride_id}/trim", json={"startS": 120, "endS": 900})
+    assert get_session(client, session_id)["rideId"] is None
+
+
+def test_duration_derived_from_tss_is_at_most_24_hours(client):
+    session = get_session(client, plan_session(client, intervals=[], targetTss=2000))
+    assert session["durationS"] == 24 * 3600

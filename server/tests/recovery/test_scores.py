@@ -62,6 +62,14 @@ def test_resting_hr_ignores_an_isolated_sample():
     assert calculate_resting_hr(samples, add_minutes(480)) == 55
 
 
+def test_resting_hr_of_a_night_with_one_sample_a_second():
+    samples = [
+        (add_minutes(second / 60), 48 if 3600 <= second < 5400 else 60) for second in range(28_800)
+    ]
+
+    assert calculate_resting_hr(samples, add_minutes(480)) == 48
+
+
 def test_baseline_needs_four_values():
     assert calculate_baseline([45, 46, 47, None], min_deviation=2) is None
 

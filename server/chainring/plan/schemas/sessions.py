@@ -129,7 +129,8 @@ def _derive_figures(workout: Workout) -> Workout:
         return workout
     tss_per_s = calculate_training_stress(1, DEFAULT_INTENSITY_FACTOR, 1)
     if workout.target_tss:
-        return replace(workout, duration_s=round(workout.target_tss / tss_per_s))
+        duration_s = min(round(workout.target_tss / tss_per_s), MAX_DURATION_S)
+        return replace(workout, duration_s=duration_s)
     return replace(workout, target_tss=workout.duration_s * tss_per_s)
 
 

@@ -1,8 +1,10 @@
 """One night's values from its readings, and their baselines over many nights."""
 
+from bisect import bisect_left
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from itertools import accumulate
 from math import sqrt
 from statistics import fmean
 
@@ -26,17 +28,22 @@ def calculate_mean(samples: Sequence[Sample]) -> float | None:
 
 
 def calculate_resting_hr(samples: Sequence[Sample], end: datetime) -> float | None:
-    """Return the lowest mean of a RESTING_WINDOW that ends by `end`."""
+    """Return the lowest mean of a RESTING_WINDOW that ends by `end`. `samples` are oldest first."""
+    times = [ts for ts, _ in samples]
+    cumulative_sums = [0.0, *accumulate(value for _, value in samples)]
     windows = [
-        [value for ts, value in samples if window_start <= ts < window_start + RESTING_WINDOW]
-        for window_start, _ in samples
-        if window_start + RESTING_WINDOW <= end
+        range(index, bisect_left(times, ts + RESTING_WINDOW))
+        for index, ts in enumerate(times)
+        if ts + RESTING_WINDOW <= end
     ]
     # Next to a gap, a window would otherwise consist of one noisy sample.
     min_sample_count = max(map(len, windows), default=0) / 2
-    return min(
-        (fmean(window) for window in windows if len(window) >= min_sample_count), default=None
+    means = (
+        (cumulative_sums[window.stop] - cumulative_sums[window.start]) / len(window)
+        for window in windows
+        if len(window) >= min_sample_count
     )
+    return min(means, default=None)
 
 
 def calculate_baseline(values: Iterable[float | None], min_deviation: float) -> Baseline | None:
