@@ -9,8 +9,8 @@ from chainring.database import db
 from chainring.plan.models import PlannedSession
 from chainring.rides.models import Ride
 
-# A ride to the shops does not complete a long session.
-MIN_DURATION_RATIO = 0.25
+# A completed session leaves Today and the fuel target, so a commute must not complete one.
+MIN_DURATION_RATIO = 0.5
 
 
 def match_rides(user_id: UUID, day: dt.date) -> None:

@@ -86,9 +86,9 @@ def test_unstructured_ride_completes_that_days_session(client, run_tasks):
     assert (session["state"], session["rideId"]) == ("done", ride_id)
 
 
-def test_short_ride_does_not_complete_a_long_session(client, run_tasks):
+def test_20_minute_commute_does_not_complete_an_hour_session(client, run_tasks):
     session_id = plan_session(client, date=RIDE_DATE, intervals=STEADY_HOUR)
-    save_ride(client, create_points(300))
+    save_ride(client, create_points(1200))
     run_tasks()
     assert get_session(client, session_id)["rideId"] is None
 
