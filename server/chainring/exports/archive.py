@@ -25,9 +25,11 @@ from chainring.rides.tracks import load_track
 
 ROW_BATCH_SIZE = 50
 COMPRESSION_LEVEL = 1
+# GPX omits points without a position, and a phone can get a few fixes during an indoor ride.
+MAX_GPX_OMITTED_FRACTION = 0.9
 README = """Your Chainring data
 
-rides/  Each saved ride as GPX, or as TCX if it has no positions. To get them back, import this
+rides/  Each saved ride as GPX, or as TCX if it was indoors. To get them back, import this
         whole ZIP into Chainring. Other cycling apps read the files too.
 media/  Your photos and clips, named by their id in data/media.json.
 data/   Everything else, as one JSON file for each kind of record. Times are in UTC, units are
@@ -77,7 +79,7 @@ def _write_ride(archive: ZipFile, ride_id: UUID) -> None:
         return
     track = load_track(ride)
     stem = f"rides/{ride.local_date}-{ride.id}"
-    if np.isnan(track.lat).all():
+    if np.isnan(track.lat).mean() > MAX_GPX_OMITTED_FRACTION:
         archive.writestr(f"{stem}.tcx", write_tcx(track, ride.title, ride.power_source))
     else:
         archive.writestr(f"{stem}.gpx", export_gpx(ride))

@@ -27,7 +27,13 @@ def run_maintenance_after(delay):
 
 
 @pytest.mark.parametrize(
-    "columns", [{}, {"lat": np.nan, "lon": np.nan}], ids=["outdoor", "without positions"]
+    "columns",
+    [
+        {},
+        {"lat": np.nan, "lon": np.nan},
+        {"lat": np.where(np.arange(601) < 20, 47.1, np.nan)},
+    ],
+    ids=["outdoor", "without positions", "indoor with a few fixes"],
 )
 def test_exported_ride_imports_again(client, other_client, run_tasks, columns):
     add_ride(client, duration_s=600, power_w=200, hr=140, speed_ms=8, **columns)
