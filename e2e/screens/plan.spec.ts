@@ -157,6 +157,7 @@ test('refused edit', async ({page, signInNewRider, captureScreen}) => {
   );
   await openPlanTab(page);
   await pressButton(page, 'Library');
+  await page.getByRole('checkbox', {name: 'Threshold'}).click();
   await pressRow(page, /4 × 8 min/);
   await pressButton(page, 'Add to plan');
   await expect(page.getByRole('button', {name: 'Undo change'})).toBeVisible();

@@ -28,16 +28,18 @@ export function Card({
   const content = (
     <>
       {title !== undefined && (
-        <Row justify="space-between">
+        <Row
+          gap="none"
+          justify="space-between"
+          style={[
+            styles.header,
+            typeof accessory === 'string' && styles.wrapping,
+          ]}>
           <Text role="heading" variant="heading" style={styles.shrinking}>
             {title}
           </Text>
           {typeof accessory === 'string' ? (
-            <Text
-              variant="caption"
-              color="textMuted"
-              align="right"
-              style={styles.shrinking}>
+            <Text variant="caption" color="textMuted" style={styles.shrinking}>
               {accessory}
             </Text>
           ) : (
@@ -67,5 +69,7 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  header: {columnGap: spacing.md},
+  wrapping: {flexWrap: 'wrap'},
   shrinking: {flexShrink: 1},
 }));

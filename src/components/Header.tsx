@@ -60,7 +60,11 @@ export function Header({title, onBack, actions}: HeaderProps): ReactElement {
       {!isOnline && (
         <Row gap="sm" style={styles.offlineNotice}>
           <Icon name="cloud-off-outline" size={16} color="onHeaderMuted" />
-          <Text variant="caption" color="onHeaderMuted" style={styles.title}>
+          <Text
+            variant="caption"
+            color="onHeaderMuted"
+            maxFontSizeMultiplier={1.1}
+            style={styles.title}>
             Offline · showing what’s on your phone
           </Text>
         </Row>

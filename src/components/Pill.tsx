@@ -20,7 +20,11 @@ export function Pill({label, icon, tone = 'neutral'}: PillProps): ReactElement {
   return (
     <View style={[styles.pill, {backgroundColor: colors[background]}]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="captionStrong" color={foreground} numberOfLines={1}>
+      <Text
+        variant="captionStrong"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
     </View>

@@ -72,7 +72,7 @@ const useStyles = createStyles(({colors}) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.pill,
   },
   selectedSegment: {backgroundColor: colors.primary},

@@ -1,5 +1,6 @@
 import {Children, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {type ColorName, sizes, spacing} from '../theme';
 import {Explainable} from './Explainable';
 import type {GlossaryTerm} from './glossary';
@@ -27,8 +28,8 @@ export function Stat({
 }: StatProps): ReactElement {
   const align = isOnGradient ? 'center' : 'left';
   const captionColor = isOnGradient ? 'onHeader' : 'textMuted';
-  // Beside the ring there is no room to grow.
-  const maxFontScale = isOnGradient ? 1.1 : 1.3;
+  // Beside the ring, or in a narrow column, there is little room to grow.
+  const maxFontScale = useIsNarrowLayout() || isOnGradient ? 1.1 : 1.3;
   const unitSuffix = unit ? ` ${unit}` : '';
   const isLong = value.length > (isOnGradient ? 6 : 7);
   return (
@@ -96,5 +97,5 @@ const styles = StyleSheet.create({
   value: {flexShrink: 1, lineHeight: 30},
   unit: {marginLeft: 3},
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md},
-  cell: {paddingRight: spacing.xs},
+  cell: {paddingRight: spacing.sm},
 });

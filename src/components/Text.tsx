@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -7,10 +7,20 @@ import {type ColorName, type TextVariant, typography, useTheme} from '../theme';
 
 const MAX_FONT_SCALE = 1.6;
 
+const UNIT_SPACE_PATTERN =
+  /(\d) (?=(?:bpm|ft|g|kcal|kJ|km|m|mi|min|ms|TSS|W)\b)/g;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
+}
+
+/** In a list such as "52 min · 275 W", prevents a line break between a figure and its unit. */
+function joinUnits(children: ReactNode): ReactNode {
+  return typeof children === 'string' && children.includes(' · ')
+    ? children.replace(UNIT_SPACE_PATTERN, '$1\u00A0')
+    : children;
 }
 
 export function Text({
@@ -18,6 +28,7 @@ export function Text({
   color = 'text',
   align,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const {colors} = useTheme();
@@ -30,7 +41,8 @@ export function Text({
         {color: colors[color], textAlign: align},
         style,
       ]}
-      {...props}
-    />
+      {...props}>
+      {joinUnits(children)}
+    </NativeText>
   );
 }

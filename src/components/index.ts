@@ -21,6 +21,7 @@ export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './Stat';
+export * from './Stepper';
 export * from './Text';
 export * from './TextField';
 export * from './Toast';

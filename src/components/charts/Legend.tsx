@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {radii} from '../../theme';
+import {radii, spacing} from '../../theme';
 import {Row} from '../Layout';
 import {Text} from '../Text';
 
@@ -10,7 +10,7 @@ export function Legend({
   items: readonly {label: string; color: string}[];
 }): ReactElement {
   return (
-    <Row style={styles.legend}>
+    <Row gap="none" style={styles.legend}>
       {items.map(({label, color}) => (
         <Row key={label} gap="xs">
           <View style={[styles.swatch, {backgroundColor: color}]} />
@@ -24,6 +24,6 @@ export function Legend({
 }
 
 const styles = StyleSheet.create({
-  legend: {flexWrap: 'wrap', rowGap: 0},
+  legend: {flexWrap: 'wrap', columnGap: spacing.md},
   swatch: {width: 10, height: 10, borderRadius: radii.pill},
 });

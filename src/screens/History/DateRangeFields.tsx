@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Column} from '../../components';
 import {DateField} from '../../components/DateField';
 import {useToday} from '../../hooks/useToday';
+import {spacing} from '../../theme';
 import {formatIsoDate} from '../../utils/format';
 import {createDateRangeOption, type FilterOption} from './historyFilter';
 
@@ -17,7 +19,7 @@ export function DateRangeFields({
   const from = filter.from ?? today;
   const to = filter.to ?? today;
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.fields}>
       <DateField
         label="From"
         value={from}
@@ -33,3 +35,5 @@ export function DateRangeFields({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({fields: {marginTop: spacing.sm}});

@@ -13,6 +13,7 @@ import {
 import {useToday} from '../../hooks/useToday';
 import {useUnits} from '../../hooks/useUnits';
 import {MAX_TITLE_LENGTH} from '../../services/rides.api';
+import {spacing} from '../../theme';
 import {DateRangeFields} from './DateRangeFields';
 import {
   createFilterGroups,
@@ -65,7 +66,7 @@ export function FilterBar({
         />
       </Row>
       {hasSelection && (
-        <Row gap="sm" style={styles.chips}>
+        <Row gap="none" style={styles.chips}>
           {Object.entries(selection).map(
             ([title, option]) =>
               option && (
@@ -90,7 +91,7 @@ export function FilterBar({
             <Text role="heading" variant="captionStrong" color="textMuted">
               {title}
             </Text>
-            <Row gap="sm" style={styles.chips}>
+            <Row gap="none" style={styles.chips}>
               {options.map(option => {
                 const isSelected = selection[title]?.label === option.label;
                 return (
@@ -126,5 +127,5 @@ export function FilterBar({
 
 const styles = StyleSheet.create({
   search: {flex: 1},
-  chips: {flexWrap: 'wrap', rowGap: 0},
+  chips: {flexWrap: 'wrap', columnGap: spacing.sm},
 });

@@ -22,7 +22,9 @@ export function RecentWeeksCard(): ReactElement | null {
   }
   const {symbol} = getDisplayUnit('distance', units);
   return (
-    <Card title={formatWeek(week.weekStart)} accessory={`${symbol} a week`}>
+    <Card
+      title={formatWeek(week.weekStart)}
+      accessory={`Bars: ${symbol} a week`}>
       <StatGrid>
         <Stat
           label="Distance"

@@ -51,7 +51,7 @@ export function RecordCard({record}: {record: PersonalRecord}): ReactElement {
               {value}
               <Text variant="caption" color="textMuted">{` ${unit}`}</Text>
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
               {origin}
             </Text>
           </Column>

@@ -37,14 +37,14 @@ export function RideRow({
         <Row>
           <RouteThumbnail polylines={ride.thumbnailPolylines} />
           <Column gap="none" align="flex-start" isFlexible>
-            <Text variant="heading" numberOfLines={1} style={styles.title}>
+            <Text variant="heading" numberOfLines={2} style={styles.title}>
               {ride.title}
             </Text>
             <Text variant="caption" color="textMuted">
               {formatDayAndTime(new Date(ride.start))}
               {ride.workoutId !== null && ' · workout'}
             </Text>
-            <Row style={styles.figures}>
+            <Row gap="none" style={styles.figures}>
               {figures.map(figure => (
                 <Text key={figure} variant="bodyStrong">
                   {figure}
@@ -62,5 +62,5 @@ export function RideRow({
 
 const styles = StyleSheet.create({
   title: {maxWidth: '100%'},
-  figures: {flexWrap: 'wrap', rowGap: spacing.xs, maxWidth: '100%'},
+  figures: {flexWrap: 'wrap', columnGap: spacing.md, maxWidth: '100%'},
 });

@@ -110,9 +110,9 @@ export function ReadinessCard({
       <Explainable
         term="readiness"
         label={`Readiness: ${score}, ${BANDS[band].label}`}>
-        <Row>
+        <Row style={styles.wrapping}>
           <Text variant="display">{score}</Text>
-          <Column gap="none" isFlexible>
+          <Column gap="none" style={styles.scoreText}>
             <Text variant="heading">Readiness</Text>
             {isCurrent && (
               <Text variant="caption" color="textMuted">
@@ -133,5 +133,6 @@ export function ReadinessCard({
 
 const styles = StyleSheet.create({
   contributor: {gap: spacing.xs, minHeight: sizes.touchTarget},
+  scoreText: {flexGrow: 1},
   wrapping: {flexWrap: 'wrap', rowGap: 0},
 });

@@ -1,14 +1,12 @@
 import {format} from 'date-fns';
 import {type ReactElement, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {
   Banner,
   Button,
   Column,
-  IconButton,
   ListRow,
-  Row,
   Sheet,
+  Stepper,
   Text,
 } from '../../components';
 import {getErrorText} from '../../services/apiError';
@@ -31,37 +29,22 @@ function formatMinuteOfDay(minute: number): string {
   return format(new Date(2000, 0, 1, 0, minute), 'HH:mm');
 }
 
-interface StepperProps {
+interface MinutesFieldProps {
   label: string;
   value: string;
   onStep: (minutes: number) => void;
 }
 
-function Stepper({label, value, onStep}: StepperProps): ReactElement {
+function MinutesField({label, value, onStep}: MinutesFieldProps): ReactElement {
   return (
     <Column gap="xs">
       <Text variant="bodyStrong">{label}</Text>
-      <Row>
-        <IconButton
-          icon="minus"
-          label={`${label}: ${STEP_MINUTES} minutes less`}
-          variant="secondary"
-          onPress={() => onStep(-STEP_MINUTES)}
-        />
-        <Text
-          aria-live="polite"
-          variant="figure"
-          align="center"
-          style={styles.value}>
-          {value}
-        </Text>
-        <IconButton
-          icon="plus"
-          label={`${label}: ${STEP_MINUTES} minutes more`}
-          variant="secondary"
-          onPress={() => onStep(STEP_MINUTES)}
-        />
-      </Row>
+      <Stepper
+        value={value}
+        decreaseLabel={`${label}: ${STEP_MINUTES} minutes less`}
+        increaseLabel={`${label}: ${STEP_MINUTES} minutes more`}
+        onStep={direction => onStep(direction * STEP_MINUTES)}
+      />
     </Column>
   );
 }
@@ -80,14 +63,14 @@ function SleepGoalsSheet({
   const [needMinutes, setNeedMinutes] = useState(settings.needMinutes);
   return (
     <Sheet isVisible title="Sleep goals" onClose={onClose}>
-      <Stepper
+      <MinutesField
         label="Target wake time"
         value={formatMinuteOfDay(targetWakeMinute)}
         onStep={step =>
           setTargetWakeMinute(wrapMinute(targetWakeMinute + step))
         }
       />
-      <Stepper
+      <MinutesField
         label="Sleep need"
         value={formatMinutes(needMinutes)}
         onStep={step =>
@@ -141,5 +124,3 @@ export function SleepGoalsRow({
     </>
   );
 }
-
-const styles = StyleSheet.create({value: {flex: 1}});

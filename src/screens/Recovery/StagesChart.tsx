@@ -61,11 +61,20 @@ function StageTotals({stages}: SleepSession): ReactElement {
           style={styles.total}>
           <Row gap="xs">
             <View style={[styles.swatch, {backgroundColor: color}]} />
-            <Text variant="caption" color="textMuted">
+            <Text
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={1.1}>
               {label}
             </Text>
           </Row>
-          <Text variant="bodyStrong">{formatMinutes(stages[stage])}</Text>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.1}>
+            {formatMinutes(stages[stage])}
+          </Text>
         </Column>
       ))}
     </Row>

@@ -44,6 +44,7 @@ export function TrimSlider({
         />
         <Slider
           accessibilityLabel={edge}
+          aria-valuetext={formatTimer(valueS)}
           value={valueS}
           maximumValue={durationS}
           lowerLimit={minS}

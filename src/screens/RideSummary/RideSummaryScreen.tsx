@@ -24,13 +24,13 @@ function RideCards({ride}: {ride: Ride & SyncState}): ReactElement {
       <TotalsCard ride={ride} />
       <IntervalReportCard ride={ride} />
       <RecordsCard rideId={ride.id} />
+      <EffortCard ride={ride} />
+      <DebriefButton ride={ride} />
       <AnalysisCard ride={ride} />
       <PowerZonesCard ride={ride} />
       <HeartRateZonesCard ride={ride} />
       <DetailsCard ride={ride} />
       <LapsCard laps={ride.laps} />
-      <EffortCard ride={ride} />
-      <DebriefButton ride={ride} />
     </>
   );
 }

@@ -44,7 +44,12 @@ function ZonesCard({
               accessible
               role="group"
               aria-label={`${name}: ${formatTimer(seconds)}, ${percent}`}>
-              <Text variant="caption" style={styles.name}>
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.15}
+                style={styles.name}>
                 {name}
               </Text>
               <View aria-hidden style={styles.bar}>
@@ -101,12 +106,11 @@ export function HeartRateZonesCard({ride}: {ride: Ride}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  name: {width: '36%'},
+  name: {width: '38%'},
   bar: {flex: 1},
   time: {minWidth: 48},
   percent: {minWidth: 32},
   zone2: {
-    flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.sm,

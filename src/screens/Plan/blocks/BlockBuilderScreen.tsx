@@ -17,7 +17,7 @@ import {useUser} from '../../../services/users.api';
 import {formatIsoDate} from '../../../utils/format';
 import {DateField} from '../../../components/DateField';
 import {GoalChoice, WeekdayChoice} from './BlockChoices';
-import {Stepper} from './Stepper';
+import {CountField} from './CountField';
 
 const WEEK_COUNT = {min: 4, max: 16};
 const WEEKLY_HOURS = {min: 2, max: 30};
@@ -85,7 +85,7 @@ export function BlockBuilderScreen(): ReactElement {
           value={values.weekdays}
           onChange={weekdays => update({weekdays})}
         />
-        <Stepper
+        <CountField
           label="Hours a week"
           hint="At most"
           value={values.weeklyHours}
@@ -111,7 +111,7 @@ export function BlockBuilderScreen(): ReactElement {
           }
         />
         {values.eventDate === null ? (
-          <Stepper
+          <CountField
             label="Weeks"
             value={values.weekCount}
             {...WEEK_COUNT}

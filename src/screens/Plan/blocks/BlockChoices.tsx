@@ -90,7 +90,7 @@ export function WeekdayChoice({
 }: ChoiceProps<number[]>): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap="xs" style={styles.weekdays}>
+    <Row testID="week-days" gap="none" style={styles.weekdays}>
       {WEEKDAY_NAMES.map((name, weekday) => {
         const isSelected = value.includes(weekday);
         const otherDays = value.filter(day => day !== weekday);
@@ -119,12 +119,15 @@ export function WeekdayChoice({
 
 const useStyles = createStyles(({colors}) => ({
   goal: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  weekdays: {marginHorizontal: -spacing.xs},
+  weekdays: {marginHorizontal: -spacing.md},
   weekday: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.button,
+    // The border stands in for a gap, which would be lost to the touch target.
+    borderWidth: 2,
+    borderColor: colors.surface,
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
   },

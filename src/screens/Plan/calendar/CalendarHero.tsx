@@ -21,6 +21,7 @@ import {
 import type {PlanCalendar} from '../../../services/plan.api';
 import {sizes, spacing} from '../../../theme';
 import {
+  formatDuration,
   formatIsoDate,
   formatNumber,
   MISSING_VALUE,
@@ -33,11 +34,6 @@ function formatWeek(day: Date): string {
   const sunday = addDays(monday, 6);
   const startPattern = isSameMonth(monday, sunday) ? 'd' : 'd MMM';
   return `${format(monday, startPattern)} – ${format(sunday, 'd MMM')}`;
-}
-
-/** "6h 23m" does not fit beside the ring on a small phone. */
-function formatHours(durationS: number): string {
-  return `${formatNumber(durationS / 3600, 1)} h`;
 }
 
 function getWeekFigures(calendar: PlanCalendar | undefined, day: Date) {
@@ -58,9 +54,9 @@ function getWeekFigures(calendar: PlanCalendar | undefined, day: Date) {
       term: 'tss' as const,
     },
     leftStat: {
-      value: week ? formatHours(week.actualDurationS) : MISSING_VALUE,
+      value: week ? formatDuration(week.actualDurationS) : MISSING_VALUE,
       label: week?.plannedDurationS
-        ? `of ${formatHours(week.plannedDurationS)}`
+        ? `of ${formatDuration(week.plannedDurationS)}`
         : 'Time',
     },
     rightStat: {

@@ -15,6 +15,9 @@ import {getWorkoutProgress} from '../../../recording/workout/workoutProgress';
 import {formatTimer} from '../../../utils/format';
 import {getIntervalColor} from '../WorkoutProfile';
 
+/** Wrapped lines would push the ride's figures off the screen. */
+const MAX_FONT_SCALE = 1.1;
+
 const TARGET_PILLS = {
   under: {label: 'Under target', icon: 'arrow-up-bold', tone: 'warning'},
   on: {label: 'On target', icon: 'check-bold', tone: 'success'},
@@ -47,10 +50,16 @@ export function WorkoutPanel({
     <Row>
       <Column gap="xs" isFlexible>
         <Row justify="space-between" gap="sm">
-          <Text variant="heading" style={styles.shrinking}>
+          <Text
+            variant="heading"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.shrinking}>
             {`${step.name} · ${step.targetW} W`}
           </Text>
-          <Text aria-label={`Time left: ${timeLeft}`} variant="figure">
+          <Text
+            aria-label={`Time left: ${timeLeft}`}
+            variant="figure"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {timeLeft}
           </Text>
         </Row>
@@ -60,7 +69,11 @@ export function WorkoutPanel({
           color={getIntervalColor(step)}
         />
         <Row justify="space-between" gap="sm" style={styles.details}>
-          <Text variant="caption" color="textMuted" style={styles.shrinking}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.shrinking}>
             {nextStep
               ? `Next ${formatTimer(nextStep.durationS)} · ${nextStep.targetW} W`
               : 'Last step'}

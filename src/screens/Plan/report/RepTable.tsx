@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Column, Explainable, Icon, Row, Text} from '../../../components';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import type {IntervalResult} from '../../../services/workouts.api';
 import {createStyles, radii, sizes, spacing} from '../../../theme';
 import {formatNumber} from '../../../utils/format';
@@ -27,6 +28,8 @@ function describeRep(rep: IntervalResult): string {
 export function RepTable({reps}: {reps: IntervalResult[]}): ReactElement {
   const styles = useStyles();
   const hasHr = reps.some(({avgHr}) => avgHr !== null);
+  const isNarrowLayout = useIsNarrowLayout();
+  const resultStyle = isNarrowLayout ? styles.figure : styles.result;
   const columns = [
     {label: 'Target', name: 'targetW'},
     {label: 'Avg', name: 'actualAvgW'},
@@ -35,9 +38,12 @@ export function RepTable({reps}: {reps: IntervalResult[]}): ReactElement {
   ] as const;
   return (
     <Column gap="xs">
-      <Explainable term="compliance" label="How reps are scored">
+      <Explainable
+        term="compliance"
+        label="How reps are scored"
+        style={styles.headerTarget}>
         <Row gap="none" align="flex-end" style={styles.header}>
-          <Text variant="caption" color="textMuted" style={styles.result}>
+          <Text variant="caption" color="textMuted" style={resultStyle}>
             Rep
           </Text>
           {columns.map(({label}) => (
@@ -62,14 +68,20 @@ export function RepTable({reps}: {reps: IntervalResult[]}): ReactElement {
             role="group"
             aria-label={describeRep(rep)}
             style={styles.row}>
-            <Row gap="xs" style={styles.result}>
+            <Row gap="xs" style={resultStyle}>
               <Text variant="bodyStrong" style={styles.number}>
                 {rep.rep}
               </Text>
               <Icon name={icon} size={16} color={color} />
-              <Text variant="captionStrong" color={color} style={styles.label}>
-                {label}
-              </Text>
+              {!isNarrowLayout && (
+                <Text
+                  variant="captionStrong"
+                  color={color}
+                  maxFontSizeMultiplier={1.1}
+                  style={styles.label}>
+                  {label}
+                </Text>
+              )}
             </Row>
             {columns.map(({name}) => (
               <Text
@@ -90,9 +102,9 @@ export function RepTable({reps}: {reps: IntervalResult[]}): ReactElement {
 }
 
 const useStyles = createStyles(({colors}) => ({
+  headerTarget: {marginTop: -spacing.lg},
   header: {
     minHeight: sizes.touchTarget,
-    marginTop: -spacing.lg,
     paddingHorizontal: spacing.md,
   },
   row: {

@@ -2,9 +2,8 @@ import {type ReactElement, useState} from 'react';
 import {
   Banner,
   Button,
-  IconButton,
-  Row,
   SegmentedControl,
+  Stepper,
   Text,
 } from '../../../components';
 import {useUnits} from '../../../hooks/useUnits';
@@ -77,27 +76,21 @@ export function LoopForm({
         value={kind}
         onChange={value => setTarget({kind: value, stepIndex})}
       />
-      <Row justify="space-between">
-        <IconButton
-          icon="minus"
-          label="Shorter"
-          variant="secondary"
-          isDisabled={stepIndex === 0}
-          onPress={() => setTarget({kind, stepIndex: stepIndex - 1})}
-        />
-        <Text variant="display" aria-live="polite">
-          {kind === 'distance'
+      <Stepper
+        variant="display"
+        value={
+          kind === 'distance'
             ? `${amount} ${getDisplayUnit('distance', units).symbol}`
-            : formatDuration(amount * 60)}
-        </Text>
-        <IconButton
-          icon="plus"
-          label="Longer"
-          variant="secondary"
-          isDisabled={stepIndex === TARGET_STEPS[kind].length - 1}
-          onPress={() => setTarget({kind, stepIndex: stepIndex + 1})}
-        />
-      </Row>
+            : formatDuration(amount * 60)
+        }
+        decreaseLabel="Shorter"
+        increaseLabel="Longer"
+        isAtMin={stepIndex === 0}
+        isAtMax={stepIndex === TARGET_STEPS[kind].length - 1}
+        onStep={direction =>
+          setTarget({kind, stepIndex: stepIndex + direction})
+        }
+      />
       <Text color="textMuted" align="center">
         A round trip from {startDescription}. Ask again for a different one.
       </Text>
