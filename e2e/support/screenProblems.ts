@@ -113,11 +113,20 @@ export async function findScreenProblems(page: Page): Promise<string[]> {
     textSelector: TEXT_SELECTOR,
     minTargetSize: sizes.touchTarget,
   });
-  const axeProblems = violations.flatMap(({id, nodes}) =>
-    nodes.map(
-      ({html, any}) =>
-        `${id}: ${any[0]?.message ?? ''} ${html.replace(/ (class|style)="[^"]*"/g, '')}`,
-    ),
-  );
+  const axeProblems: string[] = [];
+  for (const {id, nodes} of violations) {
+    for (const {any, html, target} of nodes) {
+      const top = await page.evaluate(
+        selector =>
+          document.querySelector(selector)?.getBoundingClientRect().top ?? 0,
+        String(target[0]),
+      );
+      // Text that has scrolled off the top has left the gradient behind.
+      if (id !== 'color-contrast' || top >= 0) {
+        const element = html.replace(/ (class|style)="[^"]*"/g, '');
+        axeProblems.push(`${id}: ${any[0]?.message ?? ''} ${element}`);
+      }
+    }
+  }
   return [...new Set([...axeProblems, ...layoutProblems])];
 }

@@ -31,7 +31,10 @@ export function RecordCard({record}: {record: PersonalRecord}): ReactElement {
   const {kind, runnersUp} = record;
   const {title, icon} = RECORD_DESCRIPTIONS[kind];
   const {value, unit} = getRecordQuantity(kind, record.value, units);
-  const source = isPowerRecord(kind) ? ` · ${record.source}` : '';
+  const source =
+    isPowerRecord(kind) || record.source === 'estimated'
+      ? ` · ${record.source}`
+      : '';
   const origin = `${formatDay(parseISO(record.date))} · ${record.rideTitle}`;
   return (
     <Card style={runnersUp.length > 0 && styles.cardWithRunnersUp}>
@@ -75,9 +78,7 @@ export function RecordCard({record}: {record: PersonalRecord}): ReactElement {
                 </Text>
                 <Text variant="caption" color="textMuted">
                   {formatDay(parseISO(runnerUp.date))}
-                  {isPowerRecord(kind) &&
-                    runnerUp.source !== record.source &&
-                    ` · ${runnerUp.source}`}
+                  {runnerUp.source !== record.source && ` · ${runnerUp.source}`}
                 </Text>
               </Touchable>
             ))}

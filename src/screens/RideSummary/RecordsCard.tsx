@@ -12,15 +12,18 @@ export function RecordsCard({rideId}: {rideId: string}): ReactElement | null {
   }
   return (
     <Card title="Personal records">
-      {records.map(({kind, value, runnersUp: [nextBest]}) => (
+      {records.map(({kind, value, source, runnersUp: [nextBest]}) => (
         <ListRow
           key={kind}
           {...RECORD_DESCRIPTIONS[kind]}
           tone="warning"
-          subtitle={
+          subtitle={[
+            source === 'estimated' && 'Estimated',
             nextBest &&
-            `Next best ${formatRecordValue(kind, nextBest.value, units)}`
-          }
+              `Next best ${formatRecordValue(kind, nextBest.value, units)}`,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           accessory={
             <Text variant="title">{formatRecordValue(kind, value, units)}</Text>
           }
