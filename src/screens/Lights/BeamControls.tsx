@@ -114,6 +114,7 @@ function BrightnessSlider({
         />
         <Slider
           accessibilityLabel="Brightness"
+          aria-valuetext={`${valuePct}%`}
           value={valuePct}
           minimumValue={MIN_BRIGHTNESS_PCT}
           maximumValue={100}
