@@ -1,4 +1,5 @@
-import {configure} from '@testing-library/react-native';
+import {notifyManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
 import {runningServices} from './runningServices';
 
 jest.mock(
@@ -10,6 +11,9 @@ jest.mock('socket.io-client', () => require('./fakeSocket'));
 
 // The first render of a screen transforms its modules, which exceeds the default of 1 s.
 configure({asyncUtilTimeout: 10_000});
+
+// Queries notify their components from a timer, which no test can wrap.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 afterEach(() => {
   runningServices.forEach(services => services.stop());
