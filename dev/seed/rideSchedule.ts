@@ -73,12 +73,12 @@ const SWEET_SPOT: RideTemplate = {
   intervals: {count: 3, workS: 720, restS: 300, intensity: 0.9},
 };
 const VO2_MAX: RideTemplate = {
-  titles: ['VO₂ max 5 × 3 min'],
+  titles: ['VO₂ max 3 × 5 min'],
   track: 'valley',
   lapCount: 1,
   startHour: 17,
   intensity: 0.62,
-  intervals: {count: 5, workS: 180, restS: 180, intensity: 1.15},
+  intervals: {count: 3, workS: 300, restS: 240, intensity: 1.15},
 };
 const SPRINTS: RideTemplate = {
   titles: ['Village sign sprints'],
@@ -87,6 +87,14 @@ const SPRINTS: RideTemplate = {
   startHour: 17,
   intensity: 0.64,
   intervals: {count: 6, workS: 15, restS: 285, intensity: 2.7},
+};
+const FTP_TEST: RideTemplate = {
+  titles: ['20-minute test'],
+  track: 'valley',
+  lapCount: 1,
+  startHour: 10,
+  intensity: 0.55,
+  intervals: {count: 1, workS: 1200, restS: 300, intensity: 1.05},
 };
 const CLIMB: RideTemplate = {
   titles: ['Triesenberg twice', 'Climbing day'],
@@ -101,7 +109,7 @@ const TRAINING_BLOCK = [
   [null, SWEET_SPOT, null, ENDURANCE, null, LONG_RIDE, RECOVERY],
   [null, VO2_MAX, null, ENDURANCE, null, LONG_RIDE, CLIMB],
   [null, SWEET_SPOT, RECOVERY, SPRINTS, null, LONG_RIDE, CLIMB],
-  [null, RECOVERY, null, SPRINTS, null, null, ENDURANCE],
+  [null, RECOVERY, null, SPRINTS, null, FTP_TEST, ENDURANCE],
 ];
 
 function scheduleRide(date: Date): ScheduledRide[] {
