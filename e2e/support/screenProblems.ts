@@ -88,14 +88,14 @@ function findLayoutProblems({
     const brokenWord = [...element.childNodes]
       .filter(node => node instanceof Text)
       .flatMap(node =>
-        [...node.data.matchAll(/[\p{L}\d]{2,20}/gu)].filter(
-          ({0: word, index}) => {
-            const range = new Range();
-            range.setStart(node, index);
-            range.setEnd(node, index + word.length);
-            return range.getClientRects().length > 1;
-          },
-        ),
+        [
+          ...node.data.matchAll(/(?<![\w.])[\p{L}\d]{2,20}(?![\w]|\.\w)/gu),
+        ].filter(({0: word, index}) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return range.getClientRects().length > 1;
+        }),
       )
       .at(0);
     return brokenWord ? [`line break inside "${brokenWord[0]}": ${name}`] : [];

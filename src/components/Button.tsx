@@ -72,6 +72,10 @@ export function Button({
         styles.labelled,
         isNarrowLayout && styles.narrow,
         {minHeight: HEIGHTS[size]},
+        variant === 'floating' && [
+          styles.outlined,
+          {borderColor: colors.border},
+        ],
         background && {backgroundColor: colors[background]},
         style,
       ]}>
@@ -138,6 +142,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  // The dark map is the colour of the dark surface.
+  outlined: {borderWidth: 1},
   narrow: {paddingHorizontal: spacing.md},
   label: {flexShrink: 1},
 });

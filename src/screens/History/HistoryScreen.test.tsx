@@ -148,7 +148,7 @@ it('links a record to its ride', async () => {
 });
 
 it('filters by a chosen first day', async () => {
-  const {api} = await renderHistory(addOneRide);
+  const {api, services} = await renderHistory(addOneRide);
   const year = new Date().getFullYear() - 1;
   fireEvent.press(await screen.findByRole('button', {name: 'Filter rides'}));
   fireEvent.press(await screen.findByRole('checkbox', {name: String(year)}));
@@ -162,4 +162,7 @@ it('filters by a chosen first day', async () => {
       to: `${year}-12-31`,
     }),
   );
+  // A filtered list's garbage-collection timer would keep Jest running.
+  await screen.unmountAsync();
+  services.queryClient.clear();
 });
