@@ -65,6 +65,7 @@ const useStyles = createStyles(({colors}) => ({
   target: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
