@@ -12,8 +12,8 @@ from chainring.foods.types import Macros
 from chainring.nutrition import formulas
 from chainring.nutrition.meals import list_meals_between, sum_items
 from chainring.nutrition.models import Meal
-from chainring.plan.sessions import get_planned_work
-from chainring.training.totals import sum_rides
+from chainring.plan.sessions import PlannedWork, sum_planned_work_by_day
+from chainring.training.totals import Totals, sum_rides_by_day
 from chainring.users import history
 from chainring.users.models import User
 
@@ -43,15 +43,38 @@ class FuelDay:
 
 
 def get_fuel_target(user: User, day: dt.date) -> FuelTarget:
-    weight_kg = history.find_value(history.list_entries(user, "weight_kg"), day)
+    return _list_targets(user, day, day)[0]
+
+
+def list_fuel_days(user: User, first_day: dt.date, last_day: dt.date) -> list[FuelDay]:
+    """Return both days and those between them, oldest first."""
+    meals = list_meals_between(user.id, first_day, last_day)
+    fuel_days = []
+    for target in _list_targets(user, first_day, last_day):
+        day_meals = [meal for meal in meals if meal.local_date == target.date]
+        eaten = sum_items(item for meal in day_meals for item in meal.items)
+        fuel_days.append(FuelDay(target.date, target, eaten, day_meals))
+    return fuel_days
+
+
+def _list_targets(user: User, first_day: dt.date, last_day: dt.date) -> list[FuelTarget]:
+    weights = history.list_entries(user, "weight_kg")
+    planned = sum_planned_work_by_day(user, first_day, last_day)
+    return [
+        _calculate_target(user, day, history.find_value(weights, day), completed, planned[day])
+        for day, completed in sum_rides_by_day(user.id, first_day, last_day).items()
+    ]
+
+
+def _calculate_target(
+    user: User, day: dt.date, weight_kg: float | None, completed: Totals, planned: PlannedWork
+) -> FuelTarget:
     if weight_kg is None or user.height_cm is None or user.birth_year is None or user.sex is None:
         raise ConflictError(
             "profile_incomplete", "A fuel target needs weightKg, heightCm, birthYear and sex"
         )
     age_years = day.year - user.birth_year
     base_kcal = round(formulas.calculate_base_kcal(weight_kg, user.height_cm, age_years, user.sex))
-    completed = sum_rides(user.id, day, day)
-    planned = get_planned_work(user, day)
     # Rounded before they are added, so that the parts on screen add up to the target.
     completed_kj, planned_kj = round(completed.work_kj), round(planned.work_kj)
     tss = completed.tss + planned.tss
@@ -68,15 +91,3 @@ def get_fuel_target(user: User, day: dt.date) -> FuelTarget:
         planned_tss=round(planned.tss),
         ride_fuel=formulas.calculate_ride_fuel(longest_ride_s) if longest_ride_s else None,
     )
-
-
-def list_fuel_days(user: User, first_day: dt.date, last_day: dt.date) -> list[FuelDay]:
-    """Return both days and those between them, oldest first."""
-    meals = list_meals_between(user.id, first_day, last_day)
-    fuel_days = []
-    for day_index in range((last_day - first_day).days + 1):
-        day = first_day + dt.timedelta(days=day_index)
-        day_meals = [meal for meal in meals if meal.local_date == day]
-        eaten = sum_items(item for meal in day_meals for item in meal.items)
-        fuel_days.append(FuelDay(day, get_fuel_target(user, day), eaten, day_meals))
-    return fuel_days

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from chainring.database import db
+from chainring.dates import ONE_DAY
 from chainring.plan import changes
 from chainring.plan.adaptation_rules import (
     EASY_DAY_COUNT,
@@ -18,7 +19,6 @@ from chainring.plan.adaptation_rules import (
     is_demanding,
 )
 from chainring.plan.calendar import get_calendar
-from chainring.plan.dates import ONE_DAY
 from chainring.plan.models import Proposal
 from chainring.plan.proposals import add_proposal, refresh_pending_proposals
 from chainring.plan.sessions import list_open_sessions

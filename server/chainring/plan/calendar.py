@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from chainring.database import db
-from chainring.plan.dates import ONE_DAY, ONE_WEEK, get_monday
+from chainring.dates import ONE_DAY, ONE_WEEK, get_monday
 from chainring.plan.models import PlannedSession
 from chainring.plan.sessions import list_sessions
 from chainring.rides.models import Ride

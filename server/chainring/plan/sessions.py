@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from chainring.database import db
+from chainring.dates import list_days
 from chainring.errors import ConflictError, NotFoundError
 from chainring.plan.changes import Change, SessionSnapshot
 from chainring.plan.matching import match_rides
@@ -48,9 +49,18 @@ def list_open_sessions(user: User, first_day: dt.date, last_day: dt.date) -> lis
     return [session for session in sessions if session.state == "planned"]
 
 
-def get_planned_work(user: User, day: dt.date) -> PlannedWork:
-    """Return the totals of the rides still to do on `day`."""
-    sessions = list_open_sessions(user, day, day)
+def sum_planned_work_by_day(
+    user: User, first_day: dt.date, last_day: dt.date
+) -> dict[dt.date, PlannedWork]:
+    """Return the totals of the rides still to do on each day."""
+    sessions = list_open_sessions(user, first_day, last_day)
+    return {
+        day: _sum_planned_work(user, [session for session in sessions if session.date == day])
+        for day in list_days(first_day, last_day)
+    }
+
+
+def _sum_planned_work(user: User, sessions: list[PlannedSession]) -> PlannedWork:
     rides = [session.workout for session in sessions if session.type == "ride"]
     return PlannedWork(
         tss=sum(ride.target_tss or 0 for ride in rides),

@@ -11,6 +11,7 @@ from uuid import UUID
 from sqlalchemy import Integer, func, literal, select, type_coerce
 
 from chainring.database import db
+from chainring.dates import ONE_DAY
 from chainring.rides.models import Ride
 from chainring.training.load_model import (
     ATL_DAY_COUNT,
@@ -26,7 +27,6 @@ from chainring.training.load_model import (
 from chainring.training.totals import find_first_ride_date, match_analyzed_rides
 from chainring.users.models import User
 
-ONE_DAY = dt.timedelta(days=1)
 # Older rides add less than 0.001% of their weight to CTL.
 INFLUENCE_PERIOD = dt.timedelta(days=12 * CTL_DAY_COUNT)
 MAX_FORECAST_PERIOD = dt.timedelta(days=366)

@@ -20,7 +20,7 @@ TREND_SUMMARIES: dict[Trend, str] = {
     "building": "Your fitness is building, and fatigue is under control.",
     "fresh": "You are fresh: fatigue has cleared, so this is a good time for a big ride.",
     "declining": "Your fitness is slipping. A few steady rides will turn it around.",
-    "steady": "Your fitness is holding steady.",
+    "steady": "You are training enough to keep your fitness.",
 }
 
 

@@ -12,7 +12,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
 
 from chainring.database import db
 from chainring.rides.metrics import FloatArray, PowerSource, RideStreams
-from chainring.rides.metrics.series import resample
+from chainring.rides.metrics.series import resample_series
 from chainring.rides.models import Ride
 from chainring.rides.tracks import load_track
 from chainring.training.efforts import (
@@ -141,7 +141,7 @@ def _select_power(ride: Ride, streams: RideStreams) -> FloatArray:
     if ride.power_source == "estimated":
         return streams.power_w
     track = load_track(ride)
-    return np.nan_to_num(resample(streams.time_s, track.time_s, track.power_w))
+    return np.nan_to_num(resample_series(streams.time_s, track.time_s, track.power_w))
 
 
 def _load_efforts(efforts: Subquery) -> list[Effort]:

@@ -8,11 +8,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Integer, func, select, type_coerce
 
 from chainring.database import db
+from chainring.dates import ONE_DAY, ONE_WEEK, get_monday, list_days
 from chainring.rides.models import Ride
 from chainring.users import history
 from chainring.users.models import User
 
-ONE_WEEK = dt.timedelta(weeks=1)
 MONDAY_TO_SUNDAY = dt.timedelta(days=6)
 # In the order of the fields of Totals.
 TOTAL_COLUMNS: tuple[ColumnElement[Any], ...] = (
@@ -55,6 +55,12 @@ def sum_rides(user_id: UUID, first_day: dt.date, last_day: dt.date) -> Totals:
     return Totals(*db.session.execute(statement).one())
 
 
+def sum_rides_by_day(user_id: UUID, first_day: dt.date, last_day: dt.date) -> dict[dt.date, Totals]:
+    totals_by_index = _sum_periods(user_id, first_day, last_day, ONE_DAY)
+    days = list_days(first_day, last_day)
+    return {day: totals_by_index.get(index) or Totals() for index, day in enumerate(days)}
+
+
 def list_weeks(
     user: User, first_day: dt.date | None = None, last_day: dt.date | None = None
 ) -> list[Week]:
@@ -62,9 +68,9 @@ def list_weeks(
     first_day = first_day or find_first_ride_date(user.id)
     if first_day is None:
         return []
-    first_monday = get_week_start(first_day)
-    last_monday = get_week_start(last_day or user.get_today())
-    totals_by_week = _sum_weeks(user.id, first_monday, last_monday + MONDAY_TO_SUNDAY)
+    first_monday = get_monday(first_day)
+    last_monday = get_monday(last_day or user.get_today())
+    totals_by_week = _sum_periods(user.id, first_monday, last_monday + MONDAY_TO_SUNDAY, ONE_WEEK)
     ftp_entries = history.list_entries(user, "ftp_w")
     weight_entries = history.list_entries(user, "weight_kg")
 
@@ -76,10 +82,6 @@ def list_weeks(
         watts_per_kg = ftp_w / weight_kg if ftp_w and weight_kg else None
         weeks.append(Week(monday, totals_by_week.get(week_index) or Totals(), watts_per_kg))
     return weeks
-
-
-def get_week_start(day: dt.date) -> dt.date:
-    return day - dt.timedelta(days=day.weekday())
 
 
 def find_first_ride_date(user_id: UUID) -> dt.date | None:
@@ -99,12 +101,15 @@ def match_analyzed_rides(
     )
 
 
-def _sum_weeks(user_id: UUID, first_day: dt.date, last_day: dt.date) -> dict[int, Totals]:
-    """`first_day` is a Monday. Return the totals by the number of weeks since it."""
-    week_index = (type_coerce(Ride.local_date - first_day, Integer) // 7).label("week_index")
+def _sum_periods(
+    user_id: UUID, first_day: dt.date, last_day: dt.date, period: dt.timedelta
+) -> dict[int, Totals]:
+    """Return the totals by the number of whole periods since `first_day`."""
+    day_index = type_coerce(Ride.local_date - first_day, Integer)
+    period_index = (day_index // period.days).label("period_index")
     rows = db.session.execute(
-        select(week_index, *TOTAL_COLUMNS)
+        select(period_index, *TOTAL_COLUMNS)
         .where(match_analyzed_rides(user_id, first_day, last_day))
-        .group_by(week_index)
+        .group_by(period_index)
     )
     return {index: Totals(*totals) for index, *totals in rows.all()}

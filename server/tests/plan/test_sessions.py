@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from chainring.database import db
-from chainring.plan.sessions import get_planned_work
+from chainring.plan.sessions import sum_planned_work_by_day
 from chainring.users.models import User
 from tests.support.plan import REP, get_date, get_session, plan_session, put_session
 from tests.support.rides import START, create_points, save_ride
@@ -66,7 +66,8 @@ def test_planned_work_omits_skipped_sessions(app, client):
     plan_session(client, state="skipped")
     with app.app_context():
         user = db.session.get(User, client.user_id)
-        work = get_planned_work(user, user.get_today())
+        today = user.get_today()
+        work = sum_planned_work_by_day(user, today, today)[today]
     assert (work.tss, work.work_kj) == pytest.approx((64, 720))
 
 

@@ -6,6 +6,7 @@ from collections import Counter
 from collections.abc import Mapping, Sequence
 from dataclasses import replace
 
+from chainring.dates import ONE_DAY, ONE_WEEK, get_monday
 from chainring.plan.blocks.layout import (
     MIN_RIDE_MIN,
     STEP_MIN,
@@ -22,7 +23,6 @@ from chainring.plan.blocks.types import (
     Phase,
     StartingPoint,
 )
-from chainring.plan.dates import ONE_DAY, ONE_WEEK, get_monday
 from chainring.plan.library import choose_workout
 from chainring.plan.library.routines import MOBILITY_ROUTINES, STRENGTH_ROUTINES
 from chainring.plan.resizing import resize_workout

@@ -4,6 +4,7 @@ import datetime as dt
 from dataclasses import dataclass
 
 from chainring.database import db
+from chainring.dates import ONE_DAY, ONE_WEEK, get_monday
 from chainring.errors import InvalidFieldsError
 from chainring.plan import changes
 from chainring.plan.blocks.builder import build_block, count_weeks
@@ -15,7 +16,6 @@ from chainring.plan.blocks.types import (
     StartingPoint,
 )
 from chainring.plan.changes import Change
-from chainring.plan.dates import ONE_DAY, ONE_WEEK, get_monday
 from chainring.plan.models import Proposal
 from chainring.plan.proposals import add_proposal
 from chainring.plan.reports import get_progression_levels

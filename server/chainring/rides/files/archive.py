@@ -16,7 +16,7 @@ from zipfile import BadZipFile, ZipFile, ZipInfo
 from chainring.rides.files import limits
 from chainring.rides.files.activity import ParsedRide, clean_label
 from chainring.rides.files.errors import RideFileError
-from chainring.rides.files.reader import decompress, read_rides
+from chainring.rides.files.reader import decompress_gzip, read_rides
 
 ZIP_SIGNATURE = b"PK"
 ZIP_ENCRYPTED_FLAG = 0x1
@@ -109,7 +109,7 @@ def _read_entry(
                     shutil.copyfileobj(stream, nested_source)
                 yield from _read_archive(nested_source, size_counter, depth + 1)
             return
-        data = decompress(_read_entry_bytes(archive, entry))
+        data = decompress_gzip(_read_entry_bytes(archive, entry))
         size_counter.add_size(len(data) - entry.file_size)
         title = clean_label(index_row.get("Activity Name"))
         for ride in read_rides(data, index_row.get("Activity Type")):

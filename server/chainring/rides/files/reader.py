@@ -29,7 +29,7 @@ def read_rides(data: bytes, sport_label: str | None = None) -> list[ParsedRide]:
             sport=activity.sport or recognize_sport(sport_label),
             is_virtual=activity.is_virtual or is_virtual(sport_label),
         )
-        for activity in _read_activities(decompress(data))
+        for activity in _read_activities(decompress_gzip(data))
     ]
     # Beside activities that name their sport, an unnamed one is a transition or another sport.
     named_activities = [activity for activity in activities if activity.sport]
@@ -45,7 +45,7 @@ def read_rides(data: bytes, sport_label: str | None = None) -> list[ParsedRide]:
     return rides
 
 
-def decompress(data: bytes) -> bytes:
+def decompress_gzip(data: bytes) -> bytes:
     """Return data unchanged unless it is gzipped."""
     check_size(len(data), MAX_FILE_BYTES, "This file")
     if not data.startswith(GZIP_SIGNATURE):

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from chainring.rides.metrics.series import smooth
+from chainring.rides.metrics.series import smooth_series
 from chainring.rides.metrics.track import AltitudeSource, FloatArray
 
 
@@ -41,7 +41,7 @@ def calculate_ascent(alt_m: FloatArray, settings: AltitudeSettings) -> FloatArra
     """Return the meters gained at each sample, counting rises that exceed the threshold."""
     ascent_m = np.zeros(len(alt_m))
     valley_m = peak_m = counted_m = math.inf
-    for index, altitude_m in enumerate(smooth(alt_m, settings.ascent_window_s).tolist()):
+    for index, altitude_m in enumerate(smooth_series(alt_m, settings.ascent_window_s).tolist()):
         if altitude_m > peak_m:
             peak_m = altitude_m
             if peak_m - valley_m > settings.ascent_threshold_m:
@@ -56,7 +56,7 @@ def calculate_grade(
     alt_m: FloatArray, speed_ms: FloatArray, settings: AltitudeSettings
 ) -> FloatArray:
     """Return rise over run across a centered distance window; 0 without altitude."""
-    smoothed_alt_m = smooth(alt_m, settings.grade_window_s)
+    smoothed_alt_m = smooth_series(alt_m, settings.grade_window_s)
     distance_m = np.cumsum(speed_ms) - speed_ms
     half_window_m = settings.grade_distance_m / 2
     start_indices = np.searchsorted(distance_m, distance_m - half_window_m, side="right") - 1

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from chainring.rides.metrics.series import smooth
+from chainring.rides.metrics.series import smooth_series
 from chainring.rides.metrics.track import FloatArray, RiderProfile
 
 GRAVITY_MS2 = 9.80665
@@ -17,7 +17,7 @@ NORMALIZED_POWER_WINDOW_S = 30
 
 def estimate_power(speed_ms: FloatArray, grade: FloatArray, profile: RiderProfile) -> FloatArray:
     """Return the watts needed for the 1 Hz speed and grade of one segment, in still air."""
-    smoothed_speed_ms = smooth(speed_ms, SPEED_WINDOW_S)
+    smoothed_speed_ms = smooth_series(speed_ms, SPEED_WINDOW_S)
     acceleration_ms2 = np.gradient(smoothed_speed_ms) if len(speed_ms) > 1 else np.zeros(1)
     angle = np.arctan(np.clip(grade, -MAX_GRADE, MAX_GRADE))
     mass_kg = profile.weight_kg + profile.bike_kg

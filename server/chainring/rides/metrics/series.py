@@ -10,7 +10,9 @@ MAX_GAP_S = 30
 MAX_HOLD_S = 5
 
 
-def interpolate(sample_time_s: FloatArray, time_s: FloatArray, values: FloatArray) -> FloatArray:
+def interpolate_series(
+    sample_time_s: FloatArray, time_s: FloatArray, values: FloatArray
+) -> FloatArray:
     """Interpolate across gaps of any length and hold the first and last known value."""
     is_known = ~np.isnan(values)
     if not is_known.any():
@@ -18,9 +20,11 @@ def interpolate(sample_time_s: FloatArray, time_s: FloatArray, values: FloatArra
     return np.interp(sample_time_s, time_s[is_known], values[is_known])
 
 
-def resample(sample_time_s: FloatArray, time_s: FloatArray, values: FloatArray) -> FloatArray:
+def resample_series(
+    sample_time_s: FloatArray, time_s: FloatArray, values: FloatArray
+) -> FloatArray:
     """Interpolate gaps up to MAX_GAP_S and hold the ends for MAX_HOLD_S; the rest is NaN."""
-    samples = interpolate(sample_time_s, time_s, values)
+    samples = interpolate_series(sample_time_s, time_s, values)
     known_time_s = time_s[~np.isnan(values)]
     if len(known_time_s) == 0:
         return samples
@@ -32,7 +36,7 @@ def resample(sample_time_s: FloatArray, time_s: FloatArray, values: FloatArray) 
     return samples
 
 
-def smooth(values: FloatArray, window_size: int) -> FloatArray:
+def smooth_series(values: FloatArray, window_size: int) -> FloatArray:
     """Return the centered moving average. The window is truncated at both ends."""
     sums = np.concatenate(([0.0], np.cumsum(values)))
     window_starts = np.arange(len(values)) - window_size // 2

@@ -18,10 +18,10 @@ from chainring.rides.metrics.geometry import calculate_steps, wrap_longitude
 from chainring.rides.metrics.power import estimate_power
 from chainring.rides.metrics.series import (
     fill_missing,
-    interpolate,
-    resample,
+    interpolate_series,
+    resample_series,
     round_half_up,
-    smooth,
+    smooth_series,
 )
 from chainring.rides.metrics.timer import check_duration, find_timer_intervals
 from chainring.rides.metrics.track import AltitudeSource, FloatArray, RideEvent, RiderProfile, Track
@@ -107,12 +107,12 @@ def _build_segment(
 ) -> RideStreams:
     # One extra position closes the step of the last sample.
     lat, lon = _interpolate_positions(np.append(time_s, time_s[-1] + 1), points)
-    alt_m = interpolate(time_s, points.time_s, points.alt_m)
+    alt_m = interpolate_series(time_s, points.time_s, points.alt_m)
     speed_ms = fill_missing(
-        resample(time_s, points.time_s, points.speed_ms), lambda: _derive_speed(lat, lon)
+        resample_series(time_s, points.time_s, points.speed_ms), lambda: _derive_speed(lat, lon)
     )
     power_w = fill_missing(
-        resample(time_s, points.time_s, points.power_w),
+        resample_series(time_s, points.time_s, points.power_w),
         lambda: estimate_power(speed_ms, calculate_grade(alt_m, speed_ms, settings), profile),
     )
     return RideStreams(
@@ -122,8 +122,8 @@ def _build_segment(
         alt_m=alt_m,
         speed_ms=speed_ms,
         ascent_m=calculate_ascent(alt_m, settings),
-        hr=resample(time_s, points.time_s, points.hr),
-        cadence=resample(time_s, points.time_s, points.cadence),
+        hr=resample_series(time_s, points.time_s, points.hr),
+        cadence=resample_series(time_s, points.time_s, points.cadence),
         power_w=power_w,
         is_segment_start=time_s == time_s[0],
     )
@@ -133,13 +133,17 @@ def _interpolate_positions(time_s: FloatArray, points: Track) -> tuple[FloatArra
     """Join fixes with straight lines, which also bridges tunnels and the antimeridian."""
     # Offsets from the first longitude have no step at the antimeridian.
     first_lon = next(iter(points.lon[~np.isnan(points.lon)]), 0.0)
-    lon = interpolate(time_s, points.time_s, first_lon + wrap_longitude(points.lon - first_lon))
-    return interpolate(time_s, points.time_s, points.lat), wrap_longitude(lon)
+    lon = interpolate_series(
+        time_s, points.time_s, first_lon + wrap_longitude(points.lon - first_lon)
+    )
+    return interpolate_series(time_s, points.time_s, points.lat), wrap_longitude(lon)
 
 
 def _derive_speed(lat: FloatArray, lon: FloatArray) -> FloatArray:
     """Average the step vectors before taking their length, so that position noise cancels."""
     east_m, north_m = calculate_steps(lat, lon)
     return np.nan_to_num(
-        np.hypot(smooth(east_m, POSITION_WINDOW_S), smooth(north_m, POSITION_WINDOW_S))
+        np.hypot(
+            smooth_series(east_m, POSITION_WINDOW_S), smooth_series(north_m, POSITION_WINDOW_S)
+        )
     )

@@ -8,7 +8,7 @@ import numpy as np
 from scipy.ndimage import gaussian_filter1d
 
 from chainring.rides.metrics import FloatArray
-from chainring.sharing.flyover.canvas import HEIGHT_PX, WIDTH_PX, ease
+from chainring.sharing.flyover.canvas import HEIGHT_PX, WIDTH_PX, calculate_easing
 from chainring.sharing.flyover.route import Route
 
 FRAME_RATE = 30
@@ -78,14 +78,14 @@ def plan_shots(route: Route) -> list[Shot]:
     progress = _calculate_progress(time_s)
     poses = _follow_route(route, progress)
     for weights, frame_index in (
-        (1 - ease(time_s, *DESCENT_S), 0),
-        (ease(time_s, *PULLBACK_S), -1),
+        (1 - calculate_easing(time_s, *DESCENT_S), 0),
+        (calculate_easing(time_s, *PULLBACK_S), -1),
     ):
         overview = _fit_overview(route, _find_overview_heading(route, poses[frame_index, 4]))
         orbit = np.tile(overview, (len(time_s), 1))
         orbit[:, 4] += ORBIT_RAD_PER_S * (time_s - time_s[frame_index])
         poses += (orbit - poses) * weights[:, None]
-    drawn_progress = progress + 1 - ease(time_s, *REWIND_S)
+    drawn_progress = progress + 1 - calculate_easing(time_s, *REWIND_S)
     return [
         Shot(float(time_s[index]), float(drawn_progress[index]), _create_camera(pose))
         for index, pose in enumerate(poses)
@@ -99,8 +99,8 @@ def _create_camera(pose: FloatArray) -> Camera:
 
 def _calculate_progress(time_s: FloatArray) -> FloatArray:
     start_s, end_s = TRAVEL_S
-    speeds = ease(time_s, start_s, start_s + ACCELERATION_S)
-    distances = np.cumsum(speeds - ease(time_s, end_s - ACCELERATION_S, end_s))
+    speeds = calculate_easing(time_s, start_s, start_s + ACCELERATION_S)
+    distances = np.cumsum(speeds - calculate_easing(time_s, end_s - ACCELERATION_S, end_s))
     progress: FloatArray = distances / distances[-1]
     return progress
 

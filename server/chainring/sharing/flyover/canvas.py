@@ -67,7 +67,7 @@ def draw_mask(
     region[:] = cv2.blendLinear(paint, region, alpha, 1 - alpha)
 
 
-def ease(value: FloatArray | float, start: float, end: float) -> FloatArray:
+def calculate_easing(value: FloatArray | float, start: float, end: float) -> FloatArray:
     """Smoothstep: 0 until `value` reaches `start`, and 1 from `end`."""
     fraction = np.clip((value - start) / (end - start), 0, 1)
     return np.asarray(fraction * fraction * (3 - 2 * fraction))

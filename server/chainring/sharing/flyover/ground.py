@@ -14,8 +14,8 @@ from chainring.sharing.flyover.canvas import (
     NIGHT,
     WIDTH_PX,
     Image,
+    calculate_easing,
     create_solid_image,
-    ease,
 )
 from chainring.sharing.flyover.map_texture import SIZE_PX, MapTexture
 
@@ -97,12 +97,16 @@ def _create_haze(pitch_rad: float) -> tuple[Image, Image]:
     rows_below_horizon = ROWS - (CENTER_PX[1] - horizon_offset_px)
     depths = horizon_offset_px / np.maximum(rows_below_horizon, 1)
     haze_top_row = horizon_offset_px / HAZE_DEPTHS[1]
-    sky_weights = ease(-rows_below_horizon, -haze_top_row, SKY_HEIGHT_PX - haze_top_row)[:, None]
+    sky_weights = calculate_easing(
+        -rows_below_horizon, -haze_top_row, SKY_HEIGHT_PX - haze_top_row
+    )[:, None]
     colors = np.multiply(HORIZON_COLOR, 1 - sky_weights) + np.multiply(ZENITH_COLOR, sky_weights)
-    return _create_veil(colors, ease(np.log(depths), *np.log(HAZE_DEPTHS)))
+    return _create_veil(colors, calculate_easing(np.log(depths), *np.log(HAZE_DEPTHS)))
 
 
 @lru_cache(maxsize=1)
 def _create_figure_scrim() -> tuple[Image, Image]:
-    opacities = FIGURE_SCRIM_OPACITY * ease(ROWS[FIGURE_SCRIM_ROWS[0] :], *FIGURE_SCRIM_ROWS)
+    opacities = FIGURE_SCRIM_OPACITY * calculate_easing(
+        ROWS[FIGURE_SCRIM_ROWS[0] :], *FIGURE_SCRIM_ROWS
+    )
     return _create_veil(np.array(NIGHT, float), opacities)

@@ -7,7 +7,7 @@ import numpy as np
 from chainring.rides.metrics import FloatArray
 from chainring.sharing.flyover import canvas
 from chainring.sharing.flyover.camera import Shot
-from chainring.sharing.flyover.canvas import Color, Image, ease
+from chainring.sharing.flyover.canvas import Color, Image, calculate_easing
 from chainring.sharing.flyover.captions import Captions
 from chainring.sharing.flyover.map_texture import Place
 from chainring.sharing.flyover.route import Route
@@ -68,8 +68,8 @@ def draw_landmarks(frame: Image, landmarks: list[Landmark], shot: Shot) -> None:
     for landmark in landmarks:
         [(x, y)], [depth] = shot.camera.project(landmark.point[None])
         opacity = float(
-            (ease(y, *TOP_FADE_ROWS) - ease(y, *BOTTOM_FADE_ROWS))
-            * ease(shot.progress, landmark.progress - 0.02, landmark.progress)
+            (calculate_easing(y, *TOP_FADE_ROWS) - calculate_easing(y, *BOTTOM_FADE_ROWS))
+            * calculate_easing(shot.progress, landmark.progress - 0.02, landmark.progress)
         )
         if depth <= 0 or opacity <= 0:
             continue

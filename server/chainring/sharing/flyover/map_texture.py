@@ -15,9 +15,9 @@ from chainring.sharing.flyover.canvas import (
     LAND,
     Color,
     Image,
+    calculate_easing,
     create_solid_image,
     draw_lines,
-    ease,
     fill_polygon,
 )
 from chainring.sharing.flyover.contours import draw_contours
@@ -177,6 +177,8 @@ def _read_places(tile: VectorTile, corner_m: FloatArray, size_m: float) -> Itera
 
 def _fade_edges(image: Image) -> None:
     margin_px = SIZE_PX // 8
-    for index, weight in enumerate(ease(np.arange(margin_px, dtype=float), 0, margin_px)):
+    for index, weight in enumerate(
+        calculate_easing(np.arange(margin_px, dtype=float), 0, margin_px)
+    ):
         for edge in (image[index], image[-1 - index], image[:, index], image[:, -1 - index]):
             edge[:] = edge * weight + np.multiply(LAND, 1 - weight)

@@ -8,7 +8,7 @@ from numpy.typing import NDArray
 
 from chainring.rides.metrics import FloatArray, RideStreams
 from chainring.rides.metrics.geometry import METERS_PER_DEGREE, calculate_steps, wrap_longitude
-from chainring.rides.metrics.series import interpolate, smooth
+from chainring.rides.metrics.series import interpolate_series, smooth_series
 from chainring.sharing.hidden_zone import HiddenZone, find_hidden_positions
 
 MIN_LENGTH_M = 100
@@ -154,5 +154,5 @@ def _smooth_altitude(alt_m: FloatArray, is_joined: NDArray[np.bool_]) -> FloatAr
     if np.isnan(alt_m).all():
         return None
     indices = np.arange(len(alt_m), dtype=float)
-    lines = np.split(interpolate(indices, indices, alt_m), np.flatnonzero(~is_joined) + 1)
-    return np.concatenate([smooth(line, ALTITUDE_WINDOW_POINT_COUNT) for line in lines])
+    lines = np.split(interpolate_series(indices, indices, alt_m), np.flatnonzero(~is_joined) + 1)
+    return np.concatenate([smooth_series(line, ALTITUDE_WINDOW_POINT_COUNT) for line in lines])
