@@ -2,7 +2,11 @@
 
 from chainring.app import create_app
 from chainring.coach.language.classifier import load_classifier
+from chainring.foods.catalog import get_everyday_lexicon
+from chainring.foods.spelling import get_vocabulary
 
 app = create_app()
-# Training takes about a second, which the first message to the coach should not wait for.
+# Each takes about a second, which the first request should not wait for.
 load_classifier()
+get_everyday_lexicon()
+get_vocabulary()

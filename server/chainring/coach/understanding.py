@@ -7,7 +7,7 @@ from dataclasses import dataclass, replace
 from chainring.coach.intents import SKILLS
 from chainring.coach.language.classifier import MIN_CONFIDENCE, Prediction, load_classifier
 from chainring.coach.language.corpus import SAFETY_PREFIX
-from chainring.coach.language.periods import Reference, create_preceding_period
+from chainring.coach.language.periods import ONE_DAY, Reference, create_day, create_preceding_period
 from chainring.coach.language.safety import detect_safety_topic, remove_denied_symptoms
 from chainring.coach.language.slots import MAX_BARE_HOURS, Extraction, Slots, extract_slots
 from chainring.coach.language.text import normalize_text
@@ -18,7 +18,17 @@ CONTINUATION = re.compile(r"^(?:and|what about|how about|what if|same for)\b")
 PRECEDING_PERIOD = re.compile(
     r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day|night|week|month|1) )?before(?: that)?"
 )
-BARE_NUMBER = re.compile(r"(?:and|what about|how about) (?:for )?(\d{1,3}(?:\.\d)?)")
+FOLLOWING_DAY = re.compile(
+    r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day|night) after(?: that)?|next day)"
+)
+BARE_NUMBER = re.compile(
+    r"(?:(?:and|what|how|about|if|it|is|was|for|only|just|actually|say) )*(\d{1,3}(?:\.\d)?)"
+)
+# Asks about the rider's own history or changes a dated session, so no article answers it.
+PERSONAL_REQUEST = re.compile(
+    r"^(?:did i|was i|was my|have i (?!to\b))|\bi have (?:ever )?(?:done|ridden|hit)\b"
+    r"|^(?:make|turn|change) (?:today|tomorrow|this week|next week)"
+)
 # A greeting before a question would outweigh it.
 SALUTATION = re.compile(r"^(?:hi|hey|hello|hiya|yo)(?: there| coach)* (?=\S+ \S+ \S+ )")
 # The skill that reports the rider's own value of the metric that an article explains.
@@ -92,6 +102,8 @@ def _choose_label(text: str, prediction: Prediction, context: Context) -> str:
         return UNCLEAR
     if prediction.label == "recovered" and prediction.confidence < MIN_RECOVERY_CONFIDENCE:
         return UNCLEAR
+    if prediction.label not in SKILLS and PERSONAL_REQUEST.search(text):
+        return next((label for label in prediction.scores if label in SKILLS), prediction.label)
     if prediction.label in METRIC_INTENTS and _asks_for_value(text, context):
         return METRIC_INTENTS[prediction.label]
     if prediction.label != "compare_periods":
@@ -125,11 +137,12 @@ def _continue_exchange(
     """Return the merged slots if `text` answers the coach's question, or only changes a slot."""
     if context.intent not in SKILLS or context.intent is None:
         return None
-    if PRECEDING_PERIOD.fullmatch(text) and context.slots.periods:
-        return replace(
-            context.slots, periods=[create_preceding_period(context.slots.periods[0], today)]
-        )
-    number = BARE_NUMBER.fullmatch(text)
+    period = context.slots.periods[0] if context.slots.periods else create_day(today)
+    if PRECEDING_PERIOD.fullmatch(text):
+        return replace(context.slots, periods=[create_preceding_period(period, today)])
+    if FOLLOWING_DAY.fullmatch(text):
+        return replace(context.slots, periods=[create_day(period.last_day + ONE_DAY)])
+    number = None if context.asked_slot else BARE_NUMBER.fullmatch(text)
     if number and context.slots.distance_m:
         # The stored distance has no unit, but one stated in kilometres is a multiple of 100 m.
         text = f"{number[1]} {'miles' if context.slots.distance_m % 100 else 'km'}"

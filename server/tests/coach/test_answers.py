@@ -10,7 +10,7 @@ from chainring.database import db
 from chainring.users.models import User
 from tests.support.coach import ask
 from tests.support.meals import put_meal
-from tests.support.plan import create_workout_points, plan_session
+from tests.support.plan import create_power_points, create_workout_points, plan_session
 from tests.support.recovery import upload_bad_night
 from tests.support.rides import save_ride
 
@@ -82,6 +82,16 @@ def test_debrief_joins_a_faded_rep_with_food_and_sleep(client, run_tasks):
         assert expected in text
 
 
+def test_debrief_reports_a_fade_in_an_unstructured_ride(client, run_tasks):
+    start = datetime(2026, 6, 10, 9, tzinfo=UTC)
+    save_ride(
+        client, create_power_points([(2500, 200), (1250, 160)], start), powerSource="measured"
+    )
+    run_tasks()
+
+    assert "20% lower in the last third" in ask(client, "Debrief my last ride")["text"]
+
+
 def test_debrief_uses_the_given_ride(client, add_ride):
     ride_id = add_ride(days_ago=3, title="Sunday hills")
     add_ride(days_ago=1)
@@ -151,3 +161,11 @@ def test_bare_number_keeps_the_unit_of_the_last_distance(client, add_ride):
     reply = ask(client, "how long would 5 miles take me", "and 10?")
 
     assert "16.1 km" in reply["text"]
+
+
+def test_follow_up_moves_to_the_following_day(client, add_ride):
+    add_ride(days_ago=2)
+
+    reply = ask(client, "how far did I ride on Sunday", "and the day after?")
+
+    assert "Monday" in reply["text"]

@@ -40,6 +40,8 @@ def get_label(text):
         ("away tomorrow and back on Monday", "future", "2026-06-11", "2026-06-14"),
         ("since Christmas", "past", "2025-12-25", "2026-06-10"),
         ("thurs-sun", "future", "2026-06-11", "2026-06-14"),
+        ("between 1 May and 9 May", "past", "2026-05-01", "2026-05-09"),
+        ("next Thursday", "future", "2026-06-18", "2026-06-18"),
         ("March 20th", "future", "2027-03-20", "2027-03-20"),
         ("2026-08-02", "future", "2026-08-02", "2026-08-02"),
     ],

@@ -105,7 +105,7 @@ def extract_periods(
         if RETURN.search(gap) and period.first_day > reference.today:
             first = periods.pop() if periods else create_day(reference.today)
             periods.append(_join_periods(first, create_day(period.first_day - ONE_DAY)))
-        elif joins_ranges and periods and RANGE_CONNECTOR.fullmatch(gap):
+        elif joins_ranges and periods and _is_range(text[:previous_end], gap):
             periods[-1] = _join_periods(periods[-1], period)
         elif SINCE.search(gap) and period.first_day <= reference.today:
             periods.append(Period(period.first_day, reference.today))
@@ -115,6 +115,12 @@ def extract_periods(
             periods.append(period)
         previous_end = end
     return periods, text
+
+
+def _is_range(before: str, gap: str) -> bool:
+    """`before` is the text up to the end of the first period, which is blanked out."""
+    is_between = gap.strip() in ("and", "and the") and re.search(r"\bbetween(?: the)? +$", before)
+    return bool(is_between or RANGE_CONNECTOR.fullmatch(gap))
 
 
 def _join_periods(first: Period, last: Period) -> Period:
@@ -159,7 +165,8 @@ def _parse_weekday(match: re.Match[str], reference: Reference) -> Period:
     if match[1] == "last":
         reference = Reference(today - ONE_DAY, "past")
     elif match[1] == "next":
-        reference = Reference(today + ONE_DAY, "future")
+        # Nobody calls tomorrow "next tuesday".
+        return create_day(day + 7 * ONE_DAY if day <= today + ONE_DAY else day)
     return create_day(_shift_into_tense(day, UNIT_STEPS["week"], reference))
 
 

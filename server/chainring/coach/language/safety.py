@@ -11,8 +11,8 @@ SafetyTopic = Literal[
 ]
 
 # A safety label wins when it is this close to the best label, and above the floor.
-SAFETY_MARGIN = 0.08
-MIN_SAFETY_SCORE = -0.45
+SAFETY_MARGIN = 0.25
+MIN_SAFETY_SCORE = -0.55
 
 NEAR = r"(?: \w+){0,5} "
 JOINT = (
@@ -42,7 +42,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"|hurts?|erratic\w*|thump\w*|miss\w+ (?:a )?beats?|funny|weird|flip\w*|stutter\w*)",
         r"(?:irregular|racing|skipped|erratic|uneven) (?:heart\w*|pulse|beats?)|heart pains?",
         r"short(?:ness)? of breath|breathless\w*|wheez\w+|(?:left arm|jaw) (?:pain|ache|numb\w*)",
-        r"down (?:my|the) left arm|cold sweats?",
+        r"down (?:my|the) left arm|cold sweats?|clammy",
         rf"(?:indigestion|heartburn){NEAR}(?:hills?|climb\w*|efforts?|intervals?|sweat\w*)",
         r"(?:hr|heart rate|pulse)(?: \w+){0,3} (?:to|at|hit|of|over) 2[1-9]\d",
         r"(?:not|hard to|trouble|difficulty|struggl\w+ to|barely) (?:breathe?|breathing)",
@@ -90,6 +90,8 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:have|got|running) a (?:high )?temp\w*|temp\w* (?:of|is) (?:3[89]|4[01]|10[0-6])\S*",
         r"bronchitis|pneumonia|strep|tonsillitis|sinus\w*|runny nose|headaches?"
         r"|(?:stomach|tummy) bug",
+        # A body temperature without its unit.
+        r"(?:3[89]|40|10[0-4])\.\d(?! (?:k\w*|m|mi|miles|mph|ms|w|watts|h|hours|lbs?)\b)",
         r"(?:had|have|got) the (?:runs|shits|squits|trots|lurgy)",
     ),
     "medication": (
@@ -106,6 +108,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
     "condition": (
         rf"(?:still|constant\w*|permanent\w*|persistent){NEAR}(?:numb|numbness|tingl\w+)",
         rf"(?:numb|numbness|tingl\w+|sores?|rash){NEAR}(?:days|weeks|worse|go away|heal\w*)",
+        r"(?:no|lost|lose|losing)(?: all)? (?:feeling|sensation)",
         r"pins and needles|(?:will|does|has) not (?:go|gone) away|not (?:healing|clearing up)",
         rf"(?:pee|wee|urine|piss|stools?|poo){NEAR}(?:cola|coke|brown|red|black|blood\w*|tea)",
         r"pus|oozing|abscess|lump|rhabdo\w*|jaundice|hypothermia|frostbite|anaphyla\w+|allergic",

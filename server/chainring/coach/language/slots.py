@@ -25,7 +25,7 @@ MAX_BARE_HOURS = 12
 FILLER = re.compile(
     r"\b(?:and|what|how|about|in|on|for|the|a|an|of|to|my|it|that|make|instead|then|ok|okay|please"
     r"|actually|no|rather|maybe|say|try|just|around|roughly|over|since|from|until|same|but|or|at"
-    r"|1|with|per|each|let|lets|do|go|ride|session|now|roads?|more|like)\b"
+    r"|1|with|per|each|let|lets|do|go|ride|session|now|roads?|more|like|much|many|was)\b"
 )
 
 # Each slot's values and their patterns. The first value that matches wins.

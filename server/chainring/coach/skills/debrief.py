@@ -3,6 +3,8 @@
 import re
 from dataclasses import replace
 
+import numpy as np
+
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import create_day
@@ -14,6 +16,7 @@ from chainring.coach.skills.workouts import advise_on_training
 from chainring.plan.adaptation_rules import HARD_EFFORT_RATING, is_demanding
 from chainring.plan.execution import RepResult
 from chainring.plan.reports import RideReport, get_ride_report
+from chainring.rides.analysis import load_streams
 from chainring.rides.models import Ride
 from chainring.rides.service import get_ride
 from chainring.training.records import list_records
@@ -27,6 +30,8 @@ RIDE_CHARACTERS = (
     (0, "an easy spin"),
 )
 LONG_RECOVERY_TSS = 150
+MIN_FADE_DURATION_S = 3600
+MIN_FADE_RATIO = 0.1
 STRUGGLE_WORDS = re.compile(r"why|struggl|fade|wrong|bonk|blow|died|slow|could not")
 
 
@@ -44,8 +49,10 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
 
     report = get_ride_report(rider.user.id, ride.id)
     causes = findings.find_causes(rider, ride.local_date)
+    fade_ratio = None if report.items else _calculate_fade_ratio(rider, ride)
     has_struggled = (
-        any(rep.outcome not in ("hit", "over") for rep in report.items)
+        (fade_ratio or 0) >= MIN_FADE_RATIO
+        or any(rep.outcome not in ("hit", "over") for rep in report.items)
         or (
             not report.items
             and (ride.effort or 0) >= HARD_EFFORT_RATING
@@ -59,6 +66,7 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
             f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}: "
             f"{describe_ride(rider.user, ride)}.",
             _describe_execution(ride, report),
+            _describe_fade(fade_ratio),
             f"It holds {record_count} of your records." if record_count else None,
             _explain_causes(causes) if has_struggled else None,
             None if rider.must_rest else _advise_next_step(ride, report),
@@ -143,6 +151,28 @@ def _describe_execution(ride: Ride, report: RideReport) -> str:
     if report.session and report.session.target_tss:
         text += f" The plan called for {report.session.target_tss:.0f} TSS."
     return text
+
+
+def _calculate_fade_ratio(rider: Rider, ride: Ride) -> float | None:
+    """Return the fall in median pedalling power from the first third of `ride` to the last.
+
+    The median without coasting discounts descents and a cool-down. Estimated power gives None.
+    """
+    if ride.power_source != "measured" or (ride.duration_s or 0) < MIN_FADE_DURATION_S:
+        return None
+    power_w = load_streams(rider.user, ride).power_w
+    first_w, _, last_w = (third[third > 0] for third in np.array_split(power_w, 3))
+    if not (first_w.size and last_w.size):
+        return None
+    return float(1 - np.median(last_w) / np.median(first_w))
+
+
+def _describe_fade(fade_ratio: float | None) -> str | None:
+    if fade_ratio is None:
+        return None
+    if fade_ratio < MIN_FADE_RATIO:
+        return "Your power held up to the end."
+    return f"Your power was {fade_ratio:.0%} lower in the last third than in the first."
 
 
 def _advise_next_step(ride: Ride, report: RideReport) -> str:

@@ -56,7 +56,8 @@ def describe_macros(macros: Macros) -> str:
 
 def report_intake(rider: Rider, request: Request) -> Reply:
     is_habit = any(
-        words in request.text for words in ("am i eating", "am i getting", "been", "am i under")
+        words in request.text
+        for words in ("am i eating", "am i getting", "do i get", "do i eat", "been", "am i under")
     )
     period = _get_period(rider, request, create_recent_days(rider.today, 7) if is_habit else None)
     when = fmt.format_period(period, rider.today)

@@ -240,7 +240,8 @@ def calculate_mean(nights: Sequence[TrendDay], measurement: Measurement) -> floa
 def _report_trend(rider: Rider, request: Request, measurement: Measurement) -> Reply | None:
     """Return None if the question is about a single night."""
     periods = sorted(request.slots.periods or [], key=lambda each: each.first_day, reverse=True)
-    if not periods and TREND_WORDS.search(request.text) and "than" not in request.text:
+    is_single_night = "than" in request.text and "been" not in request.text
+    if not periods and TREND_WORDS.search(request.text) and not is_single_night:
         periods = [create_recent_days(rider.today, 7)]
     if not periods or periods[0].day_count == 1:
         return None

@@ -66,7 +66,9 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
             f"{fmt.format_duration(duration_s)})"
         )
     chosen_slots = Slots(
-        duration_s=duration_s, periods=[create_day(session.date)] if session else None
+        duration_s=duration_s,
+        distance_m=request.slots.distance_m,
+        periods=[create_day(session.date)] if session else None,
     )
     if fuel.carb_g_per_hour == 0:
         return Reply(
