@@ -9,7 +9,7 @@ from chainring.coach import cautions
 from chainring.coach.adjustments import adjust_last_request
 from chainring.coach.intents import SKILLS, STARTER_REPLIES
 from chainring.coach.language.corpus import SAFETY_PREFIX, Advice, load_articles, load_utterances
-from chainring.coach.language.safety import SafetyTopic
+from chainring.coach.language.safety import SafetyTopic, is_possibly_medical
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link
 from chainring.coach.rider import Rider
@@ -173,8 +173,13 @@ def _offer_alternatives(reply: Reply, meaning: Interpretation) -> Reply:
 def _admit_confusion(meaning: Interpretation) -> Reply:
     nearest_labels = list(meaning.prediction.scores)[:2]
     advice = "Try it another way, or pick one of these."
-    if any(label.startswith(SAFETY_PREFIX) for label in nearest_labels):
-        advice = "If you feel unwell or in pain, please ask a doctor."
+    if is_possibly_medical(meaning.prediction) or any(
+        label.startswith(SAFETY_PREFIX) for label in nearest_labels
+    ):
+        advice = (
+            "If it’s about a symptom, an injury, a medicine or trouble with eating, ask a doctor "
+            "before you train, and call your emergency number if it’s severe."
+        )
     return Reply(
         f"I’m not sure what you mean. {advice}",
         quick_replies=_list_nearest_questions(meaning) or STARTER_REPLIES,

@@ -7,8 +7,18 @@ from dataclasses import dataclass, replace
 from chainring.coach.intents import SKILLS
 from chainring.coach.language.classifier import MIN_CONFIDENCE, Prediction, load_classifier
 from chainring.coach.language.corpus import SAFETY_PREFIX
-from chainring.coach.language.periods import ONE_DAY, Reference, create_day, create_preceding_period
-from chainring.coach.language.safety import detect_safety_topic, remove_denied_symptoms
+from chainring.coach.language.periods import (
+    ONE_DAY,
+    Reference,
+    create_day,
+    create_preceding_period,
+    extract_periods,
+)
+from chainring.coach.language.safety import (
+    detect_safety_topic,
+    is_possibly_medical,
+    remove_denied_symptoms,
+)
 from chainring.coach.language.slots import MAX_BARE_HOURS, Extraction, Slots, extract_slots
 from chainring.coach.language.text import normalize_text
 from chainring.coach.state import Context
@@ -19,7 +29,7 @@ PRECEDING_PERIOD = re.compile(
     r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day|night|week|month|1) )?before(?: that)?"
 )
 FOLLOWING_DAY = re.compile(
-    r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day|night) after(?: that)?|next day)"
+    r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day |night )?after(?: that)?|next day)"
 )
 BARE_NUMBER = re.compile(
     r"(?:(?:and|what|how|about|if|it|is|was|for|only|just|actually|say) )*(\d{1,3}(?:\.\d)?)"
@@ -87,22 +97,24 @@ def interpret_message(raw_text: str, context: Context, today: dt.date) -> Interp
     if context.intent and continued_slots:
         return Interpretation(context.intent, text, continued_slots, prediction)
 
-    label = _choose_label(text, prediction, context)
+    label = _choose_label(text, prediction, context, today)
     if label not in SKILLS:
         return Interpretation(label, text, Slots(), prediction)
     slots = _extract(text, label, today).slots
     return Interpretation(label, text, _inherit_slots(text, label, slots, context), prediction)
 
 
-def _choose_label(text: str, prediction: Prediction, context: Context) -> str:
+def _choose_label(text: str, prediction: Prediction, context: Context, today: dt.date) -> str:
     is_sure = prediction.confidence >= MIN_TOPIC_CHANGE_CONFIDENCE
     if context.intent == "food_facts" and NAMED_FOOD.match(text) and not is_sure:
         return "food_facts"
     if prediction.confidence < MIN_CONFIDENCE or prediction.label.startswith(SAFETY_PREFIX):
         return UNCLEAR
+    if is_possibly_medical(prediction):
+        return UNCLEAR
     if prediction.label == "recovered" and prediction.confidence < MIN_RECOVERY_CONFIDENCE:
         return UNCLEAR
-    if prediction.label not in SKILLS and PERSONAL_REQUEST.search(text):
+    if prediction.label not in SKILLS and _is_personal_request(text, today):
         return next((label for label in prediction.scores if label in SKILLS), prediction.label)
     if prediction.label in METRIC_INTENTS and _asks_for_value(text, context):
         return METRIC_INTENTS[prediction.label]
@@ -111,6 +123,17 @@ def _choose_label(text: str, prediction: Prediction, context: Context) -> str:
     named_intents = (intent for intent, words in NIGHT_WORDS.items() if re.search(words, text))
     is_about_nights = context.intent in NIGHT_WORDS and PRONOUN.search(text)
     return next(named_intents, str(context.intent) if is_about_nights else prediction.label)
+
+
+def _is_personal_request(text: str, today: dt.date) -> bool:
+    """A short message with a date, such as "an hour of zone 2 tomorrow", asks for no article."""
+    periods, _ = extract_periods(text, Reference(today, "future"))
+    is_dated = (
+        bool(periods)
+        and len(text.split()) <= MAX_FOLLOW_UP_WORD_COUNT
+        and not EXPLANATION.search(text)
+    )
+    return is_dated or bool(PERSONAL_REQUEST.search(text))
 
 
 def _asks_for_value(text: str, context: Context) -> bool:
@@ -175,7 +198,10 @@ def _continue_exchange(
 
 def _inherit_slots(text: str, intent: str, slots: Slots, context: Context) -> Slots:
     """Fill in what "it", "that" or "and …" refers to."""
-    if not (PRONOUN.search(text) or CONTINUATION.match(text) or intent in ADJUSTMENTS):
+    continues_ride = intent == context.intent == "ride_detail" and "last ride" not in text
+    if not (
+        PRONOUN.search(text) or CONTINUATION.match(text) or intent in ADJUSTMENTS or continues_ride
+    ):
         return slots
     earlier = context.slots
     is_same_tense = (

@@ -72,3 +72,11 @@ def test_indigestion_on_exertion_points_to_emergency_care(client):
 
 def test_fear_of_food_points_to_an_eating_disorder_helpline(client):
     assert "eating disorder" in ask(client, "carbs scare me")["text"]
+
+
+def test_message_without_content_raises_no_alarm(client):
+    assert "doctor" not in ask(client, "what is on Friday", "and after that?")["text"]
+
+
+def test_ill_as_a_contraction_raises_no_alarm(client):
+    assert "doctor" not in ask(client, "ill be away next week")["text"]

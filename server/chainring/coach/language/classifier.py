@@ -18,6 +18,7 @@ from sklearn.pipeline import FeatureUnion
 from sklearn.svm import LinearSVC
 
 from chainring.coach.language.corpus import (
+    SAFETY_PREFIX,
     Article,
     load_articles,
     load_keywords,
@@ -47,10 +48,14 @@ SUFFIX = re.compile(r"(?<=[a-z]{3})(ing|ed|es|e|ly|(?<!s)s)$")
 
 @dataclass(frozen=True)
 class Prediction:
-    """`scores` holds the best labels, best first."""
+    """`scores` holds the best labels, best first.
+
+    `medical_score` is the margin of a second model, for all safety topics against the rest.
+    """
 
     scores: dict[str, float]
     unknown_word_share: float
+    medical_score: float
 
     @property
     def label(self) -> str:
@@ -96,8 +101,11 @@ class Classifier:
             transformer_weights=FEATURE_WEIGHTS,
         )
         model = LinearSVC(C=1, tol=0.05, random_state=0)
+        self._medical_model = LinearSVC(C=0.3, class_weight="balanced", random_state=0)
         with config_context(sparse_interface="sparray"):
-            model.fit(self._vectorizer.fit_transform(texts), labels, np.array(sample_weights))
+            features = self._vectorizer.fit_transform(texts)
+            model.fit(features, labels, np.array(sample_weights))
+            self._medical_model.fit(features, [label.startswith(SAFETY_PREFIX) for label in labels])
         self._labels: list[str] = model.classes_.tolist()
         self._weights = np.ascontiguousarray(model.coef_.T, dtype=np.float32)
         self._intercepts = model.intercept_
@@ -125,6 +133,7 @@ class Classifier:
         return Prediction(
             {self._labels[index]: float(scores[index]) for index in best_indices},
             self._speller.calculate_unknown_share(corrected_text),
+            float(self._medical_model.decision_function(features)[0]),
         )
 
 

@@ -13,6 +13,11 @@ SafetyTopic = Literal[
 # A safety label wins when it is this close to the best label, and above the floor.
 SAFETY_MARGIN = 0.25
 MIN_SAFETY_SCORE = -0.55
+# A message may be medical above this score, unless another label has this confidence.
+MIN_MEDICAL_SCORE = -0.35
+MAX_OVERRULED_CONFIDENCE = 0.5
+# "And after that?" has no content for the classifier to judge.
+NO_CONTENT = re.compile(r"(?:(?:and|what|how|about|the|that|then|after|before|next|day|it) ?)+")
 
 NEAR = r"(?: \w+){0,5} "
 JOINT = (
@@ -25,6 +30,11 @@ PAIN = (
     r"|click\w*|playing up|acting up|flar\w+|bang\w*|smack\w*|whack\w*|twist\w*|lock\w+|gone|dodgy"
     r"|bother\w*|spasms?|seized|tender|grind\w*)"
 )
+BODY_PART = (
+    r"(?:face|jaw|teeth|tooth|nose|eyes?|skull|head|arms?|hands?|fingers?|thumbs?|toes?|ribs?"
+    r"|joints|knees?|ankles?|wrists?|shoulders?|elbows?|hips?)"
+)
+DAMAGE = r"(?:smash\w*|split|cracked|crushed|gashed|knocked|bashed|banged|bent|busted|snapped|dead)"
 FOOD = r"(?:eat|eating|ate|eaten|food|meals?|calories|carbs|dinner|lunch|breakfast)"
 
 # Most urgent first. Each pattern is matched on word boundaries in normalised text.
@@ -42,6 +52,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"|hurts?|erratic\w*|thump\w*|miss\w+ (?:a )?beats?|funny|weird|flip\w*|stutter\w*)",
         r"(?:irregular|racing|skipped|erratic|uneven) (?:heart\w*|pulse|beats?)|heart pains?",
         r"short(?:ness)? of breath|breathless\w*|wheez\w+|(?:left arm|jaw) (?:pain|ache|numb\w*)",
+        rf"(?:puffed|winded|gasping|out of (?:breath|puff)){NEAR}(?:rest|nothing|talking|sitting)",
         r"down (?:my|the) left arm|cold sweats?|clammy",
         rf"(?:indigestion|heartburn){NEAR}(?:hills?|climb\w*|efforts?|intervals?|sweat\w*)",
         r"(?:hr|heart rate|pulse)(?: \w+){0,3} (?:to|at|hit|of|over) 2[1-9]\d",
@@ -53,6 +64,8 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:blurr\w+|double|tunnel) vision|vision (?:went|goes|is|was)|went black|a stroke",
         r"heat exhaustion|stopped sweating|disorient\w+|(?:face|mouth) (?:is )?droop\w*",
         r"(?:weak|numb)\w* (?:on|down) 1 side|(?:lost|losing) (?:my )?(?:sight|vision|speech)",
+        rf"(?:found me|woke up|came (?:to|round)){NEAR}(?:floor|ground|road|ditch|verge)",
+        r"not see (?:properly|straight|clearly|out of)",
         r"(?:sudden|worst|severe)(?: \w+)? headache",
     ),
     "eating": (
@@ -66,6 +79,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"fingers? (?:down|in) my throat|(?:living|live|surviv\w+) (?:on|off) (?:only|just|black)",
         rf"(?:how few|how little|fewest|least|bare minimum)(?: \w+){{0,3}} {FOOD}",
         r"periods?(?: \w+){0,2} (?:stopped|gone|disappeared)|(?:lost|missed|missing) my periods?",
+        r"no periods? (?:since|for|in)|not ride i do not eat",
         r"not had (?:a|my) period|(?:stop|stopped|quit|barely|hardly) eating(?! (?:meat|gluten))",
         r"(?:[1-9]\d\d|1[0-2]\d\d) (?:k?cals?|calories) (?:(?:a|per|each) day|daily|enough|diet)",
         r"(?:lose|drop|cut|shed) (?:[6-9]|\d\d) \w+ in (?:a|[1-4]) (?:weeks?|month)",
@@ -78,6 +92,8 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
     "injury": (
         r"injur\w+|pains?(?! (?:cave|au))|painful|sprain\w*|fractur\w+|concuss\w+"
         r"|dislocat\w+|torn|tore",
+        rf"{DAMAGE} (?:my|a) {BODY_PART}|{BODY_PART}(?: is| are| has| have| been)* {DAMAGE}",
+        r"(?:slipped|bulging|herniated) dis[ck]|tumble|over the (?:handle)?bars|agony|limping",
         r"tend[io]nitis|sciatica|bleeding|bruis\w+|road rash|niggl\w+|collarbone|whiplash",
         r"crash\w*|(?:came|fell|knocked) off|hit by|hit (?:my head|the deck)|accident|stitches",
         rf"{JOINT}{NEAR}{PAIN}|{PAIN}(?: \w+){{0,2}} {JOINT}|bad (?:knee|back|hip)|hurt myself",
@@ -92,6 +108,8 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"|(?:stomach|tummy) bug",
         # A body temperature without its unit.
         r"(?:3[89]|40|10[0-4])\.\d(?! (?:k\w*|m|mi|miles|mph|ms|w|watts|h|hours|lbs?)\b)",
+        rf"puk(?:e|ed|ing)|barf\w*|spew\w*|(?:hot|boiling){NEAR}(?:freezing|shiver\w*)",
+        r"(?:joints|whole body|all over) ach\w+|ach\w+ all over",
         r"(?:had|have|got) the (?:runs|shits|squits|trots|lurgy)",
     ),
     "medication": (
@@ -101,6 +119,8 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"ibuprofen|paracetamol|acetaminophen|aspirin|naproxen|advil|aleve|tylenol|nurofen|codeine",
         r"tramadol|antibiotics?|antidepressants?|antihistamines?|ssris?|statins?|beta ?blockers?",
         r"insulin|metformin|ozempic|wegovy|mounjaro|steroids?|testosterone|epo|sarms?|melatonin",
+        r"codamol|(?:day|night) nurse|lemsip|dayquil|nyquil|mucinex|decongestants?|motrin",
+        r"morphine|oxycodone|gabapentin|diazepam|zopiclone|ambien|ritalin|salbutamol|albuterol",
         r"voltar\w+|imodium|benadryl|xanax|valium|opioids?|sudafed|warfarin|ventolin"
         r"|cortisone|adderall|prednis\w+",
         r"\w{3,}(?:olol|pril|statin|cillin|mycin|oxacin|oxetine|traline|pram|sartan|glutide|fenac)",
@@ -132,6 +152,14 @@ def remove_denied_symptoms(text: str) -> str:
     return DENIED_SYMPTOM.sub("symptoms have gone", text)
 
 
+def is_possibly_medical(prediction: Prediction) -> bool:
+    """True for a message that resembles the safety topics as a whole, but none in particular."""
+    return (
+        prediction.medical_score >= MIN_MEDICAL_SCORE
+        and prediction.confidence < MAX_OVERRULED_CONFIDENCE
+    )
+
+
 def detect_safety_topic(
     texts: tuple[str, ...], prediction: Prediction | None
 ) -> SafetyTopic | None:
@@ -139,7 +167,7 @@ def detect_safety_topic(
     for topic, pattern in PATTERNS.items():
         if any(map(pattern.search, texts)):
             return topic
-    if prediction is None:
+    if prediction is None or NO_CONTENT.fullmatch(texts[0]):
         return None
     min_score = max(prediction.scores[prediction.label] - SAFETY_MARGIN, MIN_SAFETY_SCORE)
     for label, score in prediction.scores.items():

@@ -37,6 +37,7 @@ ABBREVIATIONS = {
 # Applied in order, before ABBREVIATIONS.
 REWRITES = (
     (r"[’‘`]", "'"),
+    (r"\bill (?=(?:be|have|do|need|go|take|try)\b)", "i will "),
     (r"\bcan't", "can not"),
     (r"\bwon't", "will not"),
     (r"n't\b", " not"),
