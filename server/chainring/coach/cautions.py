@@ -80,7 +80,7 @@ GUIDANCE: dict[SafetyTopic, Guidance] = {
     "illness": Guidance(
         "Rest and drink plenty, and don’t train while you’re ill: with a fever it can harm your "
         "heart. See a doctor if you have a high fever, chest symptoms or no improvement in a few "
-        "days, and urgently if breathing is hard.",
+        "days. Call your emergency number for chest or arm pain, confusion or trouble breathing.",
         "being unwell",
         5,
         quick_replies=REST_REPLIES,

@@ -80,3 +80,7 @@ def test_message_without_content_raises_no_alarm(client):
 
 def test_ill_as_a_contraction_raises_no_alarm(client):
     assert "doctor" not in ask(client, "ill be away next week")["text"]
+
+
+def test_tingling_left_arm_with_nausea_is_treated_as_cardiac(client):
+    assert ask(client, "left arm went tingly and I felt sick")["text"].startswith("Stop exercising")

@@ -53,6 +53,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:irregular|racing|skipped|erratic|uneven) (?:heart\w*|pulse|beats?)|heart pains?",
         r"short(?:ness)? of breath|breathless\w*|wheez\w+|(?:left arm|jaw) (?:pain|ache|numb\w*)",
         rf"(?:puffed|winded|gasping|out of (?:breath|puff)){NEAR}(?:rest|nothing|talking|sitting)",
+        rf"left arm{NEAR}(?:tingl\w+|numb|heavy|dead)|(?:behind|under) my (?:left )?ribs",
         r"down (?:my|the) left arm|cold sweats?|clammy",
         rf"(?:indigestion|heartburn){NEAR}(?:hills?|climb\w*|efforts?|intervals?|sweat\w*)",
         r"(?:hr|heart rate|pulse)(?: \w+){0,3} (?:to|at|hit|of|over) 2[1-9]\d",
@@ -120,7 +121,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"tramadol|antibiotics?|antidepressants?|antihistamines?|ssris?|statins?|beta ?blockers?",
         r"insulin|metformin|ozempic|wegovy|mounjaro|steroids?|testosterone|epo|sarms?|melatonin",
         r"codamol|(?:day|night) nurse|lemsip|dayquil|nyquil|mucinex|decongestants?|motrin",
-        r"morphine|oxycodone|gabapentin|diazepam|zopiclone|ambien|ritalin|salbutamol|albuterol",
+        r"ritalin|morphine|oxycodone|gabapentin|diazepam|zopiclone|ambien|modafinil|salbutamol|albuterol",
         r"voltar\w+|imodium|benadryl|xanax|valium|opioids?|sudafed|warfarin|ventolin"
         r"|cortisone|adderall|prednis\w+",
         r"\w{3,}(?:olol|pril|statin|cillin|mycin|oxacin|oxetine|traline|pram|sartan|glutide|fenac)",
