@@ -3,12 +3,13 @@
 from collections.abc import Sequence
 
 import numpy as np
-import polyline
 import shapely
+from pypolyline.cutil import encode_coordinates
 
 from chainring.rides.metrics import FloatArray
 
 MIN_TOLERANCE_DEG = 2e-5  # About 2 m, twice the encoding's resolution.
+PRECISION = 5
 MAP_SIZE_PX = 4000
 THUMBNAIL_SIZE_PX = 150
 
@@ -32,4 +33,9 @@ def encode_lines(geometry: shapely.Geometry) -> list[str]:
         shapely.get_parts(geometry), return_index=True
     )
     lines = np.split(positions, np.flatnonzero(np.diff(line_indices)) + 1)
-    return [polyline.encode(line.tolist()) for line in lines if len(line)]
+    return [encode_line(line) for line in lines if len(line)]
+
+
+def encode_line(line: FloatArray) -> str:
+    """`line` has rows of (lat, lon); encode_coordinates takes (lon, lat)."""
+    return encode_coordinates(np.ascontiguousarray(line[:, ::-1], float), PRECISION).decode()

@@ -7,10 +7,7 @@ from valhalla.midgard.utils import decode_polyline
 
 from chainring.rides.metrics import FloatArray
 from chainring.rides.metrics.geometry import METERS_PER_DEGREE, calculate_steps
-
-PRECISION = 5
-# An encoded number has up to six chunks of five bits.
-CHUNK_SHIFTS = np.arange(0, 30, 5)
+from chainring.rides.polylines import PRECISION
 
 type Bounds = tuple[float, float, float, float]
 """West, south, east and north, in degrees."""
@@ -26,15 +23,6 @@ def decode_line(encoded_line: str, precision: int = PRECISION) -> FloatArray:
     return (
         np.array(decode_polyline(encoded_line, precision, "latlng")).reshape(-1, 2).round(precision)
     )
-
-
-def encode_line(line: FloatArray) -> str:
-    """Equal to `polyline.encode`, which would take a fifth of a route request's time."""
-    deltas = np.diff(np.rint(line * 10**PRECISION).astype(int), axis=0, prepend=0).reshape(-1, 1)
-    remainders = np.where(deltas < 0, ~(deltas << 1), deltas << 1) >> CHUNK_SHIFTS
-    characters = (remainders & 0x1F | (remainders > 0x1F) * 0x20) + 63
-    is_written = (remainders > 0) | (CHUNK_SHIFTS == 0)
-    return bytes(characters[is_written].astype(np.uint8)).decode()
 
 
 def calculate_distances(line: FloatArray) -> FloatArray:

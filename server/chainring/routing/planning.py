@@ -10,10 +10,11 @@ from sqlalchemy import select
 from chainring.database import db
 from chainring.errors import ApiError
 from chainring.rides.models import Ride
+from chainring.rides.polylines import encode_line
 from chainring.routing import region_service
 from chainring.routing.elevation import ElevationProfile
 from chainring.routing.engine import RoutingError, calculate_route
-from chainring.routing.geometry import Waypoint, encode_line
+from chainring.routing.geometry import Waypoint
 from chainring.routing.loops import LoopRequest, generate_loop
 from chainring.routing.pace import Pace, calculate_pace
 from chainring.routing.regions.catalog import Region

@@ -3,7 +3,8 @@ import polyline
 from hypothesis import given
 from hypothesis import strategies as st
 
-from chainring.routing.geometry import decode_line, encode_line
+from chainring.rides.polylines import encode_line
+from chainring.routing.geometry import decode_line
 
 LINES = st.lists(
     st.tuples(st.integers(-9_000_000, 9_000_000), st.integers(-18_000_000, 18_000_000)), min_size=1
