@@ -6,7 +6,6 @@ import zipfile
 from pathlib import Path
 
 import numpy as np
-from scipy import ndimage
 
 from chainring.routing.regions.programs import RegionBuildError
 
@@ -19,6 +18,9 @@ TILE_NAME = re.compile(r"[NS]\d{2}[EW]\d{3}")
 
 def convert_hgt_tile(source_path: Path, output_directory: Path) -> None:
     """Fill the voids of an .hgt or .hgt.zip tile and resample it to one arc second."""
+    # At module level, SciPy would take memory in every worker, which never converts a tile.
+    from scipy import ndimage
+
     name_match = TILE_NAME.match(source_path.name.upper())
     if name_match is None:
         raise RegionBuildError(f"{source_path.name} must be named like N42E001.hgt")
