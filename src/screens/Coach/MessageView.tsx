@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {Column, Icon, type IconName, Row, Text} from '../../components';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import type {ChatMessage} from '../../services/coachClient';
 import {createStyles, spacing} from '../../theme';
 import {formatDay} from '../../utils/format';
@@ -19,6 +20,7 @@ function CoachMessage({message}: {message: ChatMessage}) {
   const styles = useStyles();
   const {id, kind, text, rows, link, proposal, route} = message;
   const heading = HEADINGS[kind];
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <>
       <CoachBubble isWide={rows.length > 0 || heading !== undefined}>
@@ -32,14 +34,19 @@ function CoachMessage({message}: {message: ChatMessage}) {
         )}
         <Text selectable>{text}</Text>
         {rows.map((row, index) => (
-          <Row key={index} accessible align="flex-start" style={styles.row}>
+          <Row
+            key={index}
+            accessible
+            align="flex-start"
+            style={[styles.row, isNarrowLayout && styles.stackedRow]}
+            gap={isNarrowLayout ? 'none' : 'md'}>
             <Text
               variant="bodyStrong"
               color="textMuted"
-              style={styles.rowLabel}>
+              style={!isNarrowLayout && styles.rowLabel}>
               {row.label}
             </Text>
-            <Text style={styles.rowText}>{row.text}</Text>
+            <Text style={!isNarrowLayout && styles.rowText}>{row.text}</Text>
           </Row>
         ))}
         {link && <MessageLink link={link} />}
@@ -86,5 +93,6 @@ const useStyles = createStyles(({colors}) => ({
     borderTopColor: colors.border,
   },
   rowLabel: {width: '25%'},
+  stackedRow: {flexDirection: 'column'},
   rowText: {flex: 1},
 }));

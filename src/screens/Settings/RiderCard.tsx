@@ -41,7 +41,7 @@ export function RiderCard({user}: {user: User}): ReactElement {
           <Text variant="title" numberOfLines={2}>
             {user.displayName}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
             {user.email}
           </Text>
         </Column>

@@ -23,7 +23,9 @@ export function SettingsTile({
       style={styles.tile}>
       <IconDisc name={icon} size={40} />
       <Column gap="none">
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.15}>
+          {title}
+        </Text>
         <Text variant="caption" color="textMuted">
           {summary}
         </Text>
