@@ -81,3 +81,11 @@ it('lets a call raise the timeout', async () => {
   await jest.advanceTimersByTimeAsync(29_000);
   expect(onError).not.toHaveBeenCalled();
 });
+
+it('reports a body that is cut off as a network error', async () => {
+  fetchMock.mockResolvedValue(new Response('{"id": "us'));
+  await expect(getData(api.GET('/users/me'))).rejects.toMatchObject({
+    status: null,
+    code: 'network_error',
+  });
+});

@@ -1,5 +1,5 @@
 import createClient, {type Client} from 'openapi-fetch';
-import {ApiError} from './apiError';
+import {ApiError, createNetworkError} from './apiError';
 import type {components, paths} from './schema';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -37,11 +37,7 @@ export function createTimeoutFetch(
             code: 'timeout',
             message: `No response within ${timeoutMs} ms`,
           })
-        : new ApiError({
-            status: null,
-            code: 'network_error',
-            message: String(error),
-          });
+        : createNetworkError(error);
     } finally {
       clearTimeout(timer);
     }
@@ -96,7 +92,10 @@ export function createApiClient({
 export async function getData<Data>(
   call: Promise<{data?: Data; response: Response}>,
 ): Promise<Data> {
-  const {data, response} = await call;
+  const {data, response} = await call.catch(error => {
+    // The connection can also break after the headers, while the body is being read.
+    throw error instanceof ApiError ? error : createNetworkError(error);
+  });
   if (data === undefined) {
     throw new ApiError({
       status: response.status,

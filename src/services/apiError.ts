@@ -26,6 +26,14 @@ export class ApiError extends Error {
   }
 }
 
+export function createNetworkError(cause: unknown): ApiError {
+  return new ApiError({
+    status: null,
+    code: 'network_error',
+    message: String(cause),
+  });
+}
+
 /** True when the same request can succeed later: no response, HTTP 429 or HTTP 5xx. */
 export function isRetryableError(error: unknown): boolean {
   return (

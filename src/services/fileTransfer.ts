@@ -4,7 +4,7 @@ import type {
   UploadRequest,
 } from '../platform/files';
 import {createAuthHeaders, parseErrorResponse} from './apiClient';
-import {ApiError} from './apiError';
+import {createNetworkError} from './apiError';
 import type {Session} from './session';
 
 /** Files go between the disk and the API natively, and fail with `ApiError` like other calls. */
@@ -53,11 +53,7 @@ async function transfer<Result extends {status: number; body?: string}>(
   const result = await send(
     token === null ? {} : createAuthHeaders(token),
   ).catch(error => {
-    throw new ApiError({
-      status: null,
-      code: 'network_error',
-      message: String(error),
-    });
+    throw createNetworkError(error);
   });
   if (result.status === 401 && token !== null) {
     void session.expireToken(token);
