@@ -18,6 +18,8 @@ Purpose = Literal[
     "recovery", "endurance", "tempo", "sweet_spot", "threshold", "vo2max", "sprint", "ftp_test"
 ]
 
+# A title rounds longer reps to whole minutes.
+MAX_EXACT_REP_S = 180
 PURPOSE_NAMES: dict[Purpose, str] = {
     "recovery": "Recovery spin",
     "endurance": "Endurance",
@@ -146,7 +148,8 @@ def create_title(purpose: Purpose, intervals: Sequence[Interval]) -> str:
     if len(set(reps)) != 1:
         return PURPOSE_NAMES[purpose]
     rep_s = reps[0].duration_s
-    rep_length = f"{rep_s} s" if rep_s % 60 else f"{rep_s // 60} min"
+    is_in_seconds = rep_s % 60 and rep_s < MAX_EXACT_REP_S
+    rep_length = f"{rep_s} s" if is_in_seconds else f"{round(rep_s / 60)} min"
     return f"{PURPOSE_NAMES[purpose]} {len(reps)} × {rep_length}"
 
 

@@ -7,7 +7,7 @@ from hypothesis import strategies as st
 
 from chainring.plan.library import LIBRARY, choose_workout
 from chainring.plan.resizing import resize_workout
-from chainring.plan.workouts import Interval, calculate_tss, get_reps, sum_duration_s
+from chainring.plan.workouts import Interval, calculate_tss, create_title, get_reps, sum_duration_s
 from chainring.rides.metrics.power import calculate_normalized_power
 
 RIDES = [entry.workout for entry in LIBRARY.values() if entry.workout.type == "ride"]
@@ -31,6 +31,10 @@ def test_spare_time_becomes_endurance_riding():
 def test_shortening_drops_reps_and_renames_the_workout():
     workout = resize_workout(choose_workout("vo2max", level=4), 35 * 60)
     assert (workout.title, workout.workout_key) == ("VO₂ max 3 × 5 min", None)
+
+
+def test_title_rounds_a_long_rep_to_minutes():
+    assert create_title("sweet_spot", [Interval(626, 90, "work")]) == "Sweet spot 1 × 10 min"
 
 
 @given(st.sampled_from(RIDES), st.integers(5, 400))
