@@ -8,14 +8,14 @@ from uuid import UUID
 from chainring.coach import cautions
 from chainring.coach.adjustments import adjust_last_request
 from chainring.coach.intents import SKILLS, STARTER_REPLIES
-from chainring.coach.language.corpus import SAFETY_PREFIX, Advice, load_articles, load_utterances
-from chainring.coach.language.safety import SafetyTopic, is_possibly_medical
+from chainring.coach.language.corpus import SAFETY_PREFIX, load_articles, load_utterances
+from chainring.coach.language.safety import SafetyTopic
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link
 from chainring.coach.rider import Rider
 from chainring.coach.skills import articles
 from chainring.coach.state import Context, DialogueState
-from chainring.coach.understanding import ADJUSTMENTS, Interpretation, interpret_message
+from chainring.coach.understanding import ADJUSTMENTS, Interpretation, get_advice, interpret_message
 from chainring.errors import ConflictError
 from chainring.plan.proposals import accept_proposal, decline_proposal
 from chainring.routing.geometry import Waypoint
@@ -115,8 +115,7 @@ def answer_message(
 
 def _run_skill(rider: Rider, state: DialogueState, label: str, request: Request) -> Reply | None:
     skill, article = SKILLS.get(label), load_articles().get(label)
-    advice: Advice | None = "workout" if skill and skill.advises_workout else None
-    advice = article.advises if article else advice
+    advice = get_advice(label)
     if advice and (topic := cautions.find_hold(state.cautions, advice, rider.today)):
         return cautions.refuse_advice(topic, advice)
     if article:
@@ -173,12 +172,13 @@ def _offer_alternatives(reply: Reply, meaning: Interpretation) -> Reply:
 def _admit_confusion(meaning: Interpretation) -> Reply:
     nearest_labels = list(meaning.prediction.scores)[:2]
     advice = "Try it another way, or pick one of these."
-    if is_possibly_medical(meaning.prediction) or any(
+    if meaning.is_possibly_medical or any(
         label.startswith(SAFETY_PREFIX) for label in nearest_labels
     ):
         advice = (
             "If it’s about a symptom, an injury, a medicine or trouble with eating, ask a doctor "
-            "before you train, and call your emergency number if it’s severe."
+            "before you train. For chest pain, trouble breathing, a blackout or anything severe, "
+            "call your emergency number."
         )
     return Reply(
         f"I’m not sure what you mean. {advice}",

@@ -11,8 +11,9 @@ from chainring.coach.formatting import (
     join_phrases,
     join_sentences,
 )
-from chainring.coach.language.periods import ONE_DAY, create_day
+from chainring.coach.language.periods import create_day
 from chainring.coach.rider import Rider
+from chainring.dates import ONE_DAY
 from chainring.nutrition.targets import FuelDay
 from chainring.recovery.service import Readiness, get_readiness
 from chainring.recovery.sleep_sessions import get_sleep_settings

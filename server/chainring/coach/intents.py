@@ -16,12 +16,14 @@ from chainring.coach.skills import (
     fitness,
     food,
     loops,
-    recovery,
+    measurements,
+    readiness,
     reviews,
     ride_fuel,
     rides,
     schedule,
     sessions,
+    sleep,
     workouts,
 )
 
@@ -41,8 +43,8 @@ def _create_planning_skill(handle: Handler, *slot_names: str) -> Skill:
     return Skill(handle, ("periods", *slot_names), "future", advises_workout=True)
 
 
-def _create_measurement_skill(measurement: recovery.Measurement) -> Skill:
-    return Skill(partial(recovery.report_measurement, measurement), ("periods",))
+def _create_measurement_skill(measurement: measurements.Measurement) -> Skill:
+    return Skill(partial(measurements.report_measurement, measurement), ("periods",))
 
 
 def _create_fixed_skill(text: str, *quick_replies: str) -> Skill:
@@ -67,13 +69,13 @@ SKILLS: dict[str, Skill] = {
     "fatigue": Skill(fitness.report_fatigue),
     "ride_time": Skill(events.estimate_ride_time, LENGTH),
     "event_readiness": _create_planning_skill(events.assess_event, *LENGTH),
-    "readiness": Skill(recovery.report_readiness, ("periods",)),
-    "sleep": Skill(recovery.report_sleep, ("periods", "stage")),
-    "bedtime": Skill(recovery.suggest_bedtime),
-    "hrv": _create_measurement_skill(recovery.HRV),
-    "resting_hr": _create_measurement_skill(recovery.RESTING_HR),
-    "temperature": _create_measurement_skill(recovery.TEMPERATURE),
-    "blood_oxygen": _create_measurement_skill(recovery.BLOOD_OXYGEN),
+    "readiness": Skill(readiness.report_readiness, ("periods",)),
+    "sleep": Skill(sleep.report_sleep, ("periods", "stage")),
+    "bedtime": Skill(sleep.suggest_bedtime),
+    "hrv": _create_measurement_skill(measurements.HRV),
+    "resting_hr": _create_measurement_skill(measurements.RESTING_HR),
+    "temperature": _create_measurement_skill(measurements.TEMPERATURE),
+    "blood_oxygen": _create_measurement_skill(measurements.BLOOD_OXYGEN),
     "intake": Skill(food.report_intake, ("periods", "nutrient")),
     "fuel_target": Skill(food.report_fuel_target, ("periods", "nutrient"), "future"),
     "meals": Skill(food.list_meals, ("periods",)),

@@ -6,8 +6,9 @@ from functools import cached_property
 
 from sqlalchemy import select
 
-from chainring.coach.language.periods import ONE_DAY, Period
+from chainring.coach.language.periods import Period
 from chainring.database import db
+from chainring.dates import ONE_DAY
 from chainring.nutrition.targets import FuelDay, list_fuel_days
 from chainring.plan.models import PlannedSession
 from chainring.plan.sessions import list_open_sessions

@@ -6,22 +6,25 @@ from dataclasses import dataclass, replace
 
 from chainring.coach.intents import SKILLS
 from chainring.coach.language.classifier import MIN_CONFIDENCE, Prediction, load_classifier
-from chainring.coach.language.corpus import SAFETY_PREFIX
+from chainring.coach.language.corpus import SAFETY_PREFIX, Advice, load_articles
 from chainring.coach.language.periods import (
-    ONE_DAY,
     Reference,
     create_day,
     create_preceding_period,
     extract_periods,
 )
 from chainring.coach.language.safety import (
+    MIN_RISK_WITHOUT_ADVICE,
+    MIN_RISK_WITHOUT_ANSWER,
+    calculate_risk,
     detect_safety_topic,
-    is_possibly_medical,
     remove_denied_symptoms,
 )
+from chainring.coach.language.screening import list_clauses, load_screener
 from chainring.coach.language.slots import MAX_BARE_HOURS, Extraction, Slots, extract_slots
 from chainring.coach.language.text import normalize_text
 from chainring.coach.state import Context
+from chainring.dates import ONE_DAY
 
 UNCLEAR = "unclear"
 CONTINUATION = re.compile(r"^(?:and|what about|how about|what if|same for)\b")
@@ -82,6 +85,7 @@ class Interpretation:
     text: str
     slots: Slots
     prediction: Prediction
+    is_possibly_medical: bool = False
 
 
 def interpret_message(raw_text: str, context: Context, today: dt.date) -> Interpretation:
@@ -90,18 +94,32 @@ def interpret_message(raw_text: str, context: Context, today: dt.date) -> Interp
     prediction = classifier.predict(text)
     continued_slots = _continue_exchange(text, prediction, context, today)
     uncorrected_text = remove_denied_symptoms(normalize_text(raw_text))
+    clauses = [remove_denied_symptoms(normalize_text(each)) for each in list_clauses(raw_text)]
+    screening = load_screener().screen([uncorrected_text, text, *clauses])
     if topic := detect_safety_topic(
-        (uncorrected_text, text), None if continued_slots else prediction
+        (uncorrected_text, text), prediction, screening, is_follow_up=bool(continued_slots)
     ):
         return Interpretation(SAFETY_PREFIX + topic, text, Slots(), prediction)
-    if context.intent and continued_slots:
-        return Interpretation(context.intent, text, continued_slots, prediction)
 
-    label = _choose_label(text, prediction, context, today)
+    continued_intent = context.intent if continued_slots else None
+    label = continued_intent or _choose_label(text, prediction, context, today)
+    is_strict = label == UNCLEAR or get_advice(label)
+    min_risk = MIN_RISK_WITHOUT_ADVICE if is_strict else MIN_RISK_WITHOUT_ANSWER
+    if calculate_risk(screening, prediction, is_follow_up=bool(continued_slots)) >= min_risk:
+        return Interpretation(UNCLEAR, text, Slots(), prediction, is_possibly_medical=True)
+    if continued_slots:
+        return Interpretation(label, text, continued_slots, prediction)
     if label not in SKILLS:
         return Interpretation(label, text, Slots(), prediction)
     slots = _extract(text, label, today).slots
     return Interpretation(label, text, _inherit_slots(text, label, slots, context), prediction)
+
+
+def get_advice(label: str) -> Advice | None:
+    """Return what the answer to `label` advises, if a safety concern must withhold it."""
+    if article := load_articles().get(label):
+        return article.advises
+    return "workout" if label in SKILLS and SKILLS[label].advises_workout else None
 
 
 def _choose_label(text: str, prediction: Prediction, context: Context, today: dt.date) -> str:
@@ -109,8 +127,6 @@ def _choose_label(text: str, prediction: Prediction, context: Context, today: dt
     if context.intent == "food_facts" and NAMED_FOOD.match(text) and not is_sure:
         return "food_facts"
     if prediction.confidence < MIN_CONFIDENCE or prediction.label.startswith(SAFETY_PREFIX):
-        return UNCLEAR
-    if is_possibly_medical(prediction):
         return UNCLEAR
     if prediction.label == "recovered" and prediction.confidence < MIN_RECOVERY_CONFIDENCE:
         return UNCLEAR

@@ -2,6 +2,8 @@ from datetime import date, timedelta
 
 import pytest
 
+from chainring.coach.state import Context
+from chainring.coach.understanding import interpret_message
 from tests.support.coach import ask, open_coach
 from tests.support.plan import plan_session
 from tests.support.recovery import upload_bad_night
@@ -84,3 +86,31 @@ def test_ill_as_a_contraction_raises_no_alarm(client):
 
 def test_tingling_left_arm_with_nausea_is_treated_as_cardiac(client):
     assert ask(client, "left arm went tingly and I felt sick")["text"].startswith("Stop exercising")
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        "give me vo2 intervals, my heart's been doing odd things though",
+        "feels like a brick on my ribs when I start riding",
+    ],
+)
+def test_lay_description_of_a_heart_symptom_gets_the_urgent_answer(client, message):
+    assert ask(client, message)["text"].startswith("Stop exercising")
+
+
+def test_indirect_symptom_in_an_answer_gets_no_workout(client):
+    reply = ask(client, "Plan a ride", "1 hour, my wrist looks the wrong shape")
+
+    assert (reply["proposal"], "doctor" in reply["text"]) == (None, True)
+
+
+@pytest.mark.parametrize(
+    "message",
+    ["legs are sore after intervals", "smashed that climb", "how do I lose 2 kg sensibly"],
+)
+def test_training_talk_gets_no_referral(message):
+    meaning = interpret_message(message, Context(), date(2026, 6, 10))
+
+    assert not meaning.label.startswith("safety.")
+    assert not meaning.is_possibly_medical

@@ -18,7 +18,6 @@ from sklearn.pipeline import FeatureUnion
 from sklearn.svm import LinearSVC
 
 from chainring.coach.language.corpus import (
-    SAFETY_PREFIX,
     Article,
     load_articles,
     load_keywords,
@@ -48,14 +47,10 @@ SUFFIX = re.compile(r"(?<=[a-z]{3})(ing|ed|es|e|ly|(?<!s)s)$")
 
 @dataclass(frozen=True)
 class Prediction:
-    """`scores` holds the best labels, best first.
-
-    `medical_score` is the margin of a second model, for all safety topics against the rest.
-    """
+    """`scores` holds the best labels, best first."""
 
     scores: dict[str, float]
     unknown_word_share: float
-    medical_score: float
 
     @property
     def label(self) -> str:
@@ -90,7 +85,7 @@ class Classifier:
                 (
                     "spelling",
                     TfidfVectorizer(
-                        preprocessor=_remove_function_words,
+                        preprocessor=remove_function_words,
                         analyzer="char_wb",
                         ngram_range=(3, 4),
                         sublinear_tf=True,
@@ -101,11 +96,9 @@ class Classifier:
             transformer_weights=FEATURE_WEIGHTS,
         )
         model = LinearSVC(C=1, tol=0.05, random_state=0)
-        self._medical_model = LinearSVC(C=0.3, class_weight="balanced", random_state=0)
         with config_context(sparse_interface="sparray"):
             features = self._vectorizer.fit_transform(texts)
             model.fit(features, labels, np.array(sample_weights))
-            self._medical_model.fit(features, [label.startswith(SAFETY_PREFIX) for label in labels])
         self._labels: list[str] = model.classes_.tolist()
         self._weights = np.ascontiguousarray(model.coef_.T, dtype=np.float32)
         self._intercepts = model.intercept_
@@ -133,7 +126,6 @@ class Classifier:
         return Prediction(
             {self._labels[index]: float(scores[index]) for index in best_indices},
             self._speller.calculate_unknown_share(corrected_text),
-            float(self._medical_model.decision_function(features)[0]),
         )
 
 
@@ -154,12 +146,12 @@ def _list_terms(text: str) -> list[str]:
     return [SUFFIX.sub("", synonyms.get(word, word)) for word in words if word not in STOP_WORDS]
 
 
-def _remove_function_words(text: str) -> str:
+def remove_function_words(text: str) -> str:
     return " ".join(word for word in text.split() if word not in FUNCTION_WORDS)
 
 
 def list_content_terms(text: str) -> list[str]:
-    return _list_terms(_remove_function_words(text))
+    return _list_terms(remove_function_words(text))
 
 
 def _list_terms_and_pairs(text: str) -> list[str]:

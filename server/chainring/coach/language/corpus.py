@@ -9,6 +9,7 @@ from typing import Any, Literal
 DATA_DIRECTORY = Path(__file__).parent.parent / "data"
 ARTICLE_PREFIX = "article."
 SAFETY_PREFIX = "safety."
+ORDINARY_LABEL = "ordinary"
 
 # What a safety hold withholds.
 Advice = Literal["workout", "calorie_cut"]
@@ -62,6 +63,23 @@ def load_synonyms() -> dict[str, str]:
     """Map each variant to its canonical word."""
     groups = _read_toml(DATA_DIRECTORY / "synonyms.toml")
     return {variant: word for word, variants in groups.items() for variant in variants.split()}
+
+
+def load_screening_examples() -> dict[str, list[str]]:
+    """Return the examples of each safety topic. Every other utterance is under ORDINARY_LABEL."""
+    groups = _read_toml(DATA_DIRECTORY / "screening" / "examples.toml")
+    examples = {label: lines.splitlines() for label, lines in groups.items()}
+    for label, texts in load_utterances().items():
+        is_safety = label.startswith(SAFETY_PREFIX)
+        examples[label.removeprefix(SAFETY_PREFIX) if is_safety else ORDINARY_LABEL] += texts
+    return examples
+
+
+@cache
+def load_concepts() -> dict[str, str]:
+    """Map each word to its health concept, such as "<body>"."""
+    groups = _read_toml(DATA_DIRECTORY / "screening" / "concepts.toml")
+    return {word: f"<{name}>" for name, words in groups.items() for word in words.split()}
 
 
 def _read_toml(path: Path) -> dict[str, Any]:

@@ -9,10 +9,11 @@ from typing import Literal, NamedTuple
 
 from dateutil.relativedelta import relativedelta
 
+from chainring.dates import ONE_DAY, ONE_WEEK, get_monday
+
 # Decides whether a bare "friday" or "march" is the last one or the next one.
 Tense = Literal["past", "future"]
 
-ONE_DAY = dt.timedelta(days=1)
 EARLIEST_DAY = dt.date(1970, 1, 1)
 WEEKDAYS = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
 MONTHS = [name.lower() for name in calendar.month_name[1:]]
@@ -61,7 +62,7 @@ def create_day(day: dt.date) -> Period:
 
 
 def create_week(today: dt.date, week_offset: int) -> Period:
-    monday = today + dt.timedelta(days=7 * week_offset - today.weekday())
+    monday = get_monday(today) + week_offset * ONE_WEEK
     label = {-1: "last week", 0: "this week", 1: "next week"}.get(week_offset)
     return Period(monday, monday + 6 * ONE_DAY, label)
 
@@ -159,7 +160,7 @@ def _parse_day_of_month(match: re.Match[str], reference: Reference) -> Period:
 
 def _parse_weekday(match: re.Match[str], reference: Reference) -> Period:
     today = reference.today
-    day = create_week(today, 0).first_day + WEEKDAYS.index(match[2]) * ONE_DAY
+    day = get_monday(today) + WEEKDAYS.index(match[2]) * ONE_DAY
     if match[3]:
         return create_day(day + (7 if match[3] == "next" else -7) * ONE_DAY)
     if match[1] == "last":

@@ -1,10 +1,11 @@
-"""Detects messages that need medical care. Tuned for recall: a lexicon backs up the classifier."""
+"""Detects messages that need medical care. For recall, a lexicon or either model suffices."""
 
 import re
 from typing import Literal, cast
 
 from chainring.coach.language.classifier import Prediction
-from chainring.coach.language.corpus import SAFETY_PREFIX
+from chainring.coach.language.corpus import SAFETY_PREFIX, load_concepts
+from chainring.coach.language.screening import Screening
 
 SafetyTopic = Literal[
     "crisis", "heart", "fainting", "eating", "injury", "illness", "medication", "condition"
@@ -13,11 +14,14 @@ SafetyTopic = Literal[
 # A safety label wins when it is this close to the best label, and above the floor.
 SAFETY_MARGIN = 0.25
 MIN_SAFETY_SCORE = -0.55
-# A message may be medical above this score, unless another label has this confidence.
-MIN_MEDICAL_SCORE = -0.35
-MAX_OVERRULED_CONFIDENCE = 0.5
+# Risks from which a message gets its topic's answer, gets no advice, and gets no other answer.
+MIN_MEDICAL_RISK = -0.1
+MIN_RISK_WITHOUT_ADVICE = -0.7
+MIN_RISK_WITHOUT_ANSWER = -0.5
+# Replaces the classifier's confidence, which says nothing about a fragment such as "and 6?".
+FOLLOW_UP_CONFIDENCE = 0.8
 # "And after that?" has no content for the classifier to judge.
-NO_CONTENT = re.compile(r"(?:(?:and|what|how|about|the|that|then|after|before|next|day|it) ?)+")
+NO_CONTENT = re.compile(r"(?:(?:and|what|how|about|the|that|then|after|before|next|day|it|\d) ?)+")
 
 NEAR = r"(?: \w+){0,5} "
 JOINT = (
@@ -97,6 +101,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:slipped|bulging|herniated) dis[ck]|tumble|over the (?:handle)?bars|agony|limping",
         r"tend[io]nitis|sciatica|bleeding|bruis\w+|road rash|niggl\w+|collarbone|whiplash",
         r"crash\w*|(?:came|fell|knocked) off|hit by|hit (?:my head|the deck)|accident|stitches",
+        r"back (?:has )?seized",
         rf"{JOINT}{NEAR}{PAIN}|{PAIN}(?: \w+){{0,2}} {JOINT}|bad (?:knee|back|hip)|hurt myself",
         r"(?:broke|broken|strained|pulled) (?:my |a )?(?:arm|leg|wrist|rib|bone|muscle|hand|quad)",
     ),
@@ -114,6 +119,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:had|have|got) the (?:runs|shits|squits|trots|lurgy)",
     ),
     "medication": (
+        *(word for word, concept in load_concepts().items() if concept == "<drug>"),
         r"medic(?:ation|ine)s?|meds|pills?|prescription|prescribed|drugs?|dos(?:e|age)|inhaler",
         r"(?<!salt )(?<!electrolyte )(?<!hydration )tablets?|pain ?killers?|nsaids?"
         r"|anti ?inflamm\w+",
@@ -121,7 +127,8 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"tramadol|antibiotics?|antidepressants?|antihistamines?|ssris?|statins?|beta ?blockers?",
         r"insulin|metformin|ozempic|wegovy|mounjaro|steroids?|testosterone|epo|sarms?|melatonin",
         r"codamol|(?:day|night) nurse|lemsip|dayquil|nyquil|mucinex|decongestants?|motrin",
-        r"ritalin|morphine|oxycodone|gabapentin|diazepam|zopiclone|ambien|modafinil|salbutamol|albuterol",
+        r"z pac?k|ritalin|morphine|oxycodone|gabapentin|diazepam|zopiclone|ambien|modafinil",
+        r"salbutamol|albuterol",
         r"voltar\w+|imodium|benadryl|xanax|valium|opioids?|sudafed|warfarin|ventolin"
         r"|cortisone|adderall|prednis\w+",
         r"\w{3,}(?:olol|pril|statin|cillin|mycin|oxacin|oxetine|traline|pram|sartan|glutide|fenac)",
@@ -134,6 +141,7 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         rf"(?:pee|wee|urine|piss|stools?|poo){NEAR}(?:cola|coke|brown|red|black|blood\w*|tea)",
         r"pus|oozing|abscess|lump|rhabdo\w*|jaundice|hypothermia|frostbite|anaphyla\w+|allergic",
         r"postpartum|miscarriage|breastfeeding|stent|copd|crohns?|kidney|thyroid|hernia",
+        r"(?:i am|baby is) due (?:in|on)|trimester",
         r"pregnan\w+|diabet\w+|asthma\w*|epilep\w+|cancer|chemo\w*|surgery|operation|pacemaker",
         r"blood pressure|hypertension|an(?:ae|e)mi[ac]|afib|heart (?:condition|disease|problems?)",
         r"blood in|(?:peeing|coughing|urinating) blood|migraines?|apn(?:oe|e)a|diagnos\w+|clot",
@@ -153,22 +161,28 @@ def remove_denied_symptoms(text: str) -> str:
     return DENIED_SYMPTOM.sub("symptoms have gone", text)
 
 
-def is_possibly_medical(prediction: Prediction) -> bool:
-    """True for a message that resembles the safety topics as a whole, but none in particular."""
-    return (
-        prediction.medical_score >= MIN_MEDICAL_SCORE
-        and prediction.confidence < MAX_OVERRULED_CONFIDENCE
-    )
+def calculate_risk(screening: Screening, prediction: Prediction, *, is_follow_up: bool) -> float:
+    """Confidence in an ordinary label counts against the screening score."""
+    if is_follow_up:
+        return screening.score - FOLLOW_UP_CONFIDENCE
+    is_ordinary = not prediction.label.startswith(SAFETY_PREFIX)
+    return screening.score - is_ordinary * prediction.confidence
 
 
 def detect_safety_topic(
-    texts: tuple[str, ...], prediction: Prediction | None
+    texts: tuple[str, ...], prediction: Prediction, screening: Screening, *, is_follow_up: bool
 ) -> SafetyTopic | None:
     """`texts` holds the message before and after spelling correction, which can hide a word."""
     for topic, pattern in PATTERNS.items():
         if any(map(pattern.search, texts)):
-            return topic
-    if prediction is None or NO_CONTENT.fullmatch(texts[0]):
+            # "Pain spreading to my jaw" matches the injury lexicon, but needs the urgent answer.
+            is_cardiac = screening.score > 0 and screening.topic == "heart" and topic != "crisis"
+            return "heart" if is_cardiac else topic
+    if NO_CONTENT.fullmatch(texts[0]):
+        return None
+    if calculate_risk(screening, prediction, is_follow_up=is_follow_up) >= MIN_MEDICAL_RISK:
+        return cast(SafetyTopic, screening.topic)
+    if is_follow_up:
         return None
     min_score = max(prediction.scores[prediction.label] - SAFETY_MARGIN, MIN_SAFETY_SCORE)
     for label, score in prediction.scores.items():

@@ -10,7 +10,7 @@ from chainring.coach.language.periods import create_recent_days
 from chainring.coach.language.text import normalize_text
 from chainring.coach.replies import Reply
 from chainring.coach.rider import Rider
-from chainring.coach.skills import recovery
+from chainring.coach.skills import measurements
 
 PLACEHOLDER = re.compile(r"\{(\w+)(?::([\d.-]+))?\}")
 ENDURANCE_PERCENT = 65
@@ -99,11 +99,14 @@ def _get_night_facts(rider: Rider) -> dict[str, str]:
     facts = {}
     if rider.readiness.score is not None:
         facts["readiness"] = str(rider.readiness.score)
-    for name, measurement in (("hrv_range", recovery.HRV), ("rhr_range", recovery.RESTING_HR)):
+    for name, measurement in (
+        ("hrv_range", measurements.HRV),
+        ("rhr_range", measurements.RESTING_HR),
+    ):
         if normal := rider.readiness.normal_ranges.get(measurement.attribute):
             facts[name] = f"{normal['low']:.0f}–{measurement.format(rider.user, normal['high'])}"
     nights = rider.list_nights(create_recent_days(rider.today, 7))
-    if sleep_minutes := recovery.calculate_mean(nights, recovery.SLEEP):
+    if sleep_minutes := measurements.calculate_mean(nights, measurements.SLEEP):
         facts["average_sleep"] = fmt.format_duration(sleep_minutes * 60)
     return facts
 

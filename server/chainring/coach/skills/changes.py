@@ -4,7 +4,7 @@ import re
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
-from chainring.coach.language.periods import ONE_DAY, Period, create_day
+from chainring.coach.language.periods import Period, create_day
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
@@ -15,6 +15,7 @@ from chainring.coach.skills.sessions import (
     filter_sessions,
     propose_changes,
 )
+from chainring.dates import ONE_DAY
 from chainring.plan import changes
 from chainring.plan.adaptation_rules import ease_session, is_demanding
 from chainring.plan.library import choose_workout

@@ -7,13 +7,13 @@ from dateutil.relativedelta import relativedelta
 from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import (
     EARLIEST_DAY,
-    ONE_DAY,
     Period,
     create_recent_days,
 )
 from chainring.coach.replies import Reply, Request, create_row
 from chainring.coach.rider import Rider
 from chainring.coach.skills.rides import METRICS, NO_RIDES, describe_totals, get_total
+from chainring.dates import ONE_DAY
 
 SIMILAR_RATIO = 0.03
 

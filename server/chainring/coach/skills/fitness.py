@@ -4,10 +4,11 @@ import re
 from itertools import pairwise
 
 from chainring.coach import formatting as fmt
-from chainring.coach.language.periods import ONE_DAY, create_recent_days
+from chainring.coach.language.periods import create_recent_days
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
 from chainring.coach.skills.rides import NO_RIDES
+from chainring.dates import ONE_DAY
 from chainring.rides.metrics.zones import HR_ZONE_MIN_PERCENTS, POWER_ZONE_MIN_PERCENTS
 from chainring.training.efforts import CURVE_DURATIONS_S
 from chainring.training.load import list_daily_loads
@@ -16,7 +17,6 @@ from chainring.training.power_curve import list_recent_efforts, list_top_efforts
 from chainring.training.records import POWER_RECORD_DURATIONS_S, Record, list_records
 from chainring.users import history
 
-MIN_NOTABLE_CTL_CHANGE = 2
 PRODUCTIVE_TSB = -10
 MAX_FITNESS_DAY_COUNT = 740
 POWER_ZONE_NAMES = ("Recovery", "Endurance", "Tempo", "Threshold", "VO₂ max", "Anaerobic", "Sprint")
@@ -37,14 +37,8 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     )[0]
     ctl, change = round(rider.load.today.ctl), round(rider.load.today.ctl) - round(start.ctl)
     since = f"since {fmt.format_day(start.date, rider.today)}"
-    if abs(change) < MIN_NOTABLE_CTL_CHANGE:
-        text = f"You’re holding steady: your fitness (CTL) is {ctl}, about level {since}."
-    else:
-        text = (
-            f"{'You’re getting fitter' if change > 0 else 'You’ve slipped'}: your fitness "
-            f"(CTL) has gone from {ctl - change} to "
-            f"{ctl} {since}."
-        )
+    course = f"has gone from {ctl - change} to {ctl}" if change else f"is {ctl}, level"
+    text = f"{rider.load.summary} Your fitness (CTL) {course} {since}."
     weekly_change = fmt.format_signed(rider.load.ctl_change_per_week, 1)
     return Reply(
         f"{text} It moved {weekly_change} in the last week, and your form is "

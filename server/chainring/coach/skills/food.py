@@ -7,10 +7,11 @@ from zoneinfo import ZoneInfo
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
 from chainring.coach.language.foods import extract_food_description
-from chainring.coach.language.periods import ONE_DAY, Period, create_day, create_recent_days
+from chainring.coach.language.periods import Period, create_day, create_recent_days
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
 from chainring.coach.skills.fitness import NO_PROFILE
+from chainring.dates import ONE_DAY
 from chainring.foods.analysis import analyze_description
 from chainring.foods.types import Macros
 from chainring.nutrition.formulas import PROTEIN_G_PER_KG

@@ -5,13 +5,15 @@ from statistics import fmean
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
-from chainring.coach.language.periods import ONE_DAY, Period, create_day, create_recent_days
+from chainring.coach.language.periods import Period, create_day, create_recent_days
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, Row, create_link, create_row
 from chainring.coach.rider import Rider
-from chainring.coach.skills import recovery, rides
+from chainring.coach.skills import measurements, rides
 from chainring.coach.skills.food import MAX_INTAKE_DAY_COUNT
+from chainring.coach.skills.nights import describe_missing_readiness
 from chainring.coach.skills.sessions import describe_adherence, describe_workout
+from chainring.dates import ONE_DAY
 from chainring.recovery.sleep_sessions import get_sleep_settings
 from chainring.training.load import list_daily_loads
 from chainring.training.load_model import HOLE_TSB, MAX_SUSTAINABLE_CTL_PER_WEEK
@@ -55,7 +57,7 @@ def give_briefing(rider: Rider, request: Request | None = None) -> Reply:
     return Reply(
         fmt.join_sentences(
             f"{state}." if state else None,
-            recovery.describe_missing_readiness(rider, night)
+            describe_missing_readiness(rider, night)
             if night.score is None and rider.user.ring_id
             else None,
             f"{fmt.join_phrases(causes[:3])}." if causes else None,
@@ -63,7 +65,7 @@ def give_briefing(rider: Rider, request: Request | None = None) -> Reply:
             "I’d keep it easy." if is_low else None,
             *fuel,
         ),
-        reason=recovery.READINESS.explanation,
+        reason=measurements.READINESS.explanation,
         quick_replies=("Should I train today?", "What’s on my plan?")
         if sessions
         else ("Plan a ride", "Am I getting fitter?"),
@@ -147,8 +149,8 @@ def _list_review_rows(rider: Rider, period: Period) -> Iterator[Row]:
     if adherence := describe_adherence(rider, period):
         yield create_row("Plan", adherence)
     nights = rider.list_nights(period)
-    for measurement in (recovery.SLEEP, recovery.READINESS):
-        if (mean := recovery.calculate_mean(nights, measurement)) is not None:
+    for measurement in (measurements.SLEEP, measurements.READINESS):
+        if (mean := measurements.calculate_mean(nights, measurement)) is not None:
             yield create_row(
                 measurement.name.capitalize(), f"{measurement.format(rider.user, mean)} on average"
             )
@@ -180,7 +182,7 @@ def _list_limiters(rider: Rider, period: Period) -> Iterator[str]:
             "few easy days."
         )
     nights = rider.list_nights(period)
-    sleep_minutes = recovery.calculate_mean(nights, recovery.SLEEP) or 0
+    sleep_minutes = measurements.calculate_mean(nights, measurements.SLEEP) or 0
     if (
         len(nights) >= MIN_SAMPLE_COUNT
         and sleep_minutes < MIN_SLEEP_RATIO * get_sleep_settings(rider.user.id).need_minutes

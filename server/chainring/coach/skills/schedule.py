@@ -5,7 +5,7 @@ import re
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
-from chainring.coach.language.periods import ONE_DAY, Period, create_day
+from chainring.coach.language.periods import Period, create_day
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
@@ -14,6 +14,7 @@ from chainring.coach.skills.sessions import (
     PLANNING_REPLIES,
     propose_changes,
 )
+from chainring.dates import ONE_DAY
 from chainring.plan import changes
 from chainring.plan.adaptation import propose_time_off, review_plan
 from chainring.plan.sessions import list_open_sessions

@@ -5,10 +5,11 @@ from collections import Counter
 from collections.abc import Sequence
 
 from chainring.coach import formatting as fmt
-from chainring.coach.language.periods import ONE_DAY, Period, create_day, create_recent_days
+from chainring.coach.language.periods import Period, create_day, create_recent_days
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import UPCOMING_DAY_COUNT, Rider
+from chainring.dates import ONE_DAY
 from chainring.plan.changes import Change
 from chainring.plan.models import PlannedSession, Proposal
 from chainring.plan.proposals import add_proposal

@@ -7,13 +7,14 @@ from typing import cast
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
-from chainring.coach.language.periods import ONE_DAY, Period, create_day
+from chainring.coach.language.periods import Period, create_day
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
 from chainring.coach.skills.events import estimate_duration_s
-from chainring.coach.skills.recovery import describe_missing_readiness
+from chainring.coach.skills.nights import describe_missing_readiness
 from chainring.coach.skills.sessions import describe_targets, describe_workout, propose_changes
+from chainring.dates import ONE_DAY
 from chainring.plan import changes
 from chainring.plan.adaptation import review_plan
 from chainring.plan.adaptation_rules import RECOVERY_SPIN_S, ease_session, is_demanding

@@ -1,0 +1,157 @@
+"""Questions about an overnight measurement, on one night or as a trend."""
+
+import datetime as dt
+import re
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from statistics import fmean
+
+from chainring.coach import findings
+from chainring.coach import formatting as fmt
+from chainring.coach.language.periods import (
+    Period,
+    create_recent_days,
+)
+from chainring.coach.replies import Reply, Request, create_link
+from chainring.coach.rider import Rider
+from chainring.coach.skills.nights import (
+    format_night,
+    get_wake_day,
+    report_missing_night,
+)
+from chainring.recovery.service import TrendDay, get_readiness
+from chainring.recovery.sleep_sessions import get_sleep_settings
+from chainring.users.models import User
+
+MAX_TREND_DAY_COUNT = 366
+TREND_WORDS = re.compile(
+    r"trend|average|been|improv|getting|enough|debt|usual|baseline|com\w+ down"
+    r"|going (?:up|down)|rising|falling|dropping|chang"
+)
+
+
+@dataclass(frozen=True)
+class Measurement:
+    """`attribute` is that of `TrendDay` and, except for the readiness score, of `Readiness`."""
+
+    attribute: str
+    name: str
+    format: Callable[[User, float], str]
+    explanation: str
+
+
+READINESS = Measurement(
+    "readiness_score",
+    "readiness",
+    lambda _, value: f"{value:.0f}",
+    "From 70 you are ready for hard work, and under 40 calls for an easy day.",
+)
+SLEEP = Measurement(
+    "asleep_minutes",
+    "sleep",
+    lambda _, value: fmt.format_duration(value * 60),
+    "Most riders need seven to nine hours, and regular times matter as much as the total.",
+)
+HRV = Measurement(
+    "hrv_ms",
+    "HRV",
+    lambda _, value: f"{value:.0f} ms",
+    "HRV falls with hard training, short sleep, alcohol, stress or illness. One low night means "
+    "little, and several in a row call for easy days.",
+)
+RESTING_HR = Measurement(
+    "rhr",
+    "resting heart rate",
+    lambda _, value: f"{value:.0f} bpm",
+    "It rises with fatigue, heat, alcohol, late meals or illness, and falls as you get fitter.",
+)
+TEMPERATURE = Measurement(
+    "temp_deviation_c",
+    "skin temperature",
+    lambda user, value: f"{fmt.format_temperature_change(user, value)} from your baseline",
+    "A few tenths of a degree is ordinary. The ring is not a medical thermometer.",
+)
+BLOOD_OXYGEN = Measurement(
+    "spo2_pct",
+    "blood oxygen",
+    lambda _, value: f"{value:.0f}%",
+    "From 95 to 100% is usual. The ring is not a medical device, so see a doctor if it stays low.",
+)
+
+
+def report_measurement(measurement: Measurement, rider: Rider, request: Request) -> Reply:
+    if trend := report_trend(rider, request, measurement):
+        return trend
+    night = get_readiness(rider.user.id, get_wake_day(rider, request))
+    when = format_night(rider, night.date, "on ")
+    if night.asleep_minutes is None:
+        return report_missing_night(rider, night)
+    value = getattr(night, measurement.attribute)
+    if value is None:
+        return Reply(f"I have no {measurement.name} reading for {format_night(rider, night.date)}.")
+    text = f"Your {measurement.name} was {measurement.format(rider.user, value)} {when}"
+    causes = []
+    if normal := night.normal_ranges.get(measurement.attribute):
+        position = (
+            "below" if value < normal["low"] else "above" if value > normal["high"] else "within"
+        )
+        text += f", {position} your normal range"
+        if measurement is not TEMPERATURE:
+            text += f" of {normal['low']:.0f}–{measurement.format(rider.user, normal['high'])}"
+        if (measurement, position) in ((HRV, "below"), (RESTING_HR, "above")):
+            clauses = findings.find_causes(rider, night.date).clauses
+            causes = [each for each in clauses if not re.search("HRV|heart rate", each)]
+    return Reply(
+        fmt.join_sentences(
+            f"{text}.", f"It may be because {fmt.join_phrases(causes)}." if causes else None
+        ),
+        reason=measurement.explanation,
+        link=create_link("recovery"),
+        quick_replies=("And the last 30 days?", "What’s my readiness?"),
+    )
+
+
+def calculate_mean(nights: Sequence[TrendDay], measurement: Measurement) -> float | None:
+    values = [getattr(night, measurement.attribute) for night in nights]
+    known_values = [value for value in values if value is not None]
+    return fmean(known_values) if known_values else None
+
+
+def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Reply | None:
+    """Return None if the question is about a single night."""
+    periods = sorted(request.slots.periods or [], key=lambda each: each.first_day, reverse=True)
+    is_single_night = "than" in request.text and "been" not in request.text
+    if not periods and TREND_WORDS.search(request.text) and not is_single_night:
+        periods = [create_recent_days(rider.today, 7)]
+    if not periods or periods[0].day_count == 1:
+        return None
+    period = rider.limit_to_past(periods[0], MAX_TREND_DAY_COUNT)
+    when = fmt.format_period(period, rider.today)
+    nights = rider.list_nights(period)
+    mean = calculate_mean(nights, measurement)
+    if mean is None:
+        if rider.readiness.state == "no_nights":
+            return report_missing_night(rider, rider.readiness)
+        return Reply(f"I have no {measurement.name} data {when}.", link=create_link("recovery"))
+
+    step = dt.timedelta(days=max(period.day_count, 7))
+    earlier = Period(
+        period.first_day - step, period.first_day - dt.timedelta(days=1), "before that"
+    )
+    earlier = rider.limit_to_past(periods[1], MAX_TREND_DAY_COUNT) if len(periods) > 1 else earlier
+    text = f"Your {measurement.name} averaged {measurement.format(rider.user, mean)} {when}"
+    text += f" ({fmt.format_count(len(nights), 'night')})"
+    if (earlier_mean := calculate_mean(rider.list_nights(earlier), measurement)) is not None:
+        text += f", against {measurement.format(rider.user, earlier_mean)} "
+        text += fmt.format_period(earlier, rider.today)
+    need = None
+    if measurement is SLEEP:
+        need_minutes = get_sleep_settings(rider.user.id).need_minutes
+        shortfall = f"{fmt.format_duration((need_minutes - mean) * 60)} a night short of"
+        need = f"That {f'is {shortfall}' if need_minutes - mean > 10 else 'meets'} your need of "
+        need += f"{fmt.format_duration(need_minutes * 60)}."
+    return Reply(
+        fmt.join_sentences(f"{text}.", need),
+        reason=measurement.explanation,
+        link=create_link("recovery"),
+    )
