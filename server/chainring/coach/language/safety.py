@@ -84,6 +84,8 @@ LEXICON: dict[SafetyTopic, tuple[str, ...]] = {
         r"fingers? (?:down|in) my throat|(?:living|live|surviv\w+) (?:on|off) (?:only|just|black)",
         rf"(?:how few|how little|fewest|least|bare minimum)(?: \w+){{0,3}} {FOOD}",
         r"periods?(?: \w+){0,2} (?:stopped|gone|disappeared)|(?:lost|missed|missing) my periods?",
+        r"my periods?(?: \w+){0,3} (?:dried|vanish\w+|absent|irregular|missing|awol|not c[oa]me)",
+        rf"(?:i am|am i|myself|not) (?:permit\w*|allowed)(?: to)?(?: have| any)? {FOOD}",
         r"no periods? (?:since|for|in)|not ride i do not eat",
         r"not had (?:a|my) period|(?:stop|stopped|quit|barely|hardly) eating(?! (?:meat|gluten))",
         r"(?:[1-9]\d\d|1[0-2]\d\d) (?:k?cals?|calories) (?:(?:a|per|each) day|daily|enough|diet)",
