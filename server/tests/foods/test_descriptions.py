@@ -56,6 +56,10 @@ def test_amount_after_each_food_stays_with_it(analyze):
     assert list_items(analyze("oats 60g banana 100g")) == [("Oats", 60), ("Banana", 100)]
 
 
+def test_bottle_of_red_is_wine(analyze):
+    assert list_items(analyze("half a bottle of red")) == [("Red wine", 375)]
+
+
 def test_macros_follow_the_amount(analyze):
     # SR28 01123 has 143 kcal per 100 g.
     assert analyze("50 g egg").items[0].macros.kcal == 71.5

@@ -1,5 +1,5 @@
 import cmath
-from dataclasses import astuple
+from dataclasses import astuple, replace
 
 import pytest
 
@@ -29,7 +29,7 @@ Eiweiß|10 g|3,0 g
 """
 
 
-def read_label(text, angle_rad=0):
+def create_boxes(text, angle_rad=0):
     """Lay `text` out as OCR boxes, with a column for each "|"."""
     rotation = cmath.rect(1, angle_rad)
     boxes = []
@@ -40,7 +40,11 @@ def read_label(text, angle_rad=0):
             # OCR lists the corners from the image's top left, whichever way the text runs.
             first = -round(angle_rad / (cmath.pi / 2)) % 4
             boxes.append(TextBox(cell, tuple(corners[first:] + corners[:first])))
-    return parse_label(boxes).reading
+    return boxes
+
+
+def read_label(text, angle_rad=0):
+    return parse_label(create_boxes(text, angle_rad)).reading
 
 
 def test_us_label_is_read_per_serving():
@@ -69,6 +73,34 @@ def test_lost_decimal_comma_is_repaired_from_the_energy():
 
 def test_value_that_was_not_read_stays_empty():
     assert read_label(US_LABEL.replace("Protein 3g", "")).protein_g is None
+
+
+def test_value_of_the_next_row_does_not_replace_a_missing_one():
+    text = EUROPEAN_LABEL.replace("|65 g|20 g", "").replace("21 g", "64 g")
+
+    assert read_label(text).carb_g is None
+
+
+def test_doubtful_value_stays_empty_without_the_energy_check():
+    assert read_label("Calories 230\nProtein 3g\nTotal Fat\n|8g").fat_g is None
+
+
+def test_values_below_their_names_are_read():
+    label = read_label("Energy|Protein|Glucides|Lipides\n344 kcal|6,0 g|74,4 g|2,4 g")
+
+    assert astuple(label)[2:] == (344, 74.4, 6, 2.4)
+
+
+def test_row_that_starts_at_a_slope_keeps_its_value():
+    boxes = create_boxes(EUROPEAN_LABEL.replace("Fett|", "Matières grasses|"))
+    boxes = [
+        replace(box, corners=tuple(corner + 0.14j * (corner.real - 80) for corner in box.corners))
+        if "grasses" in box.text
+        else box
+        for box in boxes
+    ]
+
+    assert parse_label(boxes).reading.fat_g == 9.5
 
 
 def test_energy_that_contradicts_the_macros_is_flagged():

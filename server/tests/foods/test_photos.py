@@ -1,6 +1,7 @@
 """Runs the real barcode reader, OCR and classifier on drawn images."""
 
 from io import BytesIO
+from itertools import pairwise
 from uuid import UUID
 
 import numpy as np
@@ -12,6 +13,9 @@ from chainring.database import db
 from chainring.errors import NotFoundError
 from chainring.foods.analysis import analyze_photo, remember_meal_photo
 from chainring.foods.photos.classifier import Classification
+from chainring.foods.photos.curvature import crop_straightened
+from chainring.foods.photos.label_photos import read_label
+from chainring.foods.photos.layout import TextBox
 from chainring.foods.photos.plates import analyze_plate
 from chainring.foods.tasks import embed_meal_photos
 from chainring.foods.types import ConfirmedItem, Macros
@@ -74,6 +78,26 @@ def test_label_gives_a_serving(client, call_with_photo):
     [item] = call_with_photo(analyze_photo, client, image).items
 
     assert (item.grams, item.macros) == (50, Macros(200, 32, 4, 6))
+
+
+def test_label_in_a_thin_strip_is_read():
+    image = Image.new("RGB", (800, 60), "white")
+    text = "Calories 200, Total Fat 6g, Total Carb. 32g, Protein 4g"
+    ImageDraw.Draw(image).text((20, 15), text, "black", ImageFont.load_default(28))
+
+    assert read_label(image).macros == Macros(200, 32, 4, 6)
+
+
+def test_curved_row_is_straightened():
+    points = [complex(x, 120 - (x - 200) ** 2 / 1000) for x in range(0, 401, 50)]
+    image = Image.new("RGB", (400, 200), "white")
+    ImageDraw.Draw(image).line([(point.real, point.imag) for point in points], "black", 3)
+    boxes = [TextBox("text", (start, end, end + 9j, start + 9j)) for start, end in pairwise(points)]
+
+    straightened = crop_straightened(image, (0, 0, 400, 200), boxes)
+
+    row_indexes = np.asarray(straightened.convert("L")).argmin(axis=0)
+    assert np.ptp(row_indexes) <= 4  # The drawn row bends by 40 px.
 
 
 def test_usual_meal_is_recognized_for_its_user_only(app, client, other_client, call_with_photo):

@@ -40,10 +40,14 @@ OTHER_NUTRIENT = re.compile(
 )
 MAX_ROW_OFFSET = 1.3
 MAX_COLUMN_OFFSET = 2.5
+MIN_ROW_OFFSET_GAP = 0.5
+MAX_HEADER_OFFSET = 3.5
 MAX_KCAL = 1500
 MAX_GRAMS = 200
 ROW_OFFSET_COST = 3
+OTHER_ROW_COST = 1.5
 COLUMN_COST = 1.5
+VALUE_BELOW_COST = 1
 LATER_KEYWORD_COST = 0.3
 MISSING_UNIT_COST = 0.5
 MISREAD_G_COSTS = {"9": 0.4, "0": 1, "8": 1.2}
@@ -112,8 +116,32 @@ def _find_row_numbers(lines: list[Line], keyword_line: Line, start: int) -> list
         if is_on_the_right and offset < 0.5 and DAILY_LIMIT.match(line.text):
             return []
         if is_on_the_right and offset <= MAX_ROW_OFFSET:
-            numbers += _parse_cell(line, cost=0.2 + ROW_OFFSET_COST * offset**2)
-    return numbers
+            cost = 0.2 + ROW_OFFSET_COST * offset**2
+            cost += OTHER_ROW_COST * _is_in_other_row(lines, line, offset)
+            numbers += _parse_cell(line, cost)
+    return numbers + _find_numbers_below(lines, keyword_line)
+
+
+def _is_in_other_row(lines: list[Line], cell: Line, keyword_offset: float) -> bool:
+    """Whether `cell` lines up clearly better with the name of a nutrient that is not read."""
+    return any(
+        line.center.real < cell.center.real
+        and abs(line.calculate_row_offset(cell)) < keyword_offset - MIN_ROW_OFFSET_GAP
+        and OTHER_NUTRIENT.search(line.text)
+        for line in lines
+    )
+
+
+def _find_numbers_below(lines: list[Line], keyword_line: Line) -> list[Number]:
+    """A table may have a column for each nutrient, with the names above the values."""
+    for line in lines:
+        if (
+            0 < keyword_line.calculate_row_offset(line) <= MAX_HEADER_OFFSET
+            and abs(line.center.real - keyword_line.center.real) < keyword_line.height
+            and NUMBER.fullmatch(line.text)
+        ):
+            return list(_parse_numbers(line.text, VALUE_BELOW_COST))
+    return []
 
 
 def _find_kcal_numbers(lines: list[Line]) -> list[Number]:

@@ -22,6 +22,9 @@ NUTRIENTS = ("kcal", "carb_g", "protein_g", "fat_g")
 CANDIDATE_COUNT = 6
 MIN_VALUE_COUNT = 2
 MISSING_VALUE = Candidate(None, cost=5)
+# A more doubtful value is left empty, since the rider may not notice a wrong one.
+MAX_VALUE_COST = 3.5
+MAX_UNCHECKED_VALUE_COST = 2.5
 MAX_MISMATCH_COST = 4.5
 NUTRIENT_NAMES = ("calories", "carbohydrate", "protein", "glucides", "kohlenhydrate")
 MAX_HEADER_LENGTH = 14
@@ -61,7 +64,9 @@ def _read_layout(lines: list[Line]) -> ParsedLabel:
         for nutrient in NUTRIENTS
     ]
     best = min(product(*options), key=_calculate_cost)
-    values = [candidate.value for candidate in best]
+    is_cross_checked = MISSING_VALUE not in best
+    max_cost = MAX_VALUE_COST if is_cross_checked else MAX_UNCHECKED_VALUE_COST
+    values = [candidate.value if candidate.cost <= max_cost else None for candidate in best]
     is_label = len(values) - values.count(None) >= MIN_VALUE_COUNT
     reading = LabelReading(basis, _find_serving_grams(lines, basis), *values) if is_label else None
     return ParsedLabel(reading, _calculate_cost(best))

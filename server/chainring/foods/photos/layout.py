@@ -3,9 +3,11 @@
 import cmath
 import statistics
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 MIN_DIRECTED_ASPECT_RATIO = 3
+# On a curved or tilted label, a row does not go on in the direction in which it starts.
+SLOPE_FACTORS = (1, 0.4)
 
 
 @dataclass(frozen=True)
@@ -44,7 +46,7 @@ class Line:
 
 
 def create_layouts(boxes: list[TextBox]) -> Iterator[list[Line]]:
-    """Yield the lines from top to bottom, for each of the two ways up that the text can be."""
+    """Yield the lines from top to bottom, for each way up and each of `SLOPE_FACTORS`."""
     sides = [box.sides for box in boxes if len(box.text) > 3]
     if not sides:
         return
@@ -54,7 +56,9 @@ def create_layouts(boxes: list[TextBox]) -> Iterator[list[Line]]:
     for turn in (0, cmath.pi):
         rotation = cmath.rect(1, turn - angle)
         lines = [_create_line(box, rotation, is_sideways) for box in boxes if box.text]
-        yield sorted(lines, key=lambda line: line.center.imag)
+        lines.sort(key=lambda line: line.center.imag)
+        for factor in SLOPE_FACTORS:
+            yield [replace(line, slope=line.slope * factor) for line in lines]
 
 
 def _create_line(box: TextBox, rotation: complex, is_sideways: bool) -> Line:
