@@ -67,6 +67,10 @@ def test_g_read_as_9_is_repaired(printed, misread):
     assert read_label(US_LABEL.replace(printed, misread)) == read_label(US_LABEL)
 
 
+def test_bracketed_unit_read_as_9_is_not_a_value():
+    assert read_label(EUROPEAN_LABEL.replace("Eiweiß|", "Eiweiß (9)|")).protein_g == 10
+
+
 def test_lost_decimal_comma_is_repaired_from_the_energy():
     assert read_label(EUROPEAN_LABEL.replace("9,5 g", "95 g")).fat_g == 9.5
 

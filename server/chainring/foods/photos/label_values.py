@@ -35,6 +35,8 @@ NUMBER = re.compile(
 # The footnote of older US labels: "Total Fat, less than 65g".
 DAILY_LIMIT = re.compile(r"less\s?than\s?(?:\d\d|$)")
 REFERENCE_AMOUNT = re.compile(r"(?:per|pour|pro|por|je|/)\W*100\s?(?:g|ml)")
+# The unit after a name, as in "Protein (g)". OCR often reads its g as 9.
+BRACKETED_UNIT = re.compile(r"[(\[][g9][)\]]")
 OTHER_NUTRIENT = re.compile(
     r"sugar|fib[er]|sodium|salt|cholest|satur|trans|from|sucre|zucker|vitam"
 )
@@ -165,6 +167,7 @@ def _parse_cell(line: Line, cost: float) -> list[Number]:
 
 def _parse_numbers(text: str, cost: float) -> Iterator[Number]:
     """Stops at the name of another nutrient, since what follows belongs to that."""
+    text = BRACKETED_UNIT.sub("", text)
     ends = [
         match.start()
         for pattern in (OTHER_NUTRIENT, *(KEYWORDS[n] for n in ("fat_g", "carb_g", "protein_g")))
