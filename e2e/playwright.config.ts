@@ -24,7 +24,12 @@ export default defineConfig({
     },
   },
   projects: [
-    {name: 'flows', testDir: 'flows'},
+    // Software rendering makes the map's camera animations the largest cost of a flow.
+    {
+      name: 'flows',
+      testDir: 'flows',
+      use: {contextOptions: {reducedMotion: 'reduce'}},
+    },
     ...(['light', 'dark'] as const).map(colorScheme => ({
       name: colorScheme,
       testDir: 'screens',
