@@ -1,5 +1,6 @@
 """The rendering job. It holds no row lock while it draws, so it never delays a ride's sync."""
 
+import gc
 import logging
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
@@ -79,6 +80,9 @@ def _attempt_rendering(flyover: Flyover) -> None:
         logger.exception("Rendering of flyover %s failed", flyover.id)
         db.session.rollback()
         _commit_changes(flyover, state="failed")
+    finally:
+        # Reference cycles would keep the encoder and its frames in memory during the next clip.
+        gc.collect()
 
 
 def _write_clip(flyover: Flyover, clip_path: Path) -> None:
