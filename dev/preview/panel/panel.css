@@ -118,11 +118,13 @@ section {
 
 .choice {
   display: flex;
-  border-radius: 999px;
+  flex-wrap: wrap;
+  border-radius: 16px;
   background: var(--control);
 }
 
 button,
+select,
 .button,
 input[name] {
   padding: 6px 12px;
