@@ -15,6 +15,7 @@ import {lightsReducer} from '../devices/lights/lightsSlice';
 import type {KeyValueStorage} from '../platform/storage';
 import {guidanceReducer} from '../recording/guidance/guidanceSlice';
 import {recordingReducer} from '../recording/recordingSlice';
+import {coachReducer} from '../screens/Coach/coachSlice';
 import {rideModeReducer} from '../screens/RideMode/rideModeSlice';
 import {uploadsReducer} from '../services/uploads/uploadsSlice';
 import {preferencesReducer} from './preferencesSlice';
@@ -26,6 +27,7 @@ const STATE_VERSION = 1;
 const MIGRATIONS: MigrationManifest = {};
 
 const rootReducer = combineReducers({
+  coach: coachReducer,
   devices: devicesReducer,
   guidance: guidanceReducer,
   lights: lightsReducer,

@@ -1,7 +1,13 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createCoachMessage} from '../../../dev/fakes/coach';
+import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {createErrorResponse, type FakeApi} from '../../../dev/testing/fakeApi';
 import {renderScreen} from '../../../dev/testing/renderApp';
+import type {TestAppOptions} from '../../../dev/testing/testApp';
+import {createTestUser} from '../../../dev/testing/testUser';
+import {accountDeleted} from '../../core/accountDeleted';
+import {createUserMessage} from '../../services/coach.api';
+import type {ChatMessage, ChatRequest} from '../../services/coachClient';
 import {CoachScreen} from './CoachScreen';
 
 const BRIEFING = createCoachMessage({
@@ -12,20 +18,26 @@ const BRIEFING = createCoachMessage({
 });
 const REPLY = createCoachMessage({id: 'reply', text: 'You rode 120 km.'});
 
-async function renderCoach(params?: object) {
+async function renderCoach({
+  thread = [BRIEFING],
+  ...options
+}: TestAppOptions & {params?: object; thread?: ChatMessage[]} = {}) {
   function setUpApi(api: FakeApi) {
     api.on('POST', '/coach/briefing', () => undefined);
     api.on('GET', '/coach/messages', () => ({
-      items: [BRIEFING],
+      items: thread,
       nextCursor: null,
     }));
     api.on('POST', '/coach/messages', () => REPLY);
   }
-  const {api} = await renderScreen(CoachScreen, {params, setUpApi});
+  const {api, services} = await renderScreen(CoachScreen, {
+    ...options,
+    setUpApi,
+  });
   await screen.findByText(BRIEFING.text);
   const getSentBodies = () =>
     api.getRequests('POST', '/coach/messages').map(({body}) => body);
-  return {api, getSentBodies};
+  return {api, services, getSentBodies};
 }
 
 function sendText(text: string) {
@@ -90,8 +102,75 @@ it('retries a refused message with the same id', async () => {
 it('sends the prompt of another screen once', async () => {
   const prompt = {text: 'Debrief this ride', rideId: 'ride-1'};
 
-  const {getSentBodies} = await renderCoach({prompt});
+  const {getSentBodies} = await renderCoach({params: {prompt}});
 
   await screen.findByText(REPLY.text);
   expect(getSentBodies()).toEqual([{...prompt, id: expect.any(String)}]);
+});
+
+describe('a message without a reply', () => {
+  /** Returns the phone of an app that was closed after a refused message. */
+  async function closeAfterFailure() {
+    const platform = createFakePlatform();
+    const {api, services, getSentBodies} = await renderCoach({platform});
+    api.on('POST', '/coach/messages', () =>
+      createErrorResponse(503, {code: 'unavailable'}),
+    );
+    sendText('Hello');
+    await screen.findByRole('button', {name: 'Retry'});
+    await services.persistor.flush();
+    await screen.unmountAsync();
+    return {platform, request: getSentBodies()[0] as ChatRequest};
+  }
+
+  it('is retried with its id after a restart', async () => {
+    const {platform, request} = await closeAfterFailure();
+    const {getSentBodies} = await renderCoach({platform});
+
+    fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
+
+    await screen.findByText(REPLY.text);
+    expect(getSentBodies()).toEqual([request]);
+  });
+
+  it('can be deleted', async () => {
+    const {platform} = await closeAfterFailure();
+    await renderCoach({platform});
+
+    fireEvent.press(screen.getByRole('button', {name: 'Delete'}));
+
+    expect(screen.queryByText('Hello')).toBeNull();
+  });
+
+  it('is hidden from another account', async () => {
+    const {platform} = await closeAfterFailure();
+
+    await renderCoach({platform, user: createTestUser({id: 'other-user'})});
+
+    expect(screen.queryByText('Hello')).toBeNull();
+  });
+
+  it('leaves the phone once the server has stored it', async () => {
+    const {platform, request} = await closeAfterFailure();
+
+    const {services} = await renderCoach({
+      platform,
+      thread: [REPLY, createUserMessage(request, REPLY.ts), BRIEFING],
+    });
+
+    await waitFor(() =>
+      expect(JSON.stringify(services.store.getState())).not.toContain('Hello'),
+    );
+  });
+
+  it('leaves the phone with its account', async () => {
+    const {platform} = await closeAfterFailure();
+    const {services} = await renderCoach({platform});
+
+    act(() => {
+      services.store.dispatch(accountDeleted(createTestUser().id));
+    });
+
+    expect(JSON.stringify(services.store.getState())).not.toContain('Hello');
+  });
 });

@@ -21,7 +21,8 @@ import {Composer} from './Composer';
 import {MessageView} from './MessageView';
 import {SkillTiles} from './SkillTiles';
 import {ThreadFooter} from './ThreadFooter';
-import {useConversation} from './useConversation';
+import {useOutbox} from './useOutbox';
+import {useThreadOpening} from './useThreadOpening';
 
 const QUICK_REPLIES_HEIGHT = sizes.touchTarget + spacing.sm;
 
@@ -41,18 +42,15 @@ export function CoachScreen(): ReactElement {
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const listHeight = useRef(0);
   const thread = useThread();
-  const conversation = useConversation();
-  const {isAwaitingReply, isOpening} = conversation;
+  const outbox = useOutbox(thread.data);
+  const {outgoingMessages, isAwaitingReply} = outbox;
+  const {isOpening, reopen} = useThreadOpening(outbox.send);
   const messages = thread.data ?? [];
-  // A message whose reply timed out can still have been stored.
-  const outgoingMessages = conversation.outgoingMessages.filter(
-    ({request}) => !messages.some(({id}) => id === request.id),
-  );
   useReplyAnnouncement(messages[0]);
 
   function sendText(text: string) {
     if (!isAwaitingReply) {
-      conversation.send({text});
+      outbox.send({text});
       listRef.current?.scrollToOffset({offset: 0});
     }
   }
@@ -82,7 +80,7 @@ export function CoachScreen(): ReactElement {
                 query={{
                   data: thread.data,
                   error: thread.error,
-                  refetch: conversation.reopen,
+                  refetch: reopen,
                 }}
                 skeleton={skeleton}>
                 {() =>
@@ -123,11 +121,9 @@ export function CoachScreen(): ReactElement {
               // The list is inverted, so its header is at the bottom.
               ListHeaderComponent={
                 <ThreadFooter
-                  outgoingMessages={outgoingMessages}
-                  isTyping={outgoingMessages.some(({error}) => error === null)}
+                  outbox={outbox}
                   quickReplies={messages[0]?.quickReplies ?? []}
                   onQuickReply={sendText}
-                  onRetry={conversation.retry}
                 />
               }
               ListFooterComponent={

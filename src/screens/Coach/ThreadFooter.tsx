@@ -1,45 +1,58 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Banner, Chip, Column} from '../../components';
+import {Chip, Column, Row, Text} from '../../components';
 import {getErrorText} from '../../services/apiError';
-import type {ChatRequest} from '../../services/coachClient';
 import {spacing} from '../../theme';
 import {UserBubble} from './Bubble';
 import {TypingIndicator} from './TypingIndicator';
-import type {OutgoingMessage} from './useConversation';
+import type {Outbox} from './useOutbox';
 
 interface ThreadFooterProps {
-  outgoingMessages: OutgoingMessage[];
-  isTyping: boolean;
+  outbox: Outbox;
   quickReplies: string[];
   onQuickReply: (text: string) => void;
-  onRetry: (request: ChatRequest) => void;
 }
 
 /** What follows the stored messages: unanswered ones, then the typing state or quick replies. */
 export function ThreadFooter({
-  outgoingMessages,
-  isTyping,
+  outbox: {outgoingMessages, isAwaitingReply, retry, remove},
   quickReplies,
   onQuickReply,
-  onRetry,
 }: ThreadFooterProps): ReactElement {
   return (
     <Column gap="sm" style={styles.footer}>
-      {[...outgoingMessages].reverse().map(({request, error}) => (
-        <Column key={request.id} gap="sm">
+      {outgoingMessages.map(({request, isSending, error}) => (
+        <Column key={request.id} gap="xs">
           <UserBubble text={request.text} />
-          {error !== null && (
-            <Banner
-              tone="error"
-              message={`No reply. ${getErrorText(error)}`}
-              action={{label: 'Retry', onPress: () => onRetry(request)}}
-            />
+          {!isSending && (
+            <>
+              <Text
+                role="alert"
+                variant="captionStrong"
+                color="error"
+                align="right">
+                {error
+                  ? `No reply. ${getErrorText(error)}`
+                  : 'This message got no reply.'}
+              </Text>
+              <Row gap="sm" justify="flex-end">
+                <Chip
+                  label="Delete"
+                  icon="trash-can-outline"
+                  onPress={() => remove(request.id)}
+                />
+                <Chip
+                  label="Retry"
+                  icon="refresh"
+                  onPress={() => retry(request)}
+                />
+              </Row>
+            </>
           )}
         </Column>
       ))}
-      {isTyping && <TypingIndicator />}
-      {!isTyping && outgoingMessages.length === 0 && (
+      {isAwaitingReply && <TypingIndicator />}
+      {outgoingMessages.length === 0 && (
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="handled"
