@@ -59,6 +59,7 @@ interface DatePickerProps {
   onChange: (date: string) => void;
 }
 
+/** Belongs in a `Sheet`, because a `Card` on a 320-point phone is narrower than a week. */
 export function DatePicker({
   value,
   minDate,
@@ -100,7 +101,14 @@ export function DatePicker({
 }
 
 const useStyles = createStyles(({colors}) => ({
-  calendar: {paddingLeft: 0, paddingRight: 0},
+  // On a narrow phone, the seven columns extend into the padding of the sheet.
+  calendar: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAY_NAMES.length * sizes.touchTarget,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
   weekday: {flex: 1},
   day: {
     width: sizes.touchTarget,
