@@ -12,13 +12,19 @@ import {getData, type Schemas} from './apiClient';
 
 export type User = Schemas['User'];
 export type UserUpdate = Schemas['UserUpdate'];
-export type FtpEntry = Schemas['FtpEntry'];
+export type HistoryKind = 'ftp' | 'weight';
+
+/** An FTP in watts or a weight in kilograms, which applies from `date` until the next entry. */
+export interface HistoryEntry {
+  date: string;
+  value: number;
+}
 
 /** The first element is the resource name of the server's `invalidate` event. */
 export const userKeys = {
   all: ['user'],
   profile: ['user', 'profile'],
-  ftpHistory: ['user', 'ftpHistory'],
+  history: ['user', 'history'],
 } as const;
 
 export function getPhoneTimezone(): string {
@@ -53,41 +59,56 @@ export function useUpdateUser(): UseMutationResult<User, Error, UserUpdate> {
       await queryClient.cancelQueries({queryKey: userKeys.profile});
       if (user.id === session.getState().userId) {
         queryClient.setQueryData(userKeys.profile, user);
-        void queryClient.invalidateQueries({queryKey: userKeys.ftpHistory});
+        void queryClient.invalidateQueries({queryKey: userKeys.history});
       }
     },
   });
 }
 
 /** Newest first. */
-export function useFtpHistory(): UseQueryResult<FtpEntry[]> {
+export function useHistory(kind: HistoryKind): UseQueryResult<HistoryEntry[]> {
   const {api} = useAppServices();
   return useQuery({
-    queryKey: userKeys.ftpHistory,
-    queryFn: async () =>
-      (await getData(api.GET('/users/me/ftp-history'))).items,
+    queryKey: [...userKeys.history, kind],
+    async queryFn() {
+      const {items} = await (kind === 'ftp'
+        ? getData(api.GET('/users/me/ftp-history'))
+        : getData(api.GET('/users/me/weight-history')));
+      return items.map(item => ({
+        date: item.date,
+        value: 'ftpW' in item ? item.ftpW : item.weightKg,
+      }));
+    },
   });
 }
 
-export function useSaveFtpEntry(): UseMutationResult<unknown, Error, FtpEntry> {
+export function useSaveHistoryEntry(
+  kind: HistoryKind,
+): UseMutationResult<unknown, Error, HistoryEntry> {
   const {api} = useAppServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({date, ftpW}) =>
-      api.PUT('/users/me/ftp-history/{date}', {
-        params: {path: {date}},
-        body: {ftpW},
-      }),
+    mutationFn({date, value}): Promise<unknown> {
+      const params = {path: {date}};
+      return kind === 'ftp'
+        ? api.PUT('/users/me/ftp-history/{date}', {params, body: {ftpW: value}})
+        : api.PUT('/users/me/weight-history/{date}', {
+            params,
+            body: {weightKg: value},
+          });
+    },
     onSuccess: () => queryClient.invalidateQueries({queryKey: userKeys.all}),
   });
 }
 
-export function useDeleteFtpEntry(): UseMutationResult<unknown, Error, string> {
+export function useDeleteHistoryEntry(
+  kind: HistoryKind,
+): UseMutationResult<unknown, Error, string> {
   const {api} = useAppServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: date =>
-      api.DELETE('/users/me/ftp-history/{date}', {params: {path: {date}}}),
+      api.DELETE(`/users/me/${kind}-history/{date}`, {params: {path: {date}}}),
     onSuccess: () => queryClient.invalidateQueries({queryKey: userKeys.all}),
   });
 }

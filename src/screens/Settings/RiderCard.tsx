@@ -4,14 +4,15 @@ import {
   Card,
   Column,
   Divider,
-  Row,
+  Icon,
   Stat,
   StatGrid,
   Text,
+  Touchable,
 } from '../../components';
 import {useUnits} from '../../hooks/useUnits';
 import type {User} from '../../services/users.api';
-import {createStyles, radii} from '../../theme';
+import {createStyles, radii, spacing} from '../../theme';
 import {formatNumber, getQuantity} from '../../utils/format';
 
 export function formatWattsPerKg({ftpW, weightKg}: User): string {
@@ -26,12 +27,20 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
-export function RiderCard({user}: {user: User}): ReactElement {
+interface RiderCardProps {
+  user: User;
+  onEdit: () => void;
+}
+
+export function RiderCard({user, onEdit}: RiderCardProps): ReactElement {
   const styles = useStyles();
   const units = useUnits();
   return (
     <Card>
-      <Row>
+      <Touchable
+        aria-label={`Profile: ${user.displayName}, ${user.email}`}
+        onPress={() => onEdit()}
+        style={styles.profile}>
         <View aria-hidden style={styles.avatar}>
           <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1}>
             {getInitials(user.displayName ?? user.email)}
@@ -45,7 +54,8 @@ export function RiderCard({user}: {user: User}): ReactElement {
             {user.email}
           </Text>
         </Column>
-      </Row>
+        <Icon name="chevron-right" color="textMuted" />
+      </Touchable>
       <Divider />
       <StatGrid>
         <Stat label="FTP" value={formatNumber(user.ftpW)} unit="W" term="ftp" />
@@ -57,6 +67,7 @@ export function RiderCard({user}: {user: User}): ReactElement {
 }
 
 const useStyles = createStyles(({colors}) => ({
+  profile: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   avatar: {
     width: 56,
     height: 56,

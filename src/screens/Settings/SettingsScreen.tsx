@@ -21,20 +21,25 @@ export function SettingsScreen({
   return (
     <ScreenLayout title="Settings" onRefresh={userQuery.refetch}>
       <QueryView query={userQuery} skeleton={<Skeleton cardCount={1} />}>
-        {user => <RiderCard user={user} />}
+        {user => (
+          <RiderCard
+            user={user}
+            onEdit={() => navigation.navigate('ProfileSettings')}
+          />
+        )}
       </QueryView>
       <Row align="stretch" style={styles.grid}>
-        <SettingsTile
-          icon="account-outline"
-          title="Profile"
-          summary="Name, age, weight"
-          onPress={() => navigation.navigate('ProfileSettings')}
-        />
         <SettingsTile
           icon="lightning-bolt-outline"
           title="FTP and zones"
           summary="Power, heart rate"
           onPress={() => navigation.navigate('ZoneSettings')}
+        />
+        <SettingsTile
+          icon="scale-bathroom"
+          title="Weight"
+          summary="Now and earlier"
+          onPress={() => navigation.navigate('WeightSettings')}
         />
         <SettingsTile
           icon="bike"

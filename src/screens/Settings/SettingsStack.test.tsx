@@ -1,5 +1,11 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {createErrorResponse, renderScreen} from '../../../dev/testing';
+import {
+  createErrorResponse,
+  createTestUser,
+  type FakeApi,
+  renderScreen,
+} from '../../../dev/testing';
+import type {UnitSystem} from '../../utils/units';
 import {fillField, pressButton, selectOption} from './__tests__/userActions';
 import {SettingsStack} from './SettingsStack';
 
@@ -133,6 +139,95 @@ describe('FTP and zones', () => {
     await pressButton(/^235 W/);
     await screen.findByText('Edit FTP');
     expect(screen.queryByText('Delete this FTP')).toBeNull();
+  });
+});
+
+describe('weight', () => {
+  const WEIGHT_PATH = '/users/me/weight-history/{date}';
+  const WEIGHT_ENTRIES = [
+    {date: '2024-06-01', weightKg: 75},
+    {date: '2024-01-01', weightKg: 77.25},
+  ];
+
+  async function openWeight(units: UnitSystem, items = WEIGHT_ENTRIES) {
+    const app = await renderScreen(SettingsStack, {
+      user: createTestUser({units}),
+      setUpApi(api) {
+        api.on('GET', '/users/me/weight-history', () => ({
+          items,
+          nextCursor: null,
+        }));
+        api.on('PUT', WEIGHT_PATH, ({params, body}) => ({
+          date: params.date!,
+          ...body,
+        }));
+        api.on('DELETE', WEIGHT_PATH, () => undefined);
+      },
+    });
+    await screen.findByText('Alex Rider');
+    await pressButton(/^Weight: Now/);
+    await screen.findByText('Weight history');
+    return app;
+  }
+
+  async function saveEntry(api: FakeApi) {
+    await pressButton('Save');
+    await screen.findByText('Weight history');
+    return api.getRequests('PUT', WEIGHT_PATH);
+  }
+
+  it('shows the change from the previous entry in pounds', async () => {
+    await openWeight('imperial');
+    // −2.25 kg / 0.45359237 = −4.96 lb.
+    expect(screen.getByText('−5.0 lb')).toBeOnTheScreen();
+  });
+
+  it('saves an edit in pounds as kilograms under its date', async () => {
+    const {api} = await openWeight('imperial');
+    await pressButton(/^170.3 lb/);
+    await fillField('Weight', '200');
+    expect(await saveEntry(api)).toMatchObject([
+      {
+        params: {date: '2024-01-01'},
+        body: {weightKg: expect.closeTo(90.718474)},
+      },
+    ]);
+  });
+
+  it('keeps the unrounded value of an unedited entry', async () => {
+    const {api} = await openWeight('imperial');
+    await pressButton(/^170.3 lb/);
+    expect(await saveEntry(api)).toMatchObject([{body: {weightKg: 77.25}}]);
+  });
+
+  it('rejects a weight below 30 kg', async () => {
+    await openWeight('metric');
+    await pressButton('Update weight');
+    await fillField('Weight', '29');
+    await pressButton('Save');
+    expect(await screen.findByText(/between 30 and 250 kg/)).toBeOnTheScreen();
+  });
+
+  it('deletes an entry after confirmation', async () => {
+    const {api} = await openWeight('metric');
+    await pressButton(/^77.3 kg/);
+    await pressButton('Delete this weight');
+    await pressButton('Delete');
+    await screen.findByText('Weight history');
+    expect(api.getRequests('DELETE', WEIGHT_PATH)).toMatchObject([
+      {params: {date: '2024-01-01'}},
+    ]);
+  });
+
+  it('shows the eleventh entry on request', async () => {
+    const entries = Array.from({length: 11}, (_, index) => ({
+      date: `${2024 - index}-01-01`,
+      weightKg: 70 + index,
+    }));
+    await openWeight('metric', entries);
+    expect(screen.queryByText('80.0 kg')).toBeNull();
+    await pressButton('Show earlier');
+    expect(screen.getByText('80.0 kg')).toBeOnTheScreen();
   });
 });
 

@@ -4,7 +4,7 @@ import {STACK_OPTIONS} from '../../navigation/stackOptions';
 import {OfflineMapsScreen} from '../Routes/offlineMaps/OfflineMapsScreen';
 import {AppearanceScreen} from './AppearanceScreen';
 import {BikeScreen} from './BikeScreen';
-import {FtpEntryScreen} from './FtpEntryScreen';
+import {HistoryEntryScreen} from './history/HistoryEntryScreen';
 import {LicencesScreen} from './LicencesScreen';
 import {CollectedDataScreen} from './privacy/CollectedDataScreen';
 import {DeleteAccountScreen} from './privacy/DeleteAccountScreen';
@@ -15,6 +15,7 @@ import {SettingsScreen} from './SettingsScreen';
 import {SyncQueueScreen} from './SyncQueueScreen';
 import type {SettingsParamList} from './types';
 import {UnitsScreen} from './UnitsScreen';
+import {WeightScreen} from './WeightScreen';
 import {ZonesScreen} from './ZonesScreen';
 
 const Stack = createNativeStackNavigator<SettingsParamList>();
@@ -26,7 +27,8 @@ export function SettingsStack(): ReactElement {
       <Stack.Screen name="ProfileSettings" component={ProfileScreen} />
       <Stack.Screen name="BikeSettings" component={BikeScreen} />
       <Stack.Screen name="ZoneSettings" component={ZonesScreen} />
-      <Stack.Screen name="FtpEntry" component={FtpEntryScreen} />
+      <Stack.Screen name="WeightSettings" component={WeightScreen} />
+      <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
       <Stack.Screen name="UnitSettings" component={UnitsScreen} />
       <Stack.Screen name="AppearanceSettings" component={AppearanceScreen} />
       <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />

@@ -11,7 +11,7 @@ import {
 import {getHrZoneRanges, getPowerZoneRanges} from '../../recording/metrics';
 import {userKeys, useUser} from '../../services/users.api';
 import {formatNumber} from '../../utils/format';
-import {FtpHistoryCard} from './FtpHistoryCard';
+import {HistoryCard} from './history/HistoryCard';
 import {formatWattsPerKg} from './RiderCard';
 import type {SettingsScreenProps} from './types';
 import {ZoneList} from './ZoneList';
@@ -46,7 +46,9 @@ export function ZonesScreen({
               </Text>
               <Button
                 label="Update FTP"
-                onPress={() => navigation.navigate('FtpEntry')}
+                onPress={() =>
+                  navigation.navigate('HistoryEntry', {kind: 'ftp'})
+                }
               />
             </RingHero>
             {user.ftpW !== null && (
@@ -65,8 +67,9 @@ export function ZonesScreen({
                 />
               </Card>
             )}
-            <FtpHistoryCard
-              onEdit={params => navigation.navigate('FtpEntry', params)}
+            <HistoryCard
+              kind="ftp"
+              onEdit={params => navigation.navigate('HistoryEntry', params)}
             />
           </>
         )}

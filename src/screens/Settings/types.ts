@@ -1,12 +1,17 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {FtpEntry} from '../../services/users.api';
+import type {HistoryEntry, HistoryKind} from '../../services/users.api';
 
 export type SettingsParamList = {
   SettingsHome: undefined;
   ProfileSettings: undefined;
   BikeSettings: undefined;
   ZoneSettings: undefined;
-  FtpEntry: {entry: FtpEntry; isDeletable: boolean} | undefined;
+  WeightSettings: undefined;
+  HistoryEntry: {
+    kind: HistoryKind;
+    entry?: HistoryEntry;
+    isDeletable?: boolean;
+  };
   UnitSettings: undefined;
   AppearanceSettings: undefined;
   OfflineMaps: undefined;

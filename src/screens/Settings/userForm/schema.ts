@@ -35,6 +35,10 @@ function createWeightSchema(minKg: number, maxKg: number, units: UnitSystem) {
   });
 }
 
+export function createBodyWeightSchema(units: UnitSystem): NumberSchema {
+  return createWeightSchema(30, 250, units);
+}
+
 function createBirthYearSchema() {
   const min = new Date().getFullYear() - MAX_AGE_YEARS;
   const max = new Date().getFullYear() - MIN_AGE_YEARS;
@@ -52,7 +56,7 @@ function createFieldSchemas(units: UnitSystem) {
     displayName: string().trim().required('Enter your name.'),
     birthYear: createBirthYearSchema(),
     sex: string().required('Choose one.'),
-    weight: createWeightSchema(30, 250, units),
+    weight: createBodyWeightSchema(units),
     height: string().test('range', HEIGHT_MESSAGES[units], (_text, context) => {
       const heightCm = parseHeightCm({...context.parent, units});
       return heightCm >= MIN_HEIGHT_CM && heightCm <= MAX_HEIGHT_CM;
