@@ -14,7 +14,7 @@ import {useSession} from '../hooks/useSession';
 import {useToday} from '../hooks/useToday';
 import {formatIsoDate} from '../utils/format';
 import {getData, type Schemas} from './apiClient';
-import type {Ride} from './rideCache';
+import {type Ride, rideKeys} from './rideCache';
 import {selectQueuedRides} from './uploads/rideItems';
 import {
   applySessionWrite,
@@ -125,6 +125,28 @@ export function useWriteSession(): UseMutationResult<
         );
       }
     },
+  });
+}
+
+export function useUnlinkRide(): UseMutationResult<
+  unknown,
+  Error,
+  {sessionId: string; rideId: string}
+> {
+  const {api} = useAppServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({sessionId, rideId}) =>
+      api.POST('/planned-sessions/{id}/unlink-ride', {
+        params: {path: {id: sessionId}},
+        body: {rideId},
+      }),
+    onSuccess: (_, {rideId}) =>
+      Promise.all(
+        [planKeys.all, rideKeys.detail(rideId)].map(queryKey =>
+          queryClient.invalidateQueries({queryKey}),
+        ),
+      ),
   });
 }
 

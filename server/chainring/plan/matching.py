@@ -39,6 +39,8 @@ def match_rides(user_id: UUID, day: dt.date) -> None:
 
 
 def _can_match(session: PlannedSession, ride: Ride) -> bool:
+    if ride.id in session.unlinked_ride_ids:
+        return False
     is_long_enough = (ride.duration_s or 0) >= session.duration_s * MIN_DURATION_RATIO
     return ride.workout_id == session.id or (session.marked_state == "planned" and is_long_enough)
 

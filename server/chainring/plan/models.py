@@ -3,8 +3,8 @@ from dataclasses import asdict, fields
 from typing import Any, Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, Text, func
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import ForeignKey, Index, Text, Uuid, func
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from chainring.database import Base, UserId
@@ -31,6 +31,8 @@ class PlannedSession(Base):
     ride_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("rides.id", ondelete="SET NULL"), index=True
     )
+    # The rides that the rider unlinked, which never match this session again.
+    unlinked_ride_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
 
     # The fields of Workout.
     type: Mapped[SessionType] = mapped_column(Text)

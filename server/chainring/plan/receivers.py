@@ -29,7 +29,7 @@ def complete_session(ride: Ride, *, user: User, streams: RideStreams) -> None:
         )
         store_report(user, ride, session, streams)
         # A session that is ridden early or late moves to the day of its ride.
-        if session is not None and session.ride_id is None:
+        if session and session.ride_id is None and ride.id not in session.unlinked_ride_ids:
             dates.add(session.date)
             session.date = ride.local_date
     match_rides(user.id, ride.local_date)

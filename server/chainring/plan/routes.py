@@ -24,6 +24,7 @@ from chainring.plan.schemas.sessions import (
     PlannedSessionPageSchema,
     PlannedSessionSchema,
     PlanPeriodSchema,
+    RideUnlinkSchema,
 )
 from chainring.users.current import get_current_user
 
@@ -58,6 +59,14 @@ def save_session(snapshot: SessionSnapshot, id: UUID) -> PlannedSession:
 def delete_session(id: UUID) -> None:
     """Delete a session. Its ride and interval report stay."""
     sessions.delete_session(get_current_user().id, id)
+
+
+@blueprint.post("/planned-sessions/<uuid:id>/unlink-ride")
+@blueprint.arguments(RideUnlinkSchema)
+@blueprint.response(200, PlannedSessionSchema)
+def unlink_ride(body: dict[str, UUID], id: UUID) -> PlannedSession:
+    """Reopen a session that a ride completed. That ride never matches it again."""
+    return sessions.unlink_ride(get_current_user().id, id, body["ride_id"])
 
 
 @blueprint.get("/plan/calendar")

@@ -105,6 +105,18 @@ def delete_session(user_id: UUID, session_id: UUID) -> None:
     db.session.commit()
 
 
+def unlink_ride(user_id: UUID, session_id: UUID, ride_id: UUID) -> PlannedSession:
+    """Undo a match. If `ride_id` does not complete the session, nothing changes."""
+    user = lock_user(user_id)
+    session = get_session(user_id, session_id)
+    if session.ride_id == ride_id:
+        session.unlinked_ride_ids = [*session.unlinked_ride_ids, ride_id]
+        match_rides(user_id, session.date)
+        announce_change(user, {session.date})
+    db.session.commit()
+    return session
+
+
 def apply_changes(user: User, changes: Sequence[Change]) -> None:
     """The caller holds the user's lock, and commits."""
     for change in changes:

@@ -14,7 +14,7 @@ def review_plan(client):
     return client.post("/plan/review").json["proposals"]
 
 
-def answer(client, proposal, action):
+def answer_proposal(client, proposal, action):
     return client.post(f"/coach/proposals/{proposal['id']}/{action}")
 
 
@@ -48,7 +48,7 @@ class TestLowReadiness:
 
     def test_accept_turns_the_session_into_recovery(self, client):
         session_id = plan_session(client)
-        answer(client, review_plan(client)[0], "accept")
+        answer_proposal(client, review_plan(client)[0], "accept")
         assert get_session(client, session_id)["purpose"] == "recovery"
 
     def test_easy_session_gets_no_proposal(self, client):
@@ -61,7 +61,7 @@ class TestLowReadiness:
 
     def test_declined_proposal_is_not_made_again(self, client):
         plan_session(client)
-        answer(client, review_plan(client)[0], "decline")
+        answer_proposal(client, review_plan(client)[0], "decline")
         assert review_plan(client) == []
 
 
@@ -97,7 +97,7 @@ def test_three_missed_rides_shorten_the_next(client):
 
 def test_illness_skips_its_days_and_eases_the_return(client):
     session_ids = [plan_session(client, date=get_date(offset)) for offset in (1, 3, 8)]
-    answer(client, propose_time_off(client, "illness", 0, 2), "accept")
+    answer_proposal(client, propose_time_off(client, "illness", 0, 2), "accept")
     sessions = [get_session(client, session_id) for session_id in session_ids]
     assert [(session["state"], session["purpose"]) for session in sessions] == [
         ("skipped", "vo2max"),
@@ -114,36 +114,39 @@ def test_one_changed_session_refuses_the_whole_proposal(client):
     session_ids = [plan_session(client, date=get_date(offset)) for offset in (1, 2)]
     proposal = propose_time_off(client, "away", 0, 6)
     put_session(client, session_ids[1], date=get_date(4))
-    assert answer(client, proposal, "accept").json["code"] == "proposal_outdated"
+    assert answer_proposal(client, proposal, "accept").json["code"] == "proposal_outdated"
     assert get_session(client, session_ids[0])["state"] == "planned"
 
 
 def test_second_accept_does_not_apply_again(client):
     session_id = plan_session(client)
     proposal = propose_time_off(client, "away", 0, 6)
-    answer(client, proposal, "accept")
+    answer_proposal(client, proposal, "accept")
     put_session(client, session_id, state="planned")
-    answer(client, proposal, "accept")
+    answer_proposal(client, proposal, "accept")
     assert get_session(client, session_id)["state"] == "planned"
 
 
 def test_parallel_accepts_all_succeed(client):
     plan_session(client)
     proposal = propose_time_off(client, "away", 0, 6)
-    responses = run_in_parallel(lambda _: answer(client, proposal, "accept"), range(4))
+    responses = run_in_parallel(lambda _: answer_proposal(client, proposal, "accept"), range(4))
     assert [response.status_code for response in responses] == [200] * 4
 
 
 def test_declined_proposal_cannot_be_accepted(client):
     plan_session(client)
     proposal = propose_time_off(client, "away", 0, 6)
-    answer(client, proposal, "decline")
-    assert answer(client, proposal, "accept").json["code"] == "proposal_answered"
+    answer_proposal(client, proposal, "decline")
+    assert answer_proposal(client, proposal, "accept").json["code"] == "proposal_answered"
 
 
 def test_other_user_cannot_accept(client, other_client):
     plan_session(client)
-    assert answer(other_client, propose_time_off(client, "away", 0, 6), "accept").status_code == 404
+    assert (
+        answer_proposal(other_client, propose_time_off(client, "away", 0, 6), "accept").status_code
+        == 404
+    )
 
 
 def test_proposal_is_withdrawn_when_a_later_sync_raises_readiness(client, low_readiness):
@@ -162,7 +165,7 @@ def test_review_keeps_a_pending_time_off_proposal(client):
 def test_missed_key_ride_is_not_rescheduled_during_an_illness(client):
     plan_session(client, date=get_date(-1))
     plan_session(client, date=get_date(1))
-    answer(client, propose_time_off(client, "illness", 0, 4), "accept")
+    answer_proposal(client, propose_time_off(client, "illness", 0, 4), "accept")
     assert review_plan(client) == []
 
 

@@ -13,13 +13,13 @@ def get_time(offset_s):
 
 @pytest.fixture
 def ride_workout(client, run_tasks):
-    def ride(points, session_id=None, **fields):
+    def save_workout_ride(points, session_id=None, **fields):
         workout_id = session_id or plan_session(client)
         ride_id = save_ride(client, points, workoutId=workout_id, powerSource="measured", **fields)
         run_tasks()
         return f"/rides/{ride_id}/intervals"
 
-    return ride
+    return save_workout_ride
 
 
 def list_values(client, report_path, name):

@@ -49,6 +49,7 @@ def create_bodies(text):
             "title": text,
             "intervals": FOUR_BY_FIVE,
         },
+        "POST /planned-sessions/{id}/unlink-ride": {"rideId": str(uuid4())},
         "PUT /rides/{id}": {"title": text, "start": START.isoformat(), "state": "saved"},
         "PATCH /rides/{id}": {"title": text},
         "PUT /rides/{id}/flyover": {"areEndsHidden": False},

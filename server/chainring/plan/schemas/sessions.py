@@ -146,6 +146,10 @@ def _link_to_library(workout: Workout, workout_key: str | None) -> Workout:
     return replace(workout, workout_key=workout_key, purpose=entry.workout.purpose)
 
 
+class RideUnlinkSchema(Schema):
+    ride_id = fields.UUID(required=True)
+
+
 class PlanPeriodSchema(Schema):
     first_day = LocalDate(required=True, data_key="from")
     last_day = LocalDate(required=True, data_key="to")

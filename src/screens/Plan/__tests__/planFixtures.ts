@@ -4,6 +4,15 @@ import {formatIsoDate} from '../../../utils/format';
 
 export const TODAY = formatIsoDate(new Date());
 
+export const TEST_RIDE = {
+  id: 'ride-1',
+  title: 'Commute',
+  localDate: TODAY,
+  durationS: 2400,
+  distanceM: 16_000,
+  tss: 25,
+};
+
 export function createTestSession(
   fields: Partial<PlannedSession> = {},
 ): PlannedSession {
@@ -30,7 +39,7 @@ export function serveSession(api: FakeApi, initial: PlannedSession): void {
   let session = initial;
   api.on('GET', '/plan/calendar', () => ({
     sessions: [session],
-    rides: [],
+    rides: session.rideId === null ? [] : [TEST_RIDE],
     weeks: [],
   }));
   api.on('PUT', '/planned-sessions/{id}', ({body}) => {

@@ -5,6 +5,7 @@ import {
   createTestSession,
   getLastSavedSession,
   serveSession,
+  TEST_RIDE,
   TODAY,
 } from '../__tests__/planFixtures';
 import {SessionScreen} from './SessionScreen';
@@ -65,4 +66,18 @@ it('deletes a session once that is confirmed', async () => {
   await waitFor(() =>
     expect(api.getRequests('DELETE', '/planned-sessions/{id}')).toHaveLength(1),
   );
+});
+
+it('reopens a session when its ride is unlinked', async () => {
+  const reopenedSession = createTestSession();
+  const {api} = await renderSession({
+    ...reopenedSession,
+    state: 'done',
+    rideId: TEST_RIDE.id,
+  });
+  await press('button', 'Not this ride');
+  serveSession(api, reopenedSession);
+  api.on('POST', '/planned-sessions/{id}/unlink-ride', () => reopenedSession);
+  await press('button', 'Unlink ride');
+  expect(await screen.findByText('Planned')).toBeOnTheScreen();
 });

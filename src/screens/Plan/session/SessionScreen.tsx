@@ -24,10 +24,10 @@ import {
 import type {Exercise} from '../../../services/workouts.api';
 import {dataColors} from '../../../theme';
 import {formatDay} from '../../../utils/format';
-import {RideRow} from '../calendar/DayCard';
 import {describeWorkout, SESSION_STATES, SESSION_TYPES} from '../sessions';
 import {StartSessionButton} from '../StartSessionButton';
 import {ExerciseCard} from './ExerciseCard';
+import {LinkedRideCard} from './LinkedRideCard';
 import {SessionMenu} from './SessionMenu';
 import {StepList} from './StepList';
 import {WorkoutFigures} from './WorkoutFigures';
@@ -168,11 +168,7 @@ export function SessionScreen({
         />
       }>
       <OverviewCard session={session} />
-      {ride && (
-        <Card title="Your ride">
-          <RideRow ride={ride} />
-        </Card>
-      )}
+      {ride && <LinkedRideCard sessionId={session.id} ride={ride} />}
       {session.intervals.length > 0 && (
         <Card title="Steps">
           <StepList intervals={session.intervals} />
