@@ -86,9 +86,13 @@ function rejectAfterTimeout(
   });
 }
 
-/** The server's copy is deleted afterwards: it keeps a photo only as part of a saved meal. */
+export interface PhotoAnalysis extends Analysis {
+  /** The server's copy, which a meal can refer to. It expires unless one does. */
+  mediaId: string;
+}
+
 export function useAnalyzePhoto(): UseMutationResult<
-  Analysis,
+  PhotoAnalysis,
   Error,
   LocalFile
 > {
@@ -96,16 +100,19 @@ export function useAnalyzePhoto(): UseMutationResult<
   const {api} = services;
   return useMutation({
     async mutationFn(file) {
-      const id = uuid.v4();
-      const upload = uploadMedia(services, file, {id});
+      const mediaId = uuid.v4();
+      const upload = uploadMedia(services, file, {id: mediaId});
       try {
         await rejectAfterTimeout(upload, PHOTO_UPLOAD_TIMEOUT_MS);
-        return await getData(api.POST('/meals/analyze', {body: {mediaId: id}}));
-      } finally {
-        // A copy that could not be deleted only takes up space.
+        const call = api.POST('/meals/analyze', {body: {mediaId}});
+        return {...(await getData(call)), mediaId};
+      } catch (error) {
+        // Only an analysed copy expires. One that could not be deleted only takes up space.
+        const params = {path: {id: mediaId}};
         upload
-          .then(() => api.DELETE('/media/{id}', {params: {path: {id}}}))
+          .then(() => api.DELETE('/media/{id}', {params}))
           .catch(() => undefined);
+        throw error;
       }
     },
   });

@@ -5,16 +5,16 @@ from datetime import date, datetime
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from chainring.api.pagination import Cursor, Page, fetch_page
 from chainring.database import db
 from chainring.errors import ApiError, NotFoundError
 from chainring.foods.analysis import remember_meal_photo
 from chainring.foods.types import ConfirmedItem, Macros
-from chainring.media.models import Media
-from chainring.media.service import get_media, remove_media
+from chainring.media.service import get_media
 from chainring.nutrition.models import DeletedMeal, Meal, MealItem, MealSource
+from chainring.nutrition.photos import remove_unused_photo
 from chainring.realtime import invalidate_after_commit
 from chainring.users.locking import lock_user
 
@@ -74,7 +74,7 @@ def save_meal(
     meal.items = items
     meal.photo_ref = photo_ref
     db.session.add(meal)
-    _remove_unused_photo(previous_photo_ref)
+    remove_unused_photo(previous_photo_ref)
     invalidate_after_commit(user_id, FUEL_RESOURCES)
     db.session.commit()
     return meal
@@ -86,12 +86,6 @@ def delete_meal(user_id: UUID, meal_id: UUID) -> None:
     meal = db.session.get(Meal, (user_id, meal_id))
     if meal is not None:
         db.session.delete(meal)
-        _remove_unused_photo(meal.photo_ref)
+        remove_unused_photo(meal.photo_ref)
         invalidate_after_commit(user_id, FUEL_RESOURCES)
     db.session.commit()
-
-
-def _remove_unused_photo(media_id: UUID | None) -> None:
-    if media_id is not None:
-        db.session.flush()
-        remove_media((Media.id == media_id) & ~exists().where(Meal.photo_ref == media_id))

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Literal, TypedDict
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy import ForeignKey, Index, Text, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -48,6 +48,18 @@ class DeletedMeal(Base):
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     meal_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class AnalyzedPhoto(Base):
+    """A photo that is kept after its analysis, so that saving the meal needs no second upload."""
+
+    __tablename__ = "analyzed_photos"
+
+    media_id: Mapped[UUID] = mapped_column(
+        ForeignKey("media.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    analyzed_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 
 class SavedMeal(Base):

@@ -7,7 +7,7 @@ from chainring.api.pagination import Page, PageQuerySchema
 from chainring.foods.analysis import analyze_description, analyze_photo
 from chainring.foods.schemas import AnalysisSchema
 from chainring.foods.types import Analysis
-from chainring.nutrition import meals, recents, saved_meals, schemas, targets
+from chainring.nutrition import meals, photos, recents, saved_meals, schemas, targets
 from chainring.nutrition.models import Meal, SavedMeal
 from chainring.rate_limits import enforce_rate_limit
 from chainring.users.current import get_current_user
@@ -49,12 +49,17 @@ def get_recents() -> recents.Recents:
 @blueprint.arguments(schemas.AnalysisRequestSchema)
 @blueprint.response(200, AnalysisSchema)
 def analyze_meal(body: dict[str, Any]) -> Analysis:
-    """Turn a description or an uploaded photo into items to confirm. Nothing is logged."""
+    """Turn a description or an uploaded photo into items to confirm. Nothing is logged.
+
+    The photo is deleted after seven days, unless a meal or a ride refers to it.
+    """
     user_id = get_current_user().id
     if "text" in body:
         return analyze_description(user_id, body["text"])
     enforce_rate_limit("RATE_LIMIT_MEAL_PHOTO", str(user_id))
-    return analyze_photo(user_id, body["media_id"])
+    analysis = analyze_photo(user_id, body["media_id"])
+    photos.schedule_photo_expiry(user_id, body["media_id"])
+    return analysis
 
 
 @blueprint.get("/meals/<uuid:id>")

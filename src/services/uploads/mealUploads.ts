@@ -5,6 +5,31 @@ import {fuelKeys, type Meal, replaceCachedMeal} from '../mealCache';
 import type {MealPayloads} from './mealItems';
 import type {UploadContext, UploadHandler} from './types';
 
+/** Returns null for a deleted meal. A meal whose photo has expired is saved without it. */
+async function putMeal(
+  api: ApiClient,
+  meal: MealPayloads['meal'],
+): Promise<Meal | null> {
+  const {id, ts, source, photoRef, items} = meal;
+  try {
+    return await getData(
+      api.PUT('/meals/{id}', {
+        params: {path: {id}},
+        body: {ts, source, photoRef, items},
+      }),
+    );
+  } catch (error) {
+    const code = error instanceof ApiError && error.code;
+    if (code === 'meal_deleted') {
+      return null;
+    }
+    if (code === 'not_found' && photoRef !== null) {
+      return putMeal(api, {...meal, photoRef: null});
+    }
+    throw error;
+  }
+}
+
 export function createMealUploadHandlers({
   api,
   queryClient,
@@ -30,19 +55,8 @@ export function createMealUploadHandlers({
 
   const mealHandler: UploadHandler<MealPayloads['meal']> = {
     kind: 'meal',
-    async upload({id, ts, source, photoRef, items}, context) {
-      const savedMeal = await getData(
-        api.PUT('/meals/{id}', {
-          params: {path: {id}},
-          body: {ts, source, photoRef, items},
-        }),
-      ).catch(error => {
-        if (error instanceof ApiError && error.code === 'meal_deleted') {
-          return null;
-        }
-        throw error;
-      });
-      await updateCache(context, id, savedMeal);
+    async upload(meal, context) {
+      await updateCache(context, meal.id, await putMeal(api, meal));
     },
   };
 

@@ -214,7 +214,7 @@ it('offers Describe for a photo that was not recognised', async () => {
   expect(screen.getByRole('button', {name: 'Describe it'})).toBeOnTheScreen();
 });
 
-it('uploads a confirmed photo before the meal that refers to it', async () => {
+it('saves a meal with the photo that was uploaded for its analysis', async () => {
   const app = await startMeal('Photo');
   app.api.on('POST', '/meals/analyze', () =>
     createAnalysis({kind: 'usualMeal', items: [ANALYZED_OATS]}),
@@ -223,8 +223,27 @@ it('uploads a confirmed photo before the meal that refers to it', async () => {
 
   const {body} = await saveMeal(app);
 
-  expect(upload).toHaveBeenLastCalledWith(
-    expect.objectContaining({fields: {id: body.photoRef}}),
+  expect(upload.mock.calls.map(([{fields}]) => fields)).toEqual([
+    {id: body.photoRef},
+  ]);
+});
+
+it('saves a meal without its photo once that has expired', async () => {
+  const app = await startMeal('Photo');
+  app.api.on('POST', '/meals/analyze', () =>
+    createAnalysis({kind: 'usualMeal', items: [ANALYZED_OATS]}),
+  );
+  app.api.on('PUT', '/meals/{id}', () =>
+    createErrorResponse(404, {code: 'not_found'}),
+  );
+  await takePhoto(app);
+
+  await press('Save meal');
+
+  await waitFor(() =>
+    expect(
+      app.api.getRequests('PUT', '/meals/{id}').map(({body}) => body.photoRef),
+    ).toEqual([expect.any(String), null]),
   );
 });
 

@@ -18,6 +18,7 @@ const PHOTO_SIZE = 200;
 export interface CapturedPhoto {
   id: string;
   file: LocalFile;
+  isUploaded: boolean;
 }
 
 interface PhotoResultProps {
@@ -119,7 +120,7 @@ export function PhotoResult({
           {suggestions.map(food => (
             <TableFoodRow key={food.id} food={food} onAdd={addSuggestion} />
           ))}
-          {draft.photo === photo && draft.items.length > 0 && (
+          {draft.photo?.id === photo.id && draft.items.length > 0 && (
             <Button
               label="Review meal"
               onPress={() => showReview(navigation)}

@@ -4,8 +4,7 @@ import uuid from 'react-native-uuid';
 import {Banner, Button, ScreenLayout, showToast} from '../../../components';
 import {usePreferences} from '../../../hooks/usePreferences';
 import type {CameraHandle} from '../../../platform/camera';
-import {type Analysis, useAnalyzePhoto} from '../../../services/meals.api';
-import type {Draft} from './draft';
+import {type PhotoAnalysis, useAnalyzePhoto} from '../../../services/meals.api';
 import {convertAnalyzedItem} from './draftItem';
 import {readLabel} from './foodForm';
 import {useMealLog} from './MealLogContext';
@@ -13,6 +12,14 @@ import {showNewFoodForm, showReview} from './navigation';
 import {type CapturedPhoto, PhotoResult} from './PhotoResult';
 import type {MealLogScreenProps} from './types';
 import {Viewfinder} from './Viewfinder';
+
+/** After an analysis, the photo has the id of the server's copy. */
+function applyUpload(
+  photo: CapturedPhoto,
+  analysis: PhotoAnalysis | undefined,
+): CapturedPhoto {
+  return analysis ? {...photo, id: analysis.mediaId, isUploaded: true} : photo;
+}
 
 export function PhotoScreen({
   navigation,
@@ -25,7 +32,7 @@ export function PhotoScreen({
   const barcode = route.params?.barcode;
 
   /** An analysis that needs the rider's help is left to `PhotoResult`. */
-  function applyAnalysis(analysis: Analysis, photo: Draft['photo']): void {
+  function applyAnalysis(analysis: PhotoAnalysis, photo: CapturedPhoto): void {
     const {kind, label, items} = analysis;
     if (label) {
       showNewFoodForm(navigation, {
@@ -43,7 +50,7 @@ export function PhotoScreen({
         kind === 'barcode' ? 'barcode' : 'photo',
       );
       if (kind !== 'barcode') {
-        changeDraft({photo});
+        changeDraft({photo: applyUpload(photo, analysis)});
         showToast(
           'This looks like one of your meals. Check the amounts.',
           'primary',
@@ -66,7 +73,8 @@ export function PhotoScreen({
       if (cameraRef.current === null) {
         throw new Error('takePhoto needs a mounted CameraView');
       }
-      return {id: uuid.v4(), file: await cameraRef.current.takePhoto()};
+      const file = await cameraRef.current.takePhoto();
+      return {id: uuid.v4(), file, isUploaded: false};
     },
     onSuccess: analyze,
   });
@@ -77,7 +85,7 @@ export function PhotoScreen({
     return (
       <ScreenLayout title={title}>
         <PhotoResult
-          photo={photo}
+          photo={applyUpload(photo, analyzePhoto.data)}
           barcode={barcode}
           analysis={analyzePhoto}
           onRetry={() => analyze(photo)}

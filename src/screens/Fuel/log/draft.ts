@@ -21,8 +21,8 @@ export interface Draft extends Pick<
 > {
   isNew: boolean;
   items: DraftItem[];
-  /** `file` is set until the photo is in the upload queue. */
-  photo: {id: string; file?: LocalFile} | null;
+  /** `file` is set until the photo is in the upload queue, which it skips if `isUploaded`. */
+  photo: {id: string; file?: LocalFile; isUploaded?: boolean} | null;
   /** The text of the Describe screen, until it has become items. */
   description: string;
   /** Described words that matched no food. */

@@ -39,7 +39,7 @@ export function useSaveDraft(): UseMutationResult<void, Error, void> {
   const {draft, changeDraft} = useMealLog();
   return useQueueWrite(
     async userId => {
-      if (draft.photo?.file) {
+      if (draft.photo?.file && !draft.photo.isUploaded) {
         const {id, file} = draft.photo;
         await enqueueMedia(uploadQueue, platform.files, {
           id,
