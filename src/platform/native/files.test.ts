@@ -1,9 +1,11 @@
 import * as nativeFileSystem from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import {files} from './files';
+import {uploadFromDisk} from './uploadFromDisk';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   appendFile: jest.fn(),
+  downloadFile: jest.fn(),
   exists: jest.fn(),
   mkdir: jest.fn(),
   moveFile: jest.fn(),
@@ -13,6 +15,8 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
+jest.mock('./uploadForm');
+jest.mock('./uploadFromDisk');
 
 const fs = jest.mocked(nativeFileSystem);
 
@@ -57,4 +61,43 @@ it('percent-encodes a path in its URI', async () => {
   expect(await files.getUri('/cache/ride #1.fit')).toBe(
     'file:///cache/ride%20%231.fit',
   );
+});
+
+it.each([
+  ['ios', 1e9, 1],
+  ['ios', 1e6, 0],
+  ['android', 1e9, 0],
+] as const)(
+  'on %s, an upload of %d bytes writes %d request bodies to disk',
+  async (os, size, expectedCount) => {
+    Platform.OS = os;
+    fs.stat.mockResolvedValue({size});
+
+    await files.upload({
+      url: 'https://api.example.test/rides/imports',
+      headers: {},
+      file: {
+        path: '/export.zip',
+        name: 'export.zip',
+        mimeType: 'application/zip',
+      },
+    });
+
+    expect(uploadFromDisk).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+it('rejects a broken download that iOS could resume', async () => {
+  fs.downloadFile.mockImplementation(({resumable}) => {
+    resumable?.({jobId: 1});
+    return {jobId: 1, promise: new Promise(() => {})};
+  });
+
+  await expect(
+    files.download({
+      url: 'https://api.example.test/media/1',
+      headers: {},
+      path: '/clip',
+    }),
+  ).rejects.toThrow('network error');
 });

@@ -1,13 +1,16 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
-import type {FileSystem} from '../files';
+import type {DownloadRequest, FileSystem, UploadRequest} from '../files';
 import {convertPathToUri} from './fileUri';
-import {upload} from './upload';
+import {uploadForm} from './uploadForm';
+import {uploadFromDisk} from './uploadFromDisk';
 
 /** The most bytes that pass through JavaScript in one call. */
 const CHUNK_SIZE_BYTES = 1024 * 1024;
 const DOWNLOAD_TIMEOUT_MS = 15_000;
 const PROGRESS_INTERVAL_MS = 200;
+/** iOS holds a form in memory, several times over. */
+const MAX_IOS_FORM_BYTES = 32 * 1024 * 1024;
 
 function createParentDirectory(path: string): Promise<void> {
   return fs.mkdir(path.slice(0, path.lastIndexOf('/')));
@@ -45,6 +48,42 @@ async function move(sourcePath: string, targetPath: string): Promise<void> {
   }
 }
 
+async function upload(
+  request: UploadRequest,
+): ReturnType<FileSystem['upload']> {
+  return Platform.OS === 'ios' &&
+    (await getSizeBytes(request.file.path)) > MAX_IOS_FORM_BYTES
+    ? uploadFromDisk(files, request)
+    : uploadForm(request);
+}
+
+async function download({
+  url,
+  headers,
+  path,
+  onProgress,
+}: DownloadRequest): ReturnType<FileSystem['download']> {
+  await createParentDirectory(path);
+  return new Promise((resolve, reject) => {
+    fs.downloadFile({
+      fromUrl: url,
+      toFile: path,
+      headers,
+      cacheable: false,
+      connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+      readTimeout: DOWNLOAD_TIMEOUT_MS,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      progress: ({bytesWritten, contentLength}) => {
+        if (contentLength > 0) {
+          onProgress?.(bytesWritten / contentLength);
+        }
+      },
+      // When iOS could resume a broken download, the library calls this and leaves `promise` pending.
+      resumable: () => reject(new Error('Download failed: network error')),
+    }).promise.then(({statusCode}) => resolve({status: statusCode}), reject);
+  });
+}
+
 export const files: FileSystem = {
   documentDirectory: fs.DocumentDirectoryPath,
   cacheDirectory: fs.CachesDirectoryPath,
@@ -69,23 +108,6 @@ export const files: FileSystem = {
     }
   },
   upload,
-  async download({url, headers, path, onProgress}) {
-    await createParentDirectory(path);
-    const {statusCode} = await fs.downloadFile({
-      fromUrl: url,
-      toFile: path,
-      headers,
-      cacheable: false,
-      connectionTimeout: DOWNLOAD_TIMEOUT_MS,
-      readTimeout: DOWNLOAD_TIMEOUT_MS,
-      progressInterval: PROGRESS_INTERVAL_MS,
-      progress: ({bytesWritten, contentLength}) => {
-        if (contentLength > 0) {
-          onProgress?.(bytesWritten / contentLength);
-        }
-      },
-    }).promise;
-    return {status: statusCode};
-  },
+  download,
   getUri: async path => convertPathToUri(path),
 };

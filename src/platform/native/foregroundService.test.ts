@@ -1,6 +1,9 @@
 import {Platform} from 'react-native';
 import notifee from 'react-native-notify-kit';
-import {createForegroundService} from './foregroundService';
+import {
+  createForegroundService,
+  registerBackgroundTasks,
+} from './foregroundService';
 import {permissions} from './permissions';
 
 jest.mock('./permissions', () => ({permissions: {getStatus: jest.fn()}}));
@@ -67,6 +70,19 @@ it('stops a service whose start is still pending', async () => {
   await Promise.all([service.start(NOTIFICATION), service.stop()]);
 
   expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
+});
+
+it('ends the headless task when the service stops', async () => {
+  registerBackgroundTasks();
+  const [runTask] = jest.mocked(notifee.registerForegroundService).mock
+    .calls[0];
+  const service = createForegroundService();
+  await service.start(NOTIFICATION);
+  const task = runTask(NOTIFICATION);
+
+  await service.stop();
+
+  await expect(task).resolves.toBeUndefined();
 });
 
 it('ignores a stop without a start', async () => {

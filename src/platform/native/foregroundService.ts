@@ -13,10 +13,17 @@ import {permissions} from './permissions';
 
 const NOTIFICATION_ID = 'recording';
 
+/** While the service's headless task is pending, React Native runs timers in the background. */
+let finishHeadlessTask: (() => void) | undefined;
+
 /** Must run at startup, outside React: Android can start these tasks without an activity. */
 export function registerBackgroundTasks(): void {
-  // The pending promise keeps timers running until stopForegroundService is called.
-  notifee.registerForegroundService(() => new Promise(() => {}));
+  notifee.registerForegroundService(
+    () =>
+      new Promise(resolve => {
+        finishHeadlessTask = resolve;
+      }),
+  );
   // A press only opens the app, but the library requires a handler.
   notifee.onBackgroundEvent(async () => {});
 }
@@ -79,6 +86,8 @@ export function createForegroundService(): ForegroundService {
         // Stopping a service that is not running makes the library start it first.
         if (isRunning) {
           await notifee.stopForegroundService();
+          // Stopping the service does not end its task.
+          finishHeadlessTask?.();
           isRunning = false;
         }
       }),

@@ -11,7 +11,7 @@ const STALL_TIMEOUT_MS = 120_000;
  * Android streams a `{uri}` form part from disk; iOS reads it into native memory. Unlike fetch,
  * XMLHttpRequest reports progress.
  */
-export const upload: FileSystem['upload'] = ({
+export const uploadForm: FileSystem['upload'] = ({
   url,
   headers,
   file,

@@ -1,4 +1,4 @@
-import {upload} from './upload';
+import {uploadForm} from './uploadForm';
 
 function startUpload() {
   const request = {
@@ -9,7 +9,7 @@ function startUpload() {
     abort: jest.fn(() => request.onabort()),
   };
   global.XMLHttpRequest = jest.fn(() => request);
-  const result = upload({
+  const result = uploadForm({
     url: 'https://api.example.test/media',
     headers: {},
     file: {
