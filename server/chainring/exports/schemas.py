@@ -2,12 +2,12 @@ from marshmallow import fields
 
 from chainring.api.pagination import PageSchema
 from chainring.api.schema import Choice, Instant, Schema
-from chainring.exports.models import ExportState
+from chainring.users.background_jobs import JobState
 
 
 class ExportSchema(Schema):
     id = fields.UUID(required=True)
-    state = Choice(ExportState, required=True)
+    state = Choice(JobState, required=True)
     progress = fields.Float(required=True, metadata={"description": "From 0 to 1."})
     created_at = Instant(required=True)
     expires_at = Instant(required=True)

@@ -5,7 +5,9 @@ from sqlalchemy import select
 from chainring.database import db
 from chainring.exports.models import Export
 from chainring.exports.tasks import remove_exports, run_export
-from chainring.jobs import enqueue_after_commit
+from chainring.users.background_jobs import (
+    add_job,
+)
 from chainring.users.locking import lock_user
 
 
@@ -20,8 +22,6 @@ def create_export(user_id: UUID) -> Export:
         return previous_export
     remove_exports(Export.user_id == user_id)
     export = Export(user_id=user_id)
-    db.session.add(export)
-    db.session.flush()
-    enqueue_after_commit(run_export, export.id)
+    add_job(export, run_export)
     db.session.commit()
     return export

@@ -1,14 +1,13 @@
-from datetime import datetime
 from typing import Literal
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text, func, text
+from sqlalchemy import ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from chainring.database import Base, UserId
+from chainring.database import Base
 from chainring.rides.models import Ride
+from chainring.users.background_jobs import BackgroundJob
 
-ImportState = Literal["pending", "complete", "failed"]
 ResultStatus = Literal["imported", "duplicate", "refused"]
 
 
@@ -34,25 +33,20 @@ class ImportResult(Base):
     ride: Mapped[Ride | None] = relationship()
 
 
-class RideImport(Base):
+class RideImport(BackgroundJob):
     __tablename__ = "imports"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index(None, "created_at", postgresql_where=text("state = 'pending'")),
     )
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UserId]
-    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    job_name = "import"
+
     filename: Mapped[str]
     # The upload, which is deleted when the import ends.
     media_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("media.id", ondelete="SET NULL"), index=True
     )
-    state: Mapped[ImportState] = mapped_column(Text, default="pending")
-    progress: Mapped[float] = mapped_column(default=0.0)
-    # Starts of a worker since the last stored result.
-    attempt_count: Mapped[int] = mapped_column(default=0)
     imported_count: Mapped[int] = mapped_column(default=0)
     duplicate_count: Mapped[int] = mapped_column(default=0)
     refused_count: Mapped[int] = mapped_column(default=0)

@@ -4,7 +4,8 @@ from marshmallow import fields, post_dump
 
 from chainring.api.pagination import PageSchema
 from chainring.api.schema import Choice, Instant, LocalDate, Schema, create_file_field
-from chainring.imports.models import ImportState, ResultStatus
+from chainring.imports.models import ResultStatus
+from chainring.users.background_jobs import JobState
 
 
 class ImportUploadSchema(Schema):
@@ -34,7 +35,7 @@ class ImportProgressSchema(Schema):
     id = fields.UUID(required=True)
     created_at = Instant(required=True)
     filename = fields.String(required=True)
-    state = Choice(ImportState, required=True)
+    state = Choice(JobState, required=True)
     progress = fields.Float(required=True, metadata={"description": "From 0 to 1."})
     imported_count = fields.Integer(required=True)
     duplicate_count = fields.Integer(required=True)

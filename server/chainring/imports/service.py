@@ -13,11 +13,13 @@ from chainring.errors import NotFoundError, TooManyRequestsError
 from chainring.imports.models import ImportResult, RideImport
 from chainring.imports.results import clean_filename
 from chainring.imports.tasks import run_import
-from chainring.jobs import enqueue_after_commit
 from chainring.media.models import Media
-from chainring.media.service import add_media
+from chainring.media.service import add_media, store_file
 from chainring.rides.files import MAX_UPLOAD_BYTES
 from chainring.rides.models import Ride
+from chainring.users.background_jobs import (
+    add_job,
+)
 from chainring.users.locking import lock_user
 
 # Bounds the storage that one user's waiting uploads take.
@@ -28,16 +30,17 @@ RESULT_RIDE_COLUMNS = (Ride.title, Ride.local_date, Ride.distance_m)
 
 def create_import(user_id: UUID, file: IO[bytes], filename: str) -> RideImport:
     """Put the file in the media store, from where any worker can read it."""
+    # The first check spares the store a refused upload; the second one counts parallel uploads.
+    _ensure_pending_capacity(user_id)
+    media = store_file(user_id, file, "application/octet-stream")
     lock_user(user_id)
     _ensure_pending_capacity(user_id)
-    media = add_media(user_id, file, "application/octet-stream")
+    add_media(media)
     # React Native's FormData percent-encodes filenames.
     ride_import = RideImport(
         user_id=user_id, filename=clean_filename(unquote(filename)), media_id=media.id
     )
-    db.session.add(ride_import)
-    db.session.flush()
-    enqueue_after_commit(run_import, ride_import.id)
+    add_job(ride_import, run_import)
     db.session.commit()
     return ride_import
 

@@ -3,68 +3,57 @@
 import shutil
 import time
 from contextlib import closing
-from datetime import UTC, datetime, timedelta
 from itertools import islice
 from tempfile import TemporaryFile
 from typing import IO
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import select
 
 from chainring.database import db
 from chainring.errors import NotFoundError
-from chainring.imports.models import ImportState, RideImport
+from chainring.imports.models import RideImport
 from chainring.imports.results import add_result
-from chainring.jobs import enqueue_after_commit, schedule_periodic_task, try_job_lock
+from chainring.jobs import schedule_periodic_task
 from chainring.media.models import Media
 from chainring.media.service import open_media, remove_media
 from chainring.realtime import invalidate_after_commit
 from chainring.rides.files import read_upload
 from chainring.rides.service import RIDE_RESOURCES
+from chainring.users.background_jobs import (
+    REQUEUE_INTERVAL,
+    JobState,
+    requeue_pending_jobs,
+    run_job,
+)
 from chainring.users.locking import lock_user
 
-# A file that kills its worker would otherwise be retried for ever.
-MAX_ATTEMPT_COUNT = 3
-REQUEUE_INTERVAL = timedelta(minutes=1)
 # Each event makes the user's phones refetch their lists.
 MIN_INVALIDATION_INTERVAL_S = 5
 
 
 @shared_task
 def run_import(import_id: UUID) -> None:
-    with try_job_lock(f"import:{import_id}") as is_locked:
-        ride_import = db.session.get(RideImport, import_id) if is_locked else None
-        if ride_import is None or ride_import.state != "pending":
-            return
-        try:
-            _attempt_import(ride_import)
-        except NotFoundError:  # The account was deleted during the import.
-            return
+    run_job(
+        RideImport,
+        import_id,
+        attempt_job=_attempt_import,
+        fail_job=lambda ride_import: _finish_import(ride_import, "failed"),
+    )
 
 
 @shared_task
 def requeue_pending_imports() -> None:
-    """Resume the imports that the broker or a worker lost. A running one holds its job lock."""
-    import_ids = db.session.scalars(
-        select(RideImport.id)
-        .filter_by(state="pending")
-        .where(RideImport.created_at < datetime.now(UTC) - REQUEUE_INTERVAL)
-    )
-    for import_id in import_ids.all():
-        enqueue_after_commit(run_import, import_id)
-    db.session.commit()
+    requeue_pending_jobs(RideImport, run_import)
 
 
 schedule_periodic_task(requeue_pending_imports, REQUEUE_INTERVAL)
 
 
 def _attempt_import(ride_import: RideImport) -> None:
-    if ride_import.attempt_count >= MAX_ATTEMPT_COUNT:
-        _finish_import(ride_import, "failed")
-        return
-    ride_import.attempt_count += 1
-    media = db.session.get_one(Media, ride_import.media_id)
+    media = db.session.get(Media, ride_import.media_id)
+    if media is None:
+        raise NotFoundError("Upload of import", ride_import.id)
     db.session.commit()
 
     # Reading a ZIP needs random access, which an object store's stream does not offer.
@@ -83,6 +72,7 @@ def _store_remaining_results(ride_import: RideImport, upload: IO[bytes]) -> None
         # replace_imported_copies changes the counts from another transaction.
         db.session.refresh(ride_import)
         add_result(user, ride_import, file_result)
+        # Only attempts that store no result count towards the failure.
         ride_import.attempt_count = 0
         if time.monotonic() - invalidated_at_s >= MIN_INVALIDATION_INTERVAL_S:
             invalidate_after_commit(ride_import.user_id, RIDE_RESOURCES)
@@ -90,7 +80,7 @@ def _store_remaining_results(ride_import: RideImport, upload: IO[bytes]) -> None
         db.session.commit()
 
 
-def _finish_import(ride_import: RideImport, state: ImportState) -> None:
+def _finish_import(ride_import: RideImport, state: JobState) -> None:
     lock_user(ride_import.user_id)
     ride_import.state = state
     if state == "complete":

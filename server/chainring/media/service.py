@@ -47,45 +47,45 @@ def upload_image(
     except ImageTooLargeError as error:
         raise InvalidFieldsError({"file": [str(error)]}) from error
 
-    lock_user(user_id)
-    if media_id is not None and db.session.get(Media, media_id) is not None:
+    media_id = media_id or uuid4()
+    if db.session.get(Media, media_id) is not None:
         return get_media(user_id, media_id)
-    media = add_media(
-        user_id, BytesIO(image.data), image.content_type, media_id=media_id, ride_id=ride_id
-    )
+    media = store_file(user_id, BytesIO(image.data), image.content_type)
+    lock_user(user_id)
+    if db.session.get(Media, media_id) is not None:  # A parallel repeat was committed first.
+        return get_media(user_id, media_id)
+    media.id = media_id
+    add_media(media, ride_id=ride_id)
     db.session.commit()
     return media
 
 
-def add_media(
-    user_id: UUID,
-    file: IO[bytes],
-    content_type: str,
-    *,
-    media_id: UUID | None = None,
-    ride_id: UUID | None = None,
-) -> Media:
-    """Store a seekable, trusted file, such as a clip or an export, without reading it into memory.
+def store_file(user_id: UUID, file: IO[bytes], content_type: str) -> Media:
+    """Write a seekable, trusted file to the store, and return its row for `add_media`.
 
-    The caller holds the user's lock, and commits.
+    This can take minutes, so call it before taking the user's lock. The file is deleted again
+    unless the current transaction commits `add_media`.
     """
-    if ride_id is not None:
-        ensure_not_deleted(user_id, ride_id)
-        get_ride(user_id, ride_id)
     media = Media(
-        id=media_id or uuid4(),
+        id=uuid4(),
         user_id=user_id,
-        ride_id=ride_id,
         storage_key=uuid4().hex,
         content_type=content_type,
         size_bytes=file.seek(0, SEEK_END),
     )
-    db.session.add(media)
-    db.session.flush()
-    _delete_file_unless_committed(media.storage_key)
+    _schedule_deletion(media.storage_key)
     file.seek(0)
     get_file_store().write_file(media.storage_key, file)
     return media
+
+
+def add_media(media: Media, *, ride_id: UUID | None = None) -> None:
+    """Keep the result of `store_file`. The caller holds the user's lock, and commits."""
+    if ride_id is not None:
+        ensure_not_deleted(media.user_id, ride_id)
+        media.ride_id = get_ride(media.user_id, ride_id).id
+    db.session.add(media)
+    db.session.execute(delete(FileDeletion).filter_by(storage_key=media.storage_key))
 
 
 def delete_media(user_id: UUID, media_id: UUID) -> None:
@@ -102,11 +102,12 @@ def remove_media(condition: ColumnElement[bool]) -> None:
         enqueue_after_commit(delete_files)
 
 
-def _delete_file_unless_committed(storage_key: str) -> None:
-    """Commit a FileDeletion on another connection, and cancel it in the current transaction.
+def _schedule_deletion(storage_key: str) -> None:
+    """Commit a FileDeletion on another connection, and lock it in the current transaction.
 
-    `delete_files` skips the row while it is locked, and finds it after a rollback or a crash.
+    `delete_files` skips the row while it is locked, and finds it after a rollback or a crash. The
+    loop repeats only if that task took the row between the two steps.
     """
-    with db.engine.begin() as connection:
-        connection.execute(insert(FileDeletion).values(storage_key=storage_key))
-    db.session.execute(delete(FileDeletion).filter_by(storage_key=storage_key))
+    while db.session.get(FileDeletion, storage_key, with_for_update=True) is None:
+        with db.engine.begin() as connection:
+            connection.execute(insert(FileDeletion).values(storage_key=storage_key))

@@ -6,7 +6,6 @@ from sqlalchemy import delete, select
 
 from chainring.database import db
 from chainring.errors import ConflictError, NotFoundError
-from chainring.jobs import enqueue_after_commit
 from chainring.media.models import Media
 from chainring.media.service import remove_media
 from chainring.rate_limits import enforce_rate_limit
@@ -17,6 +16,9 @@ from chainring.sharing.flyover.route import RouteTooShortError
 from chainring.sharing.models import Flyover
 from chainring.sharing.tasks import FLYOVER_RESOURCES, render_flyover
 from chainring.sharing.zones import load_route
+from chainring.users.background_jobs import (
+    add_job,
+)
 from chainring.users.locking import lock_user
 from chainring.users.models import Units, User
 
@@ -48,9 +50,7 @@ def request_flyover(
         enforce_rate_limit("RATE_LIMIT_FLYOVER", str(user_id))
         remove_flyover(ride)
         flyover = Flyover(user_id=user_id, ride_id=ride_id, **options)
-        db.session.add(flyover)
-        db.session.flush()
-        enqueue_after_commit(render_flyover, flyover.id)
+        add_job(flyover, render_flyover)
     db.session.commit()
     return flyover
 

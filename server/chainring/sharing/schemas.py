@@ -1,7 +1,7 @@
 from marshmallow import fields
 
 from chainring.api.schema import Choice, Schema
-from chainring.sharing.models import FlyoverState
+from chainring.users.background_jobs import JobState
 from chainring.users.models import Units
 
 
@@ -17,7 +17,7 @@ class FlyoverRequestSchema(Schema):
 
 
 class FlyoverSchema(Schema):
-    state = Choice(FlyoverState, required=True)
+    state = Choice(JobState, required=True)
     progress = fields.Float(required=True, metadata={"description": "From 0 to 1."})
     media_id = fields.UUID(required=True, allow_none=True)
     title = fields.String(required=True)

@@ -7,6 +7,7 @@ import time_machine
 
 from chainring.imports import tasks
 from chainring.imports.results import add_result
+from chainring.users.background_jobs import MAX_ATTEMPT_COUNT
 from tests.support.imports import create_zip, start_import
 from tests.support.ride_files import create_gpx
 
@@ -62,7 +63,7 @@ def test_crashed_import_resumes(client, import_url, run_tasks):
 
 
 def test_repeated_crashes_fail_the_import(client, import_url, run_tasks):
-    for _ in range(tasks.MAX_ATTEMPT_COUNT + 1):
+    for _ in range(MAX_ATTEMPT_COUNT + 1):
         crash_worker(run_tasks)
         requeue_imports()
 

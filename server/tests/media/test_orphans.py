@@ -1,13 +1,13 @@
 from io import BytesIO
 
 from chainring.database import db
-from chainring.media.service import add_media
+from chainring.media.service import add_media, store_file
 from chainring.media.tasks import delete_files
 
 
 def test_file_of_an_uncommitted_transaction_is_deleted(app, client, count_stored_files):
     with app.app_context():
-        add_media(client.user_id, BytesIO(b"clip"), "video/mp4")
+        add_media(store_file(client.user_id, BytesIO(b"clip"), "video/mp4"))
 
     delete_files()
 
@@ -16,7 +16,7 @@ def test_file_of_an_uncommitted_transaction_is_deleted(app, client, count_stored
 
 def test_file_of_a_running_transaction_is_kept(app, client, count_stored_files):
     with app.app_context():
-        add_media(client.user_id, BytesIO(b"clip"), "video/mp4")
+        add_media(store_file(client.user_id, BytesIO(b"clip"), "video/mp4"))
         delete_files()
         db.session.commit()
 

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from chainring.database import db
-from chainring.media.service import add_media, open_media
+from chainring.media.service import add_media, open_media, store_file
 from tests.support.media import upload_file
 from tests.support.rides import save_ride
 
@@ -13,7 +13,8 @@ from tests.support.rides import save_ride
 @pytest.fixture
 def clip(app, client, count_stored_files):
     with app.app_context():
-        media = add_media(client.user_id, BytesIO(b"0123456789"), "video/mp4")
+        media = store_file(client.user_id, BytesIO(b"0123456789"), "video/mp4")
+        add_media(media)
         db.session.commit()
         return media
 
