@@ -16,22 +16,34 @@ const CALENDAR_THEME = {
 interface MonthHeaderProps {
   month: {toString(pattern: string): string};
   addMonth: (monthCount: number) => void;
+  minDate?: string;
+  maxDate?: string;
 }
 
-function MonthHeader({month, addMonth}: MonthHeaderProps): ReactElement {
+function MonthHeader({
+  month,
+  addMonth,
+  minDate,
+  maxDate,
+}: MonthHeaderProps): ReactElement {
   const styles = useStyles();
+  const isoMonth = month.toString('yyyy-MM');
   return (
     <Column gap="sm">
       <Row justify="space-between">
         <IconButton
           icon="chevron-left"
           label="Previous month"
+          variant="plain"
+          isDisabled={minDate !== undefined && isoMonth <= minDate.slice(0, 7)}
           onPress={() => addMonth(-1)}
         />
         <Text variant="bodyStrong">{month.toString('MMMM yyyy')}</Text>
         <IconButton
           icon="chevron-right"
           label="Next month"
+          variant="plain"
+          isDisabled={maxDate !== undefined && isoMonth >= maxDate.slice(0, 7)}
           onPress={() => addMonth(1)}
         />
       </Row>
@@ -74,7 +86,9 @@ export function DatePicker({
       hideExtraDays
       theme={CALENDAR_THEME}
       style={styles.calendar}
-      customHeader={MonthHeader}
+      customHeader={(props: MonthHeaderProps) => (
+        <MonthHeader {...props} minDate={minDate} maxDate={maxDate} />
+      )}
       dayComponent={({date}) =>
         date && (
           <Touchable

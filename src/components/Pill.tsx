@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {createStyles, radii, sizes, spacing, useTheme} from '../theme';
 import {Icon, type IconName} from './Icon';
@@ -66,6 +66,11 @@ export function Chip({
   );
 }
 
+/** Wraps `Chip`s into rows. Their touch targets provide the gap between the rows. */
+export function ChipGroup({children}: {children: ReactNode}): ReactElement {
+  return <View style={useStyles().group}>{children}</View>;
+}
+
 const useStyles = createStyles(({colors}) => ({
   pill: {
     flexDirection: 'row',
@@ -76,6 +81,7 @@ const useStyles = createStyles(({colors}) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   chipTarget: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {spacing} from '../theme';
 import {Card} from './Card';
 import {Explainable} from './Explainable';
@@ -19,6 +19,7 @@ interface RingHeroProps {
   };
   leftStat: StatProps;
   rightStat: StatProps;
+  cardStyle?: StyleProp<ViewStyle>;
   /** The content of the card that the ring overlaps. */
   children: ReactNode;
 }
@@ -28,6 +29,7 @@ export function RingHero({
   ring,
   leftStat,
   rightStat,
+  cardStyle,
   children,
 }: RingHeroProps): ReactElement {
   const {accessibilityLabel, term, onPress, ...ringProps} = ring;
@@ -51,7 +53,7 @@ export function RingHero({
           <Stat {...rightStat} isOnGradient />
         </View>
       </View>
-      <Card style={styles.card}>{children}</Card>
+      <Card style={[styles.card, cardStyle]}>{children}</Card>
     </View>
   );
 }

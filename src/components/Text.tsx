@@ -8,7 +8,8 @@ import {type ColorName, type TextVariant, typography, useTheme} from '../theme';
 const MAX_FONT_SCALE = 1.6;
 
 const UNIT_SPACE_PATTERN =
-  /(\d) (?=(?:bpm|ft|g|kcal|kJ|km|m|mi|min|ms|TSS|W)\b)/g;
+  /(\d) (?=(?:bpm|exercises?|ft|g|kcal|kJ|km|m|mi|min|ms|TSS|W)\b)/g;
+const NUTRIENT_SPACE_PATTERN = /\b(g) (?=(?:carbs|fat|protein)\b)/g;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,7 +20,9 @@ export interface TextProps extends NativeTextProps {
 /** In a list such as "52 min · 275 W", prevents a line break between a figure and its unit. */
 function joinUnits(children: ReactNode): ReactNode {
   return typeof children === 'string' && children.includes(' · ')
-    ? children.replace(UNIT_SPACE_PATTERN, '$1\u00A0')
+    ? children
+        .replace(UNIT_SPACE_PATTERN, '$1\u00A0')
+        .replace(NUTRIENT_SPACE_PATTERN, '$1\u00A0')
     : children;
 }
 

@@ -1,5 +1,13 @@
-import {useField} from 'formik';
-import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
+import {useField, useFormikContext} from 'formik';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   type StyleProp,
   TextInput,
@@ -97,14 +105,36 @@ export function TextField({
   );
 }
 
+/** Focuses the input, which scrolls it into view, when a submission fails and `name` is the first invalid field. */
+function useFocusOnError(
+  name: string,
+  inputRef: RefObject<TextInput | null>,
+): void {
+  const {errors, isSubmitting, submitCount, values} =
+    useFormikContext<Record<string, unknown>>();
+  const isFirstInvalid = Object.keys(values).find(key => errors[key]) === name;
+  const handledSubmitCount = useRef(submitCount);
+  useEffect(() => {
+    if (!isSubmitting && submitCount !== handledSubmitCount.current) {
+      handledSubmitCount.current = submitCount;
+      if (isFirstInvalid) {
+        inputRef.current?.focus();
+      }
+    }
+  }, [inputRef, isFirstInvalid, isSubmitting, submitCount]);
+}
+
 /** A `TextField` bound to the Formik field `name`. Its error shows once the field is touched. */
 export function FormTextField({
   name,
   ...props
-}: TextFieldProps & {name: string}): ReactElement {
+}: Omit<TextFieldProps, 'ref'> & {name: string}): ReactElement {
   const [field, meta, helpers] = useField<string>(name);
+  const inputRef = useRef<TextInput>(null);
+  useFocusOnError(name, inputRef);
   return (
     <TextField
+      ref={inputRef}
       value={field.value}
       error={meta.touched ? meta.error : undefined}
       onChangeText={text => void helpers.setValue(text)}

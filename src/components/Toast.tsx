@@ -36,7 +36,7 @@ function ToastCard({
   return (
     <Row style={styles.toast}>
       <IconDisc name={ICONS[tone]} size={32} tone={tone} />
-      <Text variant="bodyStrong" style={styles.message}>
+      <Text variant="bodyStrong" color="surface" style={styles.message}>
         {message}
       </Text>
     </Row>
@@ -58,10 +58,9 @@ const useStyles = createStyles(({colors}) => ({
     maxWidth: '92%',
     padding: spacing.sm,
     paddingRight: spacing.lg,
-    borderWidth: 1,
     borderRadius: radii.card,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    // Inverted colours separate the toast from the card under it.
+    backgroundColor: colors.text,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
   },
   message: {flexShrink: 1},

@@ -25,7 +25,7 @@ export function Touchable({
       style={({pressed}) => [
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />

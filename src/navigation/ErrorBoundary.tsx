@@ -27,7 +27,7 @@ export class ErrorBoundary extends Component<{children: ReactNode}, State> {
           icon="alert-circle-outline"
           tone="error"
           title="This screen ran into a problem"
-          message="Nothing is lost. If you're on a ride, it's still recording."
+          message="Nothing is lost. If you’re on a ride, it’s still recording."
           action={{
             label: 'Back to Today',
             onPress: () => this.setState({hasError: false}),
