@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Column, Icon, type IconName, Row, Text} from '../../components';
 import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import type {ChatMessage} from '../../services/coachClient';
@@ -16,11 +17,20 @@ const HEADINGS: Partial<
   review: {label: 'Weekly review', icon: 'calendar-check-outline'},
 };
 
+const LABEL_CHARACTER_WIDTH = 9;
+
+/** The width, at a font scale of 1, at which no label breaks inside a word. */
+function estimateLabelWidth(rows: ChatMessage['rows']): number {
+  const words = rows.flatMap(({label}) => label.split(' '));
+  return Math.max(0, ...words.map(word => word.length)) * LABEL_CHARACTER_WIDTH;
+}
+
 function CoachMessage({message}: {message: ChatMessage}) {
   const styles = useStyles();
   const {id, kind, text, rows, link, proposal, route} = message;
   const heading = HEADINGS[kind];
   const isNarrowLayout = useIsNarrowLayout();
+  const minWidth = estimateLabelWidth(rows) * useWindowDimensions().fontScale;
   return (
     <>
       <CoachBubble isWide={rows.length > 0 || heading !== undefined}>
@@ -43,7 +53,7 @@ function CoachMessage({message}: {message: ChatMessage}) {
             <Text
               variant="bodyStrong"
               color="textMuted"
-              style={!isNarrowLayout && styles.rowLabel}>
+              style={!isNarrowLayout && [styles.rowLabel, {minWidth}]}>
               {row.label}
             </Text>
             <Text style={!isNarrowLayout && styles.rowText}>{row.text}</Text>

@@ -25,17 +25,24 @@ export function PairRingScreen({
   return (
     <ScreenLayout title="Pair a ring">
       <Card>
-        <Column gap="sm" align="center">
-          <RingIllustration size={132} />
-          <Text variant="title" align="center">
-            Hold your ring close
-          </Text>
-          <Text variant="caption" color="textMuted" align="center">
-            Works with the Colmi R09 and other rings made for the QRing app.
-          </Text>
-        </Column>
-        <Divider />
-        <RingScanner onPaired={finishPairing} />
+        <RingScanner
+          onPaired={finishPairing}
+          header={
+            <>
+              <Column gap="sm" align="center">
+                <RingIllustration size={132} />
+                <Text variant="title" align="center">
+                  Hold your ring close
+                </Text>
+                <Text variant="caption" color="textMuted" align="center">
+                  Works with the Colmi R09 and other rings made for the QRing
+                  app.
+                </Text>
+              </Column>
+              <Divider />
+            </>
+          }
+        />
       </Card>
       <Card>
         <ListRow
@@ -45,7 +52,7 @@ export function PairRingScreen({
         />
         <ListRow
           icon="gauge"
-          title="Readiness after seven"
+          title="Readiness after seven nights"
           subtitle="It takes a week to learn what’s normal for you."
         />
         <ListRow

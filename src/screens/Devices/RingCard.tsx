@@ -96,7 +96,9 @@ export function RingCard({onPair}: {onPair: () => void}): ReactElement {
               <Button
                 label="Sync now"
                 isDisabled={
-                  syncProgress !== null || linkStatus === 'connecting'
+                  syncProgress !== null ||
+                  linkStatus === 'connecting' ||
+                  linkStatus === 'bluetoothOff'
                 }
                 onPress={devices.ring.sync}
               />

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {
   Banner,
@@ -19,6 +19,8 @@ import {useDeviceScan} from './useDeviceScan';
 const STRONG_SIGNAL_RSSI = -70;
 
 export interface ScanResultsProps {
+  /** Shown above the search and its results, but not above a notice. */
+  header?: ReactNode;
   /** Completes "Looking for your …". */
   noun: string;
   /** What to try when nothing is found. */
@@ -37,6 +39,7 @@ function describeSignal({rssi}: Advertisement): string {
 }
 
 export function ScanResults({
+  header,
   noun,
   advice,
   unsupportedText,
@@ -65,6 +68,7 @@ export function ScanResults({
   }
   return (
     <Column>
+      {header}
       {devices.map(device => {
         const {icon, label} = describe(device);
         const name = device.name ?? label;

@@ -1,8 +1,7 @@
 import {Formik} from 'formik';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {number, object} from 'yup';
-import {Button, Chip, FormTextField, Row, Sheet} from '../../components';
+import {Button, Chip, ChipGroup, FormTextField, Sheet} from '../../components';
 import {useAppServices} from '../../core/AppServicesContext';
 import {useUserDevices} from './useDevices';
 
@@ -37,7 +36,7 @@ export function WheelSheet({onClose}: {onClose: () => void}): ReactElement {
         }}>
         {({values, setValues, submitForm}) => (
           <>
-            <Row gap="sm" style={styles.tyres}>
+            <ChipGroup>
               {Object.entries(TYRE_CIRCUMFERENCES_MM).map(
                 ([tyre, circumferenceMm]) => (
                   <Chip
@@ -48,7 +47,7 @@ export function WheelSheet({onClose}: {onClose: () => void}): ReactElement {
                   />
                 ),
               )}
-            </Row>
+            </ChipGroup>
             <FormTextField
               name="circumferenceMm"
               label="Circumference"
@@ -63,5 +62,3 @@ export function WheelSheet({onClose}: {onClose: () => void}): ReactElement {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({tyres: {flexWrap: 'wrap', rowGap: 0}});

@@ -23,6 +23,14 @@ import {describeMode} from './lightText';
 const STEP_PCT = 5;
 const INITIAL_BRIGHTNESS_PCT = 50;
 
+const FLARE_ICONS: Record<(typeof FLARE_LEVELS)[number]['name'], IconName> = {
+  'Night steady': 'lightbulb-night-outline',
+  'Day steady': 'lightbulb-on-outline',
+  'Night flash': 'weather-night',
+  'All-day flash': 'battery-clock-outline',
+  'Day flash': 'white-balance-sunny',
+};
+
 interface BeamControlsProps {
   model: LightModel;
   modes: LightMode[];
@@ -43,7 +51,7 @@ function listOptions({model, modes, setting}: BeamControlsProps): ModeOption[] {
   if (model === 'modelB') {
     return FLARE_LEVELS.map(({name, mode, brightnessPct}) => ({
       label: name,
-      icon: mode === 'flash' ? 'flash-outline' : 'lightbulb-on-outline',
+      icon: FLARE_ICONS[name],
       setting: {mode, brightnessPct},
       isSelected:
         setting?.mode === mode && setting.brightnessPct === brightnessPct,

@@ -49,7 +49,7 @@ export function NightSwitcher({
       />
       <Sheet
         isVisible={isPicking}
-        title="The night before"
+        title="Choose a morning"
         onClose={() => setIsPicking(false)}>
         <DatePicker
           value={date}

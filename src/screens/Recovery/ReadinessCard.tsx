@@ -49,20 +49,20 @@ function Contributors({readiness}: {readiness: Readiness}): ReactElement[] {
   return readiness.contributors.map(contributor => {
     const {label, term, formatValue} = CONTRIBUTORS[contributor.kind];
     const score = Math.round(contributor.score);
-    const detail = `${formatValue(readiness)} · counts ${Math.round(contributor.weight * 100)}%`;
+    const detail = `${formatValue(readiness)} · ${Math.round(contributor.weight * 100)}% of your score`;
     return (
       <Explainable
         key={label}
         term={term}
         label={`${label}: ${score} of 100, ${detail}`}
         style={styles.contributor}>
-        <Row gap="sm" align="baseline">
-          <Row gap="sm" align="baseline" isFlexible style={styles.wrapping}>
+        <Row gap="sm">
+          <Column gap="none" isFlexible>
             <Text variant="bodyStrong">{label}</Text>
             <Text variant="caption" color="textMuted">
               {detail}
             </Text>
-          </Row>
+          </Column>
           <Text variant="heading">{score}</Text>
         </Row>
         <ProgressBar
@@ -110,7 +110,7 @@ export function ReadinessCard({
       <Explainable
         term="readiness"
         label={`Readiness: ${score}, ${BANDS[band].label}`}>
-        <Row style={styles.wrapping}>
+        <Row gap="none" style={styles.wrapping}>
           <Text variant="display">{score}</Text>
           <Column gap="none" style={styles.scoreText}>
             <Text variant="heading">Readiness</Text>
@@ -134,5 +134,5 @@ export function ReadinessCard({
 const styles = StyleSheet.create({
   contributor: {gap: spacing.xs, minHeight: sizes.touchTarget},
   scoreText: {flexGrow: 1},
-  wrapping: {flexWrap: 'wrap', rowGap: 0},
+  wrapping: {flexWrap: 'wrap', columnGap: spacing.md},
 });

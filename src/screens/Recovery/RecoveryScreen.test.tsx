@@ -26,7 +26,7 @@ function renderRecovery(recovery = RECOVERY, user = createTestUser()) {
 it.each([
   'Sleep stages, 00:00–06:40',
   'Wake window: 6:30–7:00',
-  'HRV: 30 of 100, 36 ms · counts 40%',
+  'HRV: 30 of 100, 36 ms · 40% of your score',
   'Resting heart rate: 54 bpm, Above your normal',
   'Skin temperature: +0.5 °C, Above your normal',
 ])('shows "%s" for a night in Tokyo', async label => {

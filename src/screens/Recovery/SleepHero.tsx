@@ -1,13 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {Column, RingHero, type StatProps, Text} from '../../components';
+import {useIsSmallPhone} from '../../hooks/useIsSmallPhone';
 import type {SleepSession} from '../../services/recovery.api';
 import {formatNumber, MISSING_VALUE} from '../../utils/format';
 import type {Summary} from './readinessText';
 import {formatClockRange, formatClockTime, formatMinutes} from './sleepTime';
 import {StagesChart} from './StagesChart';
-
-const MIN_WIDTH_FOR_RANGE = 360;
 
 interface SleepHeroProps {
   sleep: SleepSession | null;
@@ -37,7 +35,7 @@ export function SleepHero({
   emptySummary,
   children,
 }: SleepHeroProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_RANGE;
+  const isNarrow = useIsSmallPhone();
   return (
     <RingHero
       ring={{

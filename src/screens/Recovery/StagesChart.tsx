@@ -4,7 +4,7 @@ import {G, Line, Rect} from 'react-native-svg';
 import {Column, Row, Text} from '../../components';
 import {ChartFrame} from '../../components/charts';
 import type {SleepSession} from '../../services/recovery.api';
-import {dataColors, radii, useTheme} from '../../theme';
+import {dataColors, radii, spacing, useTheme} from '../../theme';
 import {
   formatClockRange,
   formatClockTime,
@@ -95,7 +95,7 @@ export function StagesChart({sleep}: {sleep: SleepSession}): ReactElement {
 
   return (
     <>
-      <Row justify="space-between" style={styles.caption}>
+      <Row gap="none" justify="space-between" style={styles.caption}>
         <Text variant="bodyStrong">
           {selectedBar?.label ?? 'In bed'}{' '}
           {formatMinutes((period.endMs - period.startMs) / 60_000)}
@@ -166,7 +166,7 @@ export function StagesChart({sleep}: {sleep: SleepSession}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  caption: {flexWrap: 'wrap', rowGap: 0},
+  caption: {flexWrap: 'wrap', columnGap: spacing.md},
   total: {flexShrink: 1},
   swatch: {width: 8, height: 8, borderRadius: radii.pill},
 });

@@ -37,7 +37,7 @@ export function TrendSheet({trend, onClose}: TrendSheetProps): ReactElement {
               value={formatValue(values[cursorIndex])}
             />
             <Stat
-              label={`${values.length}-day average`}
+              label={`${values.length}-day avg`}
               value={formatValue(mean)}
             />
             {normalRange && (

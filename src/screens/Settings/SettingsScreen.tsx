@@ -38,13 +38,13 @@ export function SettingsScreen({
         <SettingsTile
           icon="scale-bathroom"
           title="Weight"
-          summary="Now and earlier"
+          summary="Log, history"
           onPress={() => navigation.navigate('WeightSettings')}
         />
         <SettingsTile
           icon="bike"
           title="Bike"
-          summary="Weight, drag, tyres"
+          summary="Position, tyres"
           onPress={() => navigation.navigate('BikeSettings')}
         />
         <SettingsTile

@@ -165,7 +165,7 @@ describe('weight', () => {
       },
     });
     await screen.findByText('Alex Rider');
-    await pressButton(/^Weight: Now/);
+    await pressButton(/^Weight: Log/);
     await screen.findByText('Weight history');
     return app;
   }

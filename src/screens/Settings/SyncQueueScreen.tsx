@@ -107,12 +107,9 @@ export function SyncQueueScreen(): ReactElement {
               />
             ),
           )}
-          <Button
-            label="Sync now"
-            icon="sync"
-            isDisabled={!isOnline}
-            onPress={syncNow}
-          />
+          {isOnline && (
+            <Button label="Sync now" icon="sync" onPress={syncNow} />
+          )}
         </Card>
       )}
     </ScreenLayout>

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Banner, Button, Column, Row, showToast, Text} from '../../components';
 import {ApiError, getErrorText} from '../../services/apiError';
 import {useSendCode, useVerifyCode} from '../../services/auth.api';
+import {spacing} from '../../theme';
 import {formatTimer} from '../../utils/format';
 import {CODE_LENGTH, CodeInput} from './CodeInput';
 import {SignInLayout} from './SignInLayout';
@@ -89,18 +90,23 @@ export function CodeStep({
           onPress={() => submitCode(code)}
         />
         <Row gap="none" justify="space-between" style={styles.links}>
-          <Button
-            label={
-              resendCountdown.remainingS > 0
-                ? `Resend in ${formatTimer(resendCountdown.remainingS)}`
-                : 'Resend code'
-            }
-            variant="plain"
-            size="small"
-            isDisabled={resendCountdown.remainingS > 0 || verifyCode.isPending}
-            isLoading={sendCode.isPending}
-            onPress={resendCode}
-          />
+          {resendCountdown.remainingS > 0 ? (
+            <Text
+              color="textMuted"
+              maxFontSizeMultiplier={1.3}
+              style={
+                styles.countdown
+              }>{`Resend in ${formatTimer(resendCountdown.remainingS)}`}</Text>
+          ) : (
+            <Button
+              label="Resend code"
+              variant="plain"
+              size="small"
+              isDisabled={verifyCode.isPending}
+              isLoading={sendCode.isPending}
+              onPress={resendCode}
+            />
+          )}
           <Button
             label="Change email"
             variant="plain"
@@ -113,4 +119,7 @@ export function CodeStep({
   );
 }
 
-const styles = StyleSheet.create({links: {flexWrap: 'wrap'}});
+const styles = StyleSheet.create({
+  links: {flexWrap: 'wrap'},
+  countdown: {paddingHorizontal: spacing.md},
+});

@@ -4,12 +4,14 @@ import {
   Button,
   Card,
   Column,
+  IconButton,
   ListRow,
   ProgressBar,
   Row,
   SkeletonLines,
 } from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useIsSmallPhone} from '../../hooks/useIsSmallPhone';
 import {useToday} from '../../hooks/useToday';
 import {type ListedDay, useFuelWeek} from '../../services/fuel.api';
 import {useRecents} from '../../services/meals.api';
@@ -46,6 +48,7 @@ function describeDay({target, eaten, meals}: ListedDay): {
 export function FuelCard(): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isSmallPhone = useIsSmallPhone();
   const date = formatIsoDate(useToday());
   const {query, day} = useFuelWeek(date);
   // Loaded here, so that the usual meals are cached before the rider logs one offline.
@@ -58,6 +61,8 @@ export function FuelCard(): ReactElement {
       </Card>
     );
   }
+  const logMeal = () =>
+    navigation.navigate('MealLog', {date, method: 'Search'});
   const fraction = day.target ? day.eaten.kcal / day.target.kcal : 0;
   return (
     <Card>
@@ -75,14 +80,16 @@ export function FuelCard(): ReactElement {
             }
           />
         </Column>
-        <Button
-          label="Log meal"
-          variant="secondary"
-          size="small"
-          onPress={() =>
-            navigation.navigate('MealLog', {date, method: 'Search'})
-          }
-        />
+        {isSmallPhone ? (
+          <IconButton icon="plus" label="Log meal" onPress={logMeal} />
+        ) : (
+          <Button
+            label="Log meal"
+            variant="secondary"
+            size="small"
+            onPress={logMeal}
+          />
+        )}
       </Row>
       {fraction > 0 && (
         <ProgressBar

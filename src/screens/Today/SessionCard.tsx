@@ -13,6 +13,8 @@ import {
   Text,
   Touchable,
 } from '../../components';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useIsSmallPhone} from '../../hooks/useIsSmallPhone';
 import {useToday} from '../../hooks/useToday';
 import {
   selectDaySessions,
@@ -36,6 +38,7 @@ export function TodaysRide(): ReactElement | null {
   const navigation = useNavigation();
   const openPlan = useOpenPlan();
   const session = useTodaysRide();
+  const isSmallPhone = useIsSmallPhone();
   const ftpW = useUser().data?.ftpW;
   const proposal = usePlanReview().data?.proposals.find(({changes}) =>
     changes.some(({sessionId}) => sessionId === session?.id),
@@ -61,7 +64,8 @@ export function TodaysRide(): ReactElement | null {
             </Column>
             <Pill label="Today" />
           </Row>
-          <WorkoutProfile intervals={session.intervals} />
+          {/* On a small phone, the profile would push Start ride below the tab bar. */}
+          {!isSmallPhone && <WorkoutProfile intervals={session.intervals} />}
         </Column>
       </Touchable>
       {proposal && (
@@ -82,6 +86,7 @@ export function SessionCard(): ReactElement | null {
   const today = useToday();
   const {data: calendar, error, refetch} = useCalendar(today);
   const todaysRide = useTodaysRide();
+  const isOnline = useIsOnline();
   if (!calendar) {
     return (
       <Card>
@@ -90,7 +95,9 @@ export function SessionCard(): ReactElement | null {
             icon="calendar-alert"
             tone="neutral"
             title="Your plan didn’t load"
-            subtitle="Tap to try again"
+            subtitle={
+              isOnline ? 'Tap to try again' : 'It appears once you’re online'
+            }
             onPress={refetch}
           />
         ) : (

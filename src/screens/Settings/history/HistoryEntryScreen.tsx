@@ -3,7 +3,6 @@ import {FormikProvider, useFormik} from 'formik';
 import {type ReactElement, useState} from 'react';
 import {object} from 'yup';
 import {
-  Button,
   Card,
   ConfirmSheet,
   FormTextField,
@@ -88,10 +87,11 @@ export function HistoryEntryScreen({
         </Card>
         {isDeletable && (
           <Card>
-            <Button
-              label={`Delete this ${noun}`}
+            <ListRow
+              title={`Delete this ${noun}`}
               icon="trash-can-outline"
-              variant="destructive"
+              tone="error"
+              accessory={null}
               onPress={() => setIsConfirmingDelete(true)}
             />
           </Card>

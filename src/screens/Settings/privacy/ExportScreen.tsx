@@ -82,7 +82,7 @@ function ExportStatus({
           icon="check-decagram"
           tone="success"
           title="Your export is ready"
-          message={`${formatDayAndTime(new Date(createdAt))} · ${formatSize(Math.max(sizeBytes ?? 0, MIN_SHOWN_SIZE_BYTES))}\nExpires: ${formatDay(new Date(expiresAt))}`}
+          message={`${formatDayAndTime(new Date(createdAt))} · ${formatSize(Math.max(sizeBytes ?? 0, MIN_SHOWN_SIZE_BYTES))}\nAvailable until ${formatDay(new Date(expiresAt))}`}
           action={{
             label: 'Save or share',
             icon: 'share-variant',
