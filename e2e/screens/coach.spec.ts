@@ -55,6 +55,11 @@ test('coach states', async ({page, phone, signInNewRider, captureScreen}) => {
   await captureScreen('coach-offline');
 
   await phone.updateSettings({isOnline: true});
+  await phone.restartApp();
+  await openCoachTab(page);
+  await expect(page.getByText('This message got no reply.')).toBeVisible();
+  await captureScreen('coach-unanswered');
+
   await page.route('**/coach/messages', () => {});
   await retryButton.click();
   await expect(page.getByLabel('The coach is typing')).toBeVisible();

@@ -5,6 +5,7 @@ import {
   selectOption,
 } from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
+import {holdRequests} from '../support/holdRequests';
 import {goBack, pairLight} from '../support/lightActions';
 
 test.use({contextOptions: {reducedMotion: 'reduce'}});
@@ -35,7 +36,21 @@ test('lights', async ({page, phone, signInNewRider, captureScreen}) => {
   await selectOption(page, 'Day flash');
   await captureScreen('light-rear');
   await goBack(page, 1);
-  await captureScreen('lights');
+  await captureScreen('lights', {fullContent: true});
   await phone.updateSettings({bluetoothState: 'off'});
-  await captureScreen('lights-bluetooth-off');
+  await captureScreen('lights-bluetooth-off', {fullContent: true});
+});
+
+test('lights that do not load', async ({
+  page,
+  signInNewRider,
+  captureScreen,
+}) => {
+  const failRequests = await holdRequests(page, /:\d+\/lights$/);
+  await signInNewRider();
+  await openSetting(page, 'Lights');
+  await captureScreen('lights-loading');
+  failRequests();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen('lights-error');
 });

@@ -1,5 +1,6 @@
 import {pressButton, selectOption} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
+import {holdRequests} from '../support/holdRequests';
 import {pairRing, uploadNights, waitForRingSync} from '../support/ringActions';
 
 const FULL = {fullContent: true};
@@ -27,6 +28,26 @@ test('six weeks of nights', async ({
   await pressButton(page, 'Close');
   await pressButton(page, /^Choose a night/);
   await captureScreen('recovery-calendar');
+});
+
+test('a night that does not load', async ({
+  page,
+  phone,
+  createRider,
+  openAppAs,
+  captureScreen,
+}) => {
+  const rider = await createRider();
+  await uploadNights(rider, {nightCount: 2});
+  const failRequests = await holdRequests(page, /\/recovery\/\d/);
+  await openAppAs(rider);
+  await pressButton(page, 'Recovery & sleep');
+  await captureScreen('recovery-loading');
+  failRequests();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen('recovery-error');
+  await phone.setOnline(false);
+  await captureScreen('recovery-offline');
 });
 
 test('a bad night', async ({page, createRider, openAppAs, captureScreen}) => {

@@ -72,6 +72,39 @@ test('settings: FTP and zones', async ({
   await captureScreen('settings-ftp-delete');
 });
 
+test('settings: weight', async ({
+  page,
+  createRider,
+  openAppAs,
+  captureScreen,
+}) => {
+  const rider = await createRider();
+  for (const [date, weightKg] of [
+    ['2025-03-10', 76.4],
+    ['2025-09-22', 77.1],
+  ] as const) {
+    await rider.api.PUT('/users/me/weight-history/{date}', {
+      params: {path: {date}},
+      body: {weightKg},
+    });
+  }
+  await openAppAs(rider);
+  await openSetting(page, 'Weight: Log');
+  await page.getByText('Weight history').waitFor();
+  await captureScreen('settings-weight', {fullContent: true});
+
+  await pressButton(page, 'Update weight');
+  await getField(page, 'Weight').fill('120');
+  await pressButton(page, /^Applies from/);
+  await pressButton(page, 'Previous month');
+  await captureScreen('settings-weight-date');
+
+  await page.getByRole('radio', {name: /^15 /}).click();
+  await pressButton(page, 'Save');
+  await page.getByRole('button', {name: /^120\.0 /}).waitFor();
+  await captureScreen('settings-weight-saved');
+});
+
 test('settings: FTP history offline', async ({
   page,
   phone,
