@@ -1,4 +1,4 @@
-/** Complete frames of the VS1200S protocol; docs/lights.md names their sources. */
+/** Complete frames of the VS1200S protocol; THIRD_PARTY_NOTICES.md names their source. */
 export const VECTORS = {
   getMode: '016a02ff02ffff00065c01ffffffffffffffff72086a10021802',
   setMode12: '016a02ff01ffff000a9c01ffffffffffffffff11086a100118026a02080c',
@@ -36,7 +36,3 @@ export const VECTORS = {
   stateBattery97: '036b07ff01ffff61ffffffffffffffffffffff55',
   stateIgnored: '036b02ff01ffff03ffffffffffffffffffffffd0',
 };
-
-export function parseHex(hex: string): number[] {
-  return (hex.match(/../g) ?? []).map(pair => parseInt(pair, 16));
-}

@@ -1,4 +1,5 @@
-import {parseHex, VECTORS} from '../__tests__/igpsportVectors';
+import {parseHex} from '../../__tests__/hex';
+import {VECTORS} from '../__tests__/igpsportVectors';
 import {
   calculateCrc,
   createFrameReader,
@@ -12,6 +13,10 @@ import {decodeMessage} from './protobuf';
 
 const {createRead, createModeWrite, createPatternWrite, SUBSERVICE} = messages;
 
+function parseBytes(hex: string) {
+  return [...parseHex(hex)];
+}
+
 function readFrames(bytes: number[]) {
   const frames: Frame[] = [];
   splitFrame(bytes).forEach(createFrameReader(frame => frames.push(frame)));
@@ -19,11 +24,11 @@ function readFrames(bytes: number[]) {
 }
 
 function readVector(name: keyof typeof VECTORS) {
-  return readFrames(parseHex(VECTORS[name]))[0]!;
+  return readFrames(parseBytes(VECTORS[name]))[0]!;
 }
 
 it('calculates the CRC-8/MAXIM check value', () => {
-  expect(calculateCrc(parseHex('313233343536373839'))).toBe(0xa1);
+  expect(calculateCrc(parseBytes('313233343536373839'))).toBe(0xa1);
 });
 
 it.each([
@@ -42,7 +47,7 @@ it.each([
   ['disableFeature3', messages.createFeatureWrite(3, false)],
   ['getBattery', createRead(SUBSERVICE.battery)],
 ] as const)('encodes the request %s', (name, request) => {
-  expect(encodeDataFrame(request)).toEqual(parseHex(VECTORS[name]));
+  expect(encodeDataFrame(request)).toEqual(parseBytes(VECTORS[name]));
 });
 
 it.each([
@@ -104,15 +109,15 @@ it.each([
 });
 
 it('skips stray bytes before a frame', () => {
-  expect(readFrames([1, 2, 3, ...parseHex(VECTORS.mode4)])).toHaveLength(1);
+  expect(readFrames([1, 2, 3, ...parseBytes(VECTORS.mode4)])).toHaveLength(1);
 });
 
 it('finds the next frame after a lost chunk', () => {
-  const bytes = parseHex(VECTORS.mode4.slice(0, 40) + VECTORS.stateMode2);
+  const bytes = parseBytes(VECTORS.mode4.slice(0, 40) + VECTORS.stateMode2);
 
   expect(readFrames(bytes)).toMatchObject([{type: FRAME_TYPE.state}]);
 });
 
 it('skips an unknown fixed-length field', () => {
-  expect(decodeMessage(parseHex('15080108010807')).getNumber(1)).toBe(7);
+  expect(decodeMessage(parseBytes('15080108010807')).getNumber(1)).toBe(7);
 });
