@@ -108,6 +108,14 @@ export function RingNotice({
       />
     );
   }
+  if (queuedUpload?.delayText) {
+    return (
+      <Banner
+        icon="cloud-upload-outline"
+        message={`${queuedUpload.delayText} Ring data is safe on your phone.`}
+      />
+    );
+  }
   const {battery} = ring;
   return battery &&
     !battery.isCharging &&

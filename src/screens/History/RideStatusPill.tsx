@@ -24,7 +24,7 @@ export function RideStatusPill({
       <Pill label="Not analysed" icon="alert-circle-outline" tone="warning" />
     );
   }
-  if (ride.durationS === null) {
+  if (ride.analysisState === 'pending') {
     return <Pill label="Analysing" icon="timer-sand" tone="primary" />;
   }
   return recordCount === 0 ? null : (

@@ -3,6 +3,7 @@ import {Banner, showToast} from '../../components';
 import {getErrorText} from '../../services/apiError';
 import {useRetryAnalysis} from '../../services/rideActions.api';
 import type {Ride, SyncState} from '../../services/rides.api';
+import {useDelayText} from '../../services/uploads/useUploads';
 import {SyncFailureBanner} from '../History/SyncFailureBanner';
 
 export function RideProblemBanner({
@@ -11,6 +12,15 @@ export function RideProblemBanner({
   ride: Ride & SyncState;
 }): ReactElement {
   const retryAnalysis = useRetryAnalysis();
+  const delayText = useDelayText(ride.id);
+  if (delayText !== undefined) {
+    return (
+      <Banner
+        icon="cloud-upload-outline"
+        message={`${delayText} Your ride is safe on your phone.`}
+      />
+    );
+  }
   return ride.analysisState === 'failed' ? (
     <Banner
       tone="warning"

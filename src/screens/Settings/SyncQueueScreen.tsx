@@ -24,6 +24,12 @@ export function useQueuedGroups(): UploadItem[] {
   return [...firstItems.values()];
 }
 
+function getWaitingText({delayText}: UploadItem, isOnline: boolean): string {
+  return isOnline
+    ? (delayText ?? 'Waiting to upload')
+    : 'Waiting for a connection';
+}
+
 function FailedUpload({item}: {item: UploadItem}): ReactElement {
   const {uploadQueue} = useAppServices();
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -76,9 +82,6 @@ export function SyncQueueScreen(): ReactElement {
   const groups = useQueuedGroups();
   const isOnline = useIsOnline();
   const syncNow = useSyncNow();
-  const waitingText = isOnline
-    ? 'Waiting to try again'
-    : 'Waiting for a connection';
   return (
     <ScreenLayout title="Sync queue" onRefresh={syncNow}>
       {groups.length === 0 ? (
@@ -102,7 +105,9 @@ export function SyncQueueScreen(): ReactElement {
                 icon="cloud-upload-outline"
                 title={item.label}
                 subtitle={
-                  item.status === 'uploading' ? 'Uploading…' : waitingText
+                  item.status === 'uploading'
+                    ? 'Uploading…'
+                    : getWaitingText(item, isOnline)
                 }
               />
             ),

@@ -19,6 +19,8 @@ export interface UploadItem<Payload = unknown> extends NewUpload<Payload> {
   status: UploadStatus;
   /** On-screen text; null unless `status` is `failed`. */
   errorText: string | null;
+  /** On-screen text: why the last attempt of this launch has to be repeated. */
+  delayText?: string;
 }
 
 export interface UploadContext {

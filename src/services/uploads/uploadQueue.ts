@@ -2,9 +2,11 @@ import type {NetworkStatus} from '../../platform/network';
 import type {KeyValueStorage} from '../../platform/storage';
 import type {Unsubscribe} from '../../platform/types';
 import {ApiError, getErrorText, isRetryableError} from '../apiError';
+import {getDelayText} from './delayText';
 import type {NewUpload, UploadHandler, UploadItem} from './types';
 import {calculateRetryDelayMs, selectSendableItems} from './uploadSchedule';
 import {
+  uploadDelayed,
   uploadEnqueued,
   uploadsRemoved,
   uploadStatusChanged,
@@ -143,7 +145,9 @@ export function createUploadQueue({
     const attemptCount = (backoffByItemId.get(id)?.attemptCount ?? 0) + 1;
     const retryAtMs = Date.now() + calculateRetryDelayMs(attemptCount, error);
     backoffByItemId.set(id, {attemptCount, retryAtMs});
-    store.dispatch(uploadStatusChanged({id, status: 'pending'}));
+    // Being offline explains itself, and the text would outlast it.
+    const delayText = isOnline ? getDelayText(error) : undefined;
+    store.dispatch(uploadDelayed({id, delayText}));
   }
 
   async function markFailed(id: string, error: unknown): Promise<void> {

@@ -17,9 +17,11 @@ const uploadsSlice = createSlice({
   reducers: {
     uploadsLoaded(state, action: PayloadAction<UploadItem[]>) {
       state.isLoaded = true;
-      state.items = action.payload.map(item =>
-        item.status === 'uploading' ? {...item, status: 'pending'} : item,
-      );
+      state.items = action.payload.map(item => ({
+        ...item,
+        status: item.status === 'uploading' ? 'pending' : item.status,
+        delayText: undefined,
+      }));
     },
     uploadEnqueued(
       state,
@@ -46,6 +48,17 @@ const uploadsSlice = createSlice({
         item.errorText = errorText;
       }
     },
+    uploadDelayed(
+      state,
+      action: PayloadAction<{id: string; delayText: string | undefined}>,
+    ) {
+      const {id, delayText} = action.payload;
+      const item = state.items.find(candidate => candidate.id === id);
+      if (item) {
+        item.status = 'pending';
+        item.delayText = delayText;
+      }
+    },
     uploadsRemoved(state, action: PayloadAction<string[]>) {
       state.items = state.items.filter(
         item => !action.payload.includes(item.id),
@@ -59,5 +72,6 @@ export const {
   uploadsLoaded,
   uploadEnqueued,
   uploadStatusChanged,
+  uploadDelayed,
   uploadsRemoved,
 } = uploadsSlice.actions;
