@@ -109,7 +109,9 @@ export function createRecorder({
     });
   }
 
-  async function save(): Promise<string | null> {
+  async function save(
+    onSaved?: (rideId: string) => void,
+  ): Promise<string | null> {
     const stoppedRide = ride;
     if (stoppedRide === null || saveState === 'saving') {
       return null;
@@ -121,10 +123,15 @@ export function createRecorder({
     saveState = 'saving';
     publish();
     const rideId = await result;
-    if (ride === stoppedRide) {
-      ride = rideId === null ? stoppedRide : null;
-      saveState = rideId === null ? 'failed' : 'idle';
+    if (ride !== stoppedRide) {
+      return rideId;
+    }
+    if (rideId === null) {
+      saveState = 'failed';
       publish();
+    } else {
+      onSaved?.(rideId);
+      setRide(null);
     }
     return rideId;
   }

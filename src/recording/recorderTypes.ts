@@ -35,8 +35,11 @@ export interface Recorder {
   resume(): void;
   /** Logs a lap or a workout step at the current time. */
   addMarker(marker: RideMarker): void;
-  /** Stops the ride and resolves to its id, or to null if it was not saved. */
-  save(): Promise<string | null>;
+  /**
+   * Stops the ride and resolves to its id, or to null if it was not saved. `onSaved` runs before
+   * the snapshot loses the ride, so that a screen can leave without rendering that state.
+   */
+  save(onSaved?: (rideId: string) => void): Promise<string | null>;
   discard(): Promise<void>;
   /** Ends the timer and all subscriptions. A ride's log stays on disk. */
   dispose(): void;

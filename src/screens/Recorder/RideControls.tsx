@@ -99,11 +99,12 @@ export function RideControls({ride}: {ride: RideSnapshot}): ReactElement {
   const navigation = useNavigation();
   const isSaving = useRecorder(({saveState}) => saveState === 'saving');
 
-  async function saveRide() {
-    const rideId = await recorder.save();
-    if (rideId !== null && navigation.isFocused()) {
-      navigation.dispatch(StackActions.replace('RideSummary', {rideId}));
-    }
+  function saveRide() {
+    void recorder.save(rideId => {
+      if (navigation.isFocused()) {
+        navigation.dispatch(StackActions.replace('RideSummary', {rideId}));
+      }
+    });
   }
 
   switch (ride.status) {
