@@ -1,5 +1,5 @@
 import {type RouteProp, useRoute} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {QueryView, ScreenLayout} from '../../components';
 import type {RootStackParams} from '../../navigation/types';
 import {type Ride, type SyncState, useRide} from '../../services/rides.api';
@@ -13,15 +13,13 @@ import {EffortCard} from './EffortCard';
 import {LapsCard} from './LapsCard';
 import {RecordsCard} from './RecordsCard';
 import {RideMenu} from './RideMenu';
-import {RouteHeader} from './RouteHeader';
+import {RouteHeader, RouteHeaderPlaceholder} from './RouteHeader';
 import {TotalsCard} from './TotalsCard';
 import {HeartRateZonesCard, PowerZonesCard} from './ZonesCard';
 
-function RideCards({ride}: {ride: Ride & SyncState}): ReactElement {
+function SecondaryCards({ride}: {ride: Ride & SyncState}): ReactElement {
   return (
     <>
-      <RouteHeader ride={ride} />
-      <TotalsCard ride={ride} />
       <IntervalReportCard ride={ride} />
       <RecordsCard rideId={ride.id} />
       <EffortCard ride={ride} />
@@ -31,6 +29,22 @@ function RideCards({ride}: {ride: Ride & SyncState}): ReactElement {
       <HeartRateZonesCard ride={ride} />
       <DetailsCard ride={ride} />
       <LapsCard laps={ride.laps} />
+    </>
+  );
+}
+
+function RideCards({ride}: {ride: Ride & SyncState}): ReactElement {
+  // The totals are committed alone, and the map and the other cards follow in a background render.
+  const isComplete = useDeferredValue(true, false);
+  return (
+    <>
+      {isComplete ? (
+        <RouteHeader ride={ride} />
+      ) : (
+        <RouteHeaderPlaceholder ride={ride} />
+      )}
+      <TotalsCard ride={ride} />
+      {isComplete && <SecondaryCards ride={ride} />}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {HEADER_OVERLAP, Touchable} from '../../components';
-import {RideMap} from '../../components/map';
+import {RideMap, useMapPalette} from '../../components/map';
 import type {Ride} from '../../services/rides.api';
 import {spacing} from '../../theme';
 import {useRouteSegments} from './useRouteSegments';
@@ -33,6 +33,18 @@ export function RouteHeader({ride}: {ride: Ride}): ReactElement | null {
         />
       )}
     </RideMap>
+  );
+}
+
+/** Takes the map's space without decoding the route or creating a map view. */
+export function RouteHeaderPlaceholder({
+  ride,
+}: {
+  ride: Ride;
+}): ReactElement | null {
+  const {land} = useMapPalette();
+  return ride.polylines.length === 0 ? null : (
+    <View style={[styles.map, {backgroundColor: land}]} />
   );
 }
 
