@@ -78,7 +78,7 @@ export function createGroundLayers(palette: MapPalette): OverlayLayer[] {
       layout: {'line-join': 'round'},
       paint: {
         'line-color': palette.cycleway,
-        'line-opacity': 0.8,
+        'line-opacity': interpolateByZoom([11, 0.3], [14, 0.8]),
         'line-width': interpolateByZoom([9, 0.7], [17, 2.5]),
         'line-dasharray': [2, 1.5],
       },
@@ -91,6 +91,8 @@ export function createGroundLayers(palette: MapPalette): OverlayLayer[] {
       layout: ROUND_LINE,
       paint: {
         'line-color': palette.cycleway,
+        // In an overview, a bright cycleway would compete with the track.
+        'line-opacity': interpolateByZoom([11, 0.4], [14, 1]),
         'line-width': interpolateByZoom([9, 0.8], [17, 3.5]),
       },
     },

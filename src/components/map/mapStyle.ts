@@ -55,6 +55,7 @@ export function createMapStyle(
       createSlot(LAYER_SLOTS.track),
       createSlot(LAYER_SLOTS.route),
       ...repeatForRegions(createLabelLayers(palette)),
+      bindSource(createCountryLabelLayer(palette), 'world'),
       createSlot(LAYER_SLOTS.markers),
     ],
   };
@@ -76,17 +77,20 @@ function createWorldLayers(palette: MapPalette): OverlayLayer[] {
       maxzoom: 9,
       paint: {'line-color': palette.border, 'line-width': 0.8},
     },
-    createLabelLayer(
-      {
-        id: 'country-label',
-        'source-layer': 'country',
-        maxzoom: 8,
-        layout: {'text-size': interpolateByZoom([2, 10], [7, 15])},
-      },
-      palette.mutedLabel,
-      palette,
-    ),
   ];
+}
+
+function createCountryLabelLayer(palette: MapPalette): OverlayLayer {
+  return createLabelLayer(
+    {
+      id: 'country-label',
+      'source-layer': 'country',
+      maxzoom: 8,
+      layout: {'text-size': interpolateByZoom([2, 10], [7, 15])},
+    },
+    palette.mutedLabel,
+    palette,
+  );
 }
 
 function bindSource(layer: OverlayLayer, source: string): LayerSpecification {

@@ -26,7 +26,7 @@ export function LapCard(): ReactElement | null {
             color="primary"
           />
           <Stat
-            label="Lap distance"
+            label="Distance"
             {...getQuantity(lap.distanceM, 'distance', units)}
           />
           <Stat

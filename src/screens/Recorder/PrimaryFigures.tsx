@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Row, Text} from '../../components';
 import {useUnits} from '../../hooks/useUnits';
 import {spacing} from '../../theme';
 import {getQuantity, MISSING_VALUE} from '../../utils/format';
-
-/** Below this window height the map needs the space more than the digits do. */
-const MIN_HERO_WINDOW_HEIGHT = 660;
+import {useIsCompact} from './useIsCompact';
 
 interface PrimaryFiguresProps {
   powerW: number | null;
@@ -22,7 +20,7 @@ export function PrimaryFigures({
   speedMs,
   isDimmed,
 }: PrimaryFiguresProps): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_HERO_WINDOW_HEIGHT;
+  const isCompact = useIsCompact();
   const speed = getQuantity(speedMs, 'speed', useUnits());
   const power = powerW === null ? MISSING_VALUE : String(Math.round(powerW));
   const color = isDimmed ? 'textMuted' : 'text';

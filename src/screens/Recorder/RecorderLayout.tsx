@@ -14,7 +14,11 @@ import {RiderRegionOffer} from '../Routes/guidance/RiderRegionOffer';
 import {LapCard} from './LapCard';
 import {RecorderHeader} from './RecorderHeader';
 import {RecorderMap} from './RecorderMap';
+import {PANEL_OVERLAP} from './RecorderPanel';
 import {RideNotice} from './RideNotice';
+import {useRecorder} from './useRecorder';
+
+const ATTRIBUTION_HEIGHT = 22;
 
 /** Header, live map and, as `children`, the panel. Keeps the screen and the GPS on while focused. */
 export function RecorderLayout({
@@ -25,6 +29,7 @@ export function RecorderLayout({
   const styles = useStyles();
   const {recorder, platform} = useAppServices();
   const isRideDisplayShown = useIsRideDisplayShown();
+  const isStopped = useRecorder(({ride}) => ride?.status === 'stopped');
 
   useFocusEffect(recorder.monitorInputs);
   useFocusEffect(
@@ -42,12 +47,16 @@ export function RecorderLayout({
       <RecorderHeader />
       <View style={styles.map}>
         <RecorderMap />
+        {!isStopped && (
+          <View style={styles.rideModeButton}>
+            <RideModeButton />
+          </View>
+        )}
         <View style={styles.notices}>
           <RideNotice />
           <LightWarning />
           <RiderRegionOffer />
           <LapCard />
-          <RideModeButton />
         </View>
       </View>
       {children}
@@ -58,6 +67,11 @@ export function RecorderLayout({
 const useStyles = createStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   map: {flex: 1, minHeight: 160},
+  rideModeButton: {
+    position: 'absolute',
+    left: spacing.md,
+    bottom: PANEL_OVERLAP + ATTRIBUTION_HEIGHT,
+  },
   notices: {
     pointerEvents: 'box-none',
     position: 'absolute',

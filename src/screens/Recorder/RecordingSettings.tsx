@@ -12,7 +12,7 @@ export function RecordingSettings(): ReactElement {
     <SwitchRow
       icon="timer-pause-outline"
       title="Auto-pause"
-      subtitle="The timer stops when you do"
+      subtitle="Stops when you do"
       value={isAutoPauseEnabled}
       onChange={value => dispatch(setAutoPauseEnabled(value))}
     />

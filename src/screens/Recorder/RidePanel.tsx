@@ -4,10 +4,9 @@ import {PrimaryFigures} from './PrimaryFigures';
 import {RecorderPanel} from './RecorderPanel';
 import {RideControls} from './RideControls';
 import {SecondaryFigures} from './SecondaryFigures';
+import {POWER_SOURCE_LABELS} from './statusText';
 import {useRecorder} from './useRecorder';
 import {ZoneStrip} from './ZoneStrip';
-
-const POWER_LABELS = {measured: 'Measured power', estimated: 'Estimated power'};
 
 /** While the timer is stopped, the ride's average power replaces the live value. */
 export function RidePanel(): ReactElement | null {
@@ -30,7 +29,7 @@ export function RidePanel(): ReactElement | null {
         powerW={powerW}
         powerLabel={
           isRecording
-            ? POWER_LABELS[ride.powerSource]
+            ? POWER_SOURCE_LABELS[ride.powerSource]
             : `Average ${ride.powerSource} power`
         }
         speedMs={speedMs}

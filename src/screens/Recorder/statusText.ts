@@ -2,6 +2,11 @@ import type {IconName, Tone} from '../../components';
 import type {RideStatus} from '../../recording/activeRide';
 import type {GpsSignal} from '../../recording/gpsMonitor';
 
+export const POWER_SOURCE_LABELS = {
+  measured: 'Measured power',
+  estimated: 'Estimated power',
+};
+
 export const RIDE_STATUS_LABELS: Record<RideStatus, string> = {
   recording: 'Recording',
   paused: 'Paused',
@@ -44,7 +49,7 @@ export const GPS_DESCRIPTIONS: Record<GpsSignal, GpsDescription> = {
     tone: 'neutral',
     shortLabel: 'No GPS yet',
     title: 'Finding your position',
-    advice: 'This is quickest outdoors, under open sky.',
+    advice: 'This is quickest outdoors.',
     rideNotice: 'Finding your position. Your track starts once GPS is ready.',
   },
   lost: {

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Card, Explainable, Row, Stat, StatGrid, Text} from '../../components';
 import {useUnits} from '../../hooks/useUnits';
 import type {Ride, SyncState} from '../../services/rides.api';
-import {createStyles, sizes, spacing} from '../../theme';
+import {createStyles, sizes} from '../../theme';
 import {
   formatDayAndTime,
   formatNumber,
@@ -11,21 +11,24 @@ import {
   MISSING_VALUE,
 } from '../../utils/format';
 import {RideStatusPill} from '../History/RideStatusPill';
+import {POWER_SOURCE_LABELS} from '../Recorder/statusText';
 import {RideProblemBanner} from './RideProblemBanner';
 
 export function TotalsCard({ride}: {ride: Ride & SyncState}): ReactElement {
   const styles = useStyles();
   const units = useUnits();
-  const caption = `${formatDayAndTime(new Date(ride.start))} · ${ride.powerSource} power`;
+  const startLabel = formatDayAndTime(new Date(ride.start));
+  const powerLabel = POWER_SOURCE_LABELS[ride.powerSource];
   return (
     <Card style={styles.card}>
-      <Row gap="sm" justify="space-between" style={styles.header}>
+      <Row gap="sm" justify="space-between">
         <Explainable
-          label={caption}
+          label={`${startLabel}, ${powerLabel}`}
           term={ride.powerSource === 'estimated' ? 'estimatedPower' : undefined}
           style={styles.caption}>
+          <Text variant="bodyStrong">{startLabel}</Text>
           <Text variant="caption" color="textMuted">
-            {caption}
+            {powerLabel}
           </Text>
         </Explainable>
         <RideStatusPill ride={ride} />
@@ -68,7 +71,6 @@ export function TotalsCard({ride}: {ride: Ride & SyncState}): ReactElement {
 const useStyles = createStyles(({colors}) => ({
   // The dark map has nearly the colour of the card.
   card: {borderWidth: 1, borderColor: colors.border},
-  header: {marginVertical: -spacing.sm},
   caption: {
     minHeight: sizes.touchTarget,
     flexShrink: 1,
