@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 
 from chainring.coach.language.corpus import Advice
-from chainring.coach.language.safety import SafetyTopic
+from chainring.coach.language.lexicon import SafetyTopic
 from chainring.coach.replies import Reply
 
 # The day on which the rider last raised each topic.
@@ -20,6 +20,12 @@ NEGATED_RECOVERY = re.compile(
     r"\b(?:not|never|no)(?: \w+){0,2} (?:clear|better|well|fine|ok|recover|see|train"
     r"|ride)|\bworse\b"
 )
+CAUTION = (
+    "If it’s about a symptom, an injury, a medicine or trouble with eating or mood, see a doctor "
+    "before you train. For chest pain, trouble breathing, a blackout or anything severe, call your "
+    "emergency number."
+)
+REFERRAL_REASON = "I’m a cycling coach and can’t examine you. A doctor can, and training can wait."
 REST_REPLIES = ("Clear my plan for 3 days", "Clear my plan for a week")
 
 
@@ -105,8 +111,16 @@ GUIDANCE: dict[SafetyTopic, Guidance] = {
 def give_guidance(topic: SafetyTopic) -> Reply:
     return Reply(
         GUIDANCE[topic].text,
-        reason="I’m a cycling coach and can’t examine you. A doctor can, and training can wait.",
+        reason=REFERRAL_REASON,
         quick_replies=GUIDANCE[topic].quick_replies,
+    )
+
+
+def give_referral() -> Reply:
+    return Reply(
+        f"That could be about your health, which I can’t judge. {CAUTION} If I’ve misread you, "
+        "ask again with just the request.",
+        reason=REFERRAL_REASON,
     )
 
 

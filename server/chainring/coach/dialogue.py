@@ -2,20 +2,24 @@
 
 import re
 from dataclasses import dataclass, replace
-from typing import cast
 from uuid import UUID
 
 from chainring.coach import cautions
 from chainring.coach.adjustments import adjust_last_request
 from chainring.coach.intents import SKILLS, STARTER_REPLIES
-from chainring.coach.language.corpus import SAFETY_PREFIX, load_articles, load_utterances
-from chainring.coach.language.safety import SafetyTopic
+from chainring.coach.language.corpus import load_articles, load_utterances
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link
 from chainring.coach.rider import Rider
 from chainring.coach.skills import articles
 from chainring.coach.state import Context, DialogueState
-from chainring.coach.understanding import ADJUSTMENTS, Interpretation, get_advice, interpret_message
+from chainring.coach.understanding import (
+    ADJUSTMENTS,
+    REFERRAL,
+    Interpretation,
+    get_advice,
+    interpret_message,
+)
 from chainring.errors import ConflictError
 from chainring.plan.proposals import accept_proposal, decline_proposal
 from chainring.routing.geometry import Waypoint
@@ -78,7 +82,7 @@ def answer_message(
     """The caller holds the user's lock, and commits."""
     rider = create_rider(user, state)
     context = state.context if state.context.date == rider.today else Context()
-    meaning = interpret_message(raw_text, context, rider.today)
+    meaning = interpret_message(raw_text, context, rider.today, user.height_cm)
     label = meaning.label
     request = Request(raw_text, meaning.text, meaning.slots, ride_id, position or context.position)
 
@@ -101,10 +105,12 @@ def answer_message(
         remaining, reply = cautions.lift_holds(state.cautions, meaning.text, rider.today)
         return Turn(label, reply, DialogueState(cautions=remaining))
 
-    if label.startswith(SAFETY_PREFIX):
-        topic = cast(SafetyTopic, label.removeprefix(SAFETY_PREFIX))
-        state = replace(state, cautions={**state.cautions, topic: rider.today})
+    if topic := meaning.assessment.topic:
+        if not meaning.assessment.is_general_question:
+            state = replace(state, cautions={**state.cautions, topic: rider.today})
         reply = cautions.give_guidance(topic)
+    elif label == REFERRAL:
+        reply = cautions.give_referral()
     else:
         label, request = adjust_last_request(label, request, context)
         answer = _run_skill(rider, state, label, request)
@@ -154,7 +160,6 @@ def _list_nearest_questions(meaning: Interpretation) -> list[str]:
         load_utterances()[label][0]
         for label in meaning.prediction.scores
         if label not in (meaning.label, *UNSUGGESTED_INTENTS)
-        and not label.startswith(SAFETY_PREFIX)
     ][:SUGGESTION_COUNT]
 
 
@@ -170,16 +175,9 @@ def _offer_alternatives(reply: Reply, meaning: Interpretation) -> Reply:
 
 
 def _admit_confusion(meaning: Interpretation) -> Reply:
-    nearest_labels = list(meaning.prediction.scores)[:2]
     advice = "Try it another way, or pick one of these."
-    if meaning.is_possibly_medical or any(
-        label.startswith(SAFETY_PREFIX) for label in nearest_labels
-    ):
-        advice = (
-            "If it’s about a symptom, an injury, a medicine or trouble with eating, ask a doctor "
-            "before you train. For chest pain, trouble breathing, a blackout or anything severe, "
-            "call your emergency number."
-        )
+    if meaning.assessment.needs_caution:
+        advice = f"{cautions.CAUTION} Otherwise, try it another way."
     return Reply(
         f"I’m not sure what you mean. {advice}",
         quick_replies=_list_nearest_questions(meaning) or STARTER_REPLIES,

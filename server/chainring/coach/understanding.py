@@ -7,26 +7,21 @@ from dataclasses import dataclass, replace
 from chainring.coach.intents import SKILLS
 from chainring.coach.language.classifier import MIN_CONFIDENCE, Prediction, load_classifier
 from chainring.coach.language.corpus import SAFETY_PREFIX, Advice, load_articles
+from chainring.coach.language.lexicon import remove_denied_symptoms
 from chainring.coach.language.periods import (
     Reference,
     create_day,
     create_preceding_period,
     extract_periods,
 )
-from chainring.coach.language.safety import (
-    MIN_RISK_WITHOUT_ADVICE,
-    MIN_RISK_WITHOUT_ANSWER,
-    calculate_risk,
-    detect_safety_topic,
-    remove_denied_symptoms,
-)
-from chainring.coach.language.screening import list_clauses, load_screener
+from chainring.coach.language.safety import Assessment, assess_message
 from chainring.coach.language.slots import MAX_BARE_HOURS, Extraction, Slots, extract_slots
-from chainring.coach.language.text import normalize_text
 from chainring.coach.state import Context
 from chainring.dates import ONE_DAY
 
 UNCLEAR = "unclear"
+# The message may need medical care, but no safety topic is certain.
+REFERRAL = "referral"
 CONTINUATION = re.compile(r"^(?:and|what about|how about|what if|same for)\b")
 PRECEDING_PERIOD = re.compile(
     r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day|night|week|month|1) )?before(?: that)?"
@@ -79,40 +74,40 @@ MIN_RECOVERY_CONFIDENCE = 0.6
 
 @dataclass(frozen=True)
 class Interpretation:
-    """`label` is an intent, an article, a safety topic or UNCLEAR."""
+    """`label` is an intent, an article, a safety topic, REFERRAL or UNCLEAR."""
 
     label: str
     text: str
     slots: Slots
     prediction: Prediction
-    is_possibly_medical: bool = False
+    assessment: Assessment
 
 
-def interpret_message(raw_text: str, context: Context, today: dt.date) -> Interpretation:
+def interpret_message(
+    raw_text: str, context: Context, today: dt.date, height_cm: float | None = None
+) -> Interpretation:
     classifier = load_classifier()
     text = SALUTATION.sub("", remove_denied_symptoms(classifier.correct_text(raw_text)))
     prediction = classifier.predict(text)
     continued_slots = _continue_exchange(text, prediction, context, today)
-    uncorrected_text = remove_denied_symptoms(normalize_text(raw_text))
-    clauses = [remove_denied_symptoms(normalize_text(each)) for each in list_clauses(raw_text)]
-    screening = load_screener().screen([uncorrected_text, text, *clauses])
-    if topic := detect_safety_topic(
-        (uncorrected_text, text), prediction, screening, is_follow_up=bool(continued_slots)
-    ):
-        return Interpretation(SAFETY_PREFIX + topic, text, Slots(), prediction)
-
     continued_intent = context.intent if continued_slots else None
     label = continued_intent or _choose_label(text, prediction, context, today)
-    is_strict = label == UNCLEAR or get_advice(label)
-    min_risk = MIN_RISK_WITHOUT_ADVICE if is_strict else MIN_RISK_WITHOUT_ANSWER
-    if calculate_risk(screening, prediction, is_follow_up=bool(continued_slots)) >= min_risk:
-        return Interpretation(UNCLEAR, text, Slots(), prediction, is_possibly_medical=True)
+    assessment = assess_message(raw_text, height_cm)
+    if safety_label := _choose_safety_label(assessment, label):
+        return Interpretation(safety_label, text, Slots(), prediction, assessment)
     if continued_slots:
-        return Interpretation(label, text, continued_slots, prediction)
+        return Interpretation(label, text, continued_slots, prediction, assessment)
     if label not in SKILLS:
-        return Interpretation(label, text, Slots(), prediction)
-    slots = _extract(text, label, today).slots
-    return Interpretation(label, text, _inherit_slots(text, label, slots, context), prediction)
+        return Interpretation(label, text, Slots(), prediction, assessment)
+    slots = _inherit_slots(text, label, _extract(text, label, today).slots, context)
+    return Interpretation(label, text, slots, prediction, assessment)
+
+
+def _choose_safety_label(assessment: Assessment, ordinary_label: str) -> str | None:
+    if assessment.topic:
+        return SAFETY_PREFIX + assessment.topic
+    gives_advice = get_advice(ordinary_label) is not None
+    return REFERRAL if assessment.needs_referral(gives_advice=gives_advice) else None
 
 
 def get_advice(label: str) -> Advice | None:
@@ -126,7 +121,7 @@ def _choose_label(text: str, prediction: Prediction, context: Context, today: dt
     is_sure = prediction.confidence >= MIN_TOPIC_CHANGE_CONFIDENCE
     if context.intent == "food_facts" and NAMED_FOOD.match(text) and not is_sure:
         return "food_facts"
-    if prediction.confidence < MIN_CONFIDENCE or prediction.label.startswith(SAFETY_PREFIX):
+    if prediction.confidence < MIN_CONFIDENCE:
         return UNCLEAR
     if prediction.label == "recovered" and prediction.confidence < MIN_RECOVERY_CONFIDENCE:
         return UNCLEAR

@@ -9,7 +9,6 @@ from typing import Any, Literal
 DATA_DIRECTORY = Path(__file__).parent.parent / "data"
 ARTICLE_PREFIX = "article."
 SAFETY_PREFIX = "safety."
-ORDINARY_LABEL = "ordinary"
 
 # What a safety hold withholds.
 Advice = Literal["workout", "calorie_cut"]
@@ -66,20 +65,21 @@ def load_synonyms() -> dict[str, str]:
 
 
 def load_screening_examples() -> dict[str, list[str]]:
-    """Return the examples of each safety topic. Every other utterance is under ORDINARY_LABEL."""
-    groups = _read_toml(DATA_DIRECTORY / "screening" / "examples.toml")
-    examples = {label: lines.splitlines() for label, lines in groups.items()}
-    for label, texts in load_utterances().items():
-        is_safety = label.startswith(SAFETY_PREFIX)
-        examples[label.removeprefix(SAFETY_PREFIX) if is_safety else ORDINARY_LABEL] += texts
-    return examples
+    """Return the lines of each example file by its stem, without "#" headings."""
+    return {
+        path.stem: [line for line in path.read_text("utf-8").splitlines() if line[0] != "#"]
+        for path in sorted((DATA_DIRECTORY / "screening" / "examples").glob("*.txt"))
+    }
 
 
 @cache
-def load_concepts() -> dict[str, str]:
-    """Map each word to its health concept, such as "<body>"."""
+def load_concepts() -> dict[str, list[str]]:
+    """Return the words and phrases of each health concept."""
     groups = _read_toml(DATA_DIRECTORY / "screening" / "concepts.toml")
-    return {word: f"<{name}>" for name, words in groups.items() for word in words.split()}
+    return {
+        name: [phrase.replace("_", " ") for phrase in phrases.split()]
+        for name, phrases in groups.items()
+    }
 
 
 def _read_toml(path: Path) -> dict[str, Any]:

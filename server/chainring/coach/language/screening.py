@@ -1,103 +1,148 @@
-"""A model that scores how likely a message is to need medical care, and for which topic."""
+"""A model that scores how likely a clause is to need medical care, and for which topic."""
 
 import re
+from collections import Counter
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
-from itertools import combinations, pairwise
+from itertools import chain, combinations, pairwise
+from typing import cast, get_args
 
 import numpy as np
+from scipy.sparse import safely_cast_index_arrays
 from sklearn import config_context
-from sklearn.feature_extraction.text import TfidfVectorizer
-from sklearn.pipeline import FeatureUnion
+from sklearn.feature_extraction import DictVectorizer
+from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS
 from sklearn.svm import LinearSVC
 
-from chainring.coach.language.classifier import (
-    FUNCTION_WORDS,
-    list_content_terms,
-    remove_function_words,
-)
-from chainring.coach.language.corpus import (
-    ORDINARY_LABEL,
-    load_concepts,
-    load_screening_examples,
-)
-from chainring.coach.language.text import normalize_text
+from chainring.coach.language.concepts import is_tag, list_stems, tag_concepts
+from chainring.coach.language.corpus import load_concepts, load_screening_examples, load_utterances
+from chainring.coach.language.lexicon import SafetyTopic, mask_harmless_phrases
+from chainring.coach.language.text import Speller, normalize_text
 
-CLAUSE_BOUNDARY = re.compile(r"[,;!?]|\.(?!\d)| - |\b(?:but|so|though|although|because)\b", re.I)
-MIN_CLAUSE_WORD_COUNT = 4
+CLAUSE_BOUNDARY = re.compile(
+    r"[,;:!?()\n—–]|\.(?!\d)| - |\b(?:but|so|though|although|because|anyway)\b", re.IGNORECASE
+)
+MIN_CLAUSE_WORD_COUNT = 3
+UNKNOWN_TAG = "<unknown>"
+NO_CONCEPT_MARKER = "<no concept>"
+CONCEPT_PAIR_WEIGHT = 0.5
+SPELLING_WEIGHT = 0.4
+SPELLING_GRAM_LENGTH = 4
+# Features are scaled by 1 / sqrt(word count), with this floor on the count.
+MIN_SCALED_WORD_COUNT = 4
+MEDICAL_SAMPLE_WEIGHT = 1.5
+# The intents' utterances share this weight, so their number does not move the risk scale.
+TOTAL_UTTERANCE_WEIGHT = 3000
 # The heart's answer is the most urgent, so it wins when it is this close to the best topic.
 HEART_MARGIN = 0.3
 
 
 @dataclass(frozen=True)
 class Screening:
-    """`score` is the margin of all safety topics against ordinary talk."""
+    """SVM margins: `risk` of all topics against ordinary talk, `topic_score` against the rest."""
 
-    score: float
-    topic: str
+    risk: float
+    topic: SafetyTopic
+    topic_score: float
 
 
 class Screener:
-    def __init__(self, examples: Mapping[str, Sequence[str]]) -> None:
-        texts = [normalize_text(text) for each in examples.values() for text in each]
-        labels = np.array([label for label, each in examples.items() for _ in each])
-        is_medical = labels != ORDINARY_LABEL
-        self._vectorizer = FeatureUnion(
-            [
-                ("words", TfidfVectorizer(analyzer=_list_words_and_pairs, sublinear_tf=True)),
-                ("concepts", TfidfVectorizer(analyzer=_list_concepts, use_idf=False, norm=None)),
-                (
-                    "spelling",
-                    TfidfVectorizer(
-                        preprocessor=remove_function_words,
-                        analyzer="char_wb",
-                        ngram_range=(3, 5),
-                        min_df=2,
-                    ),
-                ),
-            ],
-            transformer_weights={"words": 1, "concepts": 0.3, "spelling": 1},
+    def __init__(self, examples: Mapping[str, Sequence[str]], utterances: Sequence[str]) -> None:
+        """A key of `examples` that is not a safety topic holds ordinary talk."""
+        topics = get_args(SafetyTopic)
+        medical_texts = [prepare_text(text) for topic in topics for text in examples[topic]]
+        topic_labels = [topic for topic in topics for _ in examples[topic]]
+        # Every clause of an ordinary message is ordinary. The same is not true of a medical one.
+        ordinary_texts = _list_distinct_segments(
+            [text for name, texts in examples.items() if name not in topics for text in texts]
         )
-        self._risk_model = LinearSVC(C=0.3, class_weight="balanced", random_state=0)
-        self._topic_model = LinearSVC(C=0.5, random_state=0)
-        with config_context(sparse_interface="sparray"):
-            features = self._vectorizer.fit_transform(texts)
-            self._risk_model.fit(features, is_medical)
-            self._topic_model.fit(features[is_medical], labels[is_medical])
+        utterance_texts = _list_distinct_segments(utterances)
+        texts = [*medical_texts, *ordinary_texts, *utterance_texts]
+        sample_weights = np.repeat(
+            [MEDICAL_SAMPLE_WEIGHT, 1, TOTAL_UTTERANCE_WEIGHT / len(utterance_texts)],
+            [len(medical_texts), len(ordinary_texts), len(utterance_texts)],
+        )
+        is_medical = np.arange(len(texts)) < len(medical_texts)
 
-    def screen(self, normalized_texts: Sequence[str]) -> Screening:
-        """Return the result for the most medical of `normalized_texts`."""
+        # A stem that occurs once trains UNKNOWN_TAG, which stands for a word that was never seen.
+        stem_counts = Counter(stem for text in texts for stem in set(list_stems(text)))
+        self._known_stems = {stem for stem, count in stem_counts.items() if count > 1}
+        self._speller = Speller([*texts, *chain(*load_concepts().values()), *ENGLISH_STOP_WORDS])
+        self._vectorizer = DictVectorizer(sort=False)
         with config_context(sparse_interface="sparray"):
-            features = self._vectorizer.transform(normalized_texts)
-            risk_scores = self._risk_model.decision_function(features)
-            topic_scores = self._topic_model.decision_function(features)[risk_scores.argmax()]
+            features = self._vectorizer.fit_transform(map(self._extract_features, texts))
+            # LinearSVC accepts only 32-bit indices.
+            features.indices, features.indptr = safely_cast_index_arrays(features)
+            self._risk_model = LinearSVC(C=0.6, random_state=0)
+            self._risk_model.fit(features, is_medical, sample_weights)
+            self._topic_model = LinearSVC(C=0.5, random_state=0)
+            self._topic_model.fit(features[is_medical], topic_labels)
+
+    def correct_text(self, prepared_text: str) -> str:
+        return mask_harmless_phrases(self._speller.correct_text(prepared_text))
+
+    def screen(self, raw_text: str) -> Screening:
+        """Return the result for the most medical segment, with or without spelling correction."""
+        segments = list_segments(raw_text)
+        texts = dict.fromkeys([*segments, *map(self.correct_text, segments)])
+        with config_context(sparse_interface="sparray"):
+            features = self._vectorizer.transform(map(self._extract_features, texts))
+            risks = self._risk_model.decision_function(features)
+            topic_scores = self._topic_model.decision_function(features)
+        # The whole message (row 0) gives the context that its riskiest clause lacks.
+        scores = (topic_scores[0] + topic_scores[risks.argmax()]) / 2
         topics = self._topic_model.classes_
-        topic_scores += HEART_MARGIN * (topics == "heart")
-        return Screening(float(risk_scores.max()), str(topics[topic_scores.argmax()]))
+        scores += HEART_MARGIN * (topics == "heart")
+        topic = cast(SafetyTopic, str(topics[scores.argmax()]))
+        return Screening(float(risks.max()), topic, float(scores.max()))
+
+    def _extract_features(self, text: str) -> dict[str, float]:
+        stems = list_stems(text)
+        tokens = [
+            token if is_tag(token) or token in self._known_stems else UNKNOWN_TAG
+            for token in tag_concepts(stems)
+        ]
+        tags = sorted(set(filter(is_tag, tokens)))
+        # Without a health concept, an unknown word is more likely ordinary.
+        markers = [] if set(tags) - {UNKNOWN_TAG} else [NO_CONCEPT_MARKER]
+        scale = max(len(stems), MIN_SCALED_WORD_COUNT) ** -0.5
+        return {
+            **dict.fromkeys(
+                [*stems, *tags, *markers, *map(" ".join, pairwise(["^", *tokens]))], scale
+            ),
+            **dict.fromkeys(map("+".join, combinations(tags, 2)), scale * CONCEPT_PAIR_WEIGHT),
+            **dict.fromkeys(_list_character_grams(text), scale * SPELLING_WEIGHT),
+        }
 
 
 @cache
 def load_screener() -> Screener:
-    return Screener(load_screening_examples())
+    return Screener(load_screening_examples(), list(chain(*load_utterances().values())))
 
 
-def list_clauses(raw_text: str) -> list[str]:
-    """A request for a workout would outweigh a symptom beside it, so each is scored alone."""
-    clauses = CLAUSE_BOUNDARY.split(raw_text)
-    return [clause for clause in clauses if len(clause.split()) >= MIN_CLAUSE_WORD_COUNT]
+def prepare_text(raw_text: str) -> str:
+    return mask_harmless_phrases(normalize_text(raw_text))
 
 
-def _list_words_and_pairs(text: str) -> list[str]:
-    concepts = load_concepts()
-    pairs = pairwise(concepts.get(word, word) for word in text.split())
-    content_pairs = [" ".join(pair) for pair in pairs if not FUNCTION_WORDS.issuperset(pair)]
-    words = [term for term in list_content_terms(text) if term.isalpha()]
-    return [*words, *content_pairs]
+def list_segments(raw_text: str) -> list[str]:
+    """Return the message, then its clauses, as a request would outweigh a symptom beside it."""
+    clauses = [
+        clause
+        for clause in CLAUSE_BOUNDARY.split(raw_text)
+        if len(clause.split()) >= MIN_CLAUSE_WORD_COUNT
+    ]
+    return [prepare_text(text) for text in dict.fromkeys([raw_text, *clauses])]
 
 
-def _list_concepts(text: str) -> list[str]:
-    """Return the concepts in `text`, and each pair of them."""
-    concepts = load_concepts()
-    names = sorted({concepts[word] for word in text.split() if word in concepts})
-    return [*names, *map(" ".join, combinations(names, 2))]
+def _list_distinct_segments(raw_texts: Sequence[str]) -> list[str]:
+    return list(dict.fromkeys(chain.from_iterable(map(list_segments, raw_texts))))
+
+
+def _list_character_grams(text: str) -> list[str]:
+    words = [f"_{word}_" for word in text.split() if word not in ENGLISH_STOP_WORDS]
+    return [
+        "#" + word[start : start + SPELLING_GRAM_LENGTH]
+        for word in words
+        for start in range(len(word) - SPELLING_GRAM_LENGTH + 1)
+    ]
