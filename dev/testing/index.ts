@@ -4,6 +4,6 @@ export {
 } from '../fakes/createFakePlatform';
 export {createErrorResponse, type FakeApi} from './fakeApi';
 export {emitServerEvent} from './fakeSocket';
-export {renderApp, renderScreen} from './renderApp';
+export {renderScreen} from './renderScreen';
 export {createTestApp} from './testApp';
 export {createTestUser} from './testUser';

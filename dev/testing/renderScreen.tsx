@@ -7,7 +7,6 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {renderAsync} from '@testing-library/react-native';
 import type {ComponentType} from 'react';
-import {App} from '../../src/App';
 import {AppProviders} from '../../src/AppProviders';
 import {createTestApp, type TestApp, type TestAppOptions} from './testApp';
 
@@ -22,13 +21,6 @@ interface RenderScreenOptions extends TestAppOptions {
 
 function EmptyScreen() {
   return null;
-}
-
-/** Renders the whole app, with its real navigation, on a fake phone. */
-export async function renderApp(options?: TestAppOptions): Promise<TestApp> {
-  const app = await createTestApp(options);
-  await renderAsync(<App services={app.services} />);
-  return app;
 }
 
 /** Renders `Screen` inside the real providers, as the route `Screen` on top of `Previous`. */

@@ -1,5 +1,6 @@
-import {notifyManager} from '@tanstack/react-query';
-import {act, configure} from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import {timeoutManager} from '@tanstack/react-query';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 import {runningServices} from './runningServices';
 
 jest.mock(
@@ -12,10 +13,17 @@ jest.mock('socket.io-client', () => require('./fakeSocket'));
 // The first render of a screen transforms its modules, which exceeds the default of 1 s.
 configure({asyncUtilTimeout: 10_000});
 
-// Queries notify their components from a timer, which no test can wrap.
-notifyManager.setNotifyFunction(notify => act(notify));
+// The query cache saves itself up to 1 s after a test, which must not keep the worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: timer => clearInterval(timer),
+});
 
-afterEach(() => {
+afterEach(async () => {
+  // The automatic cleanup first lets pending updates run outside `act`.
+  await cleanupAsync();
   runningServices.forEach(services => services.stop());
   runningServices.clear();
 });

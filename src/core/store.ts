@@ -59,9 +59,9 @@ export function createStore(storage: KeyValueStorage): {
   );
   const store = configureStore({
     reducer,
-    // redux-persist's actions carry functions.
+    // Immer freezes the state already, and redux-persist's actions carry functions.
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({serializableCheck: false}),
+      getDefaultMiddleware({immutableCheck: false, serializableCheck: false}),
   });
   return {store, persistor: persistStore(store)};
 }

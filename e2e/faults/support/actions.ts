@@ -1,17 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {setImmediate as flushPromises} from 'node:timers/promises';
+import {PROFILE} from '../../../src/recording/__tests__/recorderHarness';
 import {enqueueMeal} from '../../../src/services/uploads/mealItems';
 import {createRingUploads} from '../../../src/services/uploads/ringUploads';
 import type {Phone} from './phone';
 
-const PROFILE = {
-  weightKg: 75,
-  bikeKg: 9,
-  cda: 0.32,
-  crr: 0.005,
-  ftpW: 250,
-  maxHr: 185,
-};
 const SPEED_MS = 10;
 const METERS_PER_LATITUDE_DEGREE = 111_195;
 const OATS = {grams: 100, kcal: 380, carbG: 68, proteinG: 13, fatG: 6.5};

@@ -1,17 +1,10 @@
 import {createIgpsportSimulator} from '../../../dev/simulators/lights/igpsportSimulator';
 import {createTestApp, createTestUser} from '../../../dev/testing';
+import {PROFILE} from '../../recording/__tests__/recorderHarness';
 import {userKeys} from '../../services/users.api';
 import {FRONT_LIGHT} from './__tests__/testLights';
 import {FEATURE_ID, MODE_ID} from './igpsport/messages';
 
-const PROFILE = {
-  weightKg: 75,
-  bikeKg: 9,
-  cda: 0.32,
-  crr: 0.005,
-  ftpW: 250,
-  maxHr: 185,
-};
 const NOON_MS = Date.parse('2027-03-20T11:30Z');
 const EVENING_MS = Date.parse('2027-03-20T19:00Z');
 

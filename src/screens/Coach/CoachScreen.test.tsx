@@ -2,7 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createCoachMessage} from '../../../dev/fakes/coach';
 import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {createErrorResponse, type FakeApi} from '../../../dev/testing/fakeApi';
-import {renderScreen} from '../../../dev/testing/renderApp';
+import {renderScreen} from '../../../dev/testing/renderScreen';
 import type {TestAppOptions} from '../../../dev/testing/testApp';
 import {createTestUser} from '../../../dev/testing/testUser';
 import {accountDeleted} from '../../core/accountDeleted';
