@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from chainring.rides.files.errors import RideFileError
+from chainring.rides.files.speed import MAX_SPEED_MS, has_cycling_speed, select_speed
 from chainring.rides.files.sports import is_cycling
 from chainring.rides.metrics import (
     MAX_DURATION_S,
@@ -14,7 +15,6 @@ from chainring.rides.metrics import (
     RideEvent,
     Track,
 )
-from chainring.rides.metrics.geometry import calculate_steps
 from chainring.rides.metrics.series import MAX_GAP_S
 from chainring.rides.metrics.timer import find_timer_intervals, sum_durations
 
@@ -24,13 +24,11 @@ VALID_RANGES = {
     "lat": (-90, 90),
     "lon": (-180, 180),
     "alt_m": (-499, 9000),
-    "speed_ms": (0, 45),
+    "speed_ms": (0, MAX_SPEED_MS),
     "hr": (20, 250),
     "cadence": (0, 250),
     "power_w": (0, 3000),
 }
-# Reported speed outside these multiples of the odometer's or the positions' is in another unit.
-SPEED_RATIO_RANGE = (0.5, 1.8)
 
 
 @dataclass(frozen=True)
@@ -67,10 +65,15 @@ def build_ride(activity: Activity) -> ParsedRide:
         )
     track = _build_track(activity.columns)
     has_meter = np.count_nonzero(~np.isnan(track.power_w)) > len(track) / 2
+    start_s = _find_start(track, activity.events)
+    if activity.sport is None and not has_meter and not has_cycling_speed(track):
+        raise RideFileError(
+            "other_sport", "This file names no sport, and is too slow to be a ride."
+        )
     return ParsedRide(
         track=track,
         events=activity.events,
-        start_s=_find_start(track, activity.events),
+        start_s=start_s,
         title=clean_label(activity.title),
         sport=clean_label(activity.sport),
         is_virtual=activity.is_virtual,
@@ -102,7 +105,7 @@ def _build_track(columns: dict[str, FloatArray]) -> Track:
     has_distance = has_time & ~np.isnan(columns["distance_m"])
     point_indices = np.searchsorted(track.time_s, time_s[has_distance])
     distance_m[point_indices] = columns["distance_m"][has_distance]
-    return replace(track, speed_ms=_select_speed(track, distance_m))
+    return replace(track, speed_ms=select_speed(track, distance_m))
 
 
 def _remove_invalid(values: FloatArray, name: str) -> FloatArray:
@@ -111,36 +114,6 @@ def _remove_invalid(values: FloatArray, name: str) -> FloatArray:
     is_valid = (values >= minimum) & (values <= maximum)
     is_recorded = name in ("lat", "lon") or values[is_valid].any()
     return np.where(is_valid & is_recorded, values, np.nan)
-
-
-def _select_speed(track: Track, distance_m: FloatArray) -> FloatArray:
-    """Prefer the reported speed, then the odometer. NaN leaves the speed to the positions.
-
-    With both, the speed is scaled to the odometer: on slow trails devices under-report speed.
-    """
-    elapsed_s = np.diff(track.time_s)
-    odometer_steps_m = np.diff(distance_m)
-    has_odometer = np.nansum(odometer_steps_m) > 0
-    steps_m = odometer_steps_m if has_odometer else np.hypot(*calculate_steps(track.lat, track.lon))
-    is_valid = (elapsed_s <= MAX_GAP_S) & (steps_m >= 0)
-    is_valid &= steps_m <= VALID_RANGES["speed_ms"][1] * elapsed_s
-
-    reported_steps_m = (track.speed_ms[:-1] + track.speed_ms[1:]) / 2 * elapsed_s
-    is_comparable = is_valid & ~np.isnan(reported_steps_m)
-    reference_m = float(steps_m[is_comparable].sum())
-    if reference_m > 0:
-        ratio = float(reported_steps_m[is_comparable].sum()) / reference_m
-        if SPEED_RATIO_RANGE[0] <= ratio <= SPEED_RATIO_RANGE[1]:
-            return track.speed_ms / ratio if has_odometer else track.speed_ms
-    elif not has_odometer:
-        return track.speed_ms
-    speed_ms = np.full(len(track), np.nan)
-    if has_odometer:
-        # Each point takes the mean speed of the valid steps on both of its sides.
-        span_m = np.convolve(np.where(is_valid, steps_m, 0), [1, 1])
-        span_s = np.convolve(np.where(is_valid, elapsed_s, 0), [1, 1])
-        np.divide(span_m, span_s, out=speed_ms, where=span_s > 0)
-    return speed_ms
 
 
 def _find_start(track: Track, events: list[RideEvent]) -> float:

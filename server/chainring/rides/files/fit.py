@@ -1,27 +1,25 @@
 """FIT activity files."""
 
 import math
-from collections import defaultdict
-from typing import Any
 
 import numpy as np
-from pyfitparsernative import parse_fit_bytes
 
 from chainring.rides.files.activity import Activity
 from chainring.rides.files.errors import RideFileError
-from chainring.rides.files.limits import MAX_FIT_BYTES, check_point_count, check_size
+from chainring.rides.files.fit_messages import Message, decode_messages
+from chainring.rides.files.limits import check_point_count
 from chainring.rides.files.sports import is_virtual
 from chainring.rides.metrics import FloatArray, RideEvent
 from chainring.rides.metrics.timer import find_timer_intervals, sum_durations
 
-type Message = dict[str, Any]
-
 DEGREES_PER_SEMICIRCLE = 180 / 2**31
+# The decoder fills the enhanced fields from the plain ones.
 RECORD_FIELDS = {
+    "time_s": "timestamp",
     "lat": "position_lat",
     "lon": "position_long",
-    "alt_m": "altitude",
-    "speed_ms": "speed",
+    "alt_m": "enhanced_altitude",
+    "speed_ms": "enhanced_speed",
     "distance_m": "distance",
     "hr": "heart_rate",
     "cadence": "cadence",
@@ -29,13 +27,9 @@ RECORD_FIELDS = {
 }
 
 
-def is_fit(data: bytes) -> bool:
-    return data[8:12] == b".FIT"
-
-
 def read_fit(data: bytes) -> list[Activity]:
     """Return an activity per session; a multisport file has several."""
-    messages = _decode_messages(data)
+    messages = decode_messages(data)
     file_id = next(iter(messages["file_id"]), {})
     _check_file_type(file_id.get("type", "activity"))
     check_point_count(len(messages["record"]))
@@ -43,19 +37,6 @@ def read_fit(data: bytes) -> list[Activity]:
         return _read_sessions(messages, file_id)
     except (TypeError, ValueError) as error:
         raise RideFileError("damaged", "This FIT file holds invalid values.") from error
-
-
-def _decode_messages(data: bytes) -> dict[str, list[Message]]:
-    check_size(len(data), MAX_FIT_BYTES, "This FIT file")
-    messages = defaultdict(list)
-    try:
-        for message in parse_fit_bytes(data):
-            messages[message["message_type"]].append(message)
-    except ValueError as error:
-        raise RideFileError(
-            "damaged", "This FIT file is damaged or cut off. Export it again."
-        ) from error
-    return messages
 
 
 def _check_file_type(file_type: str | int) -> None:
@@ -69,6 +50,9 @@ def _check_file_type(file_type: str | int) -> None:
 
 def _read_sessions(messages: dict[str, list[Message]], file_id: Message) -> list[Activity]:
     columns = _read_columns(messages["record"])
+    # The decoder lets an add-on's field, whose unit is unknown, replace a standard one by its name.
+    if any(field.get("field_name") == "distance" for field in messages["field_description"]):
+        columns["distance_m"][:] = np.nan
     timer_events = _read_timer_events(messages["event"])
     lap_starts_s = _read_times(messages["lap"], "start_time")
     # A recording that ended abruptly has no session, but may have a sport message.
@@ -99,9 +83,7 @@ def _read_sessions(messages: dict[str, list[Message]], file_id: Message) -> list
 
 
 def _read_times(messages: list[Message], field: str) -> FloatArray:
-    """The library returns naive ISO 8601 strings in UTC."""
-    times = np.array([message.get(field) for message in messages], "datetime64[s]")
-    return np.where(np.isnat(times), np.nan, times.astype(float))
+    return np.array([message.get(field) for message in messages], float)
 
 
 def _read_columns(records: list[Message]) -> dict[str, FloatArray]:
@@ -112,7 +94,7 @@ def _read_columns(records: list[Message]) -> dict[str, FloatArray]:
     columns = dict(zip(RECORD_FIELDS, table.T, strict=True))
     columns["lat"] *= DEGREES_PER_SEMICIRCLE
     columns["lon"] *= DEGREES_PER_SEMICIRCLE
-    return columns | {"time_s": _read_times(records, "timestamp")}
+    return columns
 
 
 def _read_timer_events(messages: list[Message]) -> list[RideEvent]:

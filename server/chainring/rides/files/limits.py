@@ -10,7 +10,7 @@ MAX_UNPACKED_UPLOAD_BYTES = 10_000 * MEGABYTE
 MAX_ARCHIVE_ENTRY_COUNT = 200_000
 MAX_ARCHIVE_DEPTH = 3
 MAX_FILE_BYTES = 100 * MEGABYTE
-# The FIT library decodes a whole file into dictionaries, at about 25 times the file's size.
+# The FIT library decodes a whole file into dictionaries, at 45 to 70 times the file's size.
 MAX_FIT_BYTES = 10 * MEGABYTE
 MAX_POINT_COUNT = MAX_DURATION_S
 

@@ -7,7 +7,8 @@ from io import BytesIO
 
 from chainring.rides.files.activity import Activity, ParsedRide, build_ride
 from chainring.rides.files.errors import RideFileError
-from chainring.rides.files.fit import is_fit, read_fit
+from chainring.rides.files.fit import read_fit
+from chainring.rides.files.fit_messages import is_fit
 from chainring.rides.files.gpx import read_gpx
 from chainring.rides.files.limits import MAX_FILE_BYTES, check_size
 from chainring.rides.files.sports import is_virtual, recognize_sport

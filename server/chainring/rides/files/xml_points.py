@@ -1,5 +1,6 @@
 """Streaming of XML ride files, shared by the GPX and TCX readers."""
 
+import re
 from codecs import BOM_UTF8
 from collections.abc import Iterator, Mapping
 from datetime import UTC, datetime
@@ -30,10 +31,15 @@ def read_root(data: bytes) -> Element | None:
 
 def iterate_elements(data: bytes, *names: str) -> Iterator[Element]:
     """Yield each element with one of the local names once it is complete, in any namespace."""
+    parser = _parse(data, "end", [f"{{*}}{name}" for name in names])
     try:
-        for _, element in _parse(data, "end", [f"{{*}}{name}" for name in names]):
+        for _, element in parser:
             yield element
     except etree.XMLSyntaxError as error:
+        # Some converters use a prefix that they never declare. lxml reports it after the last
+        # element, so nothing is lost.
+        if {entry.type_name for entry in parser.error_log} == {"NS_ERR_UNDEFINED_NAMESPACE"}:
+            return
         raise RideFileError(
             "damaged", f"This file is damaged or cut off at line {error.lineno}. Export it again."
         ) from error
@@ -95,7 +101,7 @@ class PointCollector:
 
     def _find_column_index(self, tag: object) -> int | None:
         # The tag of an unresolved entity is a function, not a string.
-        name = self._column_names.get(str(tag).rpartition("}")[2].lower())
+        name = self._column_names.get(re.split("[}:]", str(tag))[-1].lower())
         return None if name is None else COLUMN_NAMES.index(name)
 
 

@@ -1,4 +1,5 @@
 import pytest
+from fastcrc import crc16
 
 from chainring.rides.files import RideFileError, read_rides
 from tests.support.ride_files import (
@@ -17,6 +18,11 @@ def create_timer_events(*intervals):
         for interval in intervals
         for second, event_type in zip(interval, ("start", "stop_all"), strict=True)
     ]
+
+
+def remove_header_checksum(data):
+    content = data[:12] + bytes(2) + data[14:-2]
+    return content + crc16.arc(content).to_bytes(2, "little")
 
 
 def analyze_fit(*messages):
@@ -61,6 +67,40 @@ def test_speed_is_scaled_to_the_odometer():
     assert analyze_fit(*create_fit_records(speed=7.5)).distance_m == pytest.approx(480)
 
 
+def test_odometer_fills_in_missing_speed():
+    moving_records = create_fit_records(range(30, 61), position_lat=None)
+    records = create_fit_records(range(30), position_lat=None, speed=None)
+
+    assert analyze_fit(*records, *moving_records).distance_m == pytest.approx(480)
+
+
+def test_odometer_that_runs_back_and_forth_is_ignored():
+    records = [
+        record | {"distance": record["distance"] + 20 * (index % 2)}
+        for index, record in enumerate(create_fit_records())
+    ]
+
+    assert analyze_fit(*records).distance_m == pytest.approx(480)
+
+
+def test_developer_field_named_distance_is_not_the_odometer():
+    definitions = [
+        {"message_type": "developer_data_id", "developer_data_index": 0},
+        {
+            "message_type": "field_description",
+            "developer_data_index": 0,
+            "field_definition_number": 1,
+            "fit_base_type_id": 2,
+            "field_name": "distance",
+        },
+    ]
+    records = [
+        record | {"developer_field_1": index} for index, record in enumerate(create_fit_records())
+    ]
+
+    assert analyze_fit(*definitions, *records).distance_m == pytest.approx(480)
+
+
 def test_heart_rate_of_zero_is_missing():
     assert analyze_fit(*create_fit_records(heart_rate=0)).avg_hr is None
 
@@ -98,8 +138,34 @@ def test_course_is_refused_as_a_route():
         read_rides(create_fit(file_type="course"))
 
 
-def test_wrong_checksum_is_damaged():
-    data = create_fit()
-
+@pytest.mark.parametrize(
+    "data",
+    [create_fit(), remove_header_checksum(create_fit())],
+    ids=["with header checksum", "without"],
+)
+def test_wrong_checksum_is_damaged(data):
     with pytest.raises(RideFileError, match="damaged"):
         read_rides(data[:-1] + bytes([data[-1] ^ 1]))
+
+
+def test_definition_that_panics_the_decoder_is_damaged():
+    data = bytearray(create_fit())
+    # The first definition's field count.
+    data[19] = 127
+
+    with pytest.raises(RideFileError, match="damaged"):
+        read_rides(bytes(data))
+
+
+def test_header_without_a_checksum_is_read():
+    [ride] = read_rides(remove_header_checksum(create_fit()))
+
+    assert len(ride.track) == 61
+
+
+def test_chained_files_without_header_checksums_are_read():
+    files = [create_fit(*create_fit_records(seconds)) for seconds in (range(30), range(30, 61))]
+
+    [ride] = read_rides(b"".join(map(remove_header_checksum, files)))
+
+    assert len(ride.track) == 61

@@ -22,6 +22,7 @@ XML_VARIANTS = {
         b"xmlns=", b"xmlns:a="
     ),
     "no namespace": lambda data: re.sub(rb' xmlns="[^"]*"', b"", data),
+    "undeclared prefix": lambda data: re.sub(rb' xmlns:\w+="[^"]*"', b"", data),
     "padded values": lambda data: re.sub(rb">([\d:.TZ-]+)<", rb">\n  \1\n<", data),
     "time offset": lambda data: re.sub(rb"T08(:\d\d:\d\d)Z", rb"T10\1.000+02:00", data),
     "time without offset": lambda data: data.replace(b"Z<", b"<"),
@@ -65,6 +66,12 @@ def test_xml_variant_reads_like_the_clean_file(file_format, variant):
 @pytest.mark.parametrize("data", [*FILES.values(), gzip.compress(FILES["gpx"])], ids=[*FILES, "gz"])
 def test_truncated_file_is_damaged(data):
     assert get_error(data[: len(data) // 2]).code == "damaged"
+
+
+def test_truncated_file_with_an_undeclared_prefix_is_damaged():
+    data = XML_VARIANTS["undeclared prefix"](FILES["gpx"])
+
+    assert get_error(data[: data.rindex(b"<trkpt")]).code == "damaged"
 
 
 def test_empty_file_is_named_as_empty():

@@ -1,5 +1,6 @@
 import re
 
+import numpy as np
 import pytest
 
 from chainring.rides.files import RideFileError, read_rides
@@ -46,6 +47,19 @@ def test_gpx_of_virtual_ride_is_flagged():
 @pytest.mark.parametrize("sport", ["1", "mountain biking", "road_biking", "EBikeRide", "", "Other"])
 def test_cycling_or_unnamed_sport_is_accepted(sport):
     assert len(read_rides(create_gpx(sport=sport))) == 1
+
+
+def test_unnamed_sport_at_cycling_speed_is_accepted():
+    assert len(read_rides(create_gpx(sport="", extensions="<hr>140</hr>"))) == 1
+
+
+def test_unnamed_sport_at_walking_speed_is_refused():
+    data = create_gpx(sport="", extensions="<hr>140</hr>")
+    lats = iter(47 + np.arange(61) * 1e-5)
+    slow_data = re.sub(rb'lat="[^"]*"', lambda _: b'lat="%f"' % next(lats), data)
+
+    with pytest.raises(RideFileError, match="too slow to be a ride"):
+        read_rides(slow_data)
 
 
 @pytest.mark.parametrize(
