@@ -2,15 +2,10 @@
 
 import shutil
 from functools import cache
-from http import HTTPStatus
 from pathlib import Path
-from typing import IO, Protocol, cast
+from typing import IO, Protocol
 
-import boto3
-from botocore.exceptions import ClientError
-from flask import Response, current_app, request, send_file
-from werkzeug.exceptions import RequestedRangeNotSatisfiable
-from werkzeug.wsgi import FileWrapper
+from flask import Response, current_app, send_file
 
 
 class FileStore(Protocol):
@@ -49,41 +44,12 @@ class DiskStore:
         return self.directory / key[:2] / key
 
 
-class S3Store:
-    """boto3 reads its endpoint, region and credentials from the standard AWS_* variables."""
+@cache
+def _get_s3_store(bucket: str) -> FileStore:
+    # Imported here, so that only an installation with a bucket loads boto3.
+    from chainring.media.s3_store import S3Store
 
-    def __init__(self, bucket: str) -> None:
-        self.bucket = bucket
-        self.client = boto3.Session().client("s3")
-
-    def write_file(self, key: str, file: IO[bytes]) -> None:
-        self.client.upload_fileobj(file, self.bucket, key)
-
-    def open_file(self, key: str) -> IO[bytes]:
-        return cast(IO[bytes], self.client.get_object(Bucket=self.bucket, Key=key)["Body"])
-
-    def delete_file(self, key: str) -> None:
-        self.client.delete_object(Bucket=self.bucket, Key=key)
-
-    def create_response(self, key: str, content_type: str) -> Response:
-        range_options = {"Range": request.range.to_header()} if request.range else {}
-        try:
-            stored = self.client.get_object(Bucket=self.bucket, Key=key, **range_options)
-        except ClientError as error:
-            if error.response["Error"]["Code"] == "InvalidRange":
-                raise RequestedRangeNotSatisfiable from error
-            raise
-
-        response = Response(FileWrapper(stored["Body"]), mimetype=content_type)
-        response.accept_ranges = "bytes"
-        response.content_length = stored["ContentLength"]
-        if "ContentRange" in stored:
-            response.status_code = HTTPStatus.PARTIAL_CONTENT
-            response.headers["Content-Range"] = stored["ContentRange"]
-        return response
-
-
-_get_s3_store = cache(S3Store)
+    return S3Store(bucket)
 
 
 def get_file_store() -> FileStore:

@@ -58,11 +58,12 @@ def list_fuel_days(user: User, first_day: dt.date, last_day: dt.date) -> list[Fu
 
 
 def _list_targets(user: User, first_day: dt.date, last_day: dt.date) -> list[FuelTarget]:
-    weights = history.list_entries(user, "weight_kg")
+    totals_by_day = sum_rides_by_day(user.id, first_day, last_day)
+    weights = history.get_values(user, "weight_kg", totals_by_day)
     planned = sum_planned_work_by_day(user, first_day, last_day)
     return [
-        _calculate_target(user, day, history.find_value(weights, day), completed, planned[day])
-        for day, completed in sum_rides_by_day(user.id, first_day, last_day).items()
+        _calculate_target(user, day, weights[day], completed, planned[day])
+        for day, completed in totals_by_day.items()
     ]
 
 

@@ -24,8 +24,9 @@ FALLBACK_AGE_YEARS = 35
 
 def update_figures(user: User, ride: Ride) -> None:
     """The caller holds the user's lock, and commits."""
-    weight_kg = history.find_value(history.list_entries(user, "weight_kg"), ride.local_date)
-    ftp_w = history.find_value(history.list_entries(user, "ftp_w"), ride.local_date)
+    day = ride.local_date
+    weight_kg = history.get_values(user, "weight_kg", [day])[day]
+    ftp_w = history.get_values(user, "ftp_w", [day])[day]
     ride.weight_kg = weight_kg
     ride.ftp_w = None if ftp_w is None else round(ftp_w)
     ride.rider_max_hr = ride.rider_max_hr or user.max_hr

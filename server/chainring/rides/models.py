@@ -20,7 +20,20 @@ class Ride(Base):
     __tablename__ = "rides"
     __table_args__ = (
         Index(None, "user_id", "start", "id"),
-        Index(None, "user_id", "local_date"),
+        # Training load and weekly totals read this index alone.
+        Index(
+            None,
+            "user_id",
+            "local_date",
+            postgresql_include=[
+                "tss",
+                "duration_s",
+                "distance_m",
+                "elev_gain_m",
+                "work_kj",
+                "z2_min",
+            ],
+        ),
         Index(None, "user_id", "last_point_at"),
         Index("ix_rides_distance_ranking", "user_id", desc("distance_m"), "start"),
         Index("ix_rides_elevation_ranking", "user_id", desc("elev_gain_m"), "start"),

@@ -24,13 +24,14 @@ TREND_SUMMARIES: dict[Trend, str] = {
 }
 
 
-@dataclass(frozen=True)
+# Not frozen, which would make each of the thousands of days in a chart four times slower to create.
+@dataclass
 class Load:
     ctl: float
     atl: float
 
 
-@dataclass(frozen=True)
+@dataclass
 class DailyLoad(Load):
     """ctl and atl are the values at the end of `date`; tsb is from the end of the day before."""
 
@@ -61,6 +62,7 @@ def project_load(
     Return every `step_days`-th day, counted back from the last.
     """
     sampled_indexes = range(len(daily_tss) - 1, -1, -step_days)
+    first_ordinal = first_day.toordinal()
     ctl, atl = initial_load.ctl, initial_load.atl
     days = []
     for day_index, tss in enumerate(daily_tss):
@@ -68,7 +70,8 @@ def project_load(
         ctl += (tss - ctl) / CTL_DAY_COUNT
         atl += (tss - atl) / ATL_DAY_COUNT
         if day_index in sampled_indexes:
-            days.append(DailyLoad(ctl, atl, first_day + dt.timedelta(days=day_index), tss, tsb))
+            day = dt.date.fromordinal(first_ordinal + day_index)
+            days.append(DailyLoad(ctl, atl, day, tss, tsb))
     return days
 
 

@@ -1,8 +1,7 @@
 """Sums of rides over a period, and week by week."""
 
 import datetime as dt
-from dataclasses import dataclass
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Integer, func, select, type_coerce
@@ -31,8 +30,7 @@ TOTAL_COLUMNS: tuple[ColumnElement[Any], ...] = (
 )
 
 
-@dataclass(frozen=True)
-class Totals:
+class Totals(NamedTuple):
     ride_count: int = 0
     duration_s: int = 0
     distance_m: float = 0
@@ -42,8 +40,10 @@ class Totals:
     z2_min: int = 0
 
 
-@dataclass(frozen=True)
-class Week:
+NO_TOTALS = Totals()
+
+
+class Week(NamedTuple):
     week_start: dt.date
     totals: Totals
     # FTP divided by weight, at the end of the week.
@@ -58,7 +58,7 @@ def sum_rides(user_id: UUID, first_day: dt.date, last_day: dt.date) -> Totals:
 def sum_rides_by_day(user_id: UUID, first_day: dt.date, last_day: dt.date) -> dict[dt.date, Totals]:
     totals_by_index = _sum_periods(user_id, first_day, last_day, ONE_DAY)
     days = list_days(first_day, last_day)
-    return {day: totals_by_index.get(index) or Totals() for index, day in enumerate(days)}
+    return {day: totals_by_index.get(index, NO_TOTALS) for index, day in enumerate(days)}
 
 
 def list_weeks(
@@ -71,16 +71,17 @@ def list_weeks(
     first_monday = get_monday(first_day)
     last_monday = get_monday(last_day or user.get_today())
     totals_by_week = _sum_periods(user.id, first_monday, last_monday + MONDAY_TO_SUNDAY, ONE_WEEK)
-    ftp_entries = history.list_entries(user, "ftp_w")
-    weight_entries = history.list_entries(user, "weight_kg")
+    week_count = (last_monday - first_monday) // ONE_WEEK + 1
+    sundays = [first_monday + MONDAY_TO_SUNDAY + index * ONE_WEEK for index in range(week_count)]
+    ftp_by_day = history.get_values(user, "ftp_w", sundays)
+    weight_by_day = history.get_values(user, "weight_kg", sundays)
 
     weeks = []
-    for week_index in range((last_monday - first_monday) // ONE_WEEK + 1):
-        monday = first_monday + week_index * ONE_WEEK
-        ftp_w = history.find_value(ftp_entries, monday + MONDAY_TO_SUNDAY)
-        weight_kg = history.find_value(weight_entries, monday + MONDAY_TO_SUNDAY)
+    for index, sunday in enumerate(sundays):
+        ftp_w, weight_kg = ftp_by_day[sunday], weight_by_day[sunday]
         watts_per_kg = ftp_w / weight_kg if ftp_w and weight_kg else None
-        weeks.append(Week(monday, totals_by_week.get(week_index) or Totals(), watts_per_kg))
+        totals = totals_by_week.get(index, NO_TOTALS)
+        weeks.append(Week(sunday - MONDAY_TO_SUNDAY, totals, watts_per_kg))
     return weeks
 
 
@@ -112,4 +113,4 @@ def _sum_periods(
         .where(match_analyzed_rides(user_id, first_day, last_day))
         .group_by(period_index)
     )
-    return {index: Totals(*totals) for index, *totals in rows.all()}
+    return {row[0]: Totals._make(row[1:]) for row in rows.all()}

@@ -1,6 +1,7 @@
 """Dated FTP and weight."""
 
-from collections.abc import Sequence
+from bisect import bisect_right
+from collections.abc import Iterable, Sequence
 from datetime import date
 
 from sqlalchemy import select
@@ -16,11 +17,12 @@ def list_entries(user: User, kind: HistoryKind) -> Sequence[HistoryEntry]:
     return db.session.scalars(statement.order_by(HistoryEntry.date.desc())).all()
 
 
-def find_value(entries: Sequence[HistoryEntry], day: date) -> float | None:
-    """Return the value on `day` in `list_entries`' result. The earliest covers older days."""
-    if not entries:
-        return None
-    return next((entry for entry in entries if entry.date <= day), entries[-1]).value
+def get_values(user: User, kind: HistoryKind, days: Iterable[date]) -> dict[date, float | None]:
+    """Return the value on each of `days`. The earliest entry covers older days."""
+    entries = list_entries(user, kind)[::-1]
+    change_dates = [entry.date for entry in entries[1:]]
+    values: list[float | None] = [entry.value for entry in entries] or [None]
+    return {day: values[bisect_right(change_dates, day)] for day in days}
 
 
 def set_current_value(user: User, kind: HistoryKind, value: float) -> None:
