@@ -110,7 +110,7 @@ test('a usual meal takes three taps from Today', async ({
   await openAppAs(rider);
 
   await pressButton(page, 'Log meal');
-  await pressButton(page, /^Oats · Banana · Milk/);
+  await pressButton(page, /^Oats, Banana, Milk/);
   await pressButton(page, 'Save meal');
 
   // 81 g × 3.79 + 118 g × 0.89 + 244 g × 0.5

@@ -1,5 +1,6 @@
 import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
+import {holdRequests, waitForLoadError} from '../support/holdRequests';
 import {
   chooseFiles,
   createGpx,
@@ -68,4 +69,24 @@ test('import', async ({page, phone, signInNewRider, captureScreen}) => {
   await pressButton(page, /export_48213377.zip/);
   await expect(page.getByText('Importing, 62%')).toBeVisible();
   await captureScreen('import-running');
+});
+
+test('unavailable imports', async ({
+  page,
+  phone,
+  signInNewRider,
+  captureScreen,
+}) => {
+  const failRequests = await holdRequests(page, /\/rides\/imports/);
+  await signInNewRider();
+  await openImportScreen(page);
+  await captureScreen('import-loading');
+
+  failRequests();
+  await waitForLoadError(page);
+  await captureScreen('import-error');
+  await phone.setOnline(false);
+  await chooseFiles(page, {'Sunday_Ride.fit': '-'});
+  await expect(page.getByText(/when you’re back online/)).toBeVisible();
+  await captureScreen('import-offline');
 });

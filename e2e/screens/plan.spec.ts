@@ -1,6 +1,6 @@
 import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
-import {holdRequests} from '../support/holdRequests';
+import {holdRequests, waitForLoadError} from '../support/holdRequests';
 import {
   openPlanTab,
   planWorkout,
@@ -10,6 +10,7 @@ import {
   WARMUP_S,
 } from '../support/planActions';
 import {finishRide, openRecorder} from '../support/recorder';
+import {openRidesTab, uploadSteadyRide} from '../support/rides';
 
 const FULL = {fullContent: true};
 
@@ -162,4 +163,36 @@ test('refused edit', async ({page, signInNewRider, captureScreen}) => {
   await pressButton(page, 'Add to plan');
   await expect(page.getByRole('button', {name: 'Undo change'})).toBeVisible();
   await captureScreen('plan-refused-edit', FULL);
+});
+
+test('wrong match', async ({page, createRider, openAppAs, captureScreen}) => {
+  const rider = await createRider();
+  await planWorkout(rider.api, -1);
+  await uploadSteadyRide(rider.api, {
+    title: 'Commute',
+    daysAgo: 1,
+    powerW: 140,
+    durationS: 1200,
+  });
+  await openAppAs(rider);
+  await openRidesTab(page);
+  await pressRow(page, /Commute.*TSS/);
+  await pressRow(page, /VO₂ max.*Done/);
+  await captureScreen('plan-session-done', FULL);
+  await pressButton(page, 'Not this ride');
+  await captureScreen('plan-unlink');
+  await pressButton(page, 'Unlink ride');
+  await expect(page.getByText('Missed', {exact: true})).toBeVisible();
+  await captureScreen('plan-session-missed');
+});
+
+test('unavailable library', async ({page, signInNewRider, captureScreen}) => {
+  const failRequests = await holdRequests(page, /\/workouts$/);
+  await signInNewRider();
+  await openPlanTab(page);
+  await pressButton(page, 'Library');
+  await captureScreen('plan-library-loading');
+  failRequests();
+  await waitForLoadError(page);
+  await captureScreen('plan-library-error');
 });

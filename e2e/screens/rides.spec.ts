@@ -1,6 +1,6 @@
 import {pressButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
-import {holdRequests} from '../support/holdRequests';
+import {holdRequests, waitForLoadError} from '../support/holdRequests';
 import {openRidesTab, recordRide} from '../support/rides';
 
 const RIDE_URL = /\/rides\/[\w-]{36}$/;
@@ -109,8 +109,6 @@ test('ride list loading and error', async ({
   await captureScreen('rides-loading');
 
   failRequests();
-  await expect(
-    page.getByText('That didn’t load').filter({visible: true}),
-  ).toBeVisible();
+  await waitForLoadError(page);
   await captureScreen('rides-error');
 });

@@ -23,6 +23,18 @@ test('route planner', async ({page, phone, signInNewRider, captureScreen}) => {
   await expect(page.getByText('No routes yet')).toBeVisible();
   await captureScreen('routes-empty');
 
+  const chooserEvent = page.waitForEvent('filechooser');
+  await pressButton(page, 'Import GPX');
+  await (
+    await chooserEvent
+  ).setFiles({
+    name: 'notes.gpx',
+    mimeType: 'application/gpx+xml',
+    buffer: Buffer.from('Not a route'),
+  });
+  await expect(page.getByRole('button', {name: 'Dismiss'})).toBeVisible();
+  await captureScreen('routes-import-error');
+
   await pressButton(page, 'Plan a route');
   await expect(page.getByRole('button', {name: 'Start here'})).toBeVisible();
   await captureScreen('planner-empty');
@@ -75,6 +87,8 @@ test('saved routes and guidance', async ({
   await captureScreen('route-detail', {fullContent: true});
   await pressButton(page, 'Route options');
   await captureScreen('route-options');
+  await pressButton(page, 'Delete');
+  await captureScreen('route-delete');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Ride this route');

@@ -1,6 +1,7 @@
 import type {Locator} from '@playwright/test';
 import {pressButton, selectOption} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
+import {holdRequests, waitForLoadError} from '../support/holdRequests';
 import {openRidesTab, uploadSteadyRide} from '../support/rides';
 
 async function touchChart(chart: Locator, fraction: number) {
@@ -112,4 +113,58 @@ test('digging a hole, with a suggested FTP', async ({
   await captureScreen('fitness-hole', {fullContent: true});
   await pressButton(page, 'Update FTP');
   await captureScreen('fitness-ftp-confirm');
+});
+
+test('unavailable training data', async ({
+  page,
+  phone,
+  signInNewRider,
+  captureScreen,
+}) => {
+  const failRequests = await holdRequests(
+    page,
+    /\/(training-load|records|heat-map)/,
+  );
+  await signInNewRider();
+  await openRidesTab(page);
+  await selectOption(page, 'Records');
+  await captureScreen('records-loading');
+  await pressButton(page, 'Fitness');
+  await captureScreen('fitness-loading');
+
+  failRequests();
+  await waitForLoadError(page);
+  await captureScreen('fitness-error');
+  await pressButton(page, 'Back');
+  await selectOption(page, 'Heat map');
+  await waitForLoadError(page);
+  await captureScreen('heat-map-error');
+  await phone.setOnline(false);
+  await captureScreen('heat-map-offline');
+});
+
+test('unavailable ride analysis', async ({
+  page,
+  createRider,
+  openAppAs,
+  captureScreen,
+}) => {
+  const rider = await createRider();
+  await uploadSteadyRide(rider.api, {
+    title: 'Tempo',
+    daysAgo: 1,
+    powerW: 200,
+    durationS: 600,
+  });
+  const failRequests = await holdRequests(page, /\/streams/);
+  await openAppAs(rider);
+  await openRidesTab(page);
+  await pressButton(page, /Tempo.*TSS/);
+  await pressButton(page, 'Ride options');
+  await pressButton(page, /^Trim/);
+  await captureScreen('ride-trim-loading');
+
+  failRequests();
+  await waitForLoadError(page);
+  await captureScreen('ride-trim-error');
 });

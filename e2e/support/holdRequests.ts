@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 /** Leaves the requests to `url` pending. The returned function fails them, and later ones, with HTTP 500. */
 export async function holdRequests(
@@ -15,4 +15,10 @@ export async function holdRequests(
     });
   });
   return failRequests;
+}
+
+export async function waitForLoadError(page: Page): Promise<void> {
+  await expect(
+    page.getByText('That didn’t load').filter({visible: true}),
+  ).toBeVisible();
 }

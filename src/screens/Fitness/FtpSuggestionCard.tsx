@@ -53,8 +53,7 @@ export function FtpSuggestionCard({
         />
       </Row>
       <Text variant="caption" color="textMuted">
-        From {formatDuration(effort.durationS)} at {formatNumber(effort.powerW)}{' '}
-        W in “{effort.rideTitle}” ({formatDay(parseISO(effort.date))}).
+        {`${formatDay(parseISO(effort.date))}: you held ${formatNumber(effort.powerW)} W for ${formatDuration(effort.durationS)} in “${effort.rideTitle}”.`}
         {effort.source === 'estimated' &&
           ' That power was estimated, so a tailwind or a group can flatter it.'}
       </Text>

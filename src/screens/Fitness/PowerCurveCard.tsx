@@ -114,8 +114,12 @@ export function PowerCurveCard({
           onCursorChange={index => setCursorDurationS(points[index]?.durationS)}
         />
       </Column>
-      <EffortRow title={RECENT.label} effort={point.recent} />
-      <Divider />
+      {point.recent?.rideId !== point.allTime.rideId && (
+        <>
+          <EffortRow title={RECENT.label} effort={point.recent} />
+          <Divider />
+        </>
+      )}
       <EffortRow title={ALL_TIME.label} effort={point.allTime} />
     </Card>
   );

@@ -1,10 +1,11 @@
+import {parseISO} from 'date-fns';
 import {type ReactElement, useState} from 'react';
 import {Card, SegmentedControl, Stat, StatGrid} from '../../components';
 import {BarChart} from '../../components/charts';
 import type {TrainingWeek} from '../../services/training.api';
 import {dataColors} from '../../theme';
 import {formatCount, formatDuration, formatNumber} from '../../utils/format';
-import {formatWeek} from '../History/historyRows';
+import {formatWeek} from '../../utils/formatWeek';
 import {createDateFormatter} from './loadSeries';
 
 const MEASURES = {
@@ -41,7 +42,7 @@ export function WeeksCard({
   const {title, color, fractionDigits} = MEASURES[measure];
   return (
     <Card
-      title={formatWeek(week.weekStart)}
+      title={formatWeek(parseISO(week.weekStart))}
       accessory={`${formatCount(week.rideCount, 'ride')} · ${formatDuration(week.durationS)}`}>
       <StatGrid>
         <Stat label="Stress · TSS" term="tss" value={formatNumber(week.tss)} />

@@ -1,22 +1,42 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Icon, RingHero, Text, Touchable} from '../../components';
+import {
+  Column,
+  Icon,
+  RingHero,
+  SkeletonLines,
+  Text,
+  Touchable,
+} from '../../components';
 import type {FuelTarget} from '../../services/fuel.api';
 import type {Macros} from '../../services/macros';
 import {dataColors, sizes, spacing} from '../../theme';
-import {formatNumber} from '../../utils/format';
+import {formatNumber, MISSING_VALUE} from '../../utils/format';
 import {useDateLimits} from './dates';
 import {NutrientBars} from './NutrientBars';
+import {MACRONUTRIENTS} from './nutrients';
 import {TargetSheet} from './TargetSheet';
 
-function summarizeTarget({completedKj, plannedKj}: FuelTarget): string {
-  const workKcal = formatNumber(completedKj + plannedKj);
-  if (plannedKj === 0) {
-    return completedKj === 0
-      ? 'A rest-day target'
-      : `Includes ${workKcal} kcal for your riding`;
-  }
-  return `Includes ${workKcal} kcal for ${completedKj === 0 ? 'planned riding' : 'riding done and planned'}`;
+function summarizeTarget({kcal, completedKj, plannedKj}: FuelTarget): string {
+  const workKcal = completedKj + plannedKj;
+  return workKcal === 0
+    ? `Rest-day target: ${formatNumber(kcal)} kcal`
+    : `Target: ${formatNumber(kcal)} kcal, with ${formatNumber(workKcal)} for riding`;
+}
+
+/** Has the shape of `FuelHero`, so that the page does not jump once the day has loaded. */
+export function FuelHeroSkeleton(): ReactElement {
+  return (
+    <RingHero
+      ring={{value: MISSING_VALUE, label: 'kcal', fraction: 0}}
+      leftStat={{label: 'Eaten', value: MISSING_VALUE}}
+      rightStat={{label: 'Ride work', value: MISSING_VALUE}}>
+      <Column accessible role="progressbar" aria-label="Loading">
+        <SkeletonLines />
+        <SkeletonLines />
+      </Column>
+    </RingHero>
+  );
 }
 
 /** Energy is a target to reach, never a budget that can be overspent. */
@@ -57,7 +77,7 @@ export function FuelHero({
         ),
         unit: 'kJ',
       }}>
-      <NutrientBars eaten={eaten} target={target} />
+      <NutrientBars nutrients={MACRONUTRIENTS} eaten={eaten} target={target} />
       <Touchable
         aria-label="Why this target?"
         onPress={() => setIsExplaining(true)}

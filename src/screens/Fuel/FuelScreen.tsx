@@ -2,21 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {parseISO} from 'date-fns';
 import {type ReactElement, useState} from 'react';
-import {
-  Card,
-  ListRow,
-  QueryView,
-  ScreenLayout,
-  Sheet,
-  Skeleton,
-} from '../../components';
+import {Card, ListRow, QueryView, ScreenLayout, Sheet} from '../../components';
 import {DatePicker} from '../../components/DatePicker';
 import {useOwnFoods} from '../../services/food.api';
 import {useFuelWeek} from '../../services/fuel.api';
 import {useSavedMeals} from '../../services/meals.api';
 import {formatDay} from '../../utils/format';
 import {shiftDate, useDateLimits} from './dates';
-import {FuelHero} from './FuelHero';
+import {FuelHero, FuelHeroSkeleton} from './FuelHero';
 import {LogMethodsCard} from './LogMethodsCard';
 import {MealsCard} from './MealsCard';
 import {PeriodStepper} from './PeriodStepper';
@@ -56,17 +49,17 @@ export function FuelScreen({
           onPressLabel={() => setIsPickingDate(true)}
         />
       }>
-      <QueryView query={query} skeleton={<Skeleton cardCount={2} />}>
+      <QueryView query={query} skeleton={<FuelHeroSkeleton />}>
         {() => day.target && <FuelHero eaten={day.eaten} target={day.target} />}
       </QueryView>
       <LogMethodsCard
         onSelect={method => rootNavigation.navigate('MealLog', {date, method})}
       />
+      {day.target?.rideFuel && <RideFuelCard rideFuel={day.target.rideFuel} />}
       {(day.target || day.meals.length > 0) && <MealsCard meals={day.meals} />}
       <UsualMealsCard
         onSelect={items => rootNavigation.navigate('MealLog', {date, items})}
       />
-      {day.target?.rideFuel && <RideFuelCard rideFuel={day.target.rideFuel} />}
       <Card>
         <ListRow
           icon="chart-bar"

@@ -1,11 +1,13 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import {format, parseISO, startOfISOWeek} from 'date-fns';
+import {parseISO} from 'date-fns';
 import type {ReactElement} from 'react';
 import {Card, QueryView, ScreenLayout, Text} from '../../components';
 import {useFuelWeek} from '../../services/fuel.api';
 import {formatCount, formatNumber} from '../../utils/format';
+import {formatWeek} from '../../utils/formatWeek';
 import {shiftDate, useDateLimits} from './dates';
 import {NutrientBars} from './NutrientBars';
+import {NUTRIENTS} from './nutrients';
 import {PeriodStepper} from './PeriodStepper';
 import type {FuelStackParams} from './types';
 import {WeekChartCard} from './WeekChartCard';
@@ -31,7 +33,7 @@ function AverageCard({average}: {average: WeekAverage | null}): ReactElement {
       <Text color="textMuted">
         {`You ate ${formatShare('kcal')} of the energy and ${formatShare('carbG')} of the carbs that your days called for.`}
       </Text>
-      <NutrientBars eaten={eaten} target={target} />
+      <NutrientBars nutrients={NUTRIENTS} eaten={eaten} target={target} />
     </Card>
   );
 }
@@ -43,27 +45,18 @@ export function FuelWeekScreen({
   const {date} = route.params;
   const {today, lastDate} = useDateLimits();
   const {query, days, day} = useFuelWeek(date);
-  const isCurrentWeek = days.some(weekDay => weekDay.date === today);
   return (
-    <ScreenLayout
-      title="Week"
-      onRefresh={query.refetch}
-      actions={
-        <PeriodStepper
-          period="week"
-          label={
-            isCurrentWeek
-              ? 'This week'
-              : format(startOfISOWeek(parseISO(date)), "'From' d MMM")
-          }
-          hasNext={shiftDate(date, DAYS_PER_WEEK) <= lastDate}
-          onStep={direction =>
-            navigation.setParams({
-              date: shiftDate(date, direction * DAYS_PER_WEEK),
-            })
-          }
-        />
-      }>
+    <ScreenLayout title="Week view" onRefresh={query.refetch}>
+      <PeriodStepper
+        period="week"
+        label={formatWeek(parseISO(date))}
+        hasNext={shiftDate(date, DAYS_PER_WEEK) <= lastDate}
+        onStep={direction =>
+          navigation.setParams({
+            date: shiftDate(date, direction * DAYS_PER_WEEK),
+          })
+        }
+      />
       <QueryView query={query}>
         {() => (
           <>

@@ -11,7 +11,7 @@ function formatSubtitle(meal: ListedMeal): string {
   const isPending =
     meal.syncStatus === 'pending' || meal.syncStatus === 'uploading';
   const carbs = `${formatNumber(sumMacros(meal.items).carbG)} g carbs`;
-  return `${formatTime(new Date(meal.ts))} · ${carbs}${isPending ? ' · Pending sync' : ''}`;
+  return `${formatTime(new Date(meal.ts))} · ${isPending ? 'Pending sync' : carbs}`;
 }
 
 export function MealsCard({meals}: {meals: ListedMeal[]}): ReactElement {

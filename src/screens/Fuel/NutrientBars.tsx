@@ -2,18 +2,20 @@ import type {ReactElement} from 'react';
 import {Column, ProgressBar, Row, Text} from '../../components';
 import type {Macros} from '../../services/macros';
 import {formatNumber} from '../../utils/format';
-import {NUTRIENTS} from './nutrients';
+import type {Nutrient} from './nutrients';
 
 export function NutrientBars({
+  nutrients,
   eaten,
   target,
 }: {
+  nutrients: Nutrient[];
   eaten: Macros;
   target: Macros;
 }): ReactElement {
   return (
     <Column>
-      {NUTRIENTS.map(({key, label, unit, color}) => (
+      {nutrients.map(({key, label, unit, color}) => (
         <Column key={key} gap="xs">
           <Row aria-hidden justify="space-between">
             <Text variant="bodyStrong">{label}</Text>

@@ -11,7 +11,7 @@ interface PeriodStepperProps {
   onPressLabel?: () => void;
 }
 
-/** The header's previous and next buttons around the name of a day or week. */
+/** Previous and next buttons around the name of a day or week, for the header or the gradient. */
 export function PeriodStepper({
   period,
   label,
@@ -20,12 +20,15 @@ export function PeriodStepper({
   onPressLabel,
 }: PeriodStepperProps): ReactElement {
   const text = (
-    <Text variant="bodyStrong" color="onHeader" maxFontSizeMultiplier={1.2}>
+    <Text
+      variant={period === 'week' ? 'heading' : 'bodyStrong'}
+      color="onHeader"
+      maxFontSizeMultiplier={1.2}>
       {label}
     </Text>
   );
   return (
-    <Row gap="none">
+    <Row gap="none" justify="space-between">
       <IconButton
         icon="chevron-left"
         label={`Previous ${period}`}

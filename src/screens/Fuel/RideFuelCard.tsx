@@ -18,13 +18,13 @@ export function RideFuelCard({
         icon="bottle-soda-outline"
         title={
           carbG === 0
-            ? 'On the bike: water is enough'
-            : `On the bike: up to ${carbGPerHour} g carbs an hour`
+            ? 'Water is enough on the bike'
+            : `Up to ${carbGPerHour} g carbs an hour`
         }
         subtitle={
           carbG === 0
             ? `Your own stores cover ${duration}`
-            : `Pack ${carbG} g for ${duration}${advice}`
+            : `Pack ${carbG} g for ${duration} on the bike${advice}`
         }
       />
     </Card>

@@ -1,8 +1,9 @@
 import {format, parseISO} from 'date-fns';
 import {type ReactElement, useState} from 'react';
-import {Card, ListRow, SegmentedControl, Text} from '../../components';
-import {BarChart} from '../../components/charts';
+import {Card, ListRow, SegmentedControl} from '../../components';
+import {BarChart, Legend} from '../../components/charts';
 import type {ListedDay} from '../../services/fuel.api';
+import {useTheme} from '../../theme';
 import {formatNumber} from '../../utils/format';
 import {ENERGY, NUTRIENTS} from './nutrients';
 
@@ -19,6 +20,7 @@ export function WeekChartCard({
   onSelectDate,
   onOpenDay,
 }: WeekChartCardProps): ReactElement {
+  const {colors} = useTheme();
   const [key, setKey] = useState(ENERGY.key);
   const {label, unit, color} =
     NUTRIENTS.find(nutrient => nutrient.key === key) ?? ENERGY;
@@ -26,7 +28,7 @@ export function WeekChartCard({
     days[index]?.date ?? selectedDay.date;
   const {date, eaten, target} = selectedDay;
   const workKj = target ? target.completedKj + target.plannedKj : 0;
-  const work = workKj > 0 ? `${formatNumber(workKj)} kJ of riding` : 'rest day';
+  const work = workKj > 0 ? `${formatNumber(workKj)} kJ` : 'rest day';
   return (
     <Card>
       <SegmentedControl
@@ -52,9 +54,12 @@ export function WeekChartCard({
         cursorIndex={days.findIndex(day => day.date === date)}
         onCursorChange={index => onSelectDate(getDate(index))}
       />
-      <Text variant="caption" color="textMuted" align="center">
-        {`Bars: ${unit} eaten · Lines: the day’s target`}
-      </Text>
+      <Legend
+        items={[
+          {label: `Eaten (${unit})`, color},
+          {label: 'Target', color: colors.text},
+        ]}
+      />
       <ListRow
         icon={workKj > 0 ? 'bike' : 'sofa-outline'}
         title={format(parseISO(date), 'EEEE d MMMM')}

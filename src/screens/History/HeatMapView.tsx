@@ -1,5 +1,5 @@
 import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {
   Banner,
   Card,
@@ -124,24 +124,33 @@ export function HeatMapView({header}: {header: ReactNode}): ReactElement {
   const query = useHeatMap();
   const pagePadding = usePagePadding();
   const {bounds, rideCount = 0} = query.data ?? {};
+  if (bounds) {
+    return (
+      <>
+        <HeatMap bounds={bounds} rideCount={rideCount} />
+        <View style={[pagePadding, styles.header]}>
+          <View style={styles.tabs}>{header}</View>
+        </View>
+      </>
+    );
+  }
   return (
-    <>
-      {bounds && <HeatMap bounds={bounds} rideCount={rideCount} />}
-      <Column style={[pagePadding, styles.header]}>
-        <View style={bounds && styles.tabs}>{header}</View>
+    <ScrollView
+      contentContainerStyle={pagePadding}
+      showsVerticalScrollIndicator={false}>
+      <Column>
+        {header}
         <QueryView query={query}>
-          {() =>
-            !bounds && (
-              <NoRides
-                icon="map-outline"
-                title="Nothing on the map yet"
-                message="Every outdoor ride is drawn here, brighter where you ride most. Only you can see it."
-              />
-            )
-          }
+          {() => (
+            <NoRides
+              icon="map-outline"
+              title="Nothing on the map yet"
+              message="Every outdoor ride is drawn here, brighter where you ride most. Only you can see it."
+            />
+          )}
         </QueryView>
       </Column>
-    </>
+    </ScrollView>
   );
 }
 

@@ -5,9 +5,14 @@ import {BarChart} from '../../components/charts';
 import {useUnits} from '../../hooks/useUnits';
 import {useTrainingWeeks} from '../../services/training.api';
 import {dataColors} from '../../theme';
-import {formatDuration, formatNumber, getQuantity} from '../../utils/format';
+import {
+  formatCount,
+  formatDuration,
+  formatNumber,
+  getQuantity,
+} from '../../utils/format';
+import {formatWeek} from '../../utils/formatWeek';
 import {convertToDisplay, getDisplayUnit} from '../../utils/units';
-import {formatWeek} from './historyRows';
 
 const WEEK_COUNT = 12;
 
@@ -23,8 +28,8 @@ export function RecentWeeksCard(): ReactElement | null {
   const {symbol} = getDisplayUnit('distance', units);
   return (
     <Card
-      title={formatWeek(week.weekStart)}
-      accessory={`Bars: ${symbol} a week`}>
+      title={formatWeek(parseISO(week.weekStart))}
+      accessory={formatCount(week.rideCount, 'ride')}>
       <StatGrid>
         <Stat
           label="Distance"
@@ -46,7 +51,7 @@ export function RecentWeeksCard(): ReactElement | null {
         formatX={index =>
           format(parseISO((weeks[index] ?? week).weekStart), 'd MMM')
         }
-        formatY={formatNumber}
+        formatY={value => `${formatNumber(value)} ${symbol}`}
         cursorIndex={cursorIndex}
         onCursorChange={setCursorIndex}
       />

@@ -35,11 +35,11 @@ export function RecordCard({record}: {record: PersonalRecord}): ReactElement {
     isPowerRecord(kind) || record.source === 'estimated'
       ? ` · ${record.source}`
       : '';
-  const origin = `${formatDay(parseISO(record.date))} · ${record.rideTitle}`;
+  const day = formatDay(parseISO(record.date));
   return (
     <Card style={runnersUp.length > 0 && styles.cardWithRunnersUp}>
       <Touchable
-        aria-label={`${title}: ${value} ${unit}${source}, ${origin}`}
+        aria-label={`${title}: ${value} ${unit}${source}, ${day} · ${record.rideTitle}`}
         onPress={() =>
           navigation.navigate('RideSummary', {rideId: record.rideId})
         }>
@@ -54,8 +54,11 @@ export function RecordCard({record}: {record: PersonalRecord}): ReactElement {
               {value}
               <Text variant="caption" color="textMuted">{` ${unit}`}</Text>
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
-              {origin}
+            <Text variant="captionStrong" numberOfLines={1}>
+              {record.rideTitle}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {day}
             </Text>
           </Column>
           <Icon name="chevron-right" color="textMuted" />

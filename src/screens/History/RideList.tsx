@@ -91,7 +91,7 @@ export function RideList({header}: {header: ReactNode}): ReactElement {
               <NoRides
                 icon="bike"
                 title="No rides yet"
-                message="Your rides will be here, with their routes and what each week added up to."
+                message="Record a ride or bring in your past ones. They’ll be here, week by week."
               />
             )
           }

@@ -62,5 +62,10 @@ export function RideRow({
 
 const styles = StyleSheet.create({
   title: {maxWidth: '100%'},
-  figures: {flexWrap: 'wrap', columnGap: spacing.md, maxWidth: '100%'},
+  figures: {
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    maxWidth: '100%',
+  },
 });

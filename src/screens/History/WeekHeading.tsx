@@ -1,4 +1,6 @@
+import {parseISO} from 'date-fns';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Column, Divider, Row, Text} from '../../components';
 import {useUnits} from '../../hooks/useUnits';
 import type {RideListItem} from '../../services/rides.api';
@@ -8,7 +10,7 @@ import {
   formatNumber,
   formatQuantity,
 } from '../../utils/format';
-import {formatWeek} from './historyRows';
+import {formatWeek} from '../../utils/formatWeek';
 
 interface WeekHeadingProps {
   weekStart: string;
@@ -36,9 +38,9 @@ export function WeekHeading({
   return (
     <Column>
       <Column gap="none">
-        <Row justify="space-between">
+        <Row justify="space-between" gap="none" style={styles.title}>
           <Text role="heading" variant="heading">
-            {formatWeek(weekStart)}
+            {formatWeek(parseISO(weekStart))}
           </Text>
           {isComplete && (
             <Text variant="caption" color="textMuted">
@@ -56,3 +58,5 @@ export function WeekHeading({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({title: {flexWrap: 'wrap'}});

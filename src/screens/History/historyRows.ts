@@ -1,11 +1,4 @@
-import {
-  addDays,
-  differenceInCalendarISOWeeks,
-  format,
-  isSameYear,
-  parseISO,
-  startOfISOWeek,
-} from 'date-fns';
+import {parseISO, startOfISOWeek} from 'date-fns';
 import type {RideListItem} from '../../services/rides.api';
 import {formatIsoDate} from '../../utils/format';
 
@@ -40,15 +33,5 @@ export function createHistoryRows<
         isLastOfWeek: index === weekRides.length - 1,
       })),
     ],
-  );
-}
-
-/** "This week", "Last week", "4 Jan – 10 Jan" or, in another year, "2 Dec – 8 Dec 2024". */
-export function formatWeek(weekStart: string, now = new Date()): string {
-  const monday = parseISO(weekStart);
-  const sunday = addDays(monday, 6);
-  return (
-    ['This week', 'Last week'][differenceInCalendarISOWeeks(now, monday)] ??
-    `${format(monday, 'd MMM')} – ${format(sunday, isSameYear(sunday, now) ? 'd MMM' : 'd MMM yyyy')}`
   );
 }

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useMemo, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {
   Button,
   Card,
@@ -20,7 +19,7 @@ import {
 import {useAppServices} from '../../core/AppServicesContext';
 import {createRouteLine, getPointAt} from '../../recording/guidance/routeLine';
 import {type Route, useSavedRoute} from '../../services/routes.api';
-import {spacing} from '../../theme';
+import {createStyles, spacing} from '../../theme';
 import {decodePolyline} from '../../utils/geo';
 import {ElevationCard} from './ElevationCard';
 import {RegionOffer} from './offlineMaps/RegionOffer';
@@ -34,6 +33,7 @@ const CARD_OVERLAP = 40;
 const MAP_INSETS = resolveInsets({top: HEADER_OVERLAP, bottom: CARD_OVERLAP});
 
 function RouteCards({route}: {route: Route}): ReactElement {
+  const styles = useStyles();
   const palette = useMapPalette();
   const [cursorM, setCursorM] = useState<number | null>(null);
   const line = useMemo(
@@ -65,7 +65,7 @@ function RouteCards({route}: {route: Route}): ReactElement {
         bottomInset={CARD_OVERLAP}
         style={styles.map}
       />
-      <Card>
+      <Card style={styles.stats}>
         <RouteStats route={route} />
         <RegionOffer position={getPointAt(line, 0)} />
       </Card>
@@ -121,11 +121,13 @@ export function RouteDetailScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors}) => ({
+  // The dark map is the colour of the dark surface.
+  stats: {borderWidth: 1, borderColor: colors.border},
   map: {
     height: MAP_HEIGHT,
     marginTop: -HEADER_OVERLAP - spacing.md,
     marginHorizontal: -spacing.md,
     marginBottom: -CARD_OVERLAP - spacing.md,
   },
-});
+}));

@@ -7,7 +7,6 @@ import {
   Card,
   Column,
   EmptyState,
-  Icon,
   QueryView,
   Row,
   showToast,
@@ -57,7 +56,6 @@ function RouteCard({
             {ascent}
           </Text>
         </Column>
-        <Icon name="chevron-right" color="textMuted" />
       </Row>
     </Card>
   );

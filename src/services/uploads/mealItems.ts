@@ -15,8 +15,11 @@ export interface ListedMeal extends Meal {
   syncErrorText: string | null;
 }
 
+/** In a list, "Rice, cooked" is shortened to "Rice", so that each comma separates two foods. */
 export function formatMealTitle({items}: Pick<Meal, 'items'>): string {
-  return items.map(item => item.name).join(' · ');
+  return items
+    .map(({name}) => (items.length > 1 ? name.split(', ')[0] : name))
+    .join(', ');
 }
 
 /** Resolves once the meal is in the stored queue. Enqueue its photo first. */

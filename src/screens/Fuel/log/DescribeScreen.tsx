@@ -29,7 +29,7 @@ function TipsCard(): ReactElement {
       <ListRow
         icon="cup-outline"
         title="Everyday amounts"
-        subtitle="“half an avocado”, “1,5 cups of oats”"
+        subtitle="“half an avocado”, “1.5 cups of oats”"
       />
       <ListRow
         icon="scale"

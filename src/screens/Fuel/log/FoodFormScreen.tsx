@@ -33,6 +33,11 @@ const BASIS_OPTIONS = [
   {value: 'serving', label: 'Per serving'},
 ] as const;
 
+/** The server pads a code to 14 digits, and a packet shows 13 or fewer. */
+function formatBarcode(barcode: string): string {
+  return barcode.length === 14 ? barcode.replace(/^0{6}|^0{1,2}/, '') : barcode;
+}
+
 export function FoodFormScreen({
   route,
 }: MealLogScreenProps<'FoodForm'>): ReactElement {
@@ -93,7 +98,7 @@ export function FoodFormScreen({
           {barcode ? (
             <ListRow
               icon="barcode"
-              title={barcode}
+              title={formatBarcode(barcode)}
               subtitle="Scanning this code finds this food"
             />
           ) : null}

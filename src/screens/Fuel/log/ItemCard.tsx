@@ -147,7 +147,7 @@ export function ItemCard({
 const styles = StyleSheet.create({
   card: {gap: spacing.sm},
   remove: {marginTop: -spacing.sm, marginRight: -spacing.sm},
-  amount: {width: 92},
+  amount: {width: 80},
   units: {marginRight: -spacing.lg},
   unitsContent: {gap: spacing.xs, paddingRight: spacing.lg},
   alternatives: {flexWrap: 'wrap', rowGap: 0},

@@ -13,7 +13,7 @@ import {showNewFoodForm, showReview} from './navigation';
 import {TableFoodRow} from './TableFoodRow';
 import type {MealLogNavigation} from './types';
 
-const PHOTO_SIZE = 200;
+const PHOTO_SIZE = 160;
 
 export interface CapturedPhoto {
   id: string;
@@ -38,7 +38,10 @@ function describeResult({
   message: string;
 } {
   if (error) {
-    return {title: 'We couldn’t look at it', message: getErrorText(error)};
+    return {
+      title: 'We couldn’t check this photo',
+      message: getErrorText(error),
+    };
   }
   if (!data) {
     return {

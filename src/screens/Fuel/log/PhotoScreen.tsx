@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {type ReactElement, useRef} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import uuid from 'react-native-uuid';
 import {Banner, Button, ScreenLayout, showToast} from '../../../components';
 import {usePreferences} from '../../../hooks/usePreferences';
@@ -28,6 +28,7 @@ export function PhotoScreen({
   const {foodUnit} = usePreferences();
   const {addItems, changeDraft} = useMealLog();
   const cameraRef = useRef<CameraHandle>(null);
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const analyzePhoto = useAnalyzePhoto();
   const barcode = route.params?.barcode;
 
@@ -113,6 +114,7 @@ export function PhotoScreen({
             label="Take photo"
             icon="camera"
             size="large"
+            isDisabled={hasCameraFailed}
             isLoading={capture.isPending}
             onPress={capture.mutate}
           />
@@ -127,6 +129,7 @@ export function PhotoScreen({
         }
         isBusy={false}
         frameAspectRatio={1}
+        onFailureChange={setHasCameraFailed}
       />
     </ScreenLayout>
   );

@@ -21,6 +21,7 @@ interface ViewfinderProps {
   /** The width of the guide frame divided by its height. */
   frameAspectRatio: number;
   onBarcode?: (digits: string) => void;
+  onFailureChange?: (hasFailed: boolean) => void;
 }
 
 /** The camera with a guide frame, a hint and a torch. It runs only while its screen is visible. */
@@ -30,6 +31,7 @@ export function Viewfinder({
   isBusy,
   frameAspectRatio,
   onBarcode,
+  onFailureChange,
 }: ViewfinderProps): ReactElement {
   const {CameraView} = usePlatform();
   const {colors} = useTheme();
@@ -39,6 +41,11 @@ export function Viewfinder({
   const {appState} = useAppState();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+
+  function changeFailure(value: boolean): void {
+    setHasFailed(value);
+    onFailureChange?.(value);
+  }
 
   return (
     <View
@@ -56,7 +63,7 @@ export function Viewfinder({
             label="Retry"
             icon="refresh"
             variant="floating"
-            onPress={() => setHasFailed(false)}
+            onPress={() => changeFailure(false)}
           />
         </>
       ) : (
@@ -68,7 +75,7 @@ export function Viewfinder({
             onBarcode={onBarcode}
             onError={() => {
               setIsTorchOn(false);
-              setHasFailed(true);
+              changeFailure(true);
             }}
             style={StyleSheet.absoluteFill}
           />

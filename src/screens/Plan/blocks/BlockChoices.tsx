@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {
   Column,
   Icon,
@@ -45,6 +46,9 @@ const WEEKDAY_NAMES = [
   'Saturday',
   'Sunday',
 ];
+/** Seven touch targets, inside the page's and the card's padding. */
+const ONE_ROW_MIN_WINDOW_WIDTH =
+  7 * sizes.touchTarget + 2 * (spacing.md + spacing.lg);
 
 interface ChoiceProps<Value> {
   value: Value;
@@ -89,8 +93,9 @@ export function WeekdayChoice({
   onChange,
 }: ChoiceProps<number[]>): ReactElement {
   const styles = useStyles();
+  const hasTwoRows = useWindowDimensions().width < ONE_ROW_MIN_WINDOW_WIDTH;
   return (
-    <Row testID="week-days" gap="none" style={styles.weekdays}>
+    <Row gap="none" style={styles.weekdays}>
       {WEEKDAY_NAMES.map((name, weekday) => {
         const isSelected = value.includes(weekday);
         const otherDays = value.filter(day => day !== weekday);
@@ -103,12 +108,16 @@ export function WeekdayChoice({
             onPress={() =>
               onChange(isSelected ? otherDays : [...value, weekday])
             }
-            style={[styles.weekday, isSelected && styles.selectedWeekday]}>
+            style={[
+              styles.weekday,
+              hasTwoRows ? styles.quarterWidth : styles.flexible,
+              isSelected && styles.selectedWeekday,
+            ]}>
             <Text
               variant="bodyStrong"
               color={isSelected ? 'onPrimary' : 'textMuted'}
               maxFontSizeMultiplier={1.2}>
-              {name.slice(0, 2)}
+              {name.slice(0, hasTwoRows ? 3 : 2)}
             </Text>
           </Touchable>
         );
@@ -119,9 +128,10 @@ export function WeekdayChoice({
 
 const useStyles = createStyles(({colors}) => ({
   goal: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  weekdays: {marginHorizontal: -spacing.md},
+  weekdays: {flexWrap: 'wrap', marginHorizontal: -2},
+  flexible: {flex: 1},
+  quarterWidth: {width: '25%'},
   weekday: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.button,

@@ -26,15 +26,9 @@ import {
   formatNumber,
   MISSING_VALUE,
 } from '../../../utils/format';
+import {formatWeek} from '../../../utils/formatWeek';
 import {CalendarGrid, type CalendarGridProps} from './CalendarGrid';
 import {WeekTotals} from './WeekTotals';
-
-function formatWeek(day: Date): string {
-  const monday = startOfISOWeek(day);
-  const sunday = addDays(monday, 6);
-  const startPattern = isSameMonth(monday, sunday) ? 'd' : 'd MMM';
-  return `${format(monday, startPattern)} – ${format(sunday, 'd MMM')}`;
-}
 
 function getWeekFigures(calendar: PlanCalendar | undefined, day: Date) {
   const monday = formatIsoDate(startOfISOWeek(day));

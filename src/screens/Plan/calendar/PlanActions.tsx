@@ -24,7 +24,7 @@ function Action({icon, label, onPress}: ActionProps) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.action}>
       <IconDisc name={icon} size={48} />
-      <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.2}>
+      <Text variant="caption" align="center" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Touchable>
@@ -72,5 +72,10 @@ export function PlanActions({day}: {day: Date}): ReactElement {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', gap: 0, paddingHorizontal: spacing.sm},
-  action: {flex: 1, alignItems: 'center', gap: spacing.xs},
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
 });

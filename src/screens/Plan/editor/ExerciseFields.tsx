@@ -42,7 +42,7 @@ export function ExerciseFields(): ReactElement {
           }>
           <FormTextField
             name={`exercises.${index}.name`}
-            label="Exercise"
+            label="Exercise name"
             maxLength={80}
           />
           <Row gap="sm" align="flex-start">

@@ -46,6 +46,11 @@ function EntryCard({entry, riderLevel, onPress}: EntryCardProps) {
   const levelText = riderLevel === undefined ? '' : `Level ${level} · `;
   return (
     <Card onPress={onPress}>
+      {level === riderLevel && (
+        <Row>
+          <Pill label="Your level" icon="star" tone="primary" />
+        </Row>
+      )}
       <Row>
         <Column gap="none" isFlexible>
           <Text variant="heading">{workout.title}</Text>
@@ -53,11 +58,7 @@ function EntryCard({entry, riderLevel, onPress}: EntryCardProps) {
             {levelText + describeWorkout(workout)}
           </Text>
         </Column>
-        {level === riderLevel ? (
-          <Pill label="Your level" icon="star" tone="primary" />
-        ) : (
-          <Icon name="chevron-right" color="textMuted" />
-        )}
+        <Icon name="chevron-right" color="textMuted" />
       </Row>
       <WorkoutProfile intervals={workout.intervals} />
       {workout.exercises.length > 0 && (

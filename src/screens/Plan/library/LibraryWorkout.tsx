@@ -56,15 +56,6 @@ export function LibraryWorkout({
     <>
       {workout.type === 'ride' && <WorkoutFigures {...workout} />}
       <Text color="textMuted">{workout.description}</Text>
-      <StepList intervals={workout.intervals} />
-      {workout.exercises.map(exercise => (
-        <ListRow
-          key={exercise.name}
-          title={exercise.name}
-          subtitle={describeSets(exercise)}
-        />
-      ))}
-      <Divider />
       <DateField label="Day" value={date} onChange={setDate} />
       {write.error && (
         <Banner tone="error" message={getErrorText(write.error)} />
@@ -80,6 +71,15 @@ export function LibraryWorkout({
         size="small"
         onPress={customize}
       />
+      <Divider />
+      <StepList intervals={workout.intervals} />
+      {workout.exercises.map(exercise => (
+        <ListRow
+          key={exercise.name}
+          title={exercise.name}
+          subtitle={describeSets(exercise)}
+        />
+      ))}
     </>
   );
 }

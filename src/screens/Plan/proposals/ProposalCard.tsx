@@ -16,7 +16,7 @@ import {
   useAnswerProposal,
   useProposal,
 } from '../../../services/proposals.api';
-import {createStyles} from '../../../theme';
+import {createStyles, spacing} from '../../../theme';
 import {WorkoutProfile} from '../WorkoutProfile';
 import {describeChange} from './changeText';
 
@@ -30,7 +30,7 @@ const ANSWERS = {
 
 function ChangeView({change, isOnly}: {change: PlanChange; isOnly: boolean}) {
   const styles = useStyles();
-  const {day, before, after} = describeChange(change);
+  const {day, before, after, afterDetail} = describeChange(change);
   return (
     <Column gap={isOnly ? 'xs' : 'none'}>
       <Text variant="captionStrong" color={isOnly ? 'primary' : 'textMuted'}>
@@ -45,7 +45,18 @@ function ChangeView({change, isOnly}: {change: PlanChange; isOnly: boolean}) {
           {before}
         </Text>
       )}
-      <Text variant={isOnly ? 'heading' : 'bodyStrong'}>{after}</Text>
+      <Row gap="none" align="baseline" style={styles.after}>
+        <Text
+          variant={isOnly ? 'heading' : 'bodyStrong'}
+          style={styles.afterTitle}>
+          {after}
+        </Text>
+        {afterDetail !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {afterDetail}
+          </Text>
+        )}
+      </Row>
       {isOnly && change.after?.state === 'planned' && (
         <WorkoutProfile intervals={change.after.workout.intervals} />
       )}
@@ -92,6 +103,8 @@ interface ProposalCardProps {
   proposal: Proposal;
   /** False where a message beside the card already gives the reason. */
   isReasonShown?: boolean;
+  /** False inside a sheet, which is already a card. */
+  hasFrame?: boolean;
   onAnswered?: () => void;
 }
 
@@ -99,6 +112,7 @@ interface ProposalCardProps {
 export function ProposalCard({
   proposal: initialProposal,
   isReasonShown = true,
+  hasFrame = true,
   onAnswered,
 }: ProposalCardProps): ReactElement {
   const styles = useStyles();
@@ -120,7 +134,11 @@ export function ProposalCard({
   }
 
   return (
-    <Card style={[styles.card, proposal.state === 'pending' && styles.pending]}>
+    <Card
+      style={[
+        hasFrame ? styles.card : styles.frameless,
+        proposal.state === 'pending' && styles.pending,
+      ]}>
       <ChangeList proposal={proposal} />
       {isReasonShown && <Text color="textMuted">{proposal.reason}</Text>}
       {proposal.state === 'pending' ? (
@@ -153,7 +171,10 @@ export function ProposalCard({
 
 const useStyles = createStyles(({colors}) => ({
   card: {borderWidth: 1, borderColor: colors.border},
+  frameless: {padding: 0},
   pending: {borderColor: colors.primary},
   before: {textDecorationLine: 'line-through'},
+  after: {flexWrap: 'wrap', columnGap: spacing.sm},
+  afterTitle: {flexShrink: 1},
   button: {flex: 1},
 }));

@@ -38,7 +38,11 @@ export function TimeOffForm({
 
   if (mutation.data?.proposal) {
     return (
-      <ProposalCard proposal={mutation.data.proposal} onAnswered={onAnswered} />
+      <ProposalCard
+        proposal={mutation.data.proposal}
+        hasFrame={false}
+        onAnswered={onAnswered}
+      />
     );
   }
   return (

@@ -8,6 +8,8 @@ export interface ChangeText {
   /** Shown struck through. */
   before: string | null;
   after: string;
+  /** The duration and load of the resulting session. */
+  afterDetail?: string;
 }
 
 export function describeChange({before, after}: PlanChange): ChangeText {
@@ -18,12 +20,13 @@ export function describeChange({before, after}: PlanChange): ChangeText {
     side => side && `${side.workout.title} · ${describeWorkout(side.workout)}`,
   );
   const day = [...new Set([beforeDay, afterDay])].filter(Boolean).join(' → ');
-  if (!afterText || after?.state === 'skipped') {
+  if (after === null || after.state === 'skipped') {
     return {day, before: beforeText, after: after ? 'Skipped' : 'Removed'};
   }
   return {
     day,
     before: beforeText === afterText ? null : beforeText,
-    after: afterText,
+    after: after.workout.title,
+    afterDetail: describeWorkout(after.workout),
   };
 }

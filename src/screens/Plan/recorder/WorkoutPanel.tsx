@@ -19,9 +19,9 @@ import {getIntervalColor} from '../WorkoutProfile';
 const MAX_FONT_SCALE = 1.1;
 
 const TARGET_PILLS = {
-  under: {label: 'Under target', icon: 'arrow-up-bold', tone: 'warning'},
+  under: {label: 'Under target', icon: 'arrow-down-bold', tone: 'warning'},
   on: {label: 'On target', icon: 'check-bold', tone: 'success'},
-  over: {label: 'Over target', icon: 'arrow-down-bold', tone: 'warning'},
+  over: {label: 'Over target', icon: 'arrow-up-bold', tone: 'warning'},
 } as const;
 
 /** The current step of the ride's workout, if it has one. */

@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Column, Explainable, Icon, Row, Text} from '../../../components';
-import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import type {IntervalResult} from '../../../services/workouts.api';
 import {createStyles, radii, sizes, spacing} from '../../../theme';
 import {formatNumber} from '../../../utils/format';
+
+/** Window widths, in points at the default text size. */
+const LABEL_MIN_WIDTH = 320;
+const LABEL_WITH_HR_MIN_WIDTH = 360;
 
 const OUTCOMES = {
   hit: {label: 'Hit', icon: 'check-circle', color: 'success'},
@@ -28,8 +31,11 @@ function describeRep(rep: IntervalResult): string {
 export function RepTable({reps}: {reps: IntervalResult[]}): ReactElement {
   const styles = useStyles();
   const hasHr = reps.some(({avgHr}) => avgHr !== null);
-  const isNarrowLayout = useIsNarrowLayout();
-  const resultStyle = isNarrowLayout ? styles.figure : styles.result;
+  const {width, fontScale} = useWindowDimensions();
+  // On a small phone the icon alone gives the outcome: each has its own shape.
+  const hasLabels =
+    width / fontScale >= (hasHr ? LABEL_WITH_HR_MIN_WIDTH : LABEL_MIN_WIDTH);
+  const resultStyle = hasLabels ? styles.result : styles.figure;
   const columns = [
     {label: 'Target', name: 'targetW'},
     {label: 'Avg', name: 'actualAvgW'},
@@ -73,7 +79,7 @@ export function RepTable({reps}: {reps: IntervalResult[]}): ReactElement {
                 {rep.rep}
               </Text>
               <Icon name={icon} size={16} color={color} />
-              {!isNarrowLayout && (
+              {hasLabels && (
                 <Text
                   variant="captionStrong"
                   color={color}
@@ -115,7 +121,7 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
   },
-  result: {flex: 2},
+  result: {flex: 2.3},
   number: {minWidth: 16},
   label: {flexShrink: 1},
   figure: {flex: 1},

@@ -166,13 +166,6 @@ export function PlannerPanel({
             })
           }
         />
-        {waypointCount > 0 && (
-          <Chip
-            icon="close"
-            label="Clear"
-            onPress={() => dispatch({type: 'replace', waypoints: []})}
-          />
-        )}
       </ScrollView>
     </RecorderPanel>
   );

@@ -6,6 +6,7 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import uuid from 'react-native-uuid';
 import {
+  Button,
   ConfirmSheet,
   Header,
   QueryView,
@@ -61,6 +62,16 @@ function PlannerView({
       <Header
         title={savedRoute ? 'Edit route' : 'Plan a route'}
         onBack={navigation.goBack}
+        actions={
+          firstWaypoint && (
+            <Button
+              label="Clear"
+              size="small"
+              variant="header"
+              onPress={() => planner.dispatch({type: 'replace', waypoints: []})}
+            />
+          )
+        }
       />
       <PlannerMap
         planner={planner}
