@@ -19,7 +19,7 @@ export function PrivacyCard({
       <SwitchRow
         icon="shield-home-outline"
         title="Hide start and finish"
-        subtitle="Also where you pass them later"
+        subtitle="Even if you pass them mid-ride"
         value={areEndsHidden}
         onChange={onChange}
       />
@@ -39,7 +39,7 @@ export function PrivacyCard({
       {isRouteEmpty && !zoneQuery.data && zoneQuery.isError && (
         <Banner
           icon="cloud-off-outline"
-          message="The whole route is hidden until this phone has reached Chainring once."
+          message="The whole route is hidden until you’re back online."
           action={{label: 'Retry', onPress: zoneQuery.refetch}}
         />
       )}

@@ -26,13 +26,16 @@ import {FigurePanel} from './FigurePanel';
 import type {Figure} from './figures';
 
 const MARGIN = 16;
+const LONG_TITLE_MIN_LENGTH = 30;
+const CROWDED_RING_SCALE = 0.55;
 
 export const CARD_LAYOUTS = {
   square: {
     size: {width: 360, height: 360},
     paddingVertical: MARGIN,
-    titleVariant: 'title',
-    titleLineCount: 1,
+    title: {variant: 'title', numberOfLines: 2},
+    longTitle: {variant: 'heading', numberOfLines: 2},
+    ringScale: 1,
     profileHeight: 32,
     maxRecordCount: 2,
   },
@@ -40,8 +43,9 @@ export const CARD_LAYOUTS = {
     size: STORY_SIZE,
     // Story viewers cover the top and the bottom with their own controls.
     paddingVertical: 52,
-    titleVariant: 'figure',
-    titleLineCount: 2,
+    title: {variant: 'figure', numberOfLines: 2},
+    longTitle: {variant: 'title', numberOfLines: 3},
+    ringScale: 1.4,
     profileHeight: 56,
     maxRecordCount: 4,
   },
@@ -105,8 +109,11 @@ export function RideCard({
   const styles = useStyles();
   const layout = CARD_LAYOUTS[cardFormat];
   const {size, paddingVertical} = layout;
+  const isTitleLong = ride.title.length >= LONG_TITLE_MIN_LENGTH;
   const isCrowded =
-    cardFormat === 'square' && (figures.length > 3 || records.length > 0);
+    cardFormat === 'square' &&
+    (figures.length > 3 || records.length > 0 || isTitleLong);
+  const ringScale = isCrowded ? CROWDED_RING_SCALE : layout.ringScale;
   return (
     <View style={[styles.card, size, {paddingVertical}]}>
       <Backdrop {...size} />
@@ -117,9 +124,7 @@ export function RideCard({
           </CardText>
           <Brand />
         </Row>
-        <CardText
-          variant={layout.titleVariant}
-          numberOfLines={layout.titleLineCount}>
+        <CardText {...(isTitleLong ? layout.longTitle : layout.title)}>
           {ride.title}
         </CardText>
       </View>
@@ -127,7 +132,7 @@ export function RideCard({
         <RouteDrawing lines={lines} />
       ) : (
         <View style={styles.ringArea}>
-          <View style={isCrowded && styles.smallRing}>
+          <View style={{transform: [{scale: ringScale}]}}>
             <ScoreRing
               value={formatNumber(ride.if, 2)}
               label="Intensity"
@@ -160,7 +165,6 @@ const useStyles = createStyles(({colors}) => ({
   card: {gap: 6, paddingHorizontal: MARGIN, backgroundColor: colors.background},
   heading: {paddingHorizontal: spacing.xs},
   ringArea: {flex: 1, alignItems: 'center', justifyContent: 'center'},
-  smallRing: {transform: [{scale: 0.7}]},
   records: {
     flexDirection: 'row',
     flexWrap: 'wrap',

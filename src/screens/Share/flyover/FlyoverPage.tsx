@@ -100,7 +100,7 @@ export function FlyoverPage(props: FlyoverPageProps): ReactElement {
       <EmptyState
         icon="cloud-sync-outline"
         title="Not synced yet"
-        message="You can make a flyover once this ride has synced. The card is ready now."
+        message="You can make a flyover once this ride has synced. The card is ready to share now."
       />,
     );
   }
@@ -116,7 +116,7 @@ export function FlyoverPage(props: FlyoverPageProps): ReactElement {
             ? `Filming · ${Math.round(flyover.progress * 100)}%`
             : 'Getting ready'
         }
-        message="You can leave and come back.">
+        message="You don’t have to wait here.">
         <ProgressBar
           label="Flyover progress"
           fraction={flyover.progress}
