@@ -134,7 +134,7 @@ test('fuel search and describe', async ({
   await waitForText(page, 'No foods found');
   await captureScreen('fuel-search-none');
   await getField(page, 'Search foods').fill('rice');
-  await waitForText(page, /g carbs/);
+  await waitForText(page, /g\scarbs/);
   await captureScreen('fuel-search-results');
   await phone.setOnline(false);
   await captureScreen('fuel-search-offline');
@@ -224,7 +224,7 @@ test('fuel photo', async ({page, phone, signInNewRider, captureScreen}) => {
   await waitForText(page, 'Is it one of these?');
   await captureScreen('fuel-photo-unsure', {fullContent: true});
   await page
-    .getByRole('button', {name: /g carbs$/})
+    .getByRole('button', {name: /g\scarbs$/})
     .first()
     .click();
   await captureScreen('fuel-review-photo');

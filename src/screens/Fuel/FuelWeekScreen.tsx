@@ -20,7 +20,7 @@ function AverageCard({average}: {average: WeekAverage | null}): ReactElement {
     return (
       <Card title="Daily average">
         <Text color="textMuted">
-          This appears once a day with meals has ended.
+          Log a day’s meals, and your average shows here the next morning.
         </Text>
       </Card>
     );

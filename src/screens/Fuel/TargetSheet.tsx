@@ -51,7 +51,7 @@ export function TargetSheet({
         title="Riding planned"
         subtitle={
           target.plannedKj > 0
-            ? 'Replaced by the real ride once you finish'
+            ? 'Until you’ve ridden it'
             : 'Nothing left in the plan'
         }
         accessory={<Amount value={target.plannedKj} unit="kcal" />}

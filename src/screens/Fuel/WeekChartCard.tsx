@@ -28,7 +28,7 @@ export function WeekChartCard({
     days[index]?.date ?? selectedDay.date;
   const {date, eaten, target} = selectedDay;
   const workKj = target ? target.completedKj + target.plannedKj : 0;
-  const work = workKj > 0 ? `${formatNumber(workKj)} kJ` : 'rest day';
+  const work = workKj > 0 ? `${formatNumber(workKj)} kJ ride` : 'rest day';
   return (
     <Card>
       <SegmentedControl

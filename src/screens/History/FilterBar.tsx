@@ -3,6 +3,7 @@ import {Keyboard, StyleSheet} from 'react-native';
 import {
   Button,
   Chip,
+  ChipGroup,
   Column,
   IconButton,
   Row,
@@ -13,7 +14,6 @@ import {
 import {useToday} from '../../hooks/useToday';
 import {useUnits} from '../../hooks/useUnits';
 import {MAX_TITLE_LENGTH} from '../../services/rides.api';
-import {spacing} from '../../theme';
 import {DateRangeFields} from './DateRangeFields';
 import {
   createFilterGroups,
@@ -66,7 +66,7 @@ export function FilterBar({
         />
       </Row>
       {hasSelection && (
-        <Row gap="none" style={styles.chips}>
+        <ChipGroup>
           {Object.entries(selection).map(
             ([title, option]) =>
               option && (
@@ -80,7 +80,7 @@ export function FilterBar({
                 />
               ),
           )}
-        </Row>
+        </ChipGroup>
       )}
       <Sheet
         isVisible={isSheetVisible}
@@ -91,7 +91,7 @@ export function FilterBar({
             <Text role="heading" variant="captionStrong" color="textMuted">
               {title}
             </Text>
-            <Row gap="none" style={styles.chips}>
+            <ChipGroup>
               {options.map(option => {
                 const isSelected = selection[title]?.label === option.label;
                 return (
@@ -108,7 +108,7 @@ export function FilterBar({
                   />
                 );
               })}
-            </Row>
+            </ChipGroup>
             {title === DATE_GROUP_TITLE && selection[title] && (
               <DateRangeFields
                 option={selection[title]}
@@ -127,5 +127,4 @@ export function FilterBar({
 
 const styles = StyleSheet.create({
   search: {flex: 1},
-  chips: {flexWrap: 'wrap', columnGap: spacing.sm},
 });

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {
   Card,
   Chip,
+  ChipGroup,
   Column,
   IconButton,
   Row,
@@ -53,7 +54,7 @@ function DoubtNotice({
       <Text variant="captionStrong" color="warning">
         {`${source} ${alternatives.length > 0 ? 'Or did you mean:' : 'Check the food and amount.'}`}
       </Text>
-      <Row gap="sm" style={styles.alternatives}>
+      <ChipGroup>
         {alternatives.slice(0, MAX_ALTERNATIVE_COUNT).map(food => (
           <Chip
             key={food.id}
@@ -61,7 +62,7 @@ function DoubtNotice({
             onPress={() => onChange(replaceFood(item, food, foodUnit))}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Column>
   );
 }
@@ -150,5 +151,4 @@ const styles = StyleSheet.create({
   amount: {width: 80},
   units: {marginRight: -spacing.lg},
   unitsContent: {gap: spacing.xs, paddingRight: spacing.lg},
-  alternatives: {flexWrap: 'wrap', rowGap: 0},
 });

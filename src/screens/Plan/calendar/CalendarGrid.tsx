@@ -50,7 +50,7 @@ export function CalendarGrid(props: CalendarGridProps): ReactElement {
   );
   return (
     <GridContext value={props}>
-      <Column testID="week-days" gap="xs" style={styles.grid}>
+      <Column gap="xs" style={styles.grid}>
         <Row aria-hidden gap="none">
           {weekDays.map(day => (
             <Text

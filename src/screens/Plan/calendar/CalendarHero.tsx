@@ -18,6 +18,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import {useIsSmallPhone} from '../../../hooks/useIsSmallPhone';
 import type {PlanCalendar} from '../../../services/plan.api';
 import {sizes, spacing} from '../../../theme';
 import {
@@ -68,6 +69,7 @@ export function CalendarHero(
 ): ReactElement {
   const {calendar, day, onSelectDay} = props;
   const [isMonth, setIsMonth] = useState(false);
+  const isSmallPhone = useIsSmallPhone();
   const period = isMonth ? 'month' : 'week';
   const addPeriods = isMonth ? addMonths : addWeeks;
   const title = isMonth ? format(day, 'MMMM yyyy') : formatWeek(day);
@@ -77,7 +79,9 @@ export function CalendarHero(
       isSameMonth(addDays(parseISO(startDate), 6), day),
   );
   return (
-    <RingHero {...getWeekFigures(calendar, day)}>
+    <RingHero
+      {...getWeekFigures(calendar, day)}
+      cardStyle={isSmallPhone && styles.fullWidthCard}>
       <Row justify="space-between" gap="none" style={styles.header}>
         <IconButton
           icon="chevron-left"
@@ -107,6 +111,8 @@ export function CalendarHero(
 }
 
 const styles = StyleSheet.create({
+  // Seven touch targets need the page's margins too.
+  fullWidthCard: {marginHorizontal: -spacing.md},
   header: {marginHorizontal: -spacing.sm, marginVertical: -spacing.sm},
   title: {
     flexDirection: 'row',

@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode, Ref} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {
   Card,
   Chip,
+  ChipGroup,
   SegmentedControl,
   showToast,
   SwitchRow,
@@ -10,7 +11,7 @@ import {
 import {useUnits} from '../../../hooks/useUnits';
 import type {Ride} from '../../../services/rides.api';
 import {useRideRecords} from '../../../services/training.api';
-import {darkTheme, lightTheme, spacing, ThemeContext} from '../../../theme';
+import {darkTheme, lightTheme, ThemeContext} from '../../../theme';
 import {PreviewFrame, usePreviewSize} from '../PreviewFrame';
 import type {VisibleRoute} from '../useVisibleRoute';
 import {DEFAULT_FIGURE_COUNT, listFigures, MAX_FIGURE_COUNT} from './figures';
@@ -107,7 +108,7 @@ export function CardEditor({
       </Card>
       {privacyCard}
       <Card title="Figures" accessory={`Up to ${MAX_FIGURE_COUNT}`}>
-        <View style={styles.chips}>
+        <ChipGroup>
           {figures.map(({label}) => (
             <Chip
               key={label}
@@ -116,7 +117,7 @@ export function CardEditor({
               onPress={() => toggleFigure(label)}
             />
           ))}
-        </View>
+        </ChipGroup>
         {records.length > 0 && (
           <SwitchRow
             icon="trophy-outline"
@@ -130,7 +131,3 @@ export function CardEditor({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-});
