@@ -35,7 +35,7 @@ def create_block(generator):
 
 
 @pytest.fixture(scope="module")
-def blocks():
+def seeded_blocks():
     generator = random.Random(7)
     return [create_block(generator) for _ in range(500)]
 
@@ -58,13 +58,13 @@ def find_peak_week(block):
     return [week for week in block.weeks if week.phase == "build"][-1]
 
 
-def test_block_has_the_requested_length(blocks):
-    for block in blocks:
+def test_block_has_the_requested_length(seeded_blocks):
+    for block in seeded_blocks:
         assert len(block.weeks) == block.request.week_count
 
 
-def test_projection_follows_from_the_sessions(blocks):
-    for block in blocks:
+def test_projection_follows_from_the_sessions(seeded_blocks):
+    for block in seeded_blocks:
         tss_by_date = {s.date: s.workout.target_tss for s in block.sessions if s.workout.intervals}
         ctl = block.initial_ctl
         for day in block.days:
@@ -72,24 +72,24 @@ def test_projection_follows_from_the_sessions(blocks):
         assert block.days[-1].ctl == pytest.approx(ctl)
 
 
-def test_sessions_are_on_available_days(blocks):
-    for block in blocks:
+def test_sessions_are_on_available_days(seeded_blocks):
+    for block in seeded_blocks:
         dates = {session.date for session in block.sessions} - {block.request.event_date}
         assert {date.weekday() for date in dates} <= block.request.weekdays
 
 
-def test_weeks_fit_the_available_hours(blocks):
-    for block in blocks:
+def test_weeks_fit_the_available_hours(seeded_blocks):
+    for block in seeded_blocks:
         assert max(week.duration_s for week in block.weeks) <= block.request.weekly_hours * 3600
 
 
-def test_ctl_rises_by_at_most_5_a_week(blocks):
-    for block in blocks:
+def test_ctl_rises_by_at_most_5_a_week(seeded_blocks):
+    for block in seeded_blocks:
         assert max(list_ctl_gains(block)) <= 5
 
 
-def test_full_build_week_raises_ctl_by_3_unless_time_or_fatigue_limits_it(blocks):
-    for block in blocks:
+def test_full_build_week_raises_ctl_by_3_unless_time_or_fatigue_limits_it(seeded_blocks):
+    for block in seeded_blocks:
         for week, gain in zip(block.weeks, list_ctl_gains(block), strict=True):
             if week.phase == "build" and len(week.days) == 7 and gain < 3:
                 is_time_used = week.duration_s >= block.request.weekly_hours * 3600 - 600
@@ -98,32 +98,32 @@ def test_full_build_week_raises_ctl_by_3_unless_time_or_fatigue_limits_it(blocks
                 assert is_time_used or are_days_full or is_near_tsb_limit
 
 
-def test_tsb_stays_above_minus_30(blocks):
-    for block in blocks:
+def test_tsb_stays_above_minus_30(seeded_blocks):
+    for block in seeded_blocks:
         assert min(day.ctl - day.atl for day in block.days) > -30
 
 
-def test_hard_days_are_never_consecutive(blocks):
-    for block in blocks:
+def test_hard_days_are_never_consecutive(seeded_blocks):
+    for block in seeded_blocks:
         dates = {session.date for session in block.sessions if session.workout.is_high_intensity}
         assert not {date + ONE_DAY for date in dates} & {*dates, block.request.event_date}
 
 
-def test_every_fourth_week_is_easier(blocks):
-    for block in blocks:
+def test_every_fourth_week_is_easier(seeded_blocks):
+    for block in seeded_blocks:
         for index in range(3, len(block.weeks), 4):
             week = block.weeks[index]
             assert week.phase == "taper" or week.tss < 0.75 * block.weeks[index - 1].tss
 
 
-def test_taper_lasts_up_to_two_weeks(blocks):
-    for block in blocks:
+def test_taper_lasts_up_to_two_weeks(seeded_blocks):
+    for block in seeded_blocks:
         day_count = sum(len(week.days) for week in block.weeks if week.phase == "taper")
         assert 4 < day_count <= 14 if block.request.event_date else day_count == 0
 
 
-def test_taper_cuts_volume_by_41_to_60_percent(blocks):
-    for block in blocks:
+def test_taper_cuts_volume_by_41_to_60_percent(seeded_blocks):
+    for block in seeded_blocks:
         peak_sessions = find_peak_week(block).sessions
         peak_s = {
             s.date.weekday(): s.workout.duration_s for s in peak_sessions if s.workout.intervals
@@ -134,18 +134,18 @@ def test_taper_cuts_volume_by_41_to_60_percent(blocks):
             assert 0.4 * usual_s <= sum_ride_s(week) <= 0.59 * usual_s
 
 
-def test_taper_keeps_intensity(blocks):
+def test_taper_keeps_intensity(seeded_blocks):
     def find_max_pct_ftp(week):
         return max(step.target_pct_ftp for ride in list_rides(week) for step in ride.intervals)
 
-    for block in blocks:
+    for block in seeded_blocks:
         week = block.weeks[-2]
         if week.phase == "taper" and block.request.event_date.weekday() > 0:
             assert find_max_pct_ftp(week) == find_max_pct_ftp(find_peak_week(block))
 
 
-def test_build_weeks_have_mobility_and_strength_if_time_allows(blocks):
-    for block in blocks:
+def test_build_weeks_have_mobility_and_strength_if_time_allows(seeded_blocks):
+    for block in seeded_blocks:
         has_strength = block.request.includes_strength and block.request.weekly_hours >= 4
         expected_types = {"ride", "mobility", *(["strength"] if has_strength else [])}
         assert {session.workout.type for session in block.weeks[1].sessions} == expected_types

@@ -114,6 +114,8 @@ const useStyles = createStyles(({colors}) => ({
   ride: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
+    // FlashList ignores a change of one point in a recycled row, which would leave a gap.
+    marginTop: -1,
     backgroundColor: colors.surface,
   },
   lastRide: {

@@ -25,7 +25,7 @@ export function ImportCard({item}: {item: ImportListItem}): ReactElement {
       pending: {
         icon: 'progress-clock',
         tone: 'primary',
-        subtitle: resultCount > 0 ? `Importing · ${counts}` : 'Importing',
+        subtitle: resultCount > 0 ? `Importing\n${counts}` : 'Importing',
       },
       complete: {icon: 'folder-zip-outline', tone: 'success', subtitle: counts},
       failed: {

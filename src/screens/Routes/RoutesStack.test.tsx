@@ -36,12 +36,12 @@ function renderRoutes() {
   });
 }
 
-async function press(name) {
+async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function planRoute() {
-  await press('Plan a route');
+  await pressButton('Plan a route');
   for (const position of CORNER_POSITIONS) {
     fireEvent(await screen.findByTestId('map'), 'press', position);
   }
@@ -54,7 +54,7 @@ it('opens a listed route offline', async () => {
   );
   await act(async () => platform.network.setOnline(false));
 
-  await press(/Corner/);
+  await pressButton(/Corner/);
 
   expect(
     await screen.findByText('Turn right onto Main Street'),
@@ -63,11 +63,11 @@ it('opens a listed route offline', async () => {
 
 it('deletes a route after a confirmation', async () => {
   const {api} = await renderRoutes();
-  await press(/Corner/);
-  await press('Route options');
-  await press('Delete');
+  await pressButton(/Corner/);
+  await pressButton('Route options');
+  await pressButton('Delete');
 
-  await press('Delete route');
+  await pressButton('Delete route');
 
   await waitFor(() =>
     expect(api.getRequests('DELETE', '/routes/{id}')).toHaveLength(1),
@@ -91,7 +91,7 @@ it('asks before an unsaved plan is lost', async () => {
   await renderRoutes();
   await planRoute();
 
-  await press('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
 });

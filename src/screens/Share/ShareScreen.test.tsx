@@ -82,7 +82,7 @@ async function renderShareScreen({ride, flyover, hasZone = true}: Setup = {}) {
   };
 }
 
-async function press(name: string) {
+async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole('button', {name}));
 }
 
@@ -119,7 +119,7 @@ describe('card', () => {
     const {platform, services} = await renderShareScreen();
     await act(async () => platform.network.setOnline(false));
 
-    await press('Share card');
+    await pressButton('Share card');
 
     await waitFor(() =>
       expect(services.store.getState().uploads.items).toMatchObject([
@@ -137,7 +137,7 @@ describe('card', () => {
       .spyOn(platform.viewCapture, 'captureView')
       .mockRejectedValue(new Error('ENOSPC'));
 
-    await press('Share card');
+    await pressButton('Share card');
 
     expect(
       await screen.findByText(/^The card couldn’t be saved/),
@@ -158,7 +158,7 @@ describe('flyover', () => {
   it('is requested with hidden ends by default', async () => {
     const {api} = await openFlyover();
 
-    await press('Create flyover');
+    await pressButton('Create flyover');
 
     await screen.findByText('Getting ready');
     expect(api.getRequests('PUT', '/rides/{id}/flyover')).toMatchObject([
@@ -181,7 +181,7 @@ describe('flyover', () => {
   it('is retried after a failure', async () => {
     await openFlyover({flyover: {...PENDING, state: 'failed'}});
 
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Getting ready')).toBeOnTheScreen();
   });
@@ -192,7 +192,7 @@ describe('flyover', () => {
       createErrorResponse(409, {code: 'route_too_short'}),
     );
 
-    await press('Create flyover');
+    await pressButton('Create flyover');
 
     expect(
       await screen.findByText(/^Too little of this ride/),
@@ -203,7 +203,7 @@ describe('flyover', () => {
     const {platform} = await openFlyover({flyover: COMPLETE});
     await screen.findByTestId('video');
 
-    await press('Share flyover');
+    await pressButton('Share flyover');
 
     await waitFor(() =>
       expect(platform.sharing.getSharedFiles()).toMatchObject([
@@ -216,7 +216,7 @@ describe('flyover', () => {
     const {download} = await openFlyover({flyover: COMPLETE});
     fireEvent(await screen.findByTestId('video'), 'error');
 
-    await press('Retry');
+    await pressButton('Retry');
 
     await screen.findByTestId('video');
     expect(download).toHaveBeenCalledTimes(2);

@@ -1,11 +1,7 @@
-import {
-  act,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {createErrorResponse, renderScreen} from '../../../../dev/testing';
 import type {TestApp} from '../../../../dev/testing/testApp';
+import {fillField, pressButton} from '../../Settings/__tests__/userActions';
 import {
   addFuelServer,
   createAnalysis,
@@ -36,16 +32,8 @@ function startMeal(method: LogMethod) {
   return renderMealLog({date: '2027-01-11', method});
 }
 
-async function press(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
-}
-
-async function type(label: string, text: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
-
 async function saveMeal({api}: TestApp) {
-  await press('Save meal');
+  await pressButton('Save meal');
   await waitFor(() =>
     expect(api.getRequests('PUT', '/meals/{id}')).toHaveLength(1),
   );
@@ -64,7 +52,7 @@ async function takePhoto(
     }),
   );
   const upload = jest.spyOn(platform.files, 'upload').mockReturnValue(response);
-  await press('Take photo');
+  await pressButton('Take photo');
   return upload;
 }
 
@@ -72,9 +60,9 @@ afterEach(() => jest.useRealTimers());
 
 it('logs a searched food in the typed amount', async () => {
   const app = await startMeal('Search');
-  await type('Search foods', 'oats');
-  await press(/^Oats/);
-  await type('Amount of Oats', '1,5');
+  await fillField('Search foods', 'oats');
+  await pressButton(/^Oats/);
+  await fillField('Amount of Oats', '1,5');
 
   const {body} = await saveMeal(app);
 
@@ -83,9 +71,9 @@ it('logs a searched food in the typed amount', async () => {
 
 it('does not save an amount over the limit', async () => {
   const {services} = await renderMealLog({meal: createTestMeal()});
-  await type('Amount of Oats', '5001');
+  await fillField('Amount of Oats', '5001');
 
-  await press('Save meal');
+  await pressButton('Save meal');
 
   expect(screen.getByText('Check the amount of Oats.')).toBeOnTheScreen();
   expect(services.store.getState().uploads.items).toEqual([]);
@@ -99,23 +87,23 @@ it('keeps the meal on screen when the phone cannot store it', async () => {
     }
   });
 
-  await press('Save meal');
+  await pressButton('Save meal');
 
   expect(await screen.findByText(/^Couldn’t store this/)).toBeOnTheScreen();
 });
 
 it('logs a meal again under a new id', async () => {
   const app = await renderMealLog({meal: createTestMeal()});
-  await press('Log again');
+  await pressButton('Log again');
 
   expect((await saveMeal(app)).params.id).not.toBe('meal-1');
 });
 
 it('deletes a meal after a confirmation', async () => {
   const {api} = await renderMealLog({meal: createTestMeal()});
-  await press('Delete meal');
+  await pressButton('Delete meal');
 
-  await press('Delete');
+  await pressButton('Delete');
 
   await waitFor(() =>
     expect(api.getRequests('DELETE', '/meals/{id}')).toMatchObject([
@@ -126,9 +114,9 @@ it('deletes a meal after a confirmation', async () => {
 
 it('asks before a typed description is lost', async () => {
   await startMeal('Describe');
-  await type('What did you eat?', 'two eggs');
+  await fillField('What did you eat?', 'two eggs');
 
-  await press('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard this meal?')).toBeOnTheScreen();
 });
@@ -142,9 +130,9 @@ it('shows the words that matched no food', async () => {
       unmatched: ['zorblax'],
     }),
   );
-  await type('What did you eat?', 'oats and zorblax');
+  await fillField('What did you eat?', 'oats and zorblax');
 
-  await press('Find foods');
+  await pressButton('Find foods');
 
   expect(await screen.findByText('“zorblax”')).toBeOnTheScreen();
 });
@@ -154,10 +142,10 @@ it('sends the same description again after a failure', async () => {
   api.on('POST', '/meals/analyze', () =>
     createErrorResponse(503, {code: 'unavailable'}),
   );
-  await type('What did you eat?', 'oats');
-  await press('Find foods');
+  await fillField('What did you eat?', 'oats');
+  await pressButton('Find foods');
 
-  await press('Retry');
+  await pressButton('Retry');
 
   await waitFor(() =>
     expect(
@@ -189,11 +177,11 @@ it('saves a photographed label under the unknown code', async () => {
   );
   app.api.on('PUT', '/food/mine/{id}', () => OATS);
   act(() => app.platform.camera.emitBarcode(BARCODE));
-  await press('Photograph the label');
+  await pressButton('Photograph the label');
   await takePhoto(app);
-  await type('Name', 'Oats');
+  await fillField('Name', 'Oats');
 
-  await press('Save');
+  await pressButton('Save');
 
   await screen.findByLabelText('Amount of Oats');
   expect(app.api.getRequests('PUT', '/food/mine/{id}')[0]?.body).toMatchObject({
@@ -238,7 +226,7 @@ it('saves a meal without its photo once that has expired', async () => {
   );
   await takePhoto(app);
 
-  await press('Save meal');
+  await pressButton('Save meal');
 
   await waitFor(() =>
     expect(
@@ -260,7 +248,7 @@ it('offers Retry when a photo has not uploaded within 15 s', async () => {
 
 it('restores an unsaved meal after a restart', async () => {
   const {platform} = await startMeal('Describe');
-  await type('What did you eat?', 'two bananas');
+  await fillField('What did you eat?', 'two bananas');
   await waitFor(
     async () =>
       expect(await platform.storage.getItem('queryCache')).toContain('bananas'),

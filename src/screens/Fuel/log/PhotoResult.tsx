@@ -9,9 +9,10 @@ import {useTheme} from '../../../theme';
 import {MealPhoto} from '../MealPhoto';
 import type {AddItems} from './FoodRow';
 import {useMealLog} from './MealLogContext';
-import {showNewFoodForm, showReview} from './navigation';
+import {showReview} from './navigation';
 import {TableFoodRow} from './TableFoodRow';
 import type {MealLogNavigation} from './types';
+import {UnknownProductButtons} from './UnknownProductButtons';
 
 const PHOTO_SIZE = 160;
 
@@ -152,20 +153,7 @@ export function PhotoResult({
               />
             </>
           ) : (
-            <>
-              <Button
-                label="Describe the food"
-                icon="text"
-                variant="secondary"
-                onPress={() => navigation.push('Describe', {barcode})}
-              />
-              <Button
-                label="Type the label in"
-                icon="pencil-outline"
-                variant="secondary"
-                onPress={() => showNewFoodForm(navigation, {values: {barcode}})}
-              />
-            </>
+            <UnknownProductButtons barcode={barcode} />
           )}
           <Button
             label="Take another photo"

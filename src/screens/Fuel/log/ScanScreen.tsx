@@ -6,8 +6,9 @@ import {useBarcodeLookup} from '../../../services/food.api';
 import {DigitsSheet} from './DigitsSheet';
 import {convertFood} from './draftItem';
 import {useMealLog} from './MealLogContext';
-import {showNewFoodForm, showReview} from './navigation';
+import {showReview} from './navigation';
 import type {MealLogScreenProps} from './types';
+import {UnknownProductButtons} from './UnknownProductButtons';
 import {Viewfinder} from './Viewfinder';
 
 const FRAME_ASPECT_RATIO = 1.7;
@@ -66,18 +67,7 @@ export function ScanScreen({
             icon: 'camera-outline',
             onPress: () => navigation.push('Photo', {barcode}),
           }}>
-          <Button
-            label="Describe the food"
-            icon="text"
-            variant="secondary"
-            onPress={() => navigation.push('Describe', {barcode})}
-          />
-          <Button
-            label="Type the label in"
-            icon="pencil-outline"
-            variant="secondary"
-            onPress={() => showNewFoodForm(navigation, {values: {barcode}})}
-          />
+          <UnknownProductButtons barcode={barcode} />
           <Button
             label="Scan another"
             variant="plain"

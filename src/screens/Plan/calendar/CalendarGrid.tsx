@@ -3,6 +3,7 @@ import {createContext, type ReactElement, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Calendar, type DateData} from 'react-native-calendars';
 import {Column, Row, Text} from '../../../components';
+import {useIsSmallPhone} from '../../../hooks/useIsSmallPhone';
 import type {PlanCalendar} from '../../../services/plan.api';
 import {spacing} from '../../../theme';
 import {formatIsoDate} from '../../../utils/format';
@@ -44,13 +45,14 @@ function NoHeader() {
 }
 
 export function CalendarGrid(props: CalendarGridProps): ReactElement {
+  const isSmallPhone = useIsSmallPhone();
   const monday = startOfISOWeek(props.day);
   const weekDays = Array.from({length: 7}, (_, index) =>
     addDays(monday, index),
   );
   return (
     <GridContext value={props}>
-      <Column gap="xs" style={styles.grid}>
+      <Column gap="xs" style={isSmallPhone ? styles.wideGrid : styles.grid}>
         <Row aria-hidden gap="none">
           {weekDays.map(day => (
             <Text
@@ -89,7 +91,8 @@ export function CalendarGrid(props: CalendarGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: {marginHorizontal: -spacing.md},
+  grid: {marginHorizontal: -spacing.xs},
+  wideGrid: {marginHorizontal: -spacing.md},
   column: {flex: 1},
   month: {paddingLeft: 0, paddingRight: 0},
 });

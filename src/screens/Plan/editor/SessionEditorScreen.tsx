@@ -99,6 +99,7 @@ export function SessionEditorScreen({
               name="description"
               label="Notes (optional)"
               multiline
+              numberOfLines={4}
               maxLength={2000}
             />
           </Card>

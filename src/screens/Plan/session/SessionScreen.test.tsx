@@ -26,13 +26,13 @@ function renderSession(session: PlannedSession) {
   });
 }
 
-async function press(role: 'button' | 'checkbox', name: string) {
+async function pressControl(role: 'button' | 'checkbox', name: string) {
   await fireEventAsync.press(await screen.findByRole(role, {name}));
 }
 
 it('completes a strength session with its last set', async () => {
   const {api} = await renderSession(STRENGTH_SESSION);
-  await press('checkbox', 'Plank, set 2');
+  await pressControl('checkbox', 'Plank, set 2');
   await waitFor(() =>
     expect(getLastSavedSession(api)).toMatchObject({state: 'done'}),
   );
@@ -43,14 +43,14 @@ it('keeps a ticked set while the server is unreachable', async () => {
   api.on('PUT', '/planned-sessions/{id}', () =>
     Promise.reject(new TypeError()),
   );
-  await press('checkbox', 'Plank, set 1');
+  await pressControl('checkbox', 'Plank, set 1');
   expect(await screen.findByText('1 of 2 sets')).toBeOnTheScreen();
 });
 
 it('opens the recorder with a copy of the intervals', async () => {
   const session = createTestSession();
   const {navigation} = await renderSession(session);
-  await press('button', 'Start workout');
+  await pressControl('button', 'Start workout');
   expect(navigation.getCurrentRoute()?.params).toEqual({
     workoutId: session.id,
     workout: {title: session.title, intervals: session.intervals},
@@ -60,9 +60,9 @@ it('opens the recorder with a copy of the intervals', async () => {
 it('deletes a session once that is confirmed', async () => {
   const {api} = await renderSession(createTestSession());
   api.on('DELETE', '/planned-sessions/{id}', () => undefined);
-  await press('button', 'Session options');
-  await press('button', 'Delete');
-  await press('button', 'Delete session');
+  await pressControl('button', 'Session options');
+  await pressControl('button', 'Delete');
+  await pressControl('button', 'Delete session');
   await waitFor(() =>
     expect(api.getRequests('DELETE', '/planned-sessions/{id}')).toHaveLength(1),
   );
@@ -75,9 +75,9 @@ it('reopens a session when its ride is unlinked', async () => {
     state: 'done',
     rideId: TEST_RIDE.id,
   });
-  await press('button', 'Not this ride');
+  await pressControl('button', 'Not this ride');
   serveSession(api, reopenedSession);
   api.on('POST', '/planned-sessions/{id}/unlink-ride', () => reopenedSession);
-  await press('button', 'Unlink ride');
+  await pressControl('button', 'Unlink ride');
   expect(await screen.findByText('Planned')).toBeOnTheScreen();
 });
