@@ -16,10 +16,10 @@ from sqlalchemy import Select, select
 
 from chainring.database import db
 from chainring.exports.tables import select_user_rows
-from chainring.exports.tcx import write_tcx
 from chainring.media.models import Media
 from chainring.media.service import open_media
 from chainring.rides.export import export_gpx
+from chainring.rides.files import write_tcx
 from chainring.rides.models import Ride
 from chainring.rides.tracks import load_track
 

@@ -9,8 +9,8 @@ import numpy as np
 
 from chainring.plan.workouts import Interval
 from chainring.rides.metrics import RideEvent, RideStreams
-from chainring.rides.metrics.series import round_half_up
 from chainring.rides.metrics.summary import summarize_range
+from chainring.rounding import round_half_up
 
 RepOutcome = Literal["hit", "under", "over", "cut_short", "not_ridden"]
 

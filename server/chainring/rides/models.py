@@ -11,7 +11,6 @@ from chainring.rides.metrics import AltitudeSource, PowerSource
 
 RideState = Literal["recording", "paused", "saved", "discarded"]
 AnalysisState = Literal["pending", "complete", "failed"]
-EventType = Literal["pause", "resume", "lap", "step"]
 
 DETAIL_GROUP = "detail"
 

@@ -13,8 +13,8 @@ from chainring.api.schema import (
     Text,
     require_range,
 )
-from chainring.rides.metrics import MAX_DURATION_S, AltitudeSource, PowerSource, Track
-from chainring.rides.models import AnalysisState, EventType, RideState
+from chainring.rides.metrics import MAX_DURATION_S, AltitudeSource, EventType, PowerSource, Track
+from chainring.rides.models import AnalysisState, RideState
 from chainring.rides.track_codec import VALUE_COLUMNS
 from chainring.rides.tracks import MAX_POINT_COUNT
 

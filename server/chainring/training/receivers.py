@@ -2,8 +2,8 @@ from chainring.realtime import invalidate_after_commit
 from chainring.rides.metrics import RideStreams
 from chainring.rides.models import Ride
 from chainring.rides.signals import ride_analyzed, ride_deleting
+from chainring.training.best_efforts import replace_best_efforts
 from chainring.training.heat_map.service import remove_ride_path, replace_ride_path
-from chainring.training.power_curve import replace_best_efforts
 from chainring.users.models import User
 from chainring.users.signals import profile_changed
 

@@ -12,7 +12,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from chainring.database import db
 from chainring.rides.metrics import PowerSource
 from chainring.rides.models import Ride
-from chainring.training.power_curve import list_top_efforts
+from chainring.training.best_efforts import list_top_efforts
 
 RecordKind = Literal[
     "power5s", "power1m", "power5m", "power20m", "longestDistance", "mostElevation"

@@ -12,11 +12,11 @@ from tests.support.rides import START, create_points, put_ride, save_ride
 
 @pytest.fixture
 def get_analyzed_ride(run_tasks):
-    def get(client, ride_id):
+    def analyze_and_get_ride(client, ride_id):
         run_tasks()
         return client.get(f"/rides/{ride_id}").json
 
-    return get
+    return analyze_and_get_ride
 
 
 def create_event(event_type, elapsed_s):

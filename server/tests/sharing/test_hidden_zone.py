@@ -33,7 +33,7 @@ def create_streams(corners_m):
 
 
 def calculate_center_distances_m(route, points):
-    center = route.projection.project(
+    center = route.projection.project_positions(
         np.array([ZONE.north_m / METERS_PER_DEGREE]), np.array([ZONE.east_m / METERS_PER_DEGREE])
     )
     return np.linalg.norm(points[:, :2] - center, axis=1)
@@ -70,7 +70,7 @@ def test_rider_marker_is_never_drawn_in_the_hidden_zone():
 
     progress = [shot.progress for shot in plan_shots(route)]
     drawn_progress = [value for value in progress if route.is_joined[route.find_step_index(value)]]
-    riders = route.interpolate(route.points, np.array(drawn_progress))
+    riders = route.interpolate_values(route.points, np.array(drawn_progress))
 
     assert calculate_center_distances_m(route, riders).min() >= 499.9
 

@@ -9,7 +9,7 @@ NOW = datetime(2026, 6, 10, 12, tzinfo=UTC)  # A Wednesday.
 
 
 @pytest.fixture(autouse=True)
-def clock():
+def fake_clock():
     with time_machine.travel(NOW) as traveller:
         yield traveller
 
@@ -18,7 +18,7 @@ def clock():
 def create_ride(client):
     """Stores an analysed ride that started at 08:00 UTC on `day`, and returns its id."""
 
-    def create(day="2026-06-01", duration_s=60, **values):
+    def add_ride_on_day(day="2026-06-01", duration_s=60, **values):
         return add_ride(client, datetime.fromisoformat(f"{day}T08:00Z"), duration_s, **values)
 
-    return create
+    return add_ride_on_day

@@ -44,10 +44,10 @@ def test_max_count_spaces_days_back_from_today(client, create_ride):
     assert list(get_days(client, maxCount=3)) == ["2026-06-02", "2026-06-06", "2026-06-10"]
 
 
-def test_load_decays_without_a_write(client, create_ride, clock):
+def test_load_decays_without_a_write(client, create_ride, fake_clock):
     create_ride("2026-06-10", **TEN_TSS)
 
-    clock.shift(timedelta(days=30))
+    fake_clock.shift(timedelta(days=30))
 
     today = client.get("/training-load").json["status"]["today"]
     assert (today["date"], today["ctl"]) == ("2026-07-10", pytest.approx(10 / 42 * (41 / 42) ** 30))

@@ -4,7 +4,7 @@ FTP_HISTORY = "/users/me/ftp-history"
 
 
 @pytest.fixture(autouse=True)
-def clock(time_machine):
+def fake_clock(time_machine):
     time_machine.move_to("2026-06-01T20:00:00+00:00")
     return time_machine
 

@@ -10,10 +10,11 @@ from chainring.coach.rider import Rider
 from chainring.coach.skills.rides import NO_RIDES
 from chainring.dates import ONE_DAY
 from chainring.rides.metrics.zones import HR_ZONE_MIN_PERCENTS, POWER_ZONE_MIN_PERCENTS
+from chainring.training.best_efforts import list_recent_efforts, list_top_efforts
 from chainring.training.efforts import CURVE_DURATIONS_S
 from chainring.training.load import list_daily_loads
 from chainring.training.load_model import CTL_DAY_COUNT, FRESH_TSB, HOLE_TSB, decay_load
-from chainring.training.power_curve import list_recent_efforts, list_top_efforts, suggest_ftp
+from chainring.training.power_curve import suggest_ftp
 from chainring.training.records import POWER_RECORD_DURATIONS_S, Record, list_records
 from chainring.users import history
 

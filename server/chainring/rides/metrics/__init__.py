@@ -5,6 +5,7 @@ from chainring.rides.metrics.summary import LapMetrics, RideMetrics, calculate_m
 from chainring.rides.metrics.timer import MAX_DURATION_S, RideTooLongError
 from chainring.rides.metrics.track import (
     AltitudeSource,
+    EventType,
     FloatArray,
     PowerSource,
     RideEvent,
@@ -15,6 +16,7 @@ from chainring.rides.metrics.track import (
 __all__ = [
     "MAX_DURATION_S",
     "AltitudeSource",
+    "EventType",
     "FloatArray",
     "LapMetrics",
     "PowerSource",

@@ -49,8 +49,3 @@ def smooth_series(values: FloatArray, window_size: int) -> FloatArray:
 def fill_missing(values: FloatArray, calculate_fallback: Callable[[], FloatArray]) -> FloatArray:
     is_missing = np.isnan(values)
     return np.where(is_missing, calculate_fallback(), values) if is_missing.any() else values
-
-
-def round_half_up(value: float) -> int:
-    """Round like JavaScript's Math.round; the built-in round() rounds half to even."""
-    return int(np.floor(value + 0.5))

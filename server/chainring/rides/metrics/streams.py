@@ -20,11 +20,11 @@ from chainring.rides.metrics.series import (
     fill_missing,
     interpolate_series,
     resample_series,
-    round_half_up,
     smooth_series,
 )
 from chainring.rides.metrics.timer import check_duration, find_timer_intervals
 from chainring.rides.metrics.track import AltitudeSource, FloatArray, RideEvent, RiderProfile, Track
+from chainring.rounding import round_half_up
 
 POSITION_WINDOW_S = 5
 

@@ -7,10 +7,10 @@ from itertools import pairwise
 import numpy as np
 
 from chainring.rides.metrics.power import calculate_normalized_power, calculate_training_stress
-from chainring.rides.metrics.series import round_half_up
 from chainring.rides.metrics.streams import RideStreams
 from chainring.rides.metrics.track import FloatArray, RideEvent, RiderProfile
 from chainring.rides.metrics.zones import count_hr_zone_seconds, count_power_zone_seconds
+from chainring.rounding import round_half_up
 
 
 @dataclass(frozen=True)

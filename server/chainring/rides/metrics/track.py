@@ -11,6 +11,7 @@ type FloatArray = NDArray[np.float64]
 type Column = Sequence[float | None] | FloatArray
 
 AltitudeSource = Literal["gps", "barometric"]
+EventType = Literal["pause", "resume", "lap", "step"]
 PowerSource = Literal["measured", "estimated"]
 
 
@@ -26,7 +27,7 @@ class RiderProfile:
 
 @dataclass(frozen=True)
 class RideEvent:
-    type: Literal["pause", "resume", "lap", "step"]
+    type: EventType
     time_s: float
     step_index: int | None = None
 

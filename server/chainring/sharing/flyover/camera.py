@@ -58,7 +58,7 @@ class Camera:
         matrix: FloatArray = intrinsics @ np.column_stack((rotation, -rotation @ position))
         return matrix
 
-    def project(self, points: FloatArray) -> tuple[FloatArray, FloatArray]:
+    def project_points(self, points: FloatArray) -> tuple[FloatArray, FloatArray]:
         """Return the pixels of `points`, and their depths as multiples of the target's."""
         projected = points @ self.matrix[:, :3].T + self.matrix[:, 3]
         depths_m = projected[:, 2]
@@ -111,7 +111,7 @@ def _smooth_frames(values: FloatArray, sigma_s: float) -> FloatArray:
 
 
 def _follow_route(route: Route, progress: FloatArray) -> FloatArray:
-    riders = route.interpolate(route.points, progress)
+    riders = route.interpolate_values(route.points, progress)
     targets = _smooth_frames(riders, TARGET_SMOOTHING_S)
     # Far enough that the ground does not rush by, and that the rider stays in the frame.
     distance_m = max(
@@ -142,7 +142,7 @@ def _fit_overview(route: Route, heading_rad: float) -> FloatArray:
     pose = np.array([0, 0, 0, 3 * route.extent_m, heading_rad, OVERVIEW_PITCH_RAD])
     for _ in range(FIT_ITERATION_COUNT):
         camera = _create_camera(pose)
-        pixels, _ = camera.project(points)
+        pixels, _ = camera.project_points(points)
         center_px = (pixels.min(axis=0) + pixels.max(axis=0)) / 2
         ground_point = np.linalg.solve(camera.matrix[:, [0, 1, 3]], np.append(center_px, 1))
         pose[:2] = ground_point[:2] / ground_point[2]

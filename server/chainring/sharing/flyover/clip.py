@@ -65,10 +65,10 @@ def draw_frames(route: Route, captions: Captions, read_tiles: TileReader) -> Ite
     overlay = Overlay(route, captions, has_map_credit=texture.has_tiles)
     frame = np.empty((HEIGHT_PX, WIDTH_PX, 3), np.uint8)
     for shot in plan_shots(route):
-        ground.draw(frame, shot.camera)
+        ground.draw_layer(frame, shot.camera)
         draw_ribbon(frame, route, shot)
         draw_markers(frame, route, shot)
         draw_landmarks(frame, landmarks, shot)
         draw_figure_scrim(frame)
-        overlay.draw(frame, shot)
+        overlay.draw_layer(frame, shot)
         yield frame

@@ -38,7 +38,7 @@ class Ground:
         while len(self.mipmaps) < MIPMAP_COUNT:
             self.mipmaps.append(cv2.pyrDown(self.mipmaps[-1]))
 
-    def draw(self, frame: Image, camera: Camera) -> None:
+    def draw_layer(self, frame: Image, camera: Camera) -> None:
         """Overwrite the whole of `frame`."""
         # Each row has one depth, so each mipmap fills a band of rows.
         frame_to_ground = np.linalg.inv(camera.matrix[:, [0, 1, 3]])

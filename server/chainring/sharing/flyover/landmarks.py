@@ -66,7 +66,7 @@ def select_landmarks(route: Route, places: list[Place], captions: Captions) -> l
 
 def draw_landmarks(frame: Image, landmarks: list[Landmark], shot: Shot) -> None:
     for landmark in landmarks:
-        [(x, y)], [depth] = shot.camera.project(landmark.point[None])
+        [(x, y)], [depth] = shot.camera.project_points(landmark.point[None])
         opacity = float(
             (calculate_easing(y, *TOP_FADE_ROWS) - calculate_easing(y, *BOTTOM_FADE_ROWS))
             * calculate_easing(shot.progress, landmark.progress - 0.02, landmark.progress)

@@ -112,8 +112,8 @@ def _convert_to_texels(positions_m: FloatArray, meters_per_texel: float) -> Floa
 
 def _select_tiles(route: Route) -> tuple[Bounds, int]:
     size_m = route.extent_m * SIZE_IN_EXTENTS
-    south, west = route.projection.unproject(-size_m / 2, -size_m / 2)
-    north, east = route.projection.unproject(size_m / 2, size_m / 2)
+    south, west = route.projection.unproject_point(-size_m / 2, -size_m / 2)
+    north, east = route.projection.unproject_point(size_m / 2, size_m / 2)
     zoom = round(math.log2(route.projection.world_size_m / size_m * TILES_PER_SIDE))
     bounds = (
         max(west, -180),
@@ -151,18 +151,21 @@ def _draw_tile(
     if region.size == 0:
         return
 
-    def convert(layer_name: str, coordinates: Any) -> FloatArray:
+    def convert_coordinates(layer_name: str, coordinates: Any) -> FloatArray:
         scale: float = size_px / tile.layers[layer_name]["extent"]
         texels: FloatArray = np.array(coordinates) * scale + (corner - start)
         return texels
 
     for (layer_name, kind), color in AREA_STYLES.items():
         for rings in _iterate_shapes(tile, layer_name, kind):
-            fill_polygon(region, (convert(layer_name, ring) for ring in rings), color)
+            fill_polygon(region, (convert_coordinates(layer_name, ring) for ring in rings), color)
     for (layer_name, kind), (color, width) in LINE_STYLES.items():
         lines = _iterate_shapes(tile, layer_name, kind)
         draw_lines(
-            region, (convert(layer_name, line) for line in lines), color, round(width * line_scale)
+            region,
+            (convert_coordinates(layer_name, line) for line in lines),
+            color,
+            round(width * line_scale),
         )
 
 

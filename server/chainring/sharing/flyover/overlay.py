@@ -52,7 +52,7 @@ class Overlay:
         self.profile = _render_profile(route)
         self.figure_lefts_px = _space_figures(captions)
 
-    def draw(self, frame: Image, shot: Shot) -> None:
+    def draw_layer(self, frame: Image, shot: Shot) -> None:
         draw_mask(frame, self.mark, MARGIN_PX, BRAND_TOP_PX, canvas.WHITE)
         brand = render_text("Chainring", BRAND_STYLE)
         draw_mask(frame, brand, MARGIN_PX + self.mark.shape[1] + 12, BRAND_TOP_PX + 4, canvas.WHITE)
@@ -80,7 +80,7 @@ class Overlay:
         )
 
     def _draw_figures(self, frame: Image, progress: float) -> None:
-        fractions = self.route.interpolate(self.route.figure_fractions, progress)
+        fractions = self.route.interpolate_values(self.route.figure_fractions, progress)
         figures = self.captions.format_figures(fractions)
         for (value, label), left_px in zip(figures, self.figure_lefts_px, strict=True):
             draw_mask(frame, render_text(value, FIGURE_STYLE), left_px, FIGURE_TOP_PX, canvas.WHITE)

@@ -28,7 +28,7 @@ GLOW_PALETTE = (np.arange(256)[:, None, None] / 255 * GLOW_COLOR).astype(np.uint
 
 def draw_ribbon(frame: Image, route: Route, shot: Shot) -> None:
     index = route.find_step_index(shot.progress)
-    rider = route.interpolate(route.points, shot.progress)
+    rider = route.interpolate_values(route.points, shot.progress)
     ridden_points = np.vstack((route.points[: index + 1], rider))
     ridden_lines = _project_lines(shot.camera, ridden_points, route.is_joined[: index + 1])
     lines_ahead = _project_lines(shot.camera, route.points[index:], route.is_joined[index:])
@@ -39,8 +39,8 @@ def draw_ribbon(frame: Image, route: Route, shot: Shot) -> None:
 
 
 def draw_markers(frame: Image, route: Route, shot: Shot) -> None:
-    points = np.vstack((route.points[0], route.interpolate(route.points, shot.progress)))
-    (start_px, rider_px), (start_depth, _) = shot.camera.project(points)
+    points = np.vstack((route.points[0], route.interpolate_values(route.points, shot.progress)))
+    (start_px, rider_px), (start_depth, _) = shot.camera.project_points(points)
     if start_depth > MIN_DEPTH:
         draw_disc(frame, start_px, 10, canvas.WHITE)
         draw_disc(frame, start_px, 6.5, canvas.START)
@@ -52,8 +52,8 @@ def _project_lines(
     camera: Camera, points: FloatArray, is_joined: NDArray[np.bool_]
 ) -> list[FloatArray]:
     """Return lines whose rows are a point's pixel and the pixel of the ground below it."""
-    pixels, depths = camera.project(points)
-    ground_pixels, _ = camera.project(points * (1, 1, 0))
+    pixels, depths = camera.project_points(points)
+    ground_pixels, _ = camera.project_points(points * (1, 1, 0))
     is_in_front = depths > MIN_DEPTH
     return split_lines(
         np.hstack((pixels, ground_pixels)), is_joined & is_in_front[:-1] & is_in_front[1:]

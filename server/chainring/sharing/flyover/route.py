@@ -46,13 +46,13 @@ class Projection:
     def mercator_y(self) -> float:
         return math.asinh(math.tan(math.radians(self.lat)))
 
-    def project(self, lat: FloatArray, lon: FloatArray) -> FloatArray:
+    def project_positions(self, lat: FloatArray, lon: FloatArray) -> FloatArray:
         x = np.radians(wrap_longitude(lon - self.lon))
         y = np.arcsinh(np.tan(np.radians(lat))) - self.mercator_y
         positions_m: FloatArray = np.column_stack((x, y)) * self.world_size_m / math.tau
         return positions_m
 
-    def unproject(self, east_m: float, north_m: float) -> tuple[float, float]:
+    def unproject_point(self, east_m: float, north_m: float) -> tuple[float, float]:
         y = self.mercator_y + north_m * math.tau / self.world_size_m
         return math.degrees(math.atan(math.sinh(y))), self.lon + east_m * 360 / self.world_size_m
 
@@ -79,7 +79,7 @@ class Route:
         """Return the index in `is_joined` of the step that contains `progress`."""
         return min(int(self.progress.searchsorted(progress, "right")), len(self.is_joined)) - 1
 
-    def interpolate(self, values: FloatArray, progress: FloatArray | float) -> FloatArray:
+    def interpolate_values(self, values: FloatArray, progress: FloatArray | float) -> FloatArray:
         """Return the row or rows of `values`, which has one for each point, at `progress`."""
         return np.stack([np.interp(progress, self.progress, column) for column in values.T], -1)
 
@@ -104,7 +104,7 @@ def build_route(streams: RideStreams, zone: HiddenZone | None) -> Route:
     is_joined = is_joined[is_kept[:-1]]
 
     projection = _center_projection(lat, lon)
-    positions_m = projection.project(lat[is_kept], lon[is_kept])
+    positions_m = projection.project_positions(lat[is_kept], lon[is_kept])
     extent_m = max(float(np.ptp(positions_m, axis=0).max()), MIN_EXTENT_M)
     alt_m = _smooth_altitude(streams.alt_m[indices][is_kept], is_joined)
     heights = np.full(len(positions_m), BASE_HEIGHT)

@@ -30,7 +30,7 @@ def expand_field(field, count):
     return field if isinstance(field, list) else [field] * count
 
 
-def calculate(runs, event_objects, altitude_source):
+def calculate_case_metrics(runs, event_objects, altitude_source):
     columns = {
         name: [value for run in runs for value in expand_field(run.get(name), run["count"])]
         for name in FIELD_NAMES
@@ -40,20 +40,20 @@ def calculate(runs, event_objects, altitude_source):
     return asdict(calculate_metrics(streams, events, PROFILE))
 
 
-def approximate(expected, tolerance):
+def add_tolerance(expected, tolerance):
     if isinstance(expected, dict):
-        return {name: approximate(value, tolerance) for name, value in expected.items()}
+        return {name: add_tolerance(value, tolerance) for name, value in expected.items()}
     if isinstance(expected, list):
-        return [approximate(value, tolerance) for value in expected]
+        return [add_tolerance(value, tolerance) for value in expected]
     return None if expected is None else pytest.approx(expected, rel=tolerance, abs=1e-6)
 
 
 @pytest.mark.parametrize("case", CONTRACT["cases"], ids=lambda case: case["name"])
-def test_metrics_match_hand_calculation(case):
-    metrics = calculate(case["runs"], case["events"], case["altitude_source"])
+def test_metrics_match_the_contract(case):
+    metrics = calculate_case_metrics(case["runs"], case["events"], case["altitude_source"])
 
     actual = {name: metrics[name] for name in case["expected"]}
-    assert actual == approximate(case["expected"], case["relative_tolerance"])
+    assert actual == add_tolerance(case["expected"], case["relative_tolerance"])
 
 
 @pytest.mark.parametrize(
@@ -63,6 +63,6 @@ def test_metrics_of_uploaded_ride_match_the_app(upload):
     ride = CONTRACT["cross_check"]
     runs = [ride["runs"][0] | {"power_w": upload["power_w"]}]
 
-    metrics = calculate(runs, ride["events"], upload["altitude_source"])
+    metrics = calculate_case_metrics(runs, ride["events"], upload["altitude_source"])
 
-    assert metrics == approximate(upload["expected"], 1e-6)
+    assert metrics == add_tolerance(upload["expected"], 1e-6)

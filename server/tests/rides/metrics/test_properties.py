@@ -17,11 +17,11 @@ VALUE_RANGES = {
     "hr": (40, 210),
     "power_w": (0, 1500),
 }
-seeded = settings(derandomize=True, max_examples=50, deadline=None, database=None)
+deterministic_settings = settings(derandomize=True, max_examples=50, deadline=None, database=None)
 
 
 @st.composite
-def tracks(draw):
+def generate_tracks(draw):
     steps_s = draw(st.lists(st.integers(1, 40), min_size=1, max_size=30))
     count = len(steps_s)
     columns = {
@@ -37,38 +37,38 @@ event_lists = st.lists(
 )
 
 
-def calculate(track, events):
+def analyze_track(track, events):
     return calculate_metrics(build_streams(track, events, PROFILE, "barometric"), events, PROFILE)
 
 
-@seeded
-@given(tracks(), event_lists)
+@deterministic_settings
+@given(generate_tracks(), event_lists)
 def test_metrics_are_finite(track, events):
-    metrics_json = json.dumps(asdict(calculate(track, events)))
+    metrics_json = json.dumps(asdict(analyze_track(track, events)))
 
     assert "NaN" not in metrics_json
     assert "Infinity" not in metrics_json
 
 
-@seeded
-@given(tracks(), event_lists)
+@deterministic_settings
+@given(generate_tracks(), event_lists)
 def test_power_zone_seconds_add_up_to_duration(track, events):
-    metrics = calculate(track, events)
+    metrics = analyze_track(track, events)
 
     assert sum(metrics.zone_seconds_power) == metrics.duration_s
 
 
-@seeded
-@given(tracks(), event_lists)
+@deterministic_settings
+@given(generate_tracks(), event_lists)
 def test_lap_distances_add_up_to_distance(track, events):
-    metrics = calculate(track, [*events, RideEvent("lap", 50)])
+    metrics = analyze_track(track, [*events, RideEvent("lap", 50)])
 
     assert sum(lap.distance_m for lap in metrics.laps) == pytest.approx(metrics.distance_m)
 
 
-@seeded
-@given(tracks())
+@deterministic_settings
+@given(generate_tracks())
 def test_metrics_do_not_depend_on_start_time(track):
     shifted_track = replace(track, time_s=track.time_s + 1_800_000_000)
 
-    assert calculate(shifted_track, []) == calculate(track, [])
+    assert analyze_track(shifted_track, []) == analyze_track(track, [])
