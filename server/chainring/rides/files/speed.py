@@ -5,7 +5,7 @@ from numpy.typing import NDArray
 
 from chainring.rides.metrics import FloatArray, Track
 from chainring.rides.metrics.geometry import calculate_steps
-from chainring.rides.metrics.series import MAX_GAP_S, fill_missing
+from chainring.rides.metrics.series import MAX_GAP_S, fill_missing, resample_series
 
 MAX_SPEED_MS = 45
 # Reported speed outside these multiples of the odometer's or the positions' is in another unit.
@@ -22,7 +22,7 @@ def select_speed(track: Track, odometer_m: FloatArray) -> FloatArray:
 
     With both, the speed is scaled to the odometer: on slow trails devices under-report speed.
     """
-    odometer_steps_m = np.diff(odometer_m)
+    odometer_steps_m = np.diff(_fill_gaps(track, odometer_m))
     if not _is_reliable(odometer_steps_m):
         ratio = _calculate_speed_ratio(track, _calculate_position_steps(track))
         is_usable = ratio is None or _is_same_unit(ratio)
@@ -55,7 +55,12 @@ def _is_same_unit(speed_ratio: float) -> bool:
 
 
 def _calculate_position_steps(track: Track) -> FloatArray:
-    return np.hypot(*calculate_steps(track.lat, track.lon))
+    return np.hypot(*calculate_steps(_fill_gaps(track, track.lat), _fill_gaps(track, track.lon)))
+
+
+def _fill_gaps(track: Track, values: FloatArray) -> FloatArray:
+    """Some apps write the position, the odometer and each sensor as points of their own."""
+    return resample_series(track.time_s, track.time_s, values)
 
 
 def _find_valid_steps(track: Track, steps_m: FloatArray) -> NDArray[np.bool_]:

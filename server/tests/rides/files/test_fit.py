@@ -74,6 +74,15 @@ def test_odometer_fills_in_missing_speed():
     assert analyze_fit(*records, *moving_records).distance_m == pytest.approx(480)
 
 
+def test_odometer_in_every_second_record_gives_the_distance():
+    records = [
+        *create_fit_records(range(0, 61, 2), position_lat=None, speed=None),
+        *(create_fit_message("record", second, heart_rate=150) for second in range(1, 61, 2)),
+    ]
+
+    assert analyze_fit(*records).distance_m == pytest.approx(480)
+
+
 def test_odometer_that_runs_back_and_forth_is_ignored():
     records = [
         record | {"distance": record["distance"] + 20 * (index % 2)}
