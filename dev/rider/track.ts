@@ -3,6 +3,7 @@ import {
   calculateBearingDeg,
   calculateCumulativeDistancesM,
   decodePolyline,
+  findSegmentIndex,
   interpolatePosition,
 } from '../../src/utils/geo';
 import trackData from './tracks.json';
@@ -83,19 +84,6 @@ export function getTrackPosition(
     altM: interpolateAltitudeM(track.altitudeProfile, distanceM),
     headingDeg: calculateBearingDeg(from, to),
   };
-}
-
-function findSegmentIndex(distancesM: number[], distanceM: number): number {
-  let [low, high] = [0, distancesM.length - 2];
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if ((distancesM[middle] ?? 0) <= distanceM) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
 }
 
 function interpolateAltitudeM(profile: number[][], distanceM: number): number {

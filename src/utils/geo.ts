@@ -26,6 +26,23 @@ export function calculateCumulativeDistancesM(
   });
 }
 
+/** The index of the segment that contains `distanceM`, given a line's cumulative `distancesM`. */
+export function findSegmentIndex(
+  distancesM: readonly number[],
+  distanceM: number,
+): number {
+  let [low, high] = [0, distancesM.length - 2];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if ((distancesM[middle] ?? 0) <= distanceM) {
+      low = middle;
+    } else {
+      high = middle - 1;
+    }
+  }
+  return low;
+}
+
 /** East and north displacement on the tangent plane at `origin`; accurate for a few kilometres. */
 export function calculateOffsetM(
   origin: LatLon,

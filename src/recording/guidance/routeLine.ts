@@ -3,6 +3,7 @@ import {
   calculateBearingDeg,
   calculateCumulativeDistancesM,
   calculateOffsetM,
+  findSegmentIndex,
   interpolatePosition,
 } from '../../utils/geo';
 
@@ -36,7 +37,7 @@ export function getPointAt(
 ): LatLon & {headingDeg: number} {
   const {from, to, fromM, lengthM} = getSegment(
     line,
-    findSegmentIndex(line, distanceM),
+    findSegmentIndex(line.distancesM, distanceM),
   );
   const fraction = clamp((distanceM - fromM) / (lengthM || 1), 0, 1);
   return {
@@ -49,7 +50,7 @@ export function slicePositions(line: RouteLine, fromM: number): LatLon[] {
   const {lat, lon} = getPointAt(line, fromM);
   return [
     {lat, lon},
-    ...line.positions.slice(findSegmentIndex(line, fromM) + 1),
+    ...line.positions.slice(findSegmentIndex(line.distancesM, fromM) + 1),
   ];
 }
 
@@ -61,8 +62,8 @@ export function projectPosition(
   maxOffsetM = Infinity,
 ): Projection[] {
   const projections: Projection[] = [];
-  const lastIndex = findSegmentIndex(line, toM);
-  let index = findSegmentIndex(line, fromM);
+  const lastIndex = findSegmentIndex(line.distancesM, toM);
+  let index = findSegmentIndex(line.distancesM, fromM);
   while (index <= lastIndex) {
     const projection = projectOntoSegment(
       getSegment(line, index),
@@ -77,7 +78,10 @@ export function projectPosition(
     } else {
       // The line needs at least `excessM` to come within `maxOffsetM` of `position`.
       const nextDistanceM = projection.distanceM + SKIP_FRACTION * excessM;
-      index = Math.max(index + 1, findSegmentIndex(line, nextDistanceM));
+      index = Math.max(
+        index + 1,
+        findSegmentIndex(line.distancesM, nextDistanceM),
+      );
     }
   }
   return projections;
@@ -140,19 +144,6 @@ function projectOntoSegment(
     ),
     bearingDeg: calculateBearingDeg(from, to),
   };
-}
-
-function findSegmentIndex({distancesM}: RouteLine, distanceM: number): number {
-  let [low, high] = [0, distancesM.length - 2];
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if ((distancesM[middle] ?? 0) <= distanceM) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
 }
 
 function clamp(value: number, min: number, max: number): number {
