@@ -48,7 +48,7 @@ test('Retry after a lost reply stores the message once', async ({
 
   await pressButton(page, 'Retry');
 
-  await expect(page.getByText(/Your FTP is 250 W/)).toBeVisible();
+  await expect(page.getByText('Your FTP is 250 W')).toBeVisible();
   const {items} = await getData(api.GET('/coach/messages'));
   expect(items.filter(({role}) => role === 'user')).toHaveLength(1);
 });

@@ -8,7 +8,7 @@ import {type ColorName, type TextVariant, typography, useTheme} from '../theme';
 const MAX_FONT_SCALE = 1.6;
 
 const UNIT_SPACE_PATTERN =
-  /(\d) (?=(?:bpm|exercises?|ft|g|kcal|kJ|km|m|mi|min|ms|TSS|W)\b)/g;
+  /(\d) (?=(?:bpm|exercises?|ft|g|kcal|kJ|km|m|mi|min|ml|ms|TSS|W)\b)/g;
 const NUTRIENT_SPACE_PATTERN = /\b(g) (?=(?:carbs|fat|protein)\b)/g;
 
 export interface TextProps extends NativeTextProps {
@@ -17,12 +17,17 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-/** In a list such as "52 min · 275 W", prevents a line break between a figure and its unit. */
-function joinUnits(children: ReactNode): ReactNode {
+/** Prevents a line break between a figure and its unit. */
+export function joinUnits(text: string): string {
+  return text
+    .replace(UNIT_SPACE_PATTERN, '$1\u00A0')
+    .replace(NUTRIENT_SPACE_PATTERN, '$1\u00A0');
+}
+
+/** Applies `joinUnits` to a list such as "52 min · 275 W". */
+function joinListUnits(children: ReactNode): ReactNode {
   return typeof children === 'string' && children.includes(' · ')
-    ? children
-        .replace(UNIT_SPACE_PATTERN, '$1\u00A0')
-        .replace(NUTRIENT_SPACE_PATTERN, '$1\u00A0')
+    ? joinUnits(children)
     : children;
 }
 
@@ -45,7 +50,7 @@ export function Text({
         style,
       ]}
       {...props}>
-      {joinUnits(children)}
+      {joinListUnits(children)}
     </NativeText>
   );
 }

@@ -59,6 +59,8 @@ const useStyles = createStyles(({colors}) => ({
     padding: spacing.sm,
     paddingRight: spacing.lg,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.textMuted,
     // Inverted colours separate the toast from the card under it.
     backgroundColor: colors.text,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',

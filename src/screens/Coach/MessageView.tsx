@@ -1,6 +1,13 @@
 import {memo} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {Column, Icon, type IconName, Row, Text} from '../../components';
+import {
+  Column,
+  Icon,
+  type IconName,
+  joinUnits,
+  Row,
+  Text,
+} from '../../components';
 import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import type {ChatMessage} from '../../services/coachClient';
 import {createStyles, spacing} from '../../theme';
@@ -42,7 +49,7 @@ function CoachMessage({message}: {message: ChatMessage}) {
             </Text>
           </Row>
         )}
-        <Text selectable>{text}</Text>
+        <Text selectable>{joinUnits(text)}</Text>
         {rows.map((row, index) => (
           <Row
             key={index}
@@ -56,7 +63,9 @@ function CoachMessage({message}: {message: ChatMessage}) {
               style={!isNarrowLayout && [styles.rowLabel, {minWidth}]}>
               {row.label}
             </Text>
-            <Text style={!isNarrowLayout && styles.rowText}>{row.text}</Text>
+            <Text style={!isNarrowLayout && styles.rowText}>
+              {joinUnits(row.text)}
+            </Text>
           </Row>
         ))}
         {link && <MessageLink link={link} />}

@@ -30,10 +30,9 @@ export function ThreadFooter({
                 role="alert"
                 variant="captionStrong"
                 color="error"
-                align="right">
-                {error
-                  ? `No reply. ${getErrorText(error)}`
-                  : 'This message got no reply.'}
+                align="right"
+                style={styles.error}>
+                {error ? getErrorText(error) : 'This message got no reply.'}
               </Text>
               <Row gap="sm" justify="flex-end">
                 <Chip
@@ -70,6 +69,7 @@ export function ThreadFooter({
 
 const styles = StyleSheet.create({
   footer: {paddingTop: spacing.sm},
+  error: {alignSelf: 'flex-end', maxWidth: '75%'},
   strip: {marginHorizontal: -spacing.md},
   quickReplies: {gap: spacing.sm, paddingHorizontal: spacing.md},
 });

@@ -117,8 +117,7 @@ export function RecoveryScreen(): ReactElement {
             )}
             <DetailsCard {...recovery} />
             <Text variant="caption" color="textMuted" align="center">
-              These are your ring’s estimates, for training and not for medical
-              use.
+              Ring estimates, for training and not for medical use.
             </Text>
           </Fragment>
         )}

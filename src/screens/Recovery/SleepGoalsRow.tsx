@@ -112,7 +112,7 @@ export function SleepGoalsRow({
       <ListRow
         icon="alarm"
         title="Sleep goals"
-        subtitle={`Wake at ${formatMinuteOfDay(settings.targetWakeMinute)} after ${formatMinutes(settings.needMinutes)} of sleep`}
+        subtitle={`Sleep ${formatMinutes(settings.needMinutes)}, wake at ${formatMinuteOfDay(settings.targetWakeMinute)}`}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (

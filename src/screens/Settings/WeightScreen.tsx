@@ -14,6 +14,7 @@ import {useUnits} from '../../hooks/useUnits';
 import {userKeys, useUser} from '../../services/users.api';
 import {getQuantity} from '../../utils/format';
 import {HistoryCard} from './history/HistoryCard';
+import {WeightChart} from './history/WeightChart';
 import {formatWattsPerKg} from './RiderCard';
 import type {SettingsScreenProps} from './types';
 
@@ -42,7 +43,7 @@ export function WeightScreen({
                 />
               </StatGrid>
               <Text color="textMuted">
-                Your estimated power and fuel targets follow your weight.
+                It sets your estimated power and fuel targets.
               </Text>
               <Button
                 label="Update weight"
@@ -51,6 +52,7 @@ export function WeightScreen({
                 }
               />
             </Card>
+            <WeightChart />
             <HistoryCard
               kind="weight"
               onEdit={params => navigation.navigate('HistoryEntry', params)}

@@ -158,9 +158,9 @@ export function ReadinessHero({children}: {children: ReactNode}): ReactElement {
         <SkeletonLines />
       )}
       <Button {...action} variant="plain" size="small" style={styles.action} />
+      {children}
       {partialInputsText ? <Banner message={partialInputsText} /> : null}
       <RingNotice />
-      {children}
     </RingHero>
   );
 }

@@ -15,7 +15,7 @@ export function RideActions(): ReactElement {
   return (
     <Row gap="sm">
       <Button
-        icon="play"
+        icon={isRideActive ? undefined : 'play'}
         label={isRideActive ? 'Return to ride' : 'Start ride'}
         style={styles.start}
         onPress={() =>

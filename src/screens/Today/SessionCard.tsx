@@ -6,6 +6,7 @@ import {
   Card,
   Column,
   Divider,
+  Icon,
   ListRow,
   Pill,
   Row,
@@ -98,6 +99,9 @@ export function SessionCard(): ReactElement | null {
             subtitle={
               isOnline ? 'Tap to try again' : 'It appears once you’re online'
             }
+            accessory={
+              isOnline ? <Icon name="refresh" color="textMuted" /> : null
+            }
             onPress={refetch}
           />
         ) : (
@@ -117,7 +121,7 @@ export function SessionCard(): ReactElement | null {
           subtitle={
             next
               ? `${formatDay(parseISO(next.date))}: ${next.title}`
-              : 'Build your first weeks of training'
+              : 'Build a training plan'
           }
           onPress={openPlan}
         />

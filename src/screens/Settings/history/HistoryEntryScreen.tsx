@@ -99,7 +99,7 @@ export function HistoryEntryScreen({
         <ConfirmSheet
           isVisible={isConfirmingDelete && !deleteEntry.isSuccess}
           title={`Delete this ${noun}?`}
-          message={`Its rides will use the ${noun} before it, or else your earliest one.`}
+          message={`Its rides will use a neighbouring entry’s ${noun} instead.`}
           confirmLabel="Delete"
           isLoading={deleteEntry.isPending}
           error={
