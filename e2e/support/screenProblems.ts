@@ -56,11 +56,7 @@ function findLayoutProblems({
     const {left, right, width, height} = element.getBoundingClientRect();
     const name = element.ariaLabel ?? element.textContent;
     if (element.matches(controlSelector)) {
-      // Seven days share a row, so on a narrow phone they cannot be wider than this.
-      const minWidth = element.closest('[data-testid="week-days"]')
-        ? 40
-        : minTargetSize;
-      return Math.round(width) < minWidth || Math.round(height) < minTargetSize
+      return Math.round(Math.min(width, height)) < minTargetSize
         ? [`target of ${Math.round(width)}x${Math.round(height)}: ${name}`]
         : [];
     }

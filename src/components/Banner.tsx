@@ -7,6 +7,9 @@ import {Text} from './Text';
 import {type Tone, TONE_COLORS} from './tones';
 import {Touchable} from './Touchable';
 
+/** The light tints are close to the page colour, so a banner has a faint outline. */
+const BORDER_ALPHA_HEX = '29';
+
 interface BannerProps {
   message: string;
   tone?: Tone;
@@ -27,7 +30,13 @@ export function Banner({
   return (
     <Row
       gap="sm"
-      style={[styles.banner, {backgroundColor: colors[background]}]}>
+      style={[
+        styles.banner,
+        {
+          backgroundColor: colors[background],
+          borderColor: colors[foreground] + BORDER_ALPHA_HEX,
+        },
+      ]}>
       <Icon
         name={
           icon ?? (isProblem ? 'alert-circle-outline' : 'information-outline')
@@ -57,7 +66,11 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: {paddingHorizontal: spacing.md, borderRadius: radii.tile},
+  banner: {
+    borderWidth: 1,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+  },
   message: {flex: 1, paddingVertical: spacing.md},
   action: {
     minWidth: sizes.touchTarget,

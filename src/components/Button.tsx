@@ -33,7 +33,7 @@ const HEIGHTS = {
 interface CommonProps {
   label: string;
   onPress: () => void;
-  /** `header` sits on the dark header or the gradient; `floating` sits on a map. */
+  /** `header` sits on the dark header or the gradient; `floating` sits on a map or the page. */
   variant?: keyof typeof VARIANT_COLORS;
   size?: keyof typeof HEIGHTS;
   isDisabled?: boolean;

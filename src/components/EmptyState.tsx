@@ -23,7 +23,8 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({
+/** The content of `EmptyState`, for the inside of another card. */
+export function Notice({
   icon,
   title,
   message,
@@ -32,7 +33,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Column>
       <Column gap="sm" align="center" style={styles.text}>
         <IconDisc name={icon} size={72} tone={tone} />
         <Text
@@ -48,6 +49,14 @@ export function EmptyState({
       </Column>
       {action && <Button {...action} />}
       {children}
+    </Column>
+  );
+}
+
+export function EmptyState(props: EmptyStateProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Notice {...props} />
     </Card>
   );
 }

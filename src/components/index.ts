@@ -1,5 +1,4 @@
 export * from './Banner';
-export * from './Bars';
 export * from './Button';
 export * from './Card';
 export * from './Confirmation';
@@ -13,6 +12,7 @@ export * from './Layout';
 export * from './ListRow';
 export * from './NameForm';
 export * from './Pill';
+export * from './ProgressBar';
 export * from './QueryView';
 export * from './RingHero';
 export * from './ScoreRing';

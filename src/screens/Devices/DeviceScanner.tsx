@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
+import {Notice} from '../../components';
 import {usePermission} from '../../hooks/usePermission';
-import {ScanNotice} from './ScanNotice';
 import {ScanResults, type ScanResultsProps} from './ScanResults';
 import {useBluetoothState} from './useDeviceScan';
 
@@ -22,7 +22,7 @@ function PermittedScanner(props: DeviceScannerProps): ReactElement | null {
       );
     case 'unsupported':
       return (
-        <ScanNotice
+        <Notice
           icon="bluetooth-off"
           tone="neutral"
           title="No Bluetooth on this phone"
@@ -31,7 +31,7 @@ function PermittedScanner(props: DeviceScannerProps): ReactElement | null {
       );
     default:
       return (
-        <ScanNotice
+        <Notice
           icon="bluetooth-off"
           tone="warning"
           title="Bluetooth is off"
@@ -51,7 +51,7 @@ export function DeviceScanner(props: DeviceScannerProps): ReactElement | null {
       return <PermittedScanner {...props} />;
     case 'requestable':
       return (
-        <ScanNotice
+        <Notice
           icon="bluetooth"
           title="Chainring needs Bluetooth"
           message={`It’s used only to find your ${props.noun} and stay connected.`}
@@ -60,7 +60,7 @@ export function DeviceScanner(props: DeviceScannerProps): ReactElement | null {
       );
     case 'blocked':
       return (
-        <ScanNotice
+        <Notice
           icon="bluetooth-off"
           tone="warning"
           title="Bluetooth is blocked"

@@ -35,8 +35,7 @@ export function PairRingScreen({
                   Hold your ring close
                 </Text>
                 <Text variant="caption" color="textMuted" align="center">
-                  Works with the Colmi R09 and other rings made for the QRing
-                  app.
+                  Works with the Colmi R09 and other QRing rings.
                 </Text>
               </Column>
               <Divider />

@@ -7,13 +7,13 @@ import {
   Column,
   type IconName,
   ListRow,
+  Notice,
   Row,
   Text,
 } from '../../components';
 import {UnsupportedDeviceError} from '../../devices/link';
 import type {Advertisement} from '../../platform/bluetooth';
 import {sizes, useTheme} from '../../theme';
-import {ScanNotice} from './ScanNotice';
 import {useDeviceScan} from './useDeviceScan';
 
 const STRONG_SIGNAL_RSSI = -70;
@@ -55,7 +55,7 @@ export function ScanResults({
   if (status !== 'scanning' && devices.length === 0) {
     const hasFailed = status === 'failed';
     return (
-      <ScanNotice
+      <Notice
         icon="magnify"
         tone="neutral"
         title={hasFailed ? 'The search didn’t start' : `No ${noun} found`}

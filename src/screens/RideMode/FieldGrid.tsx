@@ -56,11 +56,11 @@ function FieldCell({name, inputs, style}: FieldCellProps): ReactElement {
       onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}
       style={[styles.cell, style]}>
       <Text
-        color={value === MISSING_VALUE ? 'textMuted' : 'onHeader'}
+        color={value === MISSING_VALUE ? 'onHeaderMuted' : 'onHeader'}
         numberOfLines={1}
         allowFontScaling={false}
         style={[
-          styles.value,
+          value !== MISSING_VALUE && styles.value,
           {
             fontSize,
             lineHeight: fontSize * LINE_HEIGHT_EM,

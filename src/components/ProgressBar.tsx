@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {createStyles, getZoneColor, radii, useTheme} from '../theme';
+import {createStyles, radii, useTheme} from '../theme';
 
 interface ProgressBarProps {
   label: string;
@@ -36,33 +36,6 @@ export function ProgressBar({
   );
 }
 
-/** Time in each zone as one segmented bar. */
-export function ZoneBar({
-  label,
-  zoneSeconds,
-}: {
-  label: string;
-  zoneSeconds: readonly number[];
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <View accessible role="img" aria-label={label} style={styles.zones}>
-      {zoneSeconds.map(
-        (seconds, zoneIndex) =>
-          seconds > 0 && (
-            <View
-              key={zoneIndex}
-              style={[
-                styles.zone,
-                {flexGrow: seconds, backgroundColor: getZoneColor(zoneIndex)},
-              ]}
-            />
-          ),
-      )}
-    </View>
-  );
-}
-
 const useStyles = createStyles(({colors}) => ({
   track: {
     height: 8,
@@ -71,6 +44,4 @@ const useStyles = createStyles(({colors}) => ({
     backgroundColor: colors.border,
   },
   fill: {height: '100%', borderRadius: radii.pill},
-  zones: {flexDirection: 'row', gap: 2, height: 18},
-  zone: {minWidth: 4, borderRadius: 6},
 }));
