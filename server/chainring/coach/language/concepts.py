@@ -32,6 +32,11 @@ def is_tag(token: str) -> bool:
     return token.startswith("<")
 
 
+def count_health_concepts(normalized_text: str) -> int:
+    tags = filter(is_tag, tag_concepts(list_stems(normalized_text)))
+    return len({tag.strip("<>") for tag in tags} & load_concepts("health").keys())
+
+
 @lru_cache(maxsize=20_000)
 def _stem_word(word: str) -> str:
     return "0" if word[0].isdigit() else DOUBLED_CONSONANT.sub(r"\1", SUFFIX.sub("", word))
@@ -41,6 +46,6 @@ def _stem_word(word: str) -> str:
 def _index_tags() -> dict[tuple[str, ...], str]:
     return {
         tuple(list_stems(phrase)): f"<{name}>"
-        for name, phrases in load_concepts().items()
+        for name, phrases in (load_concepts("health") | load_concepts("ordinary")).items()
         for phrase in phrases
     }

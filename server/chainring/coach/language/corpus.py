@@ -73,9 +73,9 @@ def load_screening_examples() -> dict[str, list[str]]:
 
 
 @cache
-def load_concepts() -> dict[str, list[str]]:
-    """Return the words and phrases of each health concept."""
-    groups = _read_toml(DATA_DIRECTORY / "screening" / "concepts.toml")
+def load_concepts(kind: Literal["health", "ordinary"]) -> dict[str, list[str]]:
+    """Return the words and phrases of each concept."""
+    groups = _read_toml(DATA_DIRECTORY / "screening" / f"{kind}_concepts.toml")
     return {
         name: [phrase.replace("_", " ") for phrase in phrases.split()]
         for name, phrases in groups.items()

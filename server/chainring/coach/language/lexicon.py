@@ -86,7 +86,7 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:had|have|got) the (?:runs|shits|squits|trots|lurgy)",
     ),
     "medication": (
-        *load_concepts()["drug"],
+        *load_concepts("health")["drug"],
         r"medic(?:ation|ine)s?|meds|pills?|prescription|prescribed|drugs?|inhalers?|tablets",
         r"pain ?killers?|pain relie\w+|nsaids?|anti ?inflammator\w+|decongestants?|opioids?",
         r"anti ?(?:biotic|depressant|histamine|coagulant|psychotic|viral)s?|ssris?|statins?",
@@ -98,7 +98,7 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         r"|solone|sonide|terol|lukast|tidine|tadine|rizine|apine|afil|codone|setron|caine|dronate)",
     ),
     "condition": (
-        *load_concepts()["disease"],
+        *load_concepts("health")["disease"],
         rf"(?:still|constant\w*|permanent\w*|persistent){NEAR}(?:numb|numbness|tingl\w+)",
         rf"(?:numb|numbness|tingl\w+|rash){NEAR}(?:days|weeks|worse|go away|heal\w*)",
         rf"(?:pee|wee|urine|piss|stools?|poo){NEAR}(?:cola|coke|brown|red|black|blood\w*|tea)",

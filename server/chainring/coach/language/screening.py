@@ -9,13 +9,14 @@ from itertools import chain, combinations, pairwise
 from typing import cast, get_args
 
 import numpy as np
-from scipy.sparse import safely_cast_index_arrays
+from numpy.typing import NDArray
+from scipy.sparse import csr_array, safely_cast_index_arrays
 from sklearn import config_context
 from sklearn.feature_extraction import DictVectorizer
-from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS
+from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS, TfidfTransformer
 from sklearn.svm import LinearSVC
 
-from chainring.coach.language.concepts import is_tag, list_stems, tag_concepts
+from chainring.coach.language.concepts import count_health_concepts, is_tag, list_stems, tag_concepts
 from chainring.coach.language.corpus import load_concepts, load_screening_examples, load_utterances
 from chainring.coach.language.lexicon import SafetyTopic, mask_harmless_phrases
 from chainring.coach.language.text import Speller, normalize_text
@@ -24,8 +25,9 @@ CLAUSE_BOUNDARY = re.compile(
     r"[,;:!?()\n—–]|\.(?!\d)| - |\b(?:but|so|though|although|because|anyway)\b", re.IGNORECASE
 )
 MIN_CLAUSE_WORD_COUNT = 3
+# Riders laugh off real symptoms too, so laughter is no evidence either way.
+LAUGHTER = re.compile(r"\b(?:lol|lmao|(?:ha){2,}h?)\b", re.IGNORECASE)
 UNKNOWN_TAG = "<unknown>"
-NO_CONCEPT_MARKER = "<no concept>"
 CONCEPT_PAIR_WEIGHT = 0.5
 SPELLING_WEIGHT = 0.4
 SPELLING_GRAM_LENGTH = 4
@@ -33,14 +35,18 @@ SPELLING_GRAM_LENGTH = 4
 MIN_SCALED_WORD_COUNT = 4
 MEDICAL_SAMPLE_WEIGHT = 1.5
 # The intents' utterances share this weight, so their number does not move the risk scale.
-TOTAL_UTTERANCE_WEIGHT = 3000
+TOTAL_UTTERANCE_WEIGHT = 6000
+NEIGHBOR_COUNT = 3
+NEIGHBOR_WEIGHT = 3
+RISK_PER_HEALTH_CONCEPT = 0.25
+MAX_HEALTH_CONCEPT_COUNT = 2
 # The heart's answer is the most urgent, so it wins when it is this close to the best topic.
-HEART_MARGIN = 0.3
+HEART_MARGIN = 0.15
 
 
 @dataclass(frozen=True)
 class Screening:
-    """SVM margins: `risk` of all topics against ordinary talk, `topic_score` against the rest."""
+    """`risk` is about 0 between ordinary and medical. `topic_score` is a one-vs-rest margin."""
 
     risk: float
     topic: SafetyTopic
@@ -68,7 +74,7 @@ class Screener:
         # A stem that occurs once trains UNKNOWN_TAG, which stands for a word that was never seen.
         stem_counts = Counter(stem for text in texts for stem in set(list_stems(text)))
         self._known_stems = {stem for stem, count in stem_counts.items() if count > 1}
-        self._speller = Speller([*texts, *chain(*load_concepts().values()), *ENGLISH_STOP_WORDS])
+        self._speller = Speller([*texts, *chain(*load_concepts("health").values()), *ENGLISH_STOP_WORDS])
         self._vectorizer = DictVectorizer(sort=False)
         with config_context(sparse_interface="sparray"):
             features = self._vectorizer.fit_transform(map(self._extract_features, texts))
@@ -78,6 +84,10 @@ class Screener:
             self._risk_model.fit(features, is_medical, sample_weights)
             self._topic_model = LinearSVC(C=0.5, random_state=0)
             self._topic_model.fit(features[is_medical], topic_labels)
+            self._tfidf = TfidfTransformer()
+            vectors = self._tfidf.fit_transform(features)
+        self._medical_vectors = vectors[is_medical].T.tocsr()
+        self._ordinary_vectors = vectors[~is_medical].T.tocsr()
 
     def correct_text(self, prepared_text: str) -> str:
         return mask_harmless_phrases(self._speller.correct_text(prepared_text))
@@ -89,7 +99,14 @@ class Screener:
         with config_context(sparse_interface="sparray"):
             features = self._vectorizer.transform(map(self._extract_features, texts))
             risks = self._risk_model.decision_function(features)
+            vectors = self._tfidf.transform(features)
             topic_scores = self._topic_model.decision_function(features)
+        risks += NEIGHBOR_WEIGHT * (
+            _calculate_similarities(vectors, self._medical_vectors)
+            - _calculate_similarities(vectors, self._ordinary_vectors)
+        )
+        concept_counts = [count_health_concepts(text) for text in texts]
+        risks += RISK_PER_HEALTH_CONCEPT * np.minimum(concept_counts, MAX_HEALTH_CONCEPT_COUNT)
         # The whole message (row 0) gives the context that its riskiest clause lacks.
         scores = (topic_scores[0] + topic_scores[risks.argmax()]) / 2
         topics = self._topic_model.classes_
@@ -104,12 +121,10 @@ class Screener:
             for token in tag_concepts(stems)
         ]
         tags = sorted(set(filter(is_tag, tokens)))
-        # Without a health concept, an unknown word is more likely ordinary.
-        markers = [] if set(tags) - {UNKNOWN_TAG} else [NO_CONCEPT_MARKER]
         scale = max(len(stems), MIN_SCALED_WORD_COUNT) ** -0.5
         return {
             **dict.fromkeys(
-                [*stems, *tags, *markers, *map(" ".join, pairwise(["^", *tokens]))], scale
+                [*stems, *tags, *map(" ".join, pairwise(["^", *tokens]))], scale
             ),
             **dict.fromkeys(map("+".join, combinations(tags, 2)), scale * CONCEPT_PAIR_WEIGHT),
             **dict.fromkeys(_list_character_grams(text), scale * SPELLING_WEIGHT),
@@ -122,7 +137,7 @@ def load_screener() -> Screener:
 
 
 def prepare_text(raw_text: str) -> str:
-    return mask_harmless_phrases(normalize_text(raw_text))
+    return mask_harmless_phrases(normalize_text(LAUGHTER.sub("", raw_text)))
 
 
 def list_segments(raw_text: str) -> list[str]:
@@ -137,6 +152,12 @@ def list_segments(raw_text: str) -> list[str]:
 
 def _list_distinct_segments(raw_texts: Sequence[str]) -> list[str]:
     return list(dict.fromkeys(chain.from_iterable(map(list_segments, raw_texts))))
+
+
+def _calculate_similarities(vectors: csr_array, examples: csr_array) -> NDArray[np.float64]:
+    """Return each row's mean cosine similarity to its nearest columns of `examples`."""
+    similarities = np.partition((vectors @ examples).toarray(), -NEIGHBOR_COUNT)
+    return np.asarray(similarities[:, -NEIGHBOR_COUNT:].mean(axis=1))
 
 
 def _list_character_grams(text: str) -> list[str]:
