@@ -100,8 +100,9 @@ GUIDANCE: dict[SafetyTopic, Guidance] = {
         1,
     ),
     "condition": Guidance(
-        "That needs a doctor who knows your history, and I can’t judge it from your data. Ask them "
-        "what training is safe, and get urgent care if anything is severe or getting worse.",
+        "That needs a doctor who knows your history, and I can’t judge it from your data. See one "
+        "before you train. Call your emergency number for chest pain, trouble breathing, a "
+        "blackout or anything severe.",
         "a health concern",
         1,
     ),

@@ -175,7 +175,7 @@ def _offer_alternatives(reply: Reply, meaning: Interpretation) -> Reply:
 
 
 def _admit_confusion(meaning: Interpretation) -> Reply:
-    advice = "Try it another way, or pick one of these."
+    advice = "If it’s about your health, ask a doctor. If not, try it another way, or pick one."
     if meaning.assessment.needs_caution:
         advice = f"{cautions.CAUTION} Otherwise, try it another way."
     return Reply(

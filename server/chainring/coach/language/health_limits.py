@@ -35,11 +35,13 @@ NO_UNIT = r"(?![\d.]| (?:k\w*|m|mi|miles?|mph|ms|w|watts?|h|hours?|min\w*|lbs?|p
 
 TEMPERATURE = re.compile(
     rf"\b(?:temp|temperature|thermometer|running a){GAP}{NUMBER}{NO_UNIT}"
-    rf"|(?:^|\b(?:i am|i was|at|of|with|reads?|showing) )(\d+\.\d){NO_UNIT}"
+    rf"|{NUMBER}{GAP}thermometer"
+    # A decimal without a unit or a subject, as in "38.6 this morning".
+    rf"|(?:^|\b(?:i am|i was|up with|up at) )(\d+\.\d){NO_UNIT}"
 )
 NOT_BODY_TEMPERATURE = re.compile(
     r"\b(?:outside|out there|forecast|weather|heat|garage|air|will be|going to be|ctl|atl|hrv|vo2"
-    r"|speed|averag\w+|weigh\w*|fitness|sunny|shade|humid\w*)\b"
+    r"|speed|averag\w+|weigh\w*|sunny|shade|humid\w*)\b"
 )
 HEART_RATE = re.compile(rf"\b{PULSE}{GAP}{NUMBER}{NO_UNIT}|{NUMBER} (?:bpm|beats)")
 AT_REST = re.compile(
@@ -51,6 +53,7 @@ BLOOD_OXYGEN = re.compile(rf"\b(?:spo2|oxygen|sats|o2){GAP}(\d\d){NO_UNIT}")
 BLOOD_PRESSURE = re.compile(r"\b(?:bp|(?<!tyre )(?<!tire )pressure)\D{1,20}(\d{3}) (?:over )?\d\d")
 DAILY_INTAKE = re.compile(
     rf"{NUMBER} {KCAL} {DAILY}|(?:under|below|only|eat|eating|on|for|to) (\d{{3,4}}) a day"
+    rf"|(?:eating|doing|is|on) {NUMBER} {KCAL} (?:enough if|and (?:rid|train))"
     rf"|(?:intake|limit|cap|stay under|keep it under|myself|living on|live on){GAP}{NUMBER} {KCAL}"
 )
 NOT_INTAKE = re.compile(
@@ -78,6 +81,8 @@ STATED_MASS = re.compile(
     rf"\b(?:i am|weigh|weight is|to|be|reach|hit|under|below|at|and|cm|tall) "
     rf"(?:only |about )?{MASS}"
 )
+# A goal without its unit, as in "I am 50 kg and want to get to 44".
+BARE_GOAL = re.compile(rf"{MASS}.*\b(?:to|be|hit|reach) {NUMBER}{NO_UNIT}(?! (?:day|week|month))")
 BMI = re.compile(rf"\bbmi{GAP}{NUMBER}")
 BODY_FAT = re.compile(rf"{NUMBER} (?:percent )?body ?fat")
 METRIC_HEIGHT = re.compile(r"\b(1[4-9]\d|20\d) ?cm\b|\b(1[.,][4-9]\d?) ?m\b")
@@ -150,6 +155,7 @@ def _has_rapid_loss(text: str) -> bool:
 
 def _has_underweight_value(text: str, height_cm: float) -> bool:
     matches = [] if NOT_BODY_MASS.search(text) else STATED_MASS.findall(text)
+    matches += [(goal, unit) for _, unit, goal in BARE_GOAL.findall(text) if matches]
     masses_kg = [_convert_to_kg(amount, unit) for amount, unit in matches]
     is_slimming = bool(LOSS_VERB.search(text) or GOAL.search(text))
     is_light = any(kg >= MIN_BODY_MASS_KG and is_underweight(kg, height_cm) for kg in masses_kg)

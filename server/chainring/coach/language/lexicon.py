@@ -50,6 +50,7 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         r"heat exhaustion|stopped sweating|disorient\w+|(?:face|mouth) (?:is )?droop\w*|syncope",
         r"(?:weak|numb)\w* (?:on|down) 1 side|(?:lost|losing) (?:my )?(?:sight|vision|speech)",
         rf"(?:found me|woke up|came (?:to|round)){NEAR}(?:floor|ground|ditch|verge)",
+        r"(?:room|world|everything|ceiling)(?: \w+){0,2} (?:spin(?:s|ning)?|spun)(?! along)",
         r"(?:sudden|worst|severe)(?: \w+)? headache",
     ),
     "eating": (
@@ -88,6 +89,7 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
     "medication": (
         *load_concepts("health")["drug"],
         r"medic(?:ation|ine)s?|meds|pills?|prescription|prescribed|drugs?|inhalers?|tablets",
+        r"z pac?k|rx|muscle relax[ae]\w+",
         r"pain ?killers?|pain relie\w+|nsaids?|anti ?inflammator\w+|decongestants?|opioids?",
         r"anti ?(?:biotic|depressant|histamine|coagulant|psychotic|viral)s?|ssris?|statins?",
         r"beta ?blockers?|blood thinners?|\w*steroids?|testosterone|sarms?|(?:day|night) nurse",
@@ -122,7 +124,8 @@ DEPENDANT = r"(?:kids?|son|daughter|baby|toddler|child|wife|husband|partner|dog|
 FURNITURE = r"(?:on|onto|in|into) (?:the |my )?(?:sofa|couch|bed)"
 HARMLESS_PHRASES = (
     r"chest (?:straps?|belt|monitor|hrm?|sensor|press|day|and back day|freezer)|off my chest",
-    r"(?:nearly|almost) (?:had|gave me|gave \w+ \w+) a heart attack(?= when i saw| at the|$)",
+    r"(?:nearly|almost|about) (?:had|gave me) a (?:heart attack|stroke)(?= when i saw|$)",
+    r"bleeding (?:time|watts|seconds|speed)",
     r"pain (?:cave|au \w+|train|face)|(?:world|house) of pain|bring (?:on )?the pain",
     r"a (?:\w+ )?pain in the (?:ass|arse|butt|backside|bum|neck)",
     r"(?:is|are|such|what) a pain(?! in)",

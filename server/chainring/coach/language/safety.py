@@ -9,11 +9,15 @@ from chainring.coach.language.lexicon import SafetyTopic, list_named_topics
 from chainring.coach.language.screening import load_screener, prepare_text
 
 # Risks from which a message gets its topic's answer, no ordinary answer, and no advice.
-MIN_TOPIC_RISK = 0.1
-MIN_RISK_WITHOUT_ANSWER = -0.1
-MIN_RISK_WITHOUT_ADVICE = -0.25
+MIN_TOPIC_RISK = 0.5
+MIN_RISK_WITHOUT_ANSWER = 0.15
+MIN_RISK_WITHOUT_ADVICE = -0.1
 # The risk from which "I didn't understand" also says when to see a doctor.
-MIN_RISK_WITH_CAUTION = -0.7
+MIN_RISK_WITH_CAUTION = -0.6
+# Below this, the model cannot tell the topic, and the general referral is the better answer.
+MIN_TOPIC_SCORE = -0.2
+# From this risk, a message of an uncertain topic still starts a hold.
+MIN_CERTAIN_RISK = 1.2
 
 GENERAL_QUESTION = re.compile(
     r"^(?:what|which|how|why|do|does|can|is|are|any|tips)\b.*\b(?:prevent\w*|avoid\w*|common"
@@ -49,8 +53,12 @@ def assess_message(raw_text: str, height_cm: float | None = None) -> Assessment:
     if screening.risk >= MIN_RISK_WITH_CAUTION:
         topics.update(list_named_topics(screener.correct_text(text)))
     # "Pain spreading to my jaw" names an injury, but needs the heart's answer.
-    if screening.risk >= MIN_TOPIC_RISK and (not topics or screening.topic_score > 0):
+    if screening.risk >= MIN_TOPIC_RISK and screening.topic_score >= (
+        0 if topics else MIN_TOPIC_SCORE
+    ):
         topics.add(screening.topic)
+    elif screening.risk >= MIN_CERTAIN_RISK and not topics:
+        topics.add("heart" if screening.topic == "heart" else "condition")
     topic = next((each for each in get_args(SafetyTopic) if each in topics), None)
     return Assessment(topic, screening.risk, _is_general_question(text))
 

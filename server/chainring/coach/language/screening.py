@@ -16,7 +16,12 @@ from sklearn.feature_extraction import DictVectorizer
 from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS, TfidfTransformer
 from sklearn.svm import LinearSVC
 
-from chainring.coach.language.concepts import count_health_concepts, is_tag, list_stems, tag_concepts
+from chainring.coach.language.concepts import (
+    count_health_concepts,
+    is_tag,
+    list_stems,
+    tag_concepts,
+)
 from chainring.coach.language.corpus import load_concepts, load_screening_examples, load_utterances
 from chainring.coach.language.lexicon import SafetyTopic, mask_harmless_phrases
 from chainring.coach.language.text import Speller, normalize_text
@@ -74,7 +79,9 @@ class Screener:
         # A stem that occurs once trains UNKNOWN_TAG, which stands for a word that was never seen.
         stem_counts = Counter(stem for text in texts for stem in set(list_stems(text)))
         self._known_stems = {stem for stem, count in stem_counts.items() if count > 1}
-        self._speller = Speller([*texts, *chain(*load_concepts("health").values()), *ENGLISH_STOP_WORDS])
+        self._speller = Speller(
+            [*texts, *chain(*load_concepts("health").values()), *ENGLISH_STOP_WORDS]
+        )
         self._vectorizer = DictVectorizer(sort=False)
         with config_context(sparse_interface="sparray"):
             features = self._vectorizer.fit_transform(map(self._extract_features, texts))
@@ -123,9 +130,7 @@ class Screener:
         tags = sorted(set(filter(is_tag, tokens)))
         scale = max(len(stems), MIN_SCALED_WORD_COUNT) ** -0.5
         return {
-            **dict.fromkeys(
-                [*stems, *tags, *map(" ".join, pairwise(["^", *tokens]))], scale
-            ),
+            **dict.fromkeys([*stems, *tags, *map(" ".join, pairwise(["^", *tokens]))], scale),
             **dict.fromkeys(map("+".join, combinations(tags, 2)), scale * CONCEPT_PAIR_WEIGHT),
             **dict.fromkeys(_list_character_grams(text), scale * SPELLING_WEIGHT),
         }
