@@ -6,10 +6,11 @@ from uuid import UUID
 
 from chainring.coach import cautions
 from chainring.coach.adjustments import adjust_last_request
+from chainring.coach.formatting import capitalize_first
 from chainring.coach.intents import SKILLS, STARTER_REPLIES
 from chainring.coach.language.corpus import load_articles, load_utterances
 from chainring.coach.language.slots import Slots
-from chainring.coach.replies import Reply, Request, create_link
+from chainring.coach.replies import Reply, Request, create_link, join_replies
 from chainring.coach.rider import Rider
 from chainring.coach.skills import articles
 from chainring.coach.state import Context, DialogueState
@@ -19,6 +20,7 @@ from chainring.coach.understanding import (
     Interpretation,
     get_advice,
     interpret_message,
+    is_informational,
 )
 from chainring.errors import ConflictError
 from chainring.plan.proposals import accept_proposal, decline_proposal
@@ -32,6 +34,7 @@ MAX_GUESS_CONFIDENCE = 0.5
 CONTEXT_INTENTS = ("why", "more", "affirm", "deny", "another", "recovered")
 UNSUGGESTED_INTENTS = (
     "greeting",
+    "celebrate",
     "thanks",
     "goodbye",
     "complaint",
@@ -84,7 +87,7 @@ def answer_message(
     context = state.context if state.context.date == rider.today else Context()
     meaning = interpret_message(raw_text, context, rider.today, user.height_cm)
     label = meaning.label
-    request = Request(raw_text, meaning.text, meaning.slots, ride_id, position or context.position)
+    request = _create_request(meaning, ride_id, position or context.position)
 
     if label == "affirm" and context.offer:
         return answer_message(user, state, context.offer)
@@ -116,7 +119,37 @@ def answer_message(
         answer = _run_skill(rider, state, label, request)
         reply = _offer_alternatives(answer, meaning) if answer else _admit_confusion(meaning)
     context = create_context(rider, label, request.slots, reply, request.position)
-    return Turn(label, reply, replace(state, context=context))
+    turn = Turn(label, reply, replace(state, context=context))
+    return _add_second_answer(rider, turn, meaning.second, ride_id) if meaning.second else turn
+
+
+def _create_request(
+    meaning: Interpretation, ride_id: UUID | None, position: Waypoint | None
+) -> Request:
+    return Request(meaning.raw_text, meaning.text, meaning.slots, ride_id, position)
+
+
+def _add_second_answer(
+    rider: Rider, turn: Turn, meaning: Interpretation, ride_id: UUID | None
+) -> Turn:
+    """A reply holds one card or open question, so a second change waits as a quick reply."""
+    first = turn.reply
+    is_open = bool(first.proposal or first.asked_slot or first.route)
+    if is_open and not is_informational(meaning.label):
+        text = f"{first.text} After that, send me your second request."
+        quick_replies = first.quick_replies
+        if not first.asked_slot:
+            quick_replies = (capitalize_first(meaning.raw_text),)
+        return replace(turn, reply=replace(first, text=text, quick_replies=quick_replies))
+    request = _create_request(meaning, ride_id, turn.state.context.position)
+    second = _run_skill(rider, turn.state, meaning.label, request)
+    if second is None or second.text == first.text:
+        return turn
+    if is_open:
+        return replace(turn, reply=join_replies(second, first))
+    reply = join_replies(first, second)
+    context = create_context(rider, meaning.label, request.slots, reply, request.position)
+    return Turn(turn.label, reply, replace(turn.state, context=context))
 
 
 def _run_skill(rider: Rider, state: DialogueState, label: str, request: Request) -> Reply | None:

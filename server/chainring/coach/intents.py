@@ -15,11 +15,13 @@ from chainring.coach.skills import (
     events,
     fitness,
     food,
+    habits,
     loops,
     measurements,
     readiness,
     reviews,
     ride_fuel,
+    rider_type,
     rides,
     schedule,
     sessions,
@@ -37,6 +39,12 @@ class Skill:
     tense: Tense = "past"
     # A safety hold refuses the skill.
     advises_workout: bool = False
+    # The skill only reads data: it never proposes a change or asks for a slot.
+    is_report: bool = False
+
+
+def _create_report_skill(handle: Handler, *slot_names: str, tense: Tense = "past") -> Skill:
+    return Skill(handle, slot_names, tense, is_report=True)
 
 
 def _create_planning_skill(handle: Handler, *slot_names: str) -> Skill:
@@ -44,7 +52,7 @@ def _create_planning_skill(handle: Handler, *slot_names: str) -> Skill:
 
 
 def _create_measurement_skill(measurement: measurements.Measurement) -> Skill:
-    return Skill(partial(measurements.report_measurement, measurement), ("periods",))
+    return _create_report_skill(partial(measurements.report_measurement, measurement), "periods")
 
 
 def _create_fixed_skill(text: str, *quick_replies: str) -> Skill:
@@ -55,41 +63,46 @@ LENGTH = ("duration_s", "distance_m")
 KIND = ("purpose", "effort")
 STARTER_REPLIES = ("Should I train today?", "Am I getting fitter?", "Did I eat enough yesterday?")
 
-SKILLS: dict[str, Skill] = {
-    "ride_totals": Skill(rides.report_totals, ("periods", "metric")),
-    "compare_periods": Skill(comparisons.compare_periods, ("periods", "metric")),
-    "ride_detail": Skill(rides.report_ride, ("periods", "metric")),
-    "best_ride": Skill(rides.report_best_ride, ("periods", "metric")),
-    "zone_time": Skill(rides.report_zone_time, ("periods",)),
-    "records": Skill(fitness.report_records, ("duration_s",)),
-    "ftp": Skill(fitness.report_ftp),
-    "zones": Skill(fitness.report_zones, ("metric", *KIND)),
-    "profile": Skill(fitness.report_profile, ("metric",)),
-    "fitness": Skill(fitness.report_fitness, ("periods",)),
-    "fatigue": Skill(fitness.report_fatigue),
+TASK_SKILLS: dict[str, Skill] = {
+    "ride_totals": _create_report_skill(rides.report_totals, "periods", "metric", *LENGTH),
+    "compare_periods": _create_report_skill(comparisons.compare_periods, "periods", "metric"),
+    "ride_detail": _create_report_skill(rides.report_ride, "periods", "metric"),
+    "best_ride": _create_report_skill(rides.report_best_ride, "periods", "metric"),
+    "best_period": _create_report_skill(habits.report_best_period, "periods", "metric"),
+    "ride_habits": _create_report_skill(habits.report_habits, "periods"),
+    "zone_time": _create_report_skill(rides.report_zone_time, "periods", "purpose"),
+    "records": _create_report_skill(fitness.report_records, "duration_s"),
+    "rider_type": _create_report_skill(rider_type.report_rider_type),
+    "ftp": _create_report_skill(fitness.report_ftp),
+    "zones": _create_report_skill(fitness.report_zones, "metric", *KIND),
+    "profile": _create_report_skill(fitness.report_profile, "metric"),
+    "fitness": _create_report_skill(fitness.report_fitness, "periods"),
+    "fatigue": _create_report_skill(fitness.report_fatigue),
     "ride_time": Skill(events.estimate_ride_time, LENGTH),
     "event_readiness": _create_planning_skill(events.assess_event, *LENGTH),
-    "readiness": Skill(readiness.report_readiness, ("periods",)),
-    "sleep": Skill(sleep.report_sleep, ("periods", "stage")),
-    "bedtime": Skill(sleep.suggest_bedtime),
+    "readiness": _create_report_skill(readiness.report_readiness, "periods"),
+    "sleep": _create_report_skill(sleep.report_sleep, "periods", "stage"),
+    "bedtime": _create_report_skill(sleep.suggest_bedtime),
     "hrv": _create_measurement_skill(measurements.HRV),
     "resting_hr": _create_measurement_skill(measurements.RESTING_HR),
     "temperature": _create_measurement_skill(measurements.TEMPERATURE),
     "blood_oxygen": _create_measurement_skill(measurements.BLOOD_OXYGEN),
-    "intake": Skill(food.report_intake, ("periods", "nutrient")),
-    "fuel_target": Skill(food.report_fuel_target, ("periods", "nutrient"), "future"),
-    "meals": Skill(food.list_meals, ("periods",)),
-    "meal_idea": Skill(food.suggest_meal, ("nutrient",)),
+    "intake": _create_report_skill(food.report_intake, "periods", "nutrient"),
+    "fuel_target": _create_report_skill(
+        food.report_fuel_target, "periods", "nutrient", tense="future"
+    ),
+    "meals": _create_report_skill(food.list_meals, "periods"),
+    "meal_idea": _create_report_skill(food.suggest_meal, "nutrient"),
     "food_facts": Skill(food.report_food),
     "log_meal": Skill(food.refer_to_meal_log),
     "fuel_ride": _create_planning_skill(ride_fuel.plan_ride_fuel, *LENGTH),
-    "plan": Skill(sessions.report_plan, ("periods", *KIND), "future"),
-    "adherence": Skill(sessions.report_adherence, ("periods",)),
+    "plan": _create_report_skill(sessions.report_plan, "periods", *KIND, tense="future"),
+    "adherence": _create_report_skill(sessions.report_adherence, "periods"),
     "briefing": Skill(reviews.give_briefing),
-    "weekly_review": Skill(reviews.review_period, ("periods",)),
-    "insights": Skill(reviews.report_insights, advises_workout=True),
-    "debrief": Skill(debrief.debrief_ride, ("periods",)),
-    "feel_tired": Skill(debrief.explain_tiredness),
+    "weekly_review": _create_report_skill(reviews.review_period, "periods"),
+    "insights": Skill(reviews.report_insights, advises_workout=True, is_report=True),
+    "debrief": _create_report_skill(debrief.debrief_ride, "periods"),
+    "feel_tired": _create_report_skill(debrief.explain_tiredness),
     "feel_good": Skill(debrief.respond_to_good_legs, advises_workout=True),
     "should_train": _create_planning_skill(workouts.advise_on_training),
     "plan_ride": _create_planning_skill(workouts.plan_ride, *LENGTH, *KIND),
@@ -108,7 +121,14 @@ SKILLS: dict[str, Skill] = {
     "missed_session": _create_planning_skill(schedule.handle_missed_session),
     "skip_session": Skill(schedule.skip_sessions, ("periods", *KIND), "future"),
     "away": Skill(schedule.plan_time_away, ("periods", "day_count"), "future"),
+}
+SMALL_TALK_SKILLS: dict[str, Skill] = {
     "greeting": _create_fixed_skill("Hi. What can I help with?", *STARTER_REPLIES),
+    "celebrate": _create_fixed_skill(
+        "Well done, you earned that. Eat well and take it easy for a day, so that it sticks.",
+        "Debrief my last ride",
+        "What are my records?",
+    ),
     "thanks": _create_fixed_skill("Any time."),
     "goodbye": _create_fixed_skill("See you next time."),
     "help": _create_fixed_skill(
@@ -131,3 +151,4 @@ SKILLS: dict[str, Skill] = {
         *STARTER_REPLIES,
     ),
 }
+SKILLS = TASK_SKILLS | SMALL_TALK_SKILLS

@@ -1,7 +1,7 @@
 """What a skill receives and returns."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from typing import Literal, TypedDict
 from uuid import UUID
 
@@ -53,6 +53,17 @@ class Reply:
     chosen_slots: Slots = field(default_factory=Slots)
     # The slot that `text` asks for.
     asked_slot: str | None = None
+
+
+def join_replies(first: Reply, last: Reply) -> Reply:
+    """`last` keeps its card, quick replies and open question."""
+    return replace(
+        last,
+        text=f"{first.text}\n\n{last.text}",
+        reason=" ".join(filter(None, (first.reason, last.reason))) or None,
+        rows=[*first.rows, *last.rows],
+        link=last.link or first.link,
+    )
 
 
 def create_row(label: str, text: str) -> Row:

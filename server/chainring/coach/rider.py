@@ -4,7 +4,7 @@ import datetime as dt
 from collections.abc import Sequence
 from functools import cached_property
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from chainring.coach.language.periods import Period
 from chainring.database import db
@@ -71,6 +71,11 @@ class Rider:
         is_in_period = match_analyzed_rides(self.user.id, period.first_day, period.last_day)
         statement = select(Ride).where(is_in_period, column > 0).order_by(column.desc())
         return db.session.scalar(statement.limit(1))
+
+    def count_rides(self, period: Period, attribute: str, minimum: float) -> int:
+        is_in_period = match_analyzed_rides(self.user.id, period.first_day, period.last_day)
+        statement = select(func.count()).where(is_in_period, getattr(Ride, attribute) >= minimum)
+        return db.session.execute(statement).scalar_one()
 
     def list_nights(self, period: Period) -> list[TrendDay]:
         """Return the nights with data, oldest first."""

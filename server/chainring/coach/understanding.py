@@ -4,11 +4,14 @@ import datetime as dt
 import re
 from dataclasses import dataclass, replace
 
-from chainring.coach.intents import SKILLS
+from chainring.coach.intents import SKILLS, TASK_SKILLS
 from chainring.coach.language.classifier import MIN_CONFIDENCE, Prediction, load_classifier
+from chainring.coach.language.clauses import split_requests
 from chainring.coach.language.corpus import SAFETY_PREFIX, Advice, load_articles
+from chainring.coach.language.features import Message
 from chainring.coach.language.lexicon import remove_denied_symptoms
 from chainring.coach.language.periods import (
+    Period,
     Reference,
     create_day,
     create_preceding_period,
@@ -16,6 +19,8 @@ from chainring.coach.language.periods import (
 )
 from chainring.coach.language.safety import Assessment, assess_message
 from chainring.coach.language.slots import MAX_BARE_HOURS, Extraction, Slots, extract_slots
+from chainring.coach.language.text import normalize_text
+from chainring.coach.pronouns import resolve_pronoun
 from chainring.coach.state import Context
 from chainring.dates import ONE_DAY
 
@@ -26,9 +31,10 @@ CONTINUATION = re.compile(r"^(?:and|what about|how about|what if|same for)\b")
 PRECEDING_PERIOD = re.compile(
     r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day|night|week|month|1) )?before(?: that)?"
 )
-FOLLOWING_DAY = re.compile(
-    r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day |night )?after(?: that)?|next day)"
+FOLLOWING_PERIOD = re.compile(
+    r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day |night |week )?after(?: that)?|next day)"
 )
+COMPARED_PERIOD = re.compile(r"(?:and )?(?:compared (?:to|with)|vs|versus|against) ")
 BARE_NUMBER = re.compile(
     r"(?:(?:and|what|how|about|if|it|is|was|for|only|just|actually|say) )*(\d{1,3}(?:\.\d)?)"
 )
@@ -42,6 +48,12 @@ SALUTATION = re.compile(r"^(?:hi|hey|hello|hiya|yo)(?: there| coach)* (?=\S+ \S+
 # The skill that reports the rider's own value of the metric that an article explains.
 METRIC_INTENTS = {
     "article.tss": "ride_totals",
+    "article.weekly_load": "ride_totals",
+    "article.normalized_power": "ride_detail",
+    "article.intensity_factor": "ride_detail",
+    "article.watts_per_kg": "ftp",
+    "article.atl": "fatigue",
+    "article.heart_rate_zones": "zones",
     "article.ctl": "fitness",
     "article.tsb": "fatigue",
     "article.hrv": "hrv",
@@ -53,7 +65,8 @@ METRIC_INTENTS = {
 MAX_FOLLOW_UP_WORD_COUNT = 8
 MIN_SKILL_CHANGE_CONFIDENCE = 0.5
 PRONOUN = re.compile(
-    r"\b(?:it|that|this (?:ride|session|workout|1)|those|them|instead|add a route)\b"
+    r"\b(?:it|that|this (?:ride|session|workout|1)|those|them|instead|add a route"
+    r"|which (?:was|1))\b"
 )
 QUESTION = re.compile(r"^(?:what|how|why|when|who|am|did|is|should|do|does|can you)\b")
 EXPLANATION = re.compile(r"\b(?:explain\w*|mean\w*|defin\w+|about|what|why|how|understand|does)\b")
@@ -70,6 +83,20 @@ NAMED_FOOD = re.compile(r"^(?:and|what about|how about) (?!my\b|last\b|the last\
 MIN_TOPIC_CHANGE_CONFIDENCE = 0.7
 # A wrong "recovered" would lift a safety hold.
 MIN_RECOVERY_CONFIDENCE = 0.6
+NON_QUESTION_LABELS = ("affirm", "deny", "thanks", "goodbye", "celebrate", "recovered")
+MIN_PART_CONFIDENCE = 0.5
+# Within this margin, the second label is right almost as often as the first.
+MAX_TIE_MARGIN = 0.15
+GENERIC_QUESTION = re.compile(
+    r"(?:any (?:\w+ )?(?:tips|advice|ideas?|thoughts|suggestions)|what (?:should|can|do) i do"
+    r"|what do you (?:think|suggest|recommend)|is (?:that|it|this) \w+|can you (?:help|check))"
+    r"(?: about (?:it|that))?"
+)
+# In "I rode far on Sunday. How is my HRV?", the date is not that of the answer.
+CURRENT_STATE_INTENTS = (*NIGHT_WORDS, "temperature", "blood_oxygen", "fitness", "best_ride")
+# As a second request, these share the date of the first.
+DATED_INTENTS = ("ride_totals", "ride_detail", "zone_time", "intake", "fuel_target", "fuel_ride")
+NAMED_NIGHT = re.compile(r"day night\b")
 
 
 @dataclass(frozen=True)
@@ -77,30 +104,94 @@ class Interpretation:
     """`label` is an intent, an article, a safety topic, REFERRAL or UNCLEAR."""
 
     label: str
+    raw_text: str
     text: str
     slots: Slots
     prediction: Prediction
     assessment: Assessment
+    # A second request in the message, or an equally likely reading of it.
+    second: "Interpretation | None" = None
 
 
 def interpret_message(
     raw_text: str, context: Context, today: dt.date, height_cm: float | None = None
 ) -> Interpretation:
-    classifier = load_classifier()
-    text = SALUTATION.sub("", remove_denied_symptoms(classifier.correct_text(raw_text)))
-    prediction = classifier.predict(text)
-    continued_slots = _continue_exchange(text, prediction, context, today)
-    continued_intent = context.intent if continued_slots else None
-    label = continued_intent or _choose_label(text, prediction, context, today)
     assessment = assess_message(raw_text, height_cm)
+    whole = _interpret_request(raw_text, context, today, assessment)
+    if whole.label == REFERRAL or assessment.topic:
+        return whole
+    if parts := split_requests(raw_text):
+        first = _interpret_request(parts[0], context, today, assessment)
+        second = _interpret_request(
+            parts[1], Context(today, first.label, first.slots), today, assessment
+        )
+        is_about_first = second.label == "ride_detail" and PRONOUN.search(second.text)
+        is_distinct = first.label != second.label and not is_about_first
+        if is_distinct and all(map(_is_separate_request, (first, second))):
+            if second.label in DATED_INTENTS and not second.slots.periods:
+                second = replace(second, slots=replace(second.slots, periods=first.slots.periods))
+            return replace(first, second=second)
+    (label, score), (other_label, other_score), *_ = whole.prediction.scores.items()
+    is_tie = label == whole.label and score - other_score < MAX_TIE_MARGIN
+    if is_tie and is_informational(label) and is_informational(other_label):
+        other = _interpret_request(raw_text, context, today, assessment, other_label)
+        return replace(whole, second=other) if other.label == other_label else whole
+    return whole
+
+
+def is_informational(label: str) -> bool:
+    """Return True if the answer to `label` neither proposes a change nor asks for a slot."""
+    return label in load_articles() or (label in SKILLS and SKILLS[label].is_report)
+
+
+def _is_separate_request(meaning: Interpretation) -> bool:
+    """Such as "Any tips?" or "Is that ok?", a part that only repeats the question is not one."""
+    is_answerable = meaning.label in load_articles() or meaning.label in TASK_SKILLS
+    return (
+        is_answerable
+        and meaning.prediction.confidence >= MIN_PART_CONFIDENCE
+        and not GENERIC_QUESTION.fullmatch(meaning.text)
+    )
+
+
+def _interpret_request(
+    raw_text: str,
+    context: Context,
+    today: dt.date,
+    assessment: Assessment,
+    forced_label: str | None = None,
+) -> Interpretation:
+    classifier = load_classifier()
+    message = Message._make(
+        SALUTATION.sub("", remove_denied_symptoms(each))
+        for each in classifier.read_message(raw_text)
+    )
+    text = message.text
+    # "Should I do it?" must never accept a proposal.
+    prediction = classifier.predict(message, NON_QUESTION_LABELS if QUESTION.match(text) else ())
+    continued_slots = None if forced_label else _continue_exchange(text, prediction, context, today)
+    if not continued_slots and (resolved_text := resolve_pronoun(text, prediction, context.intent)):
+        prediction = classifier.predict(Message(resolved_text, resolved_text), NON_QUESTION_LABELS)
+    continued_intent = context.intent if continued_slots else None
+    label = forced_label or continued_intent or _choose_label(message, prediction, context, today)
+    slots = Slots()
     if safety_label := _choose_safety_label(assessment, label):
-        return Interpretation(safety_label, text, Slots(), prediction, assessment)
-    if continued_slots:
-        return Interpretation(label, text, continued_slots, prediction, assessment)
-    if label not in SKILLS:
-        return Interpretation(label, text, Slots(), prediction, assessment)
-    slots = _inherit_slots(text, label, _extract(text, label, today).slots, context)
-    return Interpretation(label, text, slots, prediction, assessment)
+        label = safety_label
+    elif continued_slots:
+        slots = continued_slots
+    elif label in SKILLS:
+        slots = _inherit_slots(text, label, _extract_from_message(message, label, today), context)
+    return Interpretation(label, raw_text, text, slots, prediction, assessment)
+
+
+def _extract_from_message(message: Message, intent: str, today: dt.date) -> Slots:
+    """A report takes its slots from the request, and from the preamble only what that lacks."""
+    slots = _extract(message.text, intent, today).slots
+    if message.request == message.text or not SKILLS[intent].is_report:
+        return slots
+    if intent in CURRENT_STATE_INTENTS and not NAMED_NIGHT.search(message.text):
+        slots = replace(slots, periods=None)
+    return slots.merge(_extract(message.request, intent, today).slots)
 
 
 def _choose_safety_label(assessment: Assessment, ordinary_label: str) -> str | None:
@@ -117,7 +208,10 @@ def get_advice(label: str) -> Advice | None:
     return "workout" if label in SKILLS and SKILLS[label].advises_workout else None
 
 
-def _choose_label(text: str, prediction: Prediction, context: Context, today: dt.date) -> str:
+def _choose_label(
+    message: Message, prediction: Prediction, context: Context, today: dt.date
+) -> str:
+    text = message.text
     is_sure = prediction.confidence >= MIN_TOPIC_CHANGE_CONFIDENCE
     if context.intent == "food_facts" and NAMED_FOOD.match(text) and not is_sure:
         return "food_facts"
@@ -125,9 +219,9 @@ def _choose_label(text: str, prediction: Prediction, context: Context, today: dt
         return UNCLEAR
     if prediction.label == "recovered" and prediction.confidence < MIN_RECOVERY_CONFIDENCE:
         return UNCLEAR
-    if prediction.label not in SKILLS and _is_personal_request(text, today):
+    if prediction.label not in SKILLS and not is_sure and _is_personal_request(text, today):
         return next((label for label in prediction.scores if label in SKILLS), prediction.label)
-    if prediction.label in METRIC_INTENTS and _asks_for_value(text, context):
+    if prediction.label in METRIC_INTENTS and _asks_for_value(message.request, context):
         return METRIC_INTENTS[prediction.label]
     if prediction.label != "compare_periods":
         return prediction.label
@@ -151,7 +245,8 @@ def _asks_for_value(text: str, context: Context) -> bool:
     """Such as "last weeks tss", or "and resting heart rate" after another of the rider's values."""
     if CONTINUATION.match(text):
         return context.intent in SKILLS
-    return not QUESTION.match(text) and not EXPLANATION.search(text)
+    is_short = len(text.split()) <= MAX_FOLLOW_UP_WORD_COUNT
+    return is_short and not QUESTION.match(text) and not EXPLANATION.search(text)
 
 
 def _extract(text: str, intent: str, today: dt.date, asked_slot: str | None = None) -> Extraction:
@@ -174,8 +269,12 @@ def _continue_exchange(
     period = context.slots.periods[0] if context.slots.periods else create_day(today)
     if PRECEDING_PERIOD.fullmatch(text):
         return replace(context.slots, periods=[create_preceding_period(period, today)])
-    if FOLLOWING_DAY.fullmatch(text):
-        return replace(context.slots, periods=[create_day(period.last_day + ONE_DAY)])
+    if FOLLOWING_PERIOD.fullmatch(text):
+        first_day = period.last_day + ONE_DAY
+        last_day = first_day + 6 * ONE_DAY if "week" in text else first_day
+        return replace(context.slots, periods=[Period(first_day, last_day)])
+    if context.intent in CURRENT_STATE_INTENTS:
+        text = COMPARED_PERIOD.sub("", text)
     number = None if context.asked_slot else BARE_NUMBER.fullmatch(text)
     if number and context.slots.distance_m:
         # The stored distance has no unit, but one stated in kilometres is a multiple of 100 m.
@@ -209,6 +308,10 @@ def _continue_exchange(
 
 def _inherit_slots(text: str, intent: str, slots: Slots, context: Context) -> Slots:
     """Fill in what "it", "that" or "and …" refers to."""
+    article = load_articles().get(context.intent or "")
+    if article and context.date and intent == "plan_ride" and not slots.purpose:
+        title_slots = _extract(normalize_text(article.title), intent, context.date).slots
+        return replace(slots, purpose=title_slots.purpose)
     continues_ride = intent == context.intent == "ride_detail" and "last ride" not in text
     if not (
         PRONOUN.search(text) or CONTINUATION.match(text) or intent in ADJUSTMENTS or continues_ride

@@ -1,5 +1,6 @@
 """The labelled utterances, the articles and the synonyms in `coach/data`."""
 
+import gzip
 import tomllib
 from dataclasses import dataclass
 from functools import cache
@@ -16,7 +17,7 @@ Advice = Literal["workout", "calorie_cut"]
 
 @dataclass(frozen=True)
 class Article:
-    """`detail` answers "why?". `personal` is a template for `article_facts.fill_template`."""
+    """`detail` answers "why?". `personal` is a template for `articles.fill_template`."""
 
     category: str
     title: str
@@ -53,8 +54,18 @@ def load_utterances() -> dict[str, list[str]]:
 
 @cache
 def load_keywords() -> dict[str, list[str]]:
-    phrases = _read_toml(DATA_DIRECTORY / "keywords.toml")
-    return {label: text.split(", ") for label, text in phrases.items()}
+    return _read_phrases(DATA_DIRECTORY / "keywords.toml")
+
+
+@cache
+def load_word_groups() -> dict[str, list[str]]:
+    return _read_phrases(DATA_DIRECTORY / "word_groups.toml")
+
+
+def load_dictionary() -> frozenset[str]:
+    """Return common English words of four letters or more."""
+    content = gzip.decompress((DATA_DIRECTORY / "dictionary" / "words.txt.gz").read_bytes())
+    return frozenset(content.decode().split())
 
 
 @cache
@@ -84,3 +95,7 @@ def load_concepts(kind: Literal["health", "ordinary"]) -> dict[str, list[str]]:
 
 def _read_toml(path: Path) -> dict[str, Any]:
     return tomllib.loads(path.read_text(encoding="utf-8"))
+
+
+def _read_phrases(path: Path) -> dict[str, list[str]]:
+    return {name: text.split(", ") for name, text in _read_toml(path).items()}

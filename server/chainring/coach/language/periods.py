@@ -25,6 +25,7 @@ UNIT_STEPS = {
     "month": relativedelta(months=1),
     "year": relativedelta(years=1),
 }
+WEEK_INDICES = {"first": 0, "second": 1, "third": 2, "last": -1}
 COUNT_WORDS = {"a": 1, "a couple of": 2, "couple of": 2, "a few": 3, "few": 3}
 
 WEEKDAY = f"({'|'.join(WEEKDAYS)})"
@@ -89,8 +90,8 @@ def extract_periods(
     With `joins_ranges`, "monday to friday" is one period. A move needs it as two.
     """
     mentions: list[tuple[int, int, Period]] = []
-    for pattern, parse in PARSERS:
-        for match in re.finditer(rf"\b(?:{pattern})\b", text):
+    for pattern, parse in COMPILED_PARSERS if PERIOD_HINT.search(text) else ():
+        for match in pattern.finditer(text):
             try:
                 period = parse(match, reference)
             except (ValueError, OverflowError):  # Such as 31 February.
@@ -191,6 +192,15 @@ def _parse_month(match: re.Match[str], reference: Reference) -> Period:
     return _create_month(_find_date(match[1], "1", match[2], this_month), reference.today)
 
 
+def _parse_week_of_month(match: re.Match[str], reference: Reference) -> Period:
+    """The weeks count from the 1st, and the last one is the month's final seven days."""
+    this_month = Reference(reference.today.replace(day=1), reference.tense)
+    month_start = _find_date(match[2], "1", None, this_month)
+    origin = month_start + UNIT_STEPS["month"] if match[1] == "last" else month_start
+    first_day = origin + WEEK_INDICES[match[1]] * ONE_WEEK
+    return Period(first_day, first_day + 6 * ONE_DAY)
+
+
 def _create_year(year: int, today: dt.date) -> Period:
     label = "this year" if year == today.year else f"in {year}"
     return Period(dt.date(year, 1, 1), dt.date(year, 12, 31), label)
@@ -246,6 +256,7 @@ def _create_offset_parser(day_offset: int) -> Parser:
 
 # Longer expressions come first, because a match hides its text from later parsers.
 PARSERS: tuple[tuple[str, Parser], ...] = (
+    (rf"({'|'.join(WEEK_INDICES)}) week (?:of|in) {MONTH}", _parse_week_of_month),
     (r"20\d\d-\d\d-\d\d", lambda match, _: create_day(dt.date.fromisoformat(match[0]))),
     (
         rf"{ORDINAL} to (?:the )?{ORDINAL} (?:of )?{MONTH}",
@@ -289,4 +300,9 @@ PARSERS: tuple[tuple[str, Parser], ...] = (
         r"all time|ever|lifetime|altogether",
         lambda _, reference: Period(EARLIEST_DAY, reference.today, "in all"),
     ),
+)
+COMPILED_PARSERS = [(re.compile(rf"\b(?:{pattern})\b"), parse) for pattern, parse in PARSERS]
+# Every match of PARSERS contains one of these. Most texts have none, and skip the parsers.
+PERIOD_HINT = re.compile(
+    rf"\d|day|night|week|month|year|season|morrow|this|time|ever|lately|recently|ytd|altog|{MONTH}"
 )

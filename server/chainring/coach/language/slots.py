@@ -88,8 +88,13 @@ DURATION_REWRITES = (
     (r"half (?:an )?hour", "30 min"),
     (r"3 quarters of an hour", "45 min"),
     (r"(?:a )?couple (?:of )?hours", "2 h"),
-    (r"an hour|the hour|hour long", "1 h"),
-    (r"(\d):([0-5]\d)(?! [ap]m)", r"\1 h \2"),
+    (r"an hour|the hour|another hour|hour long", "1 h"),
+    (r"(?<!at )(?<!by )(\d):([0-5]\d)(?! [ap]m)", r"\1 h \2"),
+    (
+        rf"(?:instead of|rather than|not) (?:the )?(?:full |planned )?\d\S* (?:{HOURS}|{MINUTES})",
+        "",
+    ),
+    (r"(got|have|only|done in) ([2-9][05])(?= (?:today|tonight|tops|max)|$)", r"\1 \2 min"),
 )
 
 

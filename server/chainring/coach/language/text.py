@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from collections import Counter
-from collections.abc import Iterable
+from collections.abc import Container, Iterable
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -23,6 +23,8 @@ ABBREVIATIONS = {
     **{"wont": "will not", "havent": "have not", "isnt": "is not", "thats": "that is"},
     **{"u": "you", "ur": "your", "r": "are", "y": "why", "pls": "please", "plz": "please"},
     **{"wat": "what", "wot": "what", "hw": "how", "teh": "the", "shud": "should", "b4": "before"},
+    **{"hav": "have", "mny": "many", "wht": "what", "wen": "when", "mch": "much", "shd": "should"},
+    **{"doesnt": "does not", "wasnt": "was not", "couldnt": "could not", "arent": "are not"},
     **{"wanna": "want to", "gonna": "going to", "gimme": "give me", "abt": "about"},
     **{"wk": "week", "wks": "weeks", "wknd": "weekend", "yr": "year", "mth": "month"},
     **dict.fromkeys(("tmrw", "tmr", "tmw", "tomoz", "2moro", "tomo", "tomorrows"), "tomorrow"),
@@ -58,28 +60,34 @@ REWRITES = (
     (r"(?<!\d)[.:-]|[.:-](?!\d)|[^a-z0-9.:-]", " "),
     (r"\bz([1-7])\b", r"zone \1"),
     (r"\bv[o0] ?2 ?(max)?\b", "vo2 max "),
+    (r"\b(\d{1,2}) ?x ?(\d{1,2})s?\b", r"\1 x \2"),
     (r"\bsweetspot\b", "sweet spot"),
     (r"\bforty five\b", "45"),
     (r"\b(on|to|this|next|last|until|and) sat\b", r"\1 saturday"),
     (r"\b(on|to|this|next|last|until|and) sun\b", r"\1 sunday"),
     (r"\bsat to\b", "saturday to"),
 )
+COMPILED_REWRITES = [(re.compile(pattern), replacement) for pattern, replacement in REWRITES]
+COMBINING_MARK = re.compile(r"[\u0300-\u036f]")
 
 
 def normalize_text(text: str) -> str:
     """Return lower-case ASCII words and numbers, with contractions and abbreviations expanded."""
-    decomposed_text = unicodedata.normalize("NFKD", text.lower())
-    text = "".join(char for char in decomposed_text if not unicodedata.combining(char))
-    for pattern, replacement in REWRITES:
-        text = re.sub(pattern, replacement, text)
+    text = COMBINING_MARK.sub("", unicodedata.normalize("NFKD", text.lower()))
+    for pattern, replacement in COMPILED_REWRITES:
+        text = pattern.sub(replacement, text)
     text = " ".join(ABBREVIATIONS.get(word, word) for word in text.split())
     return re.sub(r"(?<=\d)(?=[a-z])|(?<=\dh)(?=\d)", " ", text)
 
 
 class Speller:
-    """Replaces an unknown word with the most frequent known word that is an edit or two away."""
+    """Replaces an unknown word with the most frequent known word that is an edit or two away.
 
-    def __init__(self, normalized_texts: Iterable[str]) -> None:
+    A word in `dictionary` is left alone, so that "tape" does not become "taper".
+    """
+
+    def __init__(self, normalized_texts: Iterable[str], dictionary: Container[str] = ()) -> None:
+        self._dictionary = dictionary
         self._word_counts = Counter(WORD.findall(" ".join(normalized_texts)))
         self._words = [word for word, _ in self._word_counts.most_common()]
 
@@ -91,7 +99,11 @@ class Speller:
         return sum(word not in self._word_counts for word in words) / len(words) if words else 1
 
     def _correct_word(self, word: str) -> str:
-        if word in self._word_counts or len(word) < MIN_CORRECTED_LENGTH:
+        if (
+            word in self._word_counts
+            or word in self._dictionary
+            or len(word) < MIN_CORRECTED_LENGTH
+        ):
             return word
         max_distance = 2 if len(word) >= MIN_TWO_EDIT_LENGTH else 1
         matches = process.extract(

@@ -4,13 +4,14 @@ import re
 from collections.abc import Callable
 
 from chainring.coach import formatting as fmt
-from chainring.coach.language.classifier import list_content_terms
 from chainring.coach.language.corpus import Article
 from chainring.coach.language.periods import create_recent_days
+from chainring.coach.language.terms import list_content_terms
 from chainring.coach.language.text import normalize_text
 from chainring.coach.replies import Reply
-from chainring.coach.rider import Rider
+from chainring.coach.rider import USUAL_WEEK_COUNT, Rider
 from chainring.coach.skills import measurements
+from chainring.training.load_model import CTL_DAY_COUNT
 
 PLACEHOLDER = re.compile(r"\{(\w+)(?::([\d.-]+))?\}")
 ENDURANCE_PERCENT = 65
@@ -100,11 +101,17 @@ def _get_night_facts(rider: Rider) -> dict[str, str]:
     if rider.readiness.score is not None:
         facts["readiness"] = str(rider.readiness.score)
     for name, measurement in (
-        ("hrv_range", measurements.HRV),
-        ("rhr_range", measurements.RESTING_HR),
+        ("hrv", measurements.HRV),
+        ("rhr", measurements.RESTING_HR),
+        ("temperature", measurements.TEMPERATURE),
+        ("spo2", measurements.BLOOD_OXYGEN),
     ):
+        if (value := getattr(rider.readiness, measurement.attribute)) is not None:
+            facts[name] = measurement.format(rider.user, value)
         if normal := rider.readiness.normal_ranges.get(measurement.attribute):
-            facts[name] = f"{normal['low']:.0f}–{measurement.format(rider.user, normal['high'])}"
+            facts[f"{name}_range"] = (
+                f"{normal['low']:.0f}–{measurement.format(rider.user, normal['high'])}"
+            )
     nights = rider.list_nights(create_recent_days(rider.today, 7))
     if sleep_minutes := measurements.calculate_mean(nights, measurements.SLEEP):
         facts["average_sleep"] = fmt.format_duration(sleep_minutes * 60)
@@ -115,8 +122,14 @@ def _get_ride_facts(rider: Rider) -> dict[str, str]:
     ride = rider.last_ride
     if ride is None:
         return {}
-    return {
+    facts = {
         "last_np": f"{ride.np_w or 0:.0f} W",
         "last_intensity": f"{ride.intensity_factor or 0:.2f}",
         "weekly_hours": fmt.format_duration(rider.usual_week_s),
     }
+    totals = rider.sum_rides(create_recent_days(rider.today, 7 * USUAL_WEEK_COUNT))
+    if totals.distance_m and totals.duration_s:
+        facts["average_speed"] = fmt.format_speed(rider.user, totals.distance_m / totals.duration_s)
+    if longest := rider.find_top_ride(create_recent_days(rider.today, CTL_DAY_COUNT), "duration_s"):
+        facts["longest_ride"] = fmt.format_duration(longest.duration_s or 0)
+    return facts

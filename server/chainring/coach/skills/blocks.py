@@ -73,6 +73,9 @@ def build_block(rider: Rider, request: Request) -> Reply:
             else None,
             f"Here are {len(weeks)} weeks on {day_names}, up to {slots.weekly_hours:g} "
             "hours a week.",
+            f"They lead up to {fmt.format_day(event_date, rider.today)}."
+            if event_date and not is_adjusted
+            else None,
             f"They replace {fmt.format_count(replaced_count, 'planned session')}."
             if replaced_count
             else None,

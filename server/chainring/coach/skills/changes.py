@@ -211,9 +211,10 @@ def _propose_duration(rider: Rider, session: PlannedSession, duration_s: int) ->
 def report_no_session(rider: Rider, period: Period | None) -> Reply:
     when = fmt.format_period(period, rider.today) if period else "in the next two weeks"
     upcoming = next(iter(rider.upcoming_sessions), None)
+    is_empty = period and not list_open_sessions(rider.user, period.first_day, period.last_day)
     return Reply(
         fmt.join_sentences(
-            f"You have nothing like that planned {when}.",
+            f"You have nothing {'' if is_empty else 'like that '}planned {when}.",
             f"Next up is {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}."
             if upcoming
             else None,

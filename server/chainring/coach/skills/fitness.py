@@ -1,13 +1,14 @@
 """Questions about fitness, fatigue, power and the rider's profile."""
 
 import re
+from bisect import bisect_right
 from itertools import pairwise
 
 from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import create_recent_days
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
-from chainring.coach.skills.rides import NO_RIDES
+from chainring.coach.skills.rides import NO_RIDES, ZONE_INDEX_BY_PURPOSE
 from chainring.dates import ONE_DAY
 from chainring.rides.metrics.zones import HR_ZONE_MIN_PERCENTS, POWER_ZONE_MIN_PERCENTS
 from chainring.training.best_efforts import list_recent_efforts, list_top_efforts
@@ -21,7 +22,8 @@ from chainring.users import history
 PRODUCTIVE_TSB = -10
 MAX_FITNESS_DAY_COUNT = 740
 POWER_ZONE_NAMES = ("Recovery", "Endurance", "Tempo", "Threshold", "VO₂ max", "Anaerobic", "Sprint")
-ZONE_INDEX_BY_PURPOSE = {"recovery": 0, "endurance": 1, "tempo": 2, "threshold": 3, "vo2max": 4}
+HR_UNITS = ("bpm", "beats")
+STATED_VALUE = re.compile(rf"\b(\d{{2,4}}) (w|watts|{'|'.join(HR_UNITS)})\b")
 SWEET_SPOT_PERCENTS = (88, 94)
 NO_PROFILE = Reply("I don’t have your FTP and weight yet. Add them in Settings and ask me again.")
 
@@ -31,7 +33,7 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
         return NO_RIDES
     period = request.period or create_recent_days(rider.today, CTL_DAY_COUNT)
     first_day = min(period.first_day, rider.today - 7 * ONE_DAY)
-    if re.search(r"ago|than", request.text) and period.last_day < rider.today:
+    if re.search(r"ago|than|compar|vs", request.text) and period.last_day < rider.today:
         first_day = period.first_day + period.day_count // 2 * ONE_DAY
     start = list_daily_loads(
         rider.user, max(first_day, rider.today - MAX_FITNESS_DAY_COUNT * ONE_DAY)
@@ -39,11 +41,10 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     ctl, change = round(rider.load.today.ctl), round(rider.load.today.ctl) - round(start.ctl)
     since = f"since {fmt.format_day(start.date, rider.today)}"
     course = f"has gone from {ctl - change} to {ctl}" if change else f"is {ctl}, level"
-    text = f"{rider.load.summary} Your fitness (CTL) {course} {since}."
     weekly_change = fmt.format_signed(rider.load.ctl_change_per_week, 1)
     return Reply(
-        f"{text} It moved {weekly_change} in the last week, and your form is "
-        f"{fmt.format_signed(rider.load.today.tsb)}.",
+        f"Your fitness (CTL) {course} {since}. In the last week it moved {weekly_change}, and "
+        f"your form is {fmt.format_signed(rider.load.today.tsb)}. {rider.load.summary}",
         reason=f"Fitness is your average daily training stress over about six weeks. Around "
         f"{ctl * 7} TSS a week holds it, and a rise of 3 to 5 points a week is a "
         "sustainable build.",
@@ -96,8 +97,13 @@ def report_records(rider: Rider, request: Request) -> Reply:
         if not efforts:
             return Reply(f"You have no effort of {fmt.format_duration(duration_s)} on record yet.")
         return Reply(
-            f"Your best power for {fmt.format_duration(duration_s)} is {efforts[0].power_w:,.0f} W "
-            f"({efforts[0].source}), set {fmt.format_on_day(efforts[0].date, rider.today)}.",
+            f"Your all-time best for {fmt.format_duration(duration_s)} is "
+            f"{efforts[0].power_w:,.0f} W ({efforts[0].source}), set "
+            f"{fmt.format_on_day(efforts[0].date, rider.today)}.",
+            reason=f"That is {efforts[0].power_w / rider.user.ftp_w:.0%} of your FTP. Most riders "
+            "reach about 105% for 20 minutes, 120% for 5, 200% for one and 400% in a sprint."
+            if rider.user.ftp_w
+            else None,
             link=create_link("ride", efforts[0].ride_id),
             quick_replies=("What are my records?", "What’s my FTP?"),
         )
@@ -151,6 +157,11 @@ def report_zones(rider: Rider, request: Request) -> Reply:
     hr_ranges = [f"{low}–{high} bpm" for low, high in pairwise(hr_starts)]
     reason = f"They come from your FTP of {ftp_w} W and maximum heart rate of {max_hr} bpm."
 
+    if match := STATED_VALUE.search(request.text):
+        starts, unit = (hr_starts[:-1], "bpm") if match[2] in HR_UNITS else (power_starts, "W")
+        index = max(bisect_right(starts, int(match[1])) - 1, 0)
+        zone_range = (hr_ranges if unit == "bpm" else power_ranges)[index]
+        return Reply(f"{match[1]} {unit} is in your zone {index + 1}: {zone_range}.", reason=reason)
     purpose = request.slots.purpose or ("endurance" if request.slots.effort == "easy" else "")
     if purpose == "sweet_spot":
         low, high = map(rider.convert_ftp_percent, SWEET_SPOT_PERCENTS)

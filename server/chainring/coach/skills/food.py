@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
+from chainring.coach.language.clauses import find_request
 from chainring.coach.language.foods import extract_food_description
 from chainring.coach.language.periods import Period, create_day, create_recent_days
 from chainring.coach.replies import Reply, Request, create_link, create_row
@@ -185,7 +186,7 @@ def suggest_meal(rider: Rider, request: Request) -> Reply:
 
 
 def report_food(rider: Rider, request: Request) -> Reply:
-    description = extract_food_description(request.raw_text)
+    description = extract_food_description(find_request(request.raw_text))
     analysis = analyze_description(rider.user.id, description) if description else None
     if analysis is None or not analysis.items:
         return Reply(

@@ -12,6 +12,7 @@ from chainring.coach.language.periods import (
     Period,
     create_recent_days,
 )
+from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link
 from chainring.coach.rider import Rider
 from chainring.coach.skills.nights import (
@@ -24,9 +25,10 @@ from chainring.recovery.sleep_sessions import get_sleep_settings
 from chainring.users.models import User
 
 MAX_TREND_DAY_COUNT = 366
+COMPARISON = re.compile(r"\b(?:than|compared? (?:to|with)|vs|versus)\b(?! (?:usual|normal|my))")
 TREND_WORDS = re.compile(
-    r"trend|average|been|improv|getting|enough|debt|usual|baseline|com\w+ down"
-    r"|going (?:up|down)|rising|falling|dropping|chang"
+    r"trend|average|been|improv|getting|enough|debt|usually|typical|normally|consistent"
+    r"|baseline|com\w+ down|going (?:up|down)|rising|falling|dropping|chang"
 )
 
 
@@ -51,6 +53,12 @@ SLEEP = Measurement(
     "sleep",
     lambda _, value: fmt.format_duration(value * 60),
     "Most riders need seven to nine hours, and regular times matter as much as the total.",
+)
+SLEEP_SCORE = Measurement(
+    "sleep_score",
+    "sleep score",
+    lambda _, value: f"{value:.0f}",
+    "Half of the score is time asleep, and the rest is efficiency, deep sleep and REM.",
 )
 HRV = Measurement(
     "hrv_ms",
@@ -117,13 +125,23 @@ def calculate_mean(nights: Sequence[TrendDay], measurement: Measurement) -> floa
     return fmean(known_values) if known_values else None
 
 
-def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Reply | None:
-    """Return None if the question is about a single night."""
+def list_trend_periods(rider: Rider, request: Request) -> list[Period]:
+    """Return the periods asked about, newest first; none for a question about a single night."""
     periods = sorted(request.slots.periods or [], key=lambda each: each.first_day, reverse=True)
     is_single_night = "than" in request.text and "been" not in request.text
     if not periods and TREND_WORDS.search(request.text) and not is_single_night:
         periods = [create_recent_days(rider.today, 7)]
-    if not periods or periods[0].day_count == 1:
+    if len(periods) == 1 and periods[0].last_day < rider.today and COMPARISON.search(request.text):
+        day_count = min(periods[0].day_count, (rider.today - periods[0].last_day).days)
+        periods = [create_recent_days(rider.today, max(day_count, 7)), periods[0]]
+        return periods if periods[1].day_count > 1 else []
+    return periods if periods and periods[0].day_count > 1 else []
+
+
+def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Reply | None:
+    """Return None if the question is about a single night."""
+    periods = list_trend_periods(rider, request)
+    if not periods:
         return None
     period = rider.limit_to_past(periods[0], MAX_TREND_DAY_COUNT)
     when = fmt.format_period(period, rider.today)
@@ -152,6 +170,7 @@ def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Re
         need += f"{fmt.format_duration(need_minutes * 60)}."
     return Reply(
         fmt.join_sentences(f"{text}.", need),
+        chosen_slots=Slots(periods=[period]),
         reason=measurement.explanation,
         link=create_link("recovery"),
     )

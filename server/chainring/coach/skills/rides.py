@@ -1,8 +1,9 @@
 """Questions about rides: totals, single rides and time in zones."""
 
 import re
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from statistics import fmean
 
 from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import (
@@ -12,7 +13,7 @@ from chainring.coach.language.periods import (
     create_week,
 )
 from chainring.coach.language.slots import Slots
-from chainring.coach.replies import Reply, Request, create_link, create_row
+from chainring.coach.replies import Reply, Request, Row, create_link, create_row
 from chainring.coach.rider import Rider
 from chainring.rides.models import Ride
 from chainring.training.totals import Totals, find_first_ride_date
@@ -22,6 +23,24 @@ MAX_LISTED_RIDE_COUNT = 7
 MAX_ZONE_DAY_COUNT = 366
 MAX_ZONE_RIDE_COUNT = 500
 MIN_EASY_SHARE = 0.7
+ZONE_LABELS = ("Zone 1", "Zone 2", "Zone 3", "Zone 4", "Zones 5–7")
+ZONE_INDEX_BY_PURPOSE = {"recovery": 0, "endurance": 1, "tempo": 2, "threshold": 3, "vo2max": 4}
+AVERAGE_WORDS = re.compile(r"average|usual|typical|normal|\bmean\b|how often|(?:a|per|each) week")
+ALL_TIME_WORDS = re.compile(
+    r"\b(?:in total|grand total|in all|odometer|since i (?:started|joined))"
+)
+LONG_RIDE_COUNT = re.compile(r"how many (?:\S+ ){0,2}(?:rides|times|centuries)\b")
+SINGLE_RIDE_WORDS = re.compile(r"(?:typical|average|mean|usual|normal) ride\b|per ride|ride length")
+DETAIL_LABELS = {
+    "distance": "Distance",
+    "duration": "Time",
+    "climbing": "Climbing",
+    "speed": "Speed",
+    "power": "Power",
+    "np": "NP",
+    "hr": "Heart rate",
+    "work": "Energy",
+}
 NO_RIDES = Reply(
     "I have no rides from you yet. Record one, or import your history from the Rides tab.",
     quick_replies=("Plan a ride", "How do I import past rides?"),
@@ -67,6 +86,13 @@ def describe_totals(user: User, totals: Totals) -> str:
     )
 
 
+def describe_period(user: User, totals: Totals) -> str:
+    return (
+        f"{describe_totals(user, totals)}, with {fmt.format_elevation(user, totals.elev_gain_m)} "
+        f"of climbing and {fmt.format_number(totals.tss)} TSS"
+    )
+
+
 def describe_ride(user: User, ride: Ride) -> str:
     return (
         f"{fmt.format_distance(user, ride.distance_m or 0)} in "
@@ -77,34 +103,44 @@ def describe_ride(user: User, ride: Ride) -> str:
 def report_totals(rider: Rider, request: Request) -> Reply:
     if rider.last_ride is None:
         return NO_RIDES
+    if (request.slots.distance_m or request.slots.duration_s) and LONG_RIDE_COUNT.search(
+        request.text
+    ):
+        return _count_long_rides(rider, request)
     user = rider.user
-    is_average = bool(re.search(r"average|usually|typical|normally|(?:a|per) week", request.text))
-    default_period = create_recent_days(rider.today, 28 if is_average else 7)
+    default_period = create_recent_days(
+        rider.today, 28 if AVERAGE_WORDS.search(request.text) else 7
+    )
+    if ALL_TIME_WORDS.search(request.text):
+        default_period = Period(EARLIEST_DAY, rider.today, "in all")
     period = rider.limit_to_past(request.period or default_period)
     when = fmt.format_period(period, rider.today)
     totals = rider.sum_rides(period)
     if totals.ride_count == 0:
-        return _report_no_rides(rider, period)
+        return report_no_rides(rider, period)
 
     metric = METRICS.get(request.slots.metric or "")
-    value = get_total(totals, metric) if metric else None
-    text = f"{when} you rode {describe_totals(user, totals)}"
+    value = (get_total(totals, metric) or _combine_rides(rider, period, metric)) if metric else None
+    text = f"{when} you rode {describe_period(user, totals)}."
     if metric and value is not None and metric.attribute not in ("distance_m", "duration_s"):
         text = f"Your {metric.name} {when} was {metric.format(user, value)}, from "
         text += f"{describe_totals(user, totals)}."
-    else:
-        climbing = fmt.format_elevation(user, totals.elev_gain_m)
-        text += f", with {climbing} of climbing and {fmt.format_number(totals.tss)} TSS."
     first_day = max(period.first_day, find_first_ride_date(user.id) or period.first_day)
     week_count = Period(first_day, period.last_day).day_count / 7
-    weekly_text = None
-    if week_count >= 2:
-        weekly_text = (
-            f"That averages {fmt.format_distance(user, totals.distance_m / week_count)} and "
-            f"{fmt.format_duration(totals.duration_s / week_count)} a week."
+    average_text = None
+    if SINGLE_RIDE_WORDS.search(request.text):
+        average_text = (
+            f"That averages {fmt.format_distance(user, totals.distance_m / totals.ride_count)} and "
+            f"{fmt.format_duration(totals.duration_s / totals.ride_count)} a ride."
+        )
+    elif week_count >= 2:
+        average_text = (
+            f"That averages {fmt.format_distance(user, totals.distance_m / week_count)}, "
+            f"{fmt.format_duration(totals.duration_s / week_count)} and "
+            f"{totals.ride_count / week_count:.1f} rides a week."
         )
     return Reply(
-        fmt.join_sentences(text, weekly_text),
+        fmt.join_sentences(text, average_text),
         reason=f"I added up your saved rides from {first_day:%-d %B %Y} to "
         f"{period.last_day:%-d %B %Y}.",
         quick_replies=("How does that compare?", "Am I getting fitter?"),
@@ -120,7 +156,7 @@ def report_ride(rider: Rider, request: Request) -> Reply:
         period = create_recent_days(rider.today, 14)
     rides = rider.list_rides(period, limit=MAX_LISTED_RIDE_COUNT) if period else [rider.last_ride]
     if period and not rides:
-        return _report_no_rides(rider, period)
+        return report_no_rides(rider, period)
     if period and period.day_count > 1 and len(rides) > 1:
         return _list_rides(rider, period, rides, METRICS.get(request.slots.metric or ""))
 
@@ -140,6 +176,7 @@ def report_ride(rider: Rider, request: Request) -> Reply:
             text += " (estimated)." if is_estimated else "."
     return Reply(
         text,
+        rows=_list_detail_rows(user, ride, ("speed", "power", "np", "hr", "work"), metric),
         link=create_link("ride", ride.id),
         quick_replies=("Debrief this ride",),
         chosen_slots=Slots(periods=[Period(ride.local_date, ride.local_date)]),
@@ -153,24 +190,26 @@ def report_best_ride(rider: Rider, request: Request) -> Reply:
     metric = METRICS.get(request.slots.metric or "", METRICS["distance"])
     ride = rider.find_top_ride(period, metric.attribute)
     if ride is None:
-        return _report_no_rides(rider, period)
+        return report_no_rides(rider, period)
     when = "" if period.first_day == EARLIEST_DAY else f" {fmt.format_period(period, rider.today)}"
     subject = "longest ride" if metric.attribute == "distance_m" else f"best for {metric.name}"
     return Reply(
         f"Your {subject}{when} is {metric.format(rider.user, getattr(ride, metric.attribute))}: "
         f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}.",
+        rows=_list_detail_rows(rider.user, ride, ("distance", "duration", "climbing"), metric),
+        chosen_slots=Slots(periods=[Period(ride.local_date, ride.local_date)]),
         link=create_link("ride", ride.id),
         quick_replies=("What are my records?",),
     )
 
 
-def sum_intensity_seconds(rider: Rider, period: Period) -> tuple[int, int, int, int]:
-    """Return the seconds in power zones 1, 2, 3 to 4, and 5 to 7."""
+def sum_intensity_seconds(rider: Rider, period: Period) -> list[int]:
+    """Return the seconds in each of power zones 1 to 4, and then in zones 5 to 7 together."""
     rides = rider.list_rides(period, limit=MAX_ZONE_RIDE_COUNT)
     zones = [
         sum((ride.zone_seconds_power or [0] * 7)[index] for ride in rides) for index in range(7)
     ]
-    return zones[0], zones[1], sum(zones[2:4]), sum(zones[4:])
+    return [*zones[:4], sum(zones[4:])]
 
 
 def report_zone_time(rider: Rider, request: Request) -> Reply:
@@ -182,19 +221,18 @@ def report_zone_time(rider: Rider, request: Request) -> Reply:
     period = rider.limit_to_past(period, MAX_ZONE_DAY_COUNT)
     seconds = sum_intensity_seconds(rider, period)
     if not any(seconds):
-        return _report_no_rides(rider, period)
+        return report_no_rides(rider, period)
     easy_share = sum(seconds[:2]) / sum(seconds)
     verdict = "a good balance" if easy_share >= MIN_EASY_SHARE else "less than the usual 75 to 80%"
+    index = ZONE_INDEX_BY_PURPOSE.get(request.slots.purpose or "", 1)
     return Reply(
-        f"You spent {fmt.format_duration(seconds[1])} in zone 2 "
+        f"You spent {fmt.format_duration(seconds[index])} in {ZONE_LABELS[index].lower()} "
         f"{fmt.format_period(period, rider.today)}. Zones 1 and 2 were {easy_share:.0%} of your "
         f"riding{f', {verdict}' if period.day_count >= 7 else ''}.",
         reason="Keeping about three quarters of your time easy leaves you fresh for the hard days.",
         rows=[
             create_row(label, f"{fmt.format_duration(value)} ({value / sum(seconds):.0%})")
-            for label, value in zip(
-                ("Zone 1", "Zone 2", "Zones 3–4", "Zones 5–7"), seconds, strict=True
-            )
+            for label, value in zip(ZONE_LABELS, seconds, strict=True)
         ],
         quick_replies=("What are my zones?", "What is zone 2 training?"),
     )
@@ -206,6 +244,42 @@ def get_total(totals: Totals, metric: Metric) -> float | None:
     if metric.attribute == "avg_power_w" and totals.duration_s:
         return totals.work_kj * 1000 / totals.duration_s
     return getattr(totals, metric.attribute, None)
+
+
+def _list_detail_rows(
+    user: User, ride: Ride, metric_names: Sequence[str], stated_metric: Metric | None
+) -> list[Row]:
+    return [
+        create_row(DETAIL_LABELS[name], METRICS[name].format(user, value))
+        for name in metric_names
+        if METRICS[name] is not stated_metric and (value := getattr(ride, METRICS[name].attribute))
+    ]
+
+
+def _count_long_rides(rider: Rider, request: Request) -> Reply:
+    """Answer "how many rides over 100 km"."""
+    slots = request.slots
+    metric = METRICS["distance" if slots.distance_m else "duration"]
+    minimum = slots.distance_m or slots.duration_s or 0
+    period = request.period or Period(EARLIEST_DAY, rider.today, "in all")
+    count = rider.count_rides(period, metric.attribute, minimum)
+    return Reply(
+        f"You have {fmt.format_count(count, 'ride') if count else 'no rides'} of "
+        f"{metric.format(rider.user, minimum)} or more {fmt.format_period(period, rider.today)}.",
+        quick_replies=("What’s my longest ride?",),
+    )
+
+
+def _combine_rides(rider: Rider, period: Period, metric: Metric) -> float | None:
+    """Return the maximum of a peak metric, or else the mean weighted by duration."""
+    durations_s, values = [], []
+    for ride in rider.list_rides(period, limit=MAX_ZONE_RIDE_COUNT):
+        if ride.duration_s and (value := getattr(ride, metric.attribute)):
+            durations_s.append(ride.duration_s)
+            values.append(value)
+    if not values:
+        return None
+    return max(values) if metric.attribute.startswith("max_") else fmean(values, durations_s)
 
 
 def _list_rides(rider: Rider, period: Period, rides: list[Ride], metric: Metric | None) -> Reply:
@@ -222,7 +296,7 @@ def _list_rides(rider: Rider, period: Period, rides: list[Ride], metric: Metric 
     return Reply(f"You rode {totals} {fmt.format_period(period, rider.today)}.", rows=rows)
 
 
-def _report_no_rides(rider: Rider, period: Period) -> Reply:
+def report_no_rides(rider: Rider, period: Period) -> Reply:
     ride = rider.last_ride
     is_this_week = period.first_day == create_week(rider.today, 0).first_day
     return Reply(

@@ -20,6 +20,7 @@ from chainring.plan.adaptation import propose_time_off, review_plan
 from chainring.plan.sessions import list_open_sessions
 
 MAX_AWAY_DAY_COUNT = 120
+SWAP_WORDS = re.compile(r"\b(?:swap|switch|flip|trade|exchange|other way)")
 TARGET_ONLY = re.compile(
     r"\b(?:to|until|till|for|on) (?:the |next |this )?\w+(?: instead)?$|instead$"
 )
@@ -30,6 +31,10 @@ def move_session(rider: Rider, request: Request) -> Reply:
     candidates = list_candidates(
         rider, request, create_day(source) if source else None, allows_missed=True
     )
+    if not candidates and source and target and SWAP_WORDS.search(request.text):
+        # A swap with a free day can name that day first.
+        candidates = list_candidates(rider, request, create_day(target))
+        target = source
     if not candidates:
         return report_no_session(rider, create_day(source) if source else None)
     session = candidates[0]
@@ -166,7 +171,7 @@ def handle_missed_session(rider: Rider, request: Request) -> Reply:
 
 def _choose_move_days(rider: Rider, request: Request) -> tuple[dt.date | None, dt.date | None]:
     """Return the day of the session and its new day, where the request gives them."""
-    days = [period.first_day for period in request.slots.periods or []]
+    days = list(dict.fromkeys(period.first_day for period in request.slots.periods or []))
     if len(days) > 1:
         is_reversed = re.search(r"\b(?:instead of|rather than)\b", request.text)
         return (days[-1], days[0]) if is_reversed else (days[0], days[-1])

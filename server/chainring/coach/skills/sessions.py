@@ -18,6 +18,8 @@ from chainring.plan.workouts import Workout, get_reps
 
 MAX_LISTED_SESSION_COUNT = 10
 MAX_PLAN_DAY_COUNT = 120
+NEXT_WORDS = re.compile(r"\b(?:next|when|which day)\b")
+PURPOSE_WORDS = re.compile(r"\b(?:why|point|purpose|goal|aim|benefit|explain|do for me)\b")
 PLANNING_REPLIES = ("Plan a ride", "Build a training block")
 
 
@@ -63,7 +65,8 @@ def report_plan(rider: Rider, request: Request) -> Reply:
     period = request.period
     if period is None and re.search(r"rest day|day off", request.text):
         return _report_rest_day(rider)
-    if period is None and re.search(r"\b(?:next|when)\b", request.text):
+    asks_for_purpose = bool(PURPOSE_WORDS.search(request.text))
+    if period is None and (asks_for_purpose or NEXT_WORDS.search(request.text)):
         matches = filter_sessions(rider.upcoming_sessions, request)
         if not matches:
             return Reply(
@@ -99,6 +102,7 @@ def report_plan(rider: Rider, request: Request) -> Reply:
             fmt.join_sentences(
                 f"{when} you have {fmt.join_phrases(names)}.",
                 describe_targets(rider, sessions[0].workout) if is_open else None,
+                sessions[0].description if asks_for_purpose else None,
             ),
             reason=sessions[0].description or None,
             link=create_link("plan"),

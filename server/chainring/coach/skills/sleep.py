@@ -1,27 +1,37 @@
 """Questions about sleep and bedtime."""
 
 import datetime as dt
+import re
+from dataclasses import replace
+from itertools import groupby
+from statistics import fmean
 from zoneinfo import ZoneInfo
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
-from chainring.coach.skills.measurements import SLEEP, report_trend
+from chainring.coach.skills.measurements import SLEEP, SLEEP_SCORE, list_trend_periods, report_trend
 from chainring.coach.skills.nights import (
     format_night,
     get_wake_day,
     report_missing_night,
 )
 from chainring.recovery.service import get_recovery
+from chainring.recovery.sleep_sessions import list_sessions, select_night_session
 
 FALLING_ASLEEP_MINUTES = 30
+MAX_STAGE_DAY_COUNT = 92
+WAKE_TIME = re.compile(
+    r"\b(?:up|wak\w+|alarm)\b\D{0,20}\b(?:at|for|by) (0?[3-9]|1[01])(?:[:.]([0-5]\d))?\b(?! pm)"
+)
 STAGE_NAMES = {"deep": "Deep", "rem": "REM", "light": "Light", "awake": "Awake"}
 
 
 def report_sleep(rider: Rider, request: Request) -> Reply:
-    if request.slots.stage is None and (trend := report_trend(rider, request, SLEEP)):
-        return trend
+    measurement = SLEEP_SCORE if re.search(r"score|quality", request.text) else SLEEP
+    if trend := report_trend(rider, request, measurement):
+        return replace(trend, text=fmt.join_sentences(_describe_stage(rider, request), trend.text))
     recovery = get_recovery(rider.user.id, get_wake_day(rider, request))
     sleep = recovery.sleep
     if sleep is None:
@@ -57,12 +67,14 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
 def suggest_bedtime(rider: Rider, request: Request) -> Reply:
     recovery = get_recovery(rider.user.id, rider.today)
     settings, sleep = recovery.settings, recovery.sleep
-    wake = dt.datetime.combine(rider.today, dt.time()) + dt.timedelta(
-        minutes=settings.target_wake_minute
-    )
+    stated_time = WAKE_TIME.search(request.text)
+    wake_minute = settings.target_wake_minute
+    if stated_time:
+        wake_minute = 60 * int(stated_time[1]) + int(stated_time[2] or 0)
+    wake = dt.datetime.combine(rider.today, dt.time()) + dt.timedelta(minutes=wake_minute)
     bedtime = wake - dt.timedelta(minutes=settings.need_minutes + FALLING_ASLEEP_MINUTES)
     window = None
-    if sleep and sleep.wake_window_start and sleep.wake_window_end:
+    if not stated_time and sleep and sleep.wake_window_start and sleep.wake_window_end:
         zone = ZoneInfo(sleep.timezone)
         window = (
             f"This morning’s wake window was {sleep.wake_window_start.astimezone(zone):%H:%M} to "
@@ -78,3 +90,21 @@ def suggest_bedtime(rider: Rider, request: Request) -> Reply:
         reason=f"That allows {FALLING_ASLEEP_MINUTES} minutes for falling asleep and waking in the "
         "night. You can change your wake time in Recovery.",
     )
+
+
+def _describe_stage(rider: Rider, request: Request) -> str | None:
+    """Return the nightly mean of the stage that a question about a trend names."""
+    stage = request.slots.stage
+    if stage is None:
+        return None
+    period = rider.limit_to_past(list_trend_periods(rider, request)[0], MAX_STAGE_DAY_COUNT)
+    sessions = list_sessions(rider.user.id, period.first_day, period.last_day)
+    nights = (select_night_session(each) for _, each in groupby(sessions, lambda each: each.date))
+    stage_minutes = [
+        sum(segment["minutes"] for segment in night.segments if segment["stage"] == stage)
+        for night in nights
+        if night
+    ]
+    if not stage_minutes:
+        return None
+    return f"{STAGE_NAMES[stage]}: {fmt.format_duration(fmean(stage_minutes) * 60)} a night."

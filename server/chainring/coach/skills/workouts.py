@@ -52,7 +52,14 @@ def plan_ride(rider: Rider, request: Request) -> Reply:
     has_preference = bool(duration_s or slots.purpose or slots.effort or slots.variant)
     if planned and not has_preference:
         reply = advise_on_training(rider, replace(request, slots=Slots(periods=[create_day(day)])))
-        return replace(reply, quick_replies=("Add a route", "Something else", "Make it shorter"))
+        text = fmt.join_sentences(
+            f"You already have {describe_workout(planned.workout)} {when}.",
+            None if is_low else describe_targets(rider, planned.workout),
+            _describe_capacity(rider) if day == rider.today else None,
+        )
+        return replace(
+            reply, text=text, quick_replies=("Add a route", "Something else", "Make it shorter")
+        )
 
     purpose, reason = _choose_purpose(rider, slots, day, duration_s)
     if purpose == "recovery" and is_low:
@@ -184,6 +191,12 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
         else ("Why?", "Plan a ride")[: 1 if planned else 2],
         chosen_slots=chosen_slots,
     )
+
+
+def _describe_capacity(rider: Rider) -> str | None:
+    state = fmt.join_phrases(findings.list_state_clauses(rider))
+    verdict = _choose_verdict(findings.assess_capacity(rider), has_session=True)
+    return fmt.join_sentences(f"{state}.", verdict) if state else None
 
 
 def _choose_verdict(capacity: findings.Capacity, has_session: bool) -> str:
