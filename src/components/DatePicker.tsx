@@ -1,6 +1,6 @@
 import {format, parseISO} from 'date-fns';
-import type {ReactElement} from 'react';
-import {Calendar} from 'react-native-calendars';
+import {createContext, type ReactElement, use} from 'react';
+import {Calendar, type DateData} from 'react-native-calendars';
 import {createStyles, radii, sizes} from '../theme';
 import {IconButton} from './Button';
 import {Column, Row} from './Layout';
@@ -13,20 +13,25 @@ const CALENDAR_THEME = {
   weekVerticalMargin: 0,
 };
 
+/** Dates are written as in the API: "2027-01-12". */
+interface DatePickerProps {
+  value: string;
+  minDate?: string;
+  maxDate?: string;
+  onChange: (date: string) => void;
+}
+
+// A header or day component that closed over the props would remount on each render, losing a press.
+const PickerContext = createContext<DatePickerProps | null>(null);
+
 interface MonthHeaderProps {
   month: {toString(pattern: string): string};
   addMonth: (monthCount: number) => void;
-  minDate?: string;
-  maxDate?: string;
 }
 
-function MonthHeader({
-  month,
-  addMonth,
-  minDate,
-  maxDate,
-}: MonthHeaderProps): ReactElement {
+function MonthHeader({month, addMonth}: MonthHeaderProps): ReactElement {
   const styles = useStyles();
+  const {minDate, maxDate} = use(PickerContext)!;
   const isoMonth = month.toString('yyyy-MM');
   return (
     <Column gap="sm">
@@ -63,54 +68,44 @@ function MonthHeader({
   );
 }
 
-/** Dates are written as in the API: "2027-01-12". */
-interface DatePickerProps {
-  value: string;
-  minDate?: string;
-  maxDate?: string;
-  onChange: (date: string) => void;
+function Day({date}: {date?: DateData}): ReactElement | undefined {
+  const styles = useStyles();
+  const {value, minDate, maxDate, onChange} = use(PickerContext)!;
+  return (
+    date && (
+      <Touchable
+        role="radio"
+        aria-label={format(parseISO(date.dateString), 'd MMMM yyyy')}
+        aria-checked={date.dateString === value}
+        disabled={
+          (minDate !== undefined && date.dateString < minDate) ||
+          (maxDate !== undefined && date.dateString > maxDate)
+        }
+        onPress={() => onChange(date.dateString)}
+        style={[styles.day, date.dateString === value && styles.selectedDay]}>
+        <Text color={date.dateString === value ? 'onPrimary' : 'text'}>
+          {date.day}
+        </Text>
+      </Touchable>
+    )
+  );
 }
 
 /** Belongs in a `Sheet`, because a `Card` on a 320-point phone is narrower than a week. */
-export function DatePicker({
-  value,
-  minDate,
-  maxDate,
-  onChange,
-}: DatePickerProps): ReactElement {
+export function DatePicker(props: DatePickerProps): ReactElement {
   const styles = useStyles();
   return (
-    <Calendar
-      initialDate={value}
-      firstDay={1}
-      hideExtraDays
-      theme={CALENDAR_THEME}
-      style={styles.calendar}
-      customHeader={(props: MonthHeaderProps) => (
-        <MonthHeader {...props} minDate={minDate} maxDate={maxDate} />
-      )}
-      dayComponent={({date}) =>
-        date && (
-          <Touchable
-            role="radio"
-            aria-label={format(parseISO(date.dateString), 'd MMMM yyyy')}
-            aria-checked={date.dateString === value}
-            disabled={
-              (minDate !== undefined && date.dateString < minDate) ||
-              (maxDate !== undefined && date.dateString > maxDate)
-            }
-            onPress={() => onChange(date.dateString)}
-            style={[
-              styles.day,
-              date.dateString === value && styles.selectedDay,
-            ]}>
-            <Text color={date.dateString === value ? 'onPrimary' : 'text'}>
-              {date.day}
-            </Text>
-          </Touchable>
-        )
-      }
-    />
+    <PickerContext value={props}>
+      <Calendar
+        initialDate={props.value}
+        firstDay={1}
+        hideExtraDays
+        theme={CALENDAR_THEME}
+        style={styles.calendar}
+        customHeader={MonthHeader}
+        dayComponent={Day}
+      />
+    </PickerContext>
   );
 }
 
