@@ -107,7 +107,7 @@ const useStyles = createStyles(({colors}) => ({
   },
   handle: {marginBottom: 0, backgroundColor: colors.border},
   header: {paddingLeft: spacing.xl, paddingRight: spacing.md},
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: spacing.sm},
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,

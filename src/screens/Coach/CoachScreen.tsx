@@ -5,6 +5,7 @@ import {
   ActivityIndicator,
   FlatList,
   type LayoutChangeEvent,
+  ScrollView,
   View,
 } from 'react-native';
 import {
@@ -75,7 +76,7 @@ export function CoachScreen(): ReactElement {
         <SkillTiles onSelect={sendText} />
         <View style={styles.panel}>
           {messages.length + outgoingMessages.length === 0 ? (
-            <View style={styles.placeholder}>
+            <ScrollView contentContainerStyle={styles.placeholder}>
               <QueryView
                 query={{
                   data: thread.data,
@@ -95,7 +96,7 @@ export function CoachScreen(): ReactElement {
                   )
                 }
               </QueryView>
-            </View>
+            </ScrollView>
           ) : (
             <FlatList
               ref={listRef}
@@ -159,7 +160,7 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  placeholder: {flex: 1, justifyContent: 'center', overflow: 'hidden'},
+  placeholder: {flexGrow: 1, justifyContent: 'center'},
   // In an inverted list, flex-end puts a short thread at the top.
   messages: {
     flexGrow: 1,

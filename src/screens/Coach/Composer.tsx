@@ -33,7 +33,7 @@ export function Composer({isDisabled, onSend}: ComposerProps): ReactElement {
     <Row gap="sm" align="flex-end" style={styles.bar}>
       <TextInput
         aria-label="Message"
-        placeholder="Ask your coach anything"
+        placeholder="Ask your coach"
         placeholderTextColor={colors.textMuted}
         value={draft}
         maxLength={MAX_MESSAGE_LENGTH}

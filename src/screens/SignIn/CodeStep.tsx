@@ -89,7 +89,7 @@ export function CodeStep({
           isLoading={verifyCode.isPending}
           onPress={() => submitCode(code)}
         />
-        <Row gap="none" justify="space-between" style={styles.links}>
+        <Row gap="none" justify="space-around" style={styles.links}>
           {resendCountdown.remainingS > 0 ? (
             <Text
               color="textMuted"
@@ -121,5 +121,5 @@ export function CodeStep({
 
 const styles = StyleSheet.create({
   links: {flexWrap: 'wrap'},
-  countdown: {paddingHorizontal: spacing.md},
+  countdown: {padding: spacing.md},
 });

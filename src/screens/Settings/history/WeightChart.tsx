@@ -6,7 +6,7 @@ import {useUnits} from '../../../hooks/useUnits';
 import {useHistory} from '../../../services/users.api';
 import {dataColors} from '../../../theme';
 import {formatDay, formatNumber, formatQuantity} from '../../../utils/format';
-import {convertToDisplay} from '../../../utils/units';
+import {convertToDisplay, getDisplayUnit} from '../../../utils/units';
 
 /** Over a longer period, the axis shows months instead of days. */
 const MAX_DAY_AXIS_DAY_COUNT = 180;
@@ -29,7 +29,7 @@ export function WeightChart(): ReactElement | null {
   const selected = entries[cursorIndex ?? -1];
   return (
     <Card
-      title="Trend"
+      title={`Trend (${getDisplayUnit('weight', units).symbol})`}
       accessory={
         selected &&
         `${formatQuantity(selected.value, 'weight', units)} · ${formatDay(parseISO(selected.date))}`
