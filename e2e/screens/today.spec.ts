@@ -5,6 +5,9 @@ import {uploadNights} from '../support/ringActions';
 
 const FULL = {fullContent: true};
 
+// Animated skeletons delay a capture until the held requests time out.
+test.use({contextOptions: {reducedMotion: 'reduce'}});
+
 test('a new rider', async ({page, signInNewRider, captureScreen}) => {
   await signInNewRider();
   await expect(page.getByText('No meals yet')).toBeVisible();

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import {radii, sizes, spacing, useTheme} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Layout';
@@ -27,6 +28,7 @@ export function Banner({
   const {colors} = useTheme();
   const {foreground, background} = TONE_COLORS[tone];
   const isProblem = tone === 'error' || tone === 'warning';
+  const hasIcon = !(useIsNarrowLayout() && action);
   return (
     <Row
       gap="sm"
@@ -37,13 +39,15 @@ export function Banner({
           borderColor: colors[foreground] + BORDER_ALPHA_HEX,
         },
       ]}>
-      <Icon
-        name={
-          icon ?? (isProblem ? 'alert-circle-outline' : 'information-outline')
-        }
-        size={20}
-        color={foreground}
-      />
+      {hasIcon && (
+        <Icon
+          name={
+            icon ?? (isProblem ? 'alert-circle-outline' : 'information-outline')
+          }
+          size={20}
+          color={foreground}
+        />
+      )}
       <Text
         role={isProblem ? 'alert' : undefined}
         variant="captionStrong"

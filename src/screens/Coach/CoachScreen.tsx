@@ -52,7 +52,8 @@ export function CoachScreen(): ReactElement {
   function sendText(text: string) {
     if (!isAwaitingReply) {
       outbox.send({text});
-      listRef.current?.scrollToOffset({offset: 0});
+      // A fast reply would interrupt an animation before the end of the thread.
+      listRef.current?.scrollToOffset({offset: 0, animated: false});
     }
   }
 

@@ -134,5 +134,5 @@ export function ReadinessCard({
 const styles = StyleSheet.create({
   contributor: {gap: spacing.xs, minHeight: sizes.touchTarget},
   scoreText: {flexGrow: 1},
-  wrapping: {flexWrap: 'wrap', columnGap: spacing.md},
+  wrapping: {flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs},
 });

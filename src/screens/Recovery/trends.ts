@@ -103,7 +103,7 @@ function describeAbsence(
     metric.key === 'tempDeviationC' || metric.key === 'readinessScore';
   return needsBaseline && readiness.state === 'calibrating'
     ? 'Calibrating'
-    : 'None this night';
+    : 'No reading';
 }
 
 function createTrend(

@@ -26,13 +26,13 @@ function describeDay({target, eaten, meals}: ListedDay): {
     return {
       title:
         meals.length > 0 ? `${formatNumber(eaten.kcal)} kcal logged` : 'Fuel',
-      subtitle: 'Today’s target hasn’t loaded',
+      subtitle: 'Target not loaded',
     };
   }
   if (meals.length === 0) {
     return {
       title: 'No meals yet',
-      subtitle: `Today’s target is ${formatNumber(target.kcal)} kcal`,
+      subtitle: `Target: ${formatNumber(target.kcal)} kcal`,
     };
   }
   const remainingKcal = Math.round(target.kcal - eaten.kcal);

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {parseISO} from 'date-fns';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {
   Banner,
   Card,
@@ -24,6 +25,7 @@ import {
 } from '../../services/plan.api';
 import {usePlanReview} from '../../services/proposals.api';
 import {useUser} from '../../services/users.api';
+import {sizes} from '../../theme';
 import {formatDay} from '../../utils/format';
 import {SessionRow} from '../Plan/SessionRow';
 import {describeWorkout, listUpcomingSessions} from '../Plan/sessions';
@@ -52,6 +54,7 @@ export function TodaysRide(): ReactElement | null {
     <>
       <Divider />
       <Touchable
+        style={styles.session}
         onPress={() =>
           navigation.navigate('PlannedSession', {sessionId, date})
         }>
@@ -63,7 +66,11 @@ export function TodaysRide(): ReactElement | null {
                 {describeWorkout(session, ftpW)}
               </Text>
             </Column>
-            <Pill label="Today" />
+            {isSmallPhone ? (
+              <Icon name="chevron-right" color="textMuted" />
+            ) : (
+              <Pill label="Today" />
+            )}
           </Row>
           {/* On a small phone, the profile would push Start ride below the tab bar. */}
           {!isSmallPhone && <WorkoutProfile intervals={session.intervals} />}
@@ -137,3 +144,5 @@ export function SessionCard(): ReactElement | null {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({session: {minHeight: sizes.touchTarget}});

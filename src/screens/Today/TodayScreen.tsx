@@ -3,6 +3,7 @@ import {format} from 'date-fns';
 import type {ReactElement} from 'react';
 import {IconButton, ScreenLayout} from '../../components';
 import {useAppServices} from '../../core/AppServicesContext';
+import {useIsSmallPhone} from '../../hooks/useIsSmallPhone';
 import {useToday} from '../../hooks/useToday';
 import {LoadCard} from '../Fitness/LoadCard';
 import {FuelCard} from './FuelCard';
@@ -13,10 +14,11 @@ import {SessionCard, TodaysRide} from './SessionCard';
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
   const {devices, queryClient} = useAppServices();
+  const isSmallPhone = useIsSmallPhone();
   const today = useToday();
   return (
     <ScreenLayout
-      title={format(today, 'EEEE d MMMM')}
+      title={format(today, isSmallPhone ? 'EEEE d MMM' : 'EEEE d MMMM')}
       hasBackButton={false}
       onRefresh={() => {
         void devices.ring.sync();
