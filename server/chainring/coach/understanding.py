@@ -55,6 +55,11 @@ METRIC_INTENTS = {
     "article.atl": "fatigue",
     "article.heart_rate_zones": "zones",
     "article.ctl": "fitness",
+    "article.ftp": "ftp",
+    "article.spo2": "blood_oxygen",
+    "article.skin_temperature": "temperature",
+    "article.sleep_stages": "sleep",
+    "article.fuel_target": "fuel_target",
     "article.tsb": "fatigue",
     "article.hrv": "hrv",
     "article.resting_hr": "resting_hr",
@@ -85,8 +90,10 @@ MIN_TOPIC_CHANGE_CONFIDENCE = 0.7
 MIN_RECOVERY_CONFIDENCE = 0.6
 NON_QUESTION_LABELS = ("affirm", "deny", "thanks", "goodbye", "celebrate", "recovered")
 MIN_PART_CONFIDENCE = 0.5
-# Within this margin, the second label is right almost as often as the first.
-MAX_TIE_MARGIN = 0.15
+# Within this margin, the best label is right only about half of the time.
+MAX_TIE_MARGIN = 0.2
+# A metric's explanation and the rider's own value go well together.
+MAX_SAME_METRIC_MARGIN = 0.45
 GENERIC_QUESTION = re.compile(
     r"(?:any (?:\w+ )?(?:tips|advice|ideas?|thoughts|suggestions)|what (?:should|can|do) i do"
     r"|what do you (?:think|suggest|recommend)|is (?:that|it|this) \w+|can you (?:help|check))"
@@ -132,7 +139,9 @@ def interpret_message(
                 second = replace(second, slots=replace(second.slots, periods=first.slots.periods))
             return replace(first, second=second)
     (label, score), (other_label, other_score), *_ = whole.prediction.scores.items()
-    is_tie = label == whole.label and score - other_score < MAX_TIE_MARGIN
+    is_same_metric = other_label == METRIC_INTENTS.get(label) or label == METRIC_INTENTS.get(other_label)
+    max_margin = MAX_SAME_METRIC_MARGIN if is_same_metric else MAX_TIE_MARGIN
+    is_tie = label == whole.label and score - other_score < max_margin
     if is_tie and is_informational(label) and is_informational(other_label):
         other = _interpret_request(raw_text, context, today, assessment, other_label)
         return replace(whole, second=other) if other.label == other_label else whole

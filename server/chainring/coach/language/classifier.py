@@ -74,7 +74,7 @@ class Classifier:
         messages, labels, sample_weights = zip(*_list_examples(utterances, articles), strict=True)
         self._labels = sorted(utterances)
         self._vectorizers = (
-            TermVectorizer(terms.list_terms_and_pairs, 1.0),
+            TermVectorizer(terms.list_terms_and_pairs, 1.0, min_text_count=2),
             TermVectorizer(terms.list_content_terms, 0.5),
             TermVectorizer(terms.list_character_grams, 0.7, min_text_count=2),
             TermVectorizer(terms.list_groups, 0.7),
@@ -93,7 +93,7 @@ class Classifier:
             )
             # Joint training is about three times as fast as one label against the rest.
             model = LinearSVC(
-                C=0.8, tol=0.5, multi_class="crammer_singer", fit_intercept=False, random_state=0
+                C=0.8, tol=0.8, multi_class="crammer_singer", fit_intercept=False, random_state=0
             )
             model.fit(features, labels, np.array(sample_weights))
             self._documents = self._retriever.fit_transform(documents)

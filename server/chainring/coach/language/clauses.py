@@ -10,7 +10,7 @@ OPENER = (
     r"|there|they)\b|(?:is|are|does|would|will) \w|any(?:thing)?\b|(?:give|tell|show|remind) me\b"
 )
 COMMAND = r"(?:please|plan|move|swap|skip|cancel|make|add|build|put|suggest|explain|shorten)\b"
-CONNECTIVE = r"(?:(?:so|and|but|also|then|plus|anyway|ok|okay|um|btw),? )*"
+CONNECTIVE = r"(?:(?:so|and|but|also|then|plus|anyway|ok|okay|um|btw|if not|if so),? )*"
 BOUNDARY = r"(?:[.?!,;:]\s+|\s[-–]\s|\s?—\s?|\n+)"
 # These open a question even without punctuation, as in dictated text.
 UNPUNCTUATED_OPENER = (
