@@ -143,7 +143,7 @@ def _add_second_answer(
         return replace(turn, reply=replace(first, text=text, quick_replies=quick_replies))
     request = _create_request(meaning, ride_id, turn.state.context.position)
     second = _run_skill(rider, turn.state, meaning.label, request)
-    if second is None or second.text == first.text:
+    if second is None:
         return turn
     if is_open:
         return replace(turn, reply=join_replies(second, first))
@@ -158,7 +158,8 @@ def _run_skill(rider: Rider, state: DialogueState, label: str, request: Request)
     if advice and (topic := cautions.find_hold(state.cautions, advice, rider.today)):
         return cautions.refuse_advice(topic, advice)
     if article:
-        return articles.answer_from_article(rider, article, request.text)
+        is_repeated = state.context.intent == label
+        return articles.answer_from_article(rider, article, request.text, is_repeated=is_repeated)
     return skill.handle(rider, request) if skill else None
 
 

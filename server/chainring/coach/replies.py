@@ -1,5 +1,6 @@
 """What a skill receives and returns."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 from typing import Literal, TypedDict
@@ -7,6 +8,7 @@ from uuid import UUID
 
 from chainring.coach.language.periods import Period
 from chainring.coach.language.slots import Slots
+from chainring.coach.language.text import SENTENCE_END
 from chainring.plan.models import Proposal
 from chainring.routing.geometry import Waypoint
 from chainring.routing.planning import RouteDraft
@@ -56,10 +58,11 @@ class Reply:
 
 
 def join_replies(first: Reply, last: Reply) -> Reply:
-    """`last` keeps its card, quick replies and open question."""
+    """`last` keeps its card, quick replies and open question, but repeats no sentence."""
+    sentences = [each for each in SENTENCE_END.split(last.text) if each not in first.text]
     return replace(
         last,
-        text=f"{first.text}\n\n{last.text}",
+        text=f"{first.text}\n\n{' '.join(sentences)}".strip(),
         reason=" ".join(filter(None, (first.reason, last.reason))) or None,
         rows=[*first.rows, *last.rows],
         link=last.link or first.link,

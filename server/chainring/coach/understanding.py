@@ -34,6 +34,7 @@ PRECEDING_PERIOD = re.compile(
 FOLLOWING_PERIOD = re.compile(
     r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day |night |week )?after(?: that)?|next day)"
 )
+DAY_BEFORE = re.compile(r"\bthe day before(?: that)?$")
 COMPARED_PERIOD = re.compile(r"(?:and )?(?:compared (?:to|with)|vs|versus|against) ")
 BARE_NUMBER = re.compile(
     r"(?:(?:and|what|how|about|if|it|is|was|for|only|just|actually|say) )*(\d{1,3}(?:\.\d)?)"
@@ -142,7 +143,8 @@ def interpret_message(
     is_same_metric = other_label == METRIC_INTENTS.get(label) or label == METRIC_INTENTS.get(other_label)
     max_margin = MAX_SAME_METRIC_MARGIN if is_same_metric else MAX_TIE_MARGIN
     is_tie = label == whole.label and score - other_score < max_margin
-    if is_tie and is_informational(label) and is_informational(other_label):
+    is_follow_up = context.intent and PRONOUN.search(whole.text)
+    if is_tie and not is_follow_up and is_informational(label) and is_informational(other_label):
         other = _interpret_request(raw_text, context, today, assessment, other_label)
         return replace(whole, second=other) if other.label == other_label else whole
     return whole
@@ -321,6 +323,8 @@ def _inherit_slots(text: str, intent: str, slots: Slots, context: Context) -> Sl
     if article and context.date and intent == "plan_ride" and not slots.purpose:
         title_slots = _extract(normalize_text(article.title), intent, context.date).slots
         return replace(slots, purpose=title_slots.purpose)
+    if not slots.periods and context.slots.periods and DAY_BEFORE.search(text):
+        return replace(slots, periods=[create_day(context.slots.periods[0].first_day - ONE_DAY)])
     continues_ride = intent == context.intent == "ride_detail" and "last ride" not in text
     if not (
         PRONOUN.search(text) or CONTINUATION.match(text) or intent in ADJUSTMENTS or continues_ride

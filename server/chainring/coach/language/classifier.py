@@ -3,7 +3,6 @@
 It is trained from the data files when a process starts, and training is deterministic.
 """
 
-import re
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
@@ -28,7 +27,7 @@ from chainring.coach.language.corpus import (
     load_word_groups,
 )
 from chainring.coach.language.features import Message, TermVectorizer
-from chainring.coach.language.text import Speller, normalize_text
+from chainring.coach.language.text import SENTENCE_END, Speller, normalize_text
 
 RETRIEVAL_WEIGHT = 0.7
 # Sample weights, relative to an utterance.
@@ -41,7 +40,6 @@ CONFIDENCE_WEIGHTS = (1.48, 3.5)
 CONFIDENCE_INTERCEPT = -1.8
 KNOWN_SHARE_FACTOR = 1.3
 MIN_CONFIDENCE = 0.28
-SENTENCE_END = re.compile(r"(?<=\.) ")
 
 
 @dataclass(frozen=True)

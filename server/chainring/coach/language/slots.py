@@ -43,7 +43,7 @@ KEYWORDS: dict[str, dict[str, str]] = {
         "power": r"power|watts|wattage",
         "hr": r"heart rate|hr|bpm|pulse",
         "cadence": r"cadence|rpm",
-        "count": r"how many (?:rides|times|sessions)|number of rides|how often|rides(?= did)",
+        "count": r"how many +(?:rides|times|sessions)|number of rides|how often|rides(?= did)",
         "distance": r"distance|far|f[au]rthest|kms?|kilomet\w+|miles|mileage",
         "duration": r"hours|time|how long|duration",
     },

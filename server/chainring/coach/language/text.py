@@ -9,6 +9,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 WORD = re.compile(r"[a-z]+")
+SENTENCE_END = re.compile(r"(?<=\.) ")
 MIN_CORRECTED_LENGTH = 4
 MIN_TWO_EDIT_LENGTH = 8
 

@@ -26,8 +26,10 @@ SCALED_FACTS: dict[str, tuple[Callable[[Rider], float], str]] = {
 }
 
 
-def answer_from_article(rider: Rider, article: Article, question: str) -> Reply:
-    includes_detail = _asks_for_detail(question, article)
+def answer_from_article(
+    rider: Rider, article: Article, question: str, *, is_repeated: bool
+) -> Reply:
+    includes_detail = is_repeated or _asks_for_detail(question, article)
     is_on_hold = rider.must_rest and article.category == "training"
     personal = fill_template(rider, article.personal) if article.personal else None
     return Reply(

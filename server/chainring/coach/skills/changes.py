@@ -142,6 +142,7 @@ def harden_session(rider: Rider, request: Request) -> Reply:
             f"{fmt.format_on_day(ride.date, rider.today)}.",
             describe_targets(rider, workout),
         ),
+        reason=workout.description,
         proposal=propose_changes(
             rider, "Step it up", workout.description, [changes.replace_workout(ride, workout)]
         ),

@@ -10,6 +10,7 @@ from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import create_day
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, create_row
+from chainring.coach.ride_lookup import find_named_ride
 from chainring.coach.rider import Rider
 from chainring.coach.skills.rides import NO_RIDES, describe_ride
 from chainring.coach.skills.workouts import advise_on_training
@@ -117,7 +118,7 @@ def _find_ride(rider: Rider, request: Request) -> Ride | None:
     if request.ride_id:
         return get_ride(rider.user.id, request.ride_id)
     if request.period is None:
-        return rider.last_ride
+        return find_named_ride(rider, request.text)
     return next(iter(rider.list_rides(request.period, limit=3)), None)
 
 

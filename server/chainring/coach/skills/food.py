@@ -9,6 +9,7 @@ from chainring.coach import formatting as fmt
 from chainring.coach.language.clauses import find_request
 from chainring.coach.language.foods import extract_food_description
 from chainring.coach.language.periods import Period, create_day, create_recent_days
+from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
 from chainring.coach.skills.fitness import NO_PROFILE
@@ -111,6 +112,7 @@ def report_intake(rider: Rider, request: Request) -> Reply:
         ],
         link=create_link("fuel"),
         quick_replies=("What should I eat now?",),
+        chosen_slots=Slots(periods=[period]),
     )
 
 

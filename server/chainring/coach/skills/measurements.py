@@ -25,6 +25,7 @@ from chainring.recovery.sleep_sessions import get_sleep_settings
 from chainring.users.models import User
 
 MAX_TREND_DAY_COUNT = 366
+EXTREME_WORDS = re.compile(r"\b(?:(highest|longest|best)|lowest|shortest|worst)\b(?! part)")
 COMPARISON = re.compile(r"\b(?:than|compared? (?:to|with)|vs|versus)\b(?! (?:usual|normal|my))")
 TREND_WORDS = re.compile(
     r"trend|average|been|improv|getting|enough|debt|usually|typical|normally|consistent"
@@ -129,6 +130,8 @@ def list_trend_periods(rider: Rider, request: Request) -> list[Period]:
     """Return the periods asked about, newest first; none for a question about a single night."""
     periods = sorted(request.slots.periods or [], key=lambda each: each.first_day, reverse=True)
     is_single_night = "than" in request.text and "been" not in request.text
+    if not periods and EXTREME_WORDS.search(request.text):
+        periods = [create_recent_days(rider.today, 30)]
     if not periods and TREND_WORDS.search(request.text) and not is_single_night:
         periods = [create_recent_days(rider.today, 7)]
     if len(periods) == 1 and periods[0].last_day < rider.today and COMPARISON.search(request.text):
@@ -169,8 +172,27 @@ def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Re
         need = f"That {f'is {shortfall}' if need_minutes - mean > 10 else 'meets'} your need of "
         need += f"{fmt.format_duration(need_minutes * 60)}."
     return Reply(
-        fmt.join_sentences(f"{text}.", need),
+        fmt.join_sentences(_describe_extreme(rider, request, measurement, nights), f"{text}.", need),
         chosen_slots=Slots(periods=[period]),
         reason=measurement.explanation,
         link=create_link("recovery"),
+    )
+
+
+def _describe_extreme(
+    rider: Rider, request: Request, measurement: Measurement, nights: Sequence[TrendDay]
+) -> str | None:
+    match = EXTREME_WORDS.search(request.text)
+    if match is None:
+        return None
+    is_lower_better = measurement is RESTING_HR and match[0] in ("best", "worst")
+    choose = max if bool(match[1]) != is_lower_better else min
+    value, day = choose(
+        (value, night.date)
+        for night in nights
+        if (value := getattr(night, measurement.attribute)) is not None
+    )
+    return (
+        f"The {match[0]} was {measurement.format(rider.user, value)}, "
+        f"{format_night(rider, day, 'on ')}."
     )

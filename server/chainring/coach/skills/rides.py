@@ -14,6 +14,7 @@ from chainring.coach.language.periods import (
 )
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, Row, create_link, create_row
+from chainring.coach.ride_lookup import find_named_ride
 from chainring.coach.rider import Rider
 from chainring.rides.models import Ride
 from chainring.training.totals import Totals, find_first_ride_date
@@ -29,7 +30,6 @@ AVERAGE_WORDS = re.compile(r"average|usual|typical|normal|\bmean\b|how often|(?:
 ALL_TIME_WORDS = re.compile(
     r"\b(?:in total|grand total|in all|odometer|since i (?:started|joined))"
 )
-LONG_RIDE_COUNT = re.compile(r"how many (?:\S+ ){0,2}(?:rides|times|centuries)\b")
 SINGLE_RIDE_WORDS = re.compile(r"(?:typical|average|mean|usual|normal) ride\b|per ride|ride length")
 DETAIL_LABELS = {
     "distance": "Distance",
@@ -65,7 +65,7 @@ METRICS = {
     "duration": Metric("duration_s", "riding time", lambda _, value: fmt.format_duration(value)),
     "climbing": Metric("elev_gain_m", "climbing", fmt.format_elevation),
     "tss": Metric("tss", "training stress", _format_with_unit("TSS")),
-    "work": Metric("work_kj", "energy burned", _format_with_unit("kcal")),
+    "work": Metric("work_kj", "calorie burn", _format_with_unit("kcal")),
     "speed": Metric("avg_speed_ms", "average speed", fmt.format_speed),
     "max_speed": Metric("max_speed_ms", "top speed", fmt.format_speed),
     "power": Metric("avg_power_w", "average power", _format_with_unit("W")),
@@ -103,9 +103,7 @@ def describe_ride(user: User, ride: Ride) -> str:
 def report_totals(rider: Rider, request: Request) -> Reply:
     if rider.last_ride is None:
         return NO_RIDES
-    if (request.slots.distance_m or request.slots.duration_s) and LONG_RIDE_COUNT.search(
-        request.text
-    ):
+    if (request.slots.distance_m or request.slots.duration_s) and request.slots.metric == "count":
         return _count_long_rides(rider, request)
     user = rider.user
     default_period = create_recent_days(
@@ -154,16 +152,17 @@ def report_ride(rider: Rider, request: Request) -> Reply:
     user, period = rider.user, request.period
     if period is None and re.search(r"\brides\b", request.text):
         period = create_recent_days(rider.today, 14)
-    rides = rider.list_rides(period, limit=MAX_LISTED_RIDE_COUNT) if period else [rider.last_ride]
+    rides = rider.list_rides(period, limit=MAX_LISTED_RIDE_COUNT) if period else []
     if period and not rides:
         return report_no_rides(rider, period)
     if period and period.day_count > 1 and len(rides) > 1:
         return _list_rides(rider, period, rides, METRICS.get(request.slots.metric or ""))
 
-    ride = rides[0]
+    ride = rides[0] if rides else find_named_ride(rider, request.text) or rider.last_ride
+    is_last_ride = period is None and ride is rider.last_ride
     name = f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}"
     text = (
-        f"{'You rode' if period else 'Your last ride was'} {name}: {describe_ride(user, ride)}, "
+        f"{'Your last ride was' if is_last_ride else 'You rode'} {name}: {describe_ride(user, ride)}, "
         f"with {fmt.format_elevation(user, ride.elev_gain_m or 0)} of climbing."
     )
     metric = METRICS.get(request.slots.metric or "")
@@ -176,6 +175,7 @@ def report_ride(rider: Rider, request: Request) -> Reply:
             text += " (estimated)." if is_estimated else "."
     return Reply(
         text,
+        reason=_compare_with_usual_ride(rider, ride),
         rows=_list_detail_rows(user, ride, ("speed", "power", "np", "hr", "work"), metric),
         link=create_link("ride", ride.id),
         quick_replies=("Debrief this ride",),
@@ -196,6 +196,7 @@ def report_best_ride(rider: Rider, request: Request) -> Reply:
     return Reply(
         f"Your {subject}{when} is {metric.format(rider.user, getattr(ride, metric.attribute))}: "
         f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}.",
+        reason=_compare_with_usual_ride(rider, ride),
         rows=_list_detail_rows(rider.user, ride, ("distance", "duration", "climbing"), metric),
         chosen_slots=Slots(periods=[Period(ride.local_date, ride.local_date)]),
         link=create_link("ride", ride.id),
@@ -244,6 +245,17 @@ def get_total(totals: Totals, metric: Metric) -> float | None:
     if metric.attribute == "avg_power_w" and totals.duration_s:
         return totals.work_kj * 1000 / totals.duration_s
     return getattr(totals, metric.attribute, None)
+
+
+def _compare_with_usual_ride(rider: Rider, ride: Ride) -> str | None:
+    totals = rider.sum_rides(create_recent_days(rider.today, 28))
+    if totals.ride_count == 0:
+        return None
+    return (
+        f"That ride was {describe_ride(rider.user, ride)}. Your average in the last four weeks is "
+        f"{fmt.format_distance(rider.user, totals.distance_m / totals.ride_count)} and "
+        f"{totals.tss / totals.ride_count:.0f} TSS."
+    )
 
 
 def _list_detail_rows(
