@@ -5,8 +5,8 @@ from dataclasses import replace
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Request
 from chainring.coach.skills import changes
+from chainring.coach.slot_filling import ADJUSTMENTS
 from chainring.coach.state import Context
-from chainring.coach.understanding import ADJUSTMENTS
 
 BLOCK_STEP_DAY_COUNT = 14
 BLOCK_STEP_HOURS = 1

@@ -13,9 +13,9 @@ from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, join_replies
 from chainring.coach.rider import Rider
 from chainring.coach.skills import articles
+from chainring.coach.slot_filling import ADJUSTMENTS
 from chainring.coach.state import Context, DialogueState
 from chainring.coach.understanding import (
-    ADJUSTMENTS,
     REFERRAL,
     Interpretation,
     get_advice,
@@ -31,7 +31,7 @@ from chainring.users.models import User
 CONSENT_WORDS = re.compile(r"\b(?:accept|yes|yeah|yep|yup|confirm|do it|go ahead|add it|book it)\b")
 SUGGESTION_COUNT = 3
 MAX_GUESS_CONFIDENCE = 0.5
-CONTEXT_INTENTS = ("why", "more", "affirm", "deny", "another", "recovered")
+CONTEXT_INTENTS = ("why", "more", "judge", "affirm", "deny", "another", "recovered")
 UNSUGGESTED_INTENTS = (
     "greeting",
     "celebrate",
@@ -72,6 +72,7 @@ def create_context(
         offer=reply.quick_replies[0] if is_offer else None,
         proposal_id=reply.proposal.id if reply.proposal else None,
         position=position,
+        verdict=reply.verdict,
     )
 
 
@@ -91,8 +92,8 @@ def answer_message(
 
     if label == "affirm" and context.offer:
         return answer_message(user, state, context.offer)
-    if label in ("why", "more"):
-        reply = _explain_last_reply(context)
+    if label in ("why", "more", "judge"):
+        reply = _explain_last_reply(context, asks_for_verdict=label == "judge")
         return Turn(label, reply, replace(state, context=replace(context, reason=None)))
     if label == "affirm" and context.proposal_id and not CONSENT_WORDS.search(meaning.text):
         return Turn(
@@ -158,17 +159,19 @@ def _run_skill(rider: Rider, state: DialogueState, label: str, request: Request)
     if advice and (topic := cautions.find_hold(state.cautions, advice, rider.today)):
         return cautions.refuse_advice(topic, advice)
     if article:
-        is_repeated = state.context.intent == label
+        is_repeated = state.context.intent == label and state.context.date == rider.today
         return articles.answer_from_article(rider, article, request.text, is_repeated=is_repeated)
     return skill.handle(rider, request) if skill else None
 
 
-def _explain_last_reply(context: Context) -> Reply:
+def _explain_last_reply(context: Context, *, asks_for_verdict: bool) -> Reply:
+    if asks_for_verdict and context.verdict:
+        return Reply(context.verdict)
     if context.reason:
         return Reply(context.reason)
-    text = (
-        "That’s all I have on that one." if context.intent else "What would you like me to explain?"
-    )
+    text = "What would you like me to explain?"
+    if context.intent:
+        text = "I have nothing to add there. Ask me about any part of it, or try one of these."
     return Reply(text, quick_replies=STARTER_REPLIES)
 
 

@@ -1,6 +1,5 @@
 """What a skill receives and returns."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 from typing import Literal, TypedDict
@@ -46,6 +45,8 @@ class Reply:
     text: str
     # The answer to a following "why?" or "tell me more".
     reason: str | None = None
+    # The answer to a following "is that good?".
+    verdict: str | None = None
     quick_replies: Sequence[str] = ()
     rows: Sequence[Row] = ()
     link: Link | None = None

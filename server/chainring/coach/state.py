@@ -26,6 +26,7 @@ class Context:
     offer: str | None = None
     proposal_id: UUID | None = None
     position: Waypoint | None = None
+    verdict: str | None = None
 
 
 @dataclass(frozen=True)
@@ -74,6 +75,7 @@ class ContextSchema(StoredSchema):
     slots = fields.Nested(SlotsSchema, load_default=dict)
     asked_slot = fields.String(allow_none=True)
     reason = fields.String(allow_none=True)
+    verdict = fields.String(allow_none=True)
     offer = fields.String(allow_none=True)
     proposal_id = fields.UUID(allow_none=True)
     position = fields.List(fields.Float(allow_none=True), allow_none=True, load_default=None)

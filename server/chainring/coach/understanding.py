@@ -4,6 +4,7 @@ import datetime as dt
 import re
 from dataclasses import dataclass, replace
 
+from chainring.coach.follow_ups import classify_bare_follow_up, resolve_pronoun
 from chainring.coach.intents import SKILLS, TASK_SKILLS
 from chainring.coach.language.classifier import MIN_CONFIDENCE, Prediction, load_classifier
 from chainring.coach.language.clauses import split_requests
@@ -11,34 +12,27 @@ from chainring.coach.language.corpus import SAFETY_PREFIX, Advice, load_articles
 from chainring.coach.language.features import Message
 from chainring.coach.language.lexicon import remove_denied_symptoms
 from chainring.coach.language.periods import (
-    Period,
     Reference,
-    create_day,
-    create_preceding_period,
     extract_periods,
 )
 from chainring.coach.language.safety import Assessment, assess_message
-from chainring.coach.language.slots import MAX_BARE_HOURS, Extraction, Slots, extract_slots
-from chainring.coach.language.text import normalize_text
-from chainring.coach.pronouns import resolve_pronoun
+from chainring.coach.language.slots import Slots
+from chainring.coach.slot_filling import (
+    CONTINUATION,
+    MAX_FOLLOW_UP_WORD_COUNT,
+    MIN_TOPIC_CHANGE_CONFIDENCE,
+    NIGHT_WORDS,
+    PRONOUN,
+    QUESTION,
+    continue_exchange,
+    extract_message_slots,
+    inherit_slots,
+)
 from chainring.coach.state import Context
-from chainring.dates import ONE_DAY
 
 UNCLEAR = "unclear"
 # The message may need medical care, but no safety topic is certain.
 REFERRAL = "referral"
-CONTINUATION = re.compile(r"^(?:and|what about|how about|what if|same for)\b")
-PRECEDING_PERIOD = re.compile(
-    r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day|night|week|month|1) )?before(?: that)?"
-)
-FOLLOWING_PERIOD = re.compile(
-    r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day |night |week )?after(?: that)?|next day)"
-)
-DAY_BEFORE = re.compile(r"\bthe day before(?: that)?$")
-COMPARED_PERIOD = re.compile(r"(?:and )?(?:compared (?:to|with)|vs|versus|against) ")
-BARE_NUMBER = re.compile(
-    r"(?:(?:and|what|how|about|if|it|is|was|for|only|just|actually|say) )*(\d{1,3}(?:\.\d)?)"
-)
 # Asks about the rider's own history or changes a dated session, so no article answers it.
 PERSONAL_REQUEST = re.compile(
     r"^(?:did i|was i|was my|have i (?!to\b))|\bi have (?:ever )?(?:done|ridden|hit)\b"
@@ -68,43 +62,22 @@ METRIC_INTENTS = {
     "article.sleep_score": "sleep",
     "article.power_zones": "zones",
 }
-MAX_FOLLOW_UP_WORD_COUNT = 8
-MIN_SKILL_CHANGE_CONFIDENCE = 0.5
-PRONOUN = re.compile(
-    r"\b(?:it|that|this (?:ride|session|workout|1)|those|them|instead|add a route"
-    r"|which (?:was|1))\b"
-)
-QUESTION = re.compile(r"^(?:what|how|why|when|who|am|did|is|should|do|does|can you)\b")
 EXPLANATION = re.compile(r"\b(?:explain\w*|mean\w*|defin\w+|about|what|why|how|understand|does)\b")
-# These continue the last exchange even without a pronoun, as in "shorter please".
-ADJUSTMENTS = ("shorter", "longer", "easier", "harder")
-# A comparison of nights is answered by the measurement's own skill.
-NIGHT_WORDS = {
-    "sleep": "sleep|slept",
-    "hrv": "hrv",
-    "resting_hr": "resting|rhr",
-    "readiness": "readiness",
-}
 NAMED_FOOD = re.compile(r"^(?:and|what about|how about) (?!my\b|last\b|the last\b|this\b)")
-MIN_TOPIC_CHANGE_CONFIDENCE = 0.7
 # A wrong "recovered" would lift a safety hold.
 MIN_RECOVERY_CONFIDENCE = 0.6
 NON_QUESTION_LABELS = ("affirm", "deny", "thanks", "goodbye", "celebrate", "recovered")
 MIN_PART_CONFIDENCE = 0.5
-# Within this margin, the best label is right only about half of the time.
-MAX_TIE_MARGIN = 0.2
-# A metric's explanation and the rider's own value go well together.
-MAX_SAME_METRIC_MARGIN = 0.45
+# Within this margin, the reply has both a metric's explanation and the rider's own value.
+MAX_SAME_METRIC_MARGIN = 0.25
+METRIC_ARTICLES = [(intent, article) for article, intent in METRIC_INTENTS.items()]
 GENERIC_QUESTION = re.compile(
     r"(?:any (?:\w+ )?(?:tips|advice|ideas?|thoughts|suggestions)|what (?:should|can|do) i do"
     r"|what do you (?:think|suggest|recommend)|is (?:that|it|this) \w+|can you (?:help|check))"
     r"(?: about (?:it|that))?"
 )
-# In "I rode far on Sunday. How is my HRV?", the date is not that of the answer.
-CURRENT_STATE_INTENTS = (*NIGHT_WORDS, "temperature", "blood_oxygen", "fitness", "best_ride")
 # As a second request, these share the date of the first.
 DATED_INTENTS = ("ride_totals", "ride_detail", "zone_time", "intake", "fuel_target", "fuel_ride")
-NAMED_NIGHT = re.compile(r"day night\b")
 
 
 @dataclass(frozen=True)
@@ -117,7 +90,7 @@ class Interpretation:
     slots: Slots
     prediction: Prediction
     assessment: Assessment
-    # A second request in the message, or an equally likely reading of it.
+    # A second request in the message, or the other reading of a question about a metric.
     second: "Interpretation | None" = None
 
 
@@ -140,11 +113,8 @@ def interpret_message(
                 second = replace(second, slots=replace(second.slots, periods=first.slots.periods))
             return replace(first, second=second)
     (label, score), (other_label, other_score), *_ = whole.prediction.scores.items()
-    is_same_metric = other_label == METRIC_INTENTS.get(label) or label == METRIC_INTENTS.get(other_label)
-    max_margin = MAX_SAME_METRIC_MARGIN if is_same_metric else MAX_TIE_MARGIN
-    is_tie = label == whole.label and score - other_score < max_margin
-    is_follow_up = context.intent and PRONOUN.search(whole.text)
-    if is_tie and not is_follow_up and is_informational(label) and is_informational(other_label):
+    is_same_metric = (label, other_label) in (*METRIC_INTENTS.items(), *METRIC_ARTICLES)
+    if label == whole.label and is_same_metric and score - other_score < MAX_SAME_METRIC_MARGIN:
         other = _interpret_request(raw_text, context, today, assessment, other_label)
         return replace(whole, second=other) if other.label == other_label else whole
     return whole
@@ -180,29 +150,24 @@ def _interpret_request(
     text = message.text
     # "Should I do it?" must never accept a proposal.
     prediction = classifier.predict(message, NON_QUESTION_LABELS if QUESTION.match(text) else ())
-    continued_slots = None if forced_label else _continue_exchange(text, prediction, context, today)
+    continued_slots = None if forced_label else continue_exchange(text, prediction, context, today)
     if not continued_slots and (resolved_text := resolve_pronoun(text, prediction, context.intent)):
         prediction = classifier.predict(Message(resolved_text, resolved_text), NON_QUESTION_LABELS)
     continued_intent = context.intent if continued_slots else None
-    label = forced_label or continued_intent or _choose_label(message, prediction, context, today)
+    label = (
+        forced_label
+        or continued_intent
+        or classify_bare_follow_up(text, context)
+        or _choose_label(message, prediction, context, today)
+    )
     slots = Slots()
     if safety_label := _choose_safety_label(assessment, label):
         label = safety_label
     elif continued_slots:
         slots = continued_slots
     elif label in SKILLS:
-        slots = _inherit_slots(text, label, _extract_from_message(message, label, today), context)
+        slots = inherit_slots(text, label, extract_message_slots(message, label, today), context)
     return Interpretation(label, raw_text, text, slots, prediction, assessment)
-
-
-def _extract_from_message(message: Message, intent: str, today: dt.date) -> Slots:
-    """A report takes its slots from the request, and from the preamble only what that lacks."""
-    slots = _extract(message.text, intent, today).slots
-    if message.request == message.text or not SKILLS[intent].is_report:
-        return slots
-    if intent in CURRENT_STATE_INTENTS and not NAMED_NIGHT.search(message.text):
-        slots = replace(slots, periods=None)
-    return slots.merge(_extract(message.request, intent, today).slots)
 
 
 def _choose_safety_label(assessment: Assessment, ordinary_label: str) -> str | None:
@@ -231,7 +196,7 @@ def _choose_label(
     if prediction.label == "recovered" and prediction.confidence < MIN_RECOVERY_CONFIDENCE:
         return UNCLEAR
     if prediction.label not in SKILLS and not is_sure and _is_personal_request(text, today):
-        return next((label for label in prediction.scores if label in SKILLS), prediction.label)
+        return next((each for each in prediction.scores if each in TASK_SKILLS), prediction.label)
     if prediction.label in METRIC_INTENTS and _asks_for_value(message.request, context):
         return METRIC_INTENTS[prediction.label]
     if prediction.label != "compare_periods":
@@ -258,100 +223,3 @@ def _asks_for_value(text: str, context: Context) -> bool:
         return context.intent in SKILLS
     is_short = len(text.split()) <= MAX_FOLLOW_UP_WORD_COUNT
     return is_short and not QUESTION.match(text) and not EXPLANATION.search(text)
-
-
-def _extract(text: str, intent: str, today: dt.date, asked_slot: str | None = None) -> Extraction:
-    skill = SKILLS[intent]
-    return extract_slots(
-        text,
-        Reference(today, skill.tense),
-        skill.slot_names,
-        asked_slot=asked_slot,
-        joins_ranges=intent not in ("move_session", "compare_periods", *NIGHT_WORDS),
-    )
-
-
-def _continue_exchange(
-    text: str, prediction: Prediction, context: Context, today: dt.date
-) -> Slots | None:
-    """Return the merged slots if `text` answers the coach's question, or only changes a slot."""
-    if context.intent not in SKILLS or context.intent is None:
-        return None
-    period = context.slots.periods[0] if context.slots.periods else create_day(today)
-    if PRECEDING_PERIOD.fullmatch(text):
-        return replace(context.slots, periods=[create_preceding_period(period, today)])
-    if FOLLOWING_PERIOD.fullmatch(text):
-        first_day = period.last_day + ONE_DAY
-        last_day = first_day + 6 * ONE_DAY if "week" in text else first_day
-        return replace(context.slots, periods=[Period(first_day, last_day)])
-    if context.intent in CURRENT_STATE_INTENTS:
-        text = COMPARED_PERIOD.sub("", text)
-    number = None if context.asked_slot else BARE_NUMBER.fullmatch(text)
-    if number and context.slots.distance_m:
-        # The stored distance has no unit, but one stated in kilometres is a multiple of 100 m.
-        text = f"{number[1]} {'miles' if context.slots.distance_m % 100 else 'km'}"
-    elif number and context.slots.duration_s:
-        is_hours = context.slots.duration_s >= 3600 and float(number[1]) <= MAX_BARE_HOURS
-        text = f"{number[1]} {'h' if is_hours else 'min'}"
-    extraction = _extract(text, context.intent, today, context.asked_slot)
-    slots = extraction.slots
-    is_new_request = (
-        prediction.label != context.intent and prediction.confidence >= MIN_TOPIC_CHANGE_CONFIDENCE
-    )
-    is_answer = bool(context.asked_slot and slots.values) and not QUESTION.match(text)
-    has_asked_slot = context.asked_slot in slots.values and len(text.split()) <= 6
-    # "What if it is 6 hours" continues, but "and my HRV last week" names another skill.
-    is_elliptical = (
-        bool(slots.values and CONTINUATION.match(text))
-        and len(text.split()) <= MAX_FOLLOW_UP_WORD_COUNT
-        and (prediction.label not in SKILLS or prediction.confidence < MIN_SKILL_CHANGE_CONFIDENCE)
-    )
-    if not (extraction.is_fragment or is_elliptical) and not (
-        is_answer and (has_asked_slot or not is_new_request)
-    ):
-        return None
-    if context.intent == "move_session" and slots.periods and context.slots.periods:
-        slots = replace(slots, periods=[context.slots.periods[0], slots.periods[-1]])
-    if context.intent == "build_block" and slots.periods:
-        return replace(context.slots.merge(slots), day_count=slots.day_count)
-    return context.slots.merge(slots)
-
-
-def _inherit_slots(text: str, intent: str, slots: Slots, context: Context) -> Slots:
-    """Fill in what "it", "that" or "and …" refers to."""
-    article = load_articles().get(context.intent or "")
-    if article and context.date and intent == "plan_ride" and not slots.purpose:
-        title_slots = _extract(normalize_text(article.title), intent, context.date).slots
-        return replace(slots, purpose=title_slots.purpose)
-    if not slots.periods and context.slots.periods and DAY_BEFORE.search(text):
-        return replace(slots, periods=[create_day(context.slots.periods[0].first_day - ONE_DAY)])
-    continues_ride = intent == context.intent == "ride_detail" and "last ride" not in text
-    if not (
-        PRONOUN.search(text) or CONTINUATION.match(text) or intent in ADJUSTMENTS or continues_ride
-    ):
-        return slots
-    earlier = context.slots
-    is_same_tense = (
-        context.intent not in SKILLS or SKILLS[context.intent].tense == SKILLS[intent].tense
-    )
-    periods = (
-        earlier.periods if is_same_tense or context.intent in ("briefing", "feel_tired") else None
-    )
-    if (
-        intent == "move_session"
-        and periods
-        and len(slots.periods or []) == 1
-        and re.search(r"\b(?:it|that)\b", text)
-    ):
-        return replace(slots, periods=[periods[0], *(slots.periods or [])])
-    inherited = Slots(periods=periods and periods[:1])
-    if intent in ("plan_route", "fuel_ride", "ride_time", "event_readiness"):
-        inherited = replace(inherited, duration_s=earlier.duration_s, distance_m=earlier.distance_m)
-    if intent == "compare_periods":
-        periods = (
-            [*(periods or [])[:1], *(slots.periods or [])]
-            if len(slots.periods or []) < 2
-            else slots.periods
-        )
-        return replace(slots, periods=periods or None, metric=slots.metric or earlier.metric)
-    return inherited.merge(slots)

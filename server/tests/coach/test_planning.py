@@ -97,3 +97,26 @@ def test_ride_fuel_covers_before_each_hour_and_after(client):
         "After",
         "Pack",
     ]
+
+
+def test_ride_limit_skips_the_ride_with_least_stress(client):
+    for day_offset, duration_s in ((0, 7200), (1, 1800), (2, 3600)):
+        intervals = [{"durationS": duration_s, "targetPctFtp": 65}]
+        plan_session(client, date=get_date(day_offset), intervals=intervals)
+
+    [session] = get_proposed_sessions(ask(client, "I can only ride twice this week"))
+
+    assert session["date"] == "2026-06-11"
+
+
+def test_easier_week_shortens_the_long_ride(client):
+    plan_session(client)
+    plan_session(client, date=get_date(3), intervals=[{"durationS": 9000, "targetPctFtp": 68}])
+
+    sessions = get_proposed_sessions(ask(client, "make this week easier"))
+
+    assert sessions[-1]["workout"]["durationS"] == 5400
+
+
+def test_countdown_names_a_missing_event(client):
+    assert "no event on your plan" in ask(client, "how many days until my event")["text"]

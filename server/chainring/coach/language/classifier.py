@@ -12,7 +12,7 @@ from scipy.sparse import csr_array, hstack
 from scipy.special import expit
 from sklearn import config_context
 from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS, TfidfVectorizer
-from sklearn.preprocessing import label_binarize
+from sklearn.preprocessing import label_binarize, normalize
 from sklearn.svm import LinearSVC
 
 from chainring.coach.language import terms
@@ -30,16 +30,19 @@ from chainring.coach.language.features import Message, TermVectorizer
 from chainring.coach.language.text import SENTENCE_END, Speller, normalize_text
 
 RETRIEVAL_WEIGHT = 0.7
+NEIGHBOUR_WEIGHT = 0.6
+# Common requests have the most utterances, and win near ties.
+PRIOR_WEIGHT = 0.04
 # Sample weights, relative to an utterance.
 KEYWORD_WEIGHT = 0.5
 ARTICLE_SENTENCE_WEIGHT = 0.3
 CANDIDATE_COUNT = 5
 # Logistic regression of "the best label is right" on `Prediction.evidence`, over cross-validation
 # folds. `python -m benchmarks.coach_calibration` prints fresh values.
-CONFIDENCE_WEIGHTS = (1.48, 3.5)
-CONFIDENCE_INTERCEPT = -1.8
+CONFIDENCE_WEIGHTS = (1.09, 2.88)
+CONFIDENCE_INTERCEPT = -1.77
 KNOWN_SHARE_FACTOR = 1.3
-MIN_CONFIDENCE = 0.28
+MIN_CONFIDENCE = 0.25
 
 
 @dataclass(frozen=True)
@@ -91,11 +94,15 @@ class Classifier:
             )
             # Joint training is about three times as fast as one label against the rest.
             model = LinearSVC(
-                C=0.8, tol=0.8, multi_class="crammer_singer", fit_intercept=False, random_state=0
+                C=1.2, tol=0.7, multi_class="crammer_singer", fit_intercept=False, random_state=0
             )
             model.fit(features, labels, np.array(sample_weights))
             self._documents = self._retriever.fit_transform(documents)
+        self._examples = normalize(features).T.tocsr()
+        self._example_label_indices = np.searchsorted(self._labels, labels)
         self._weights = csr_array(model.coef_.T, dtype=np.float32)
+        label_counts = np.array([len(utterances[label]) for label in self._labels])
+        self._priors = PRIOR_WEIGHT * np.log(label_counts / np.mean(label_counts))
         self._speller = _create_speller(documents)
         terms.clear_text_caches()
 
@@ -108,14 +115,22 @@ class Classifier:
             features = hstack([each.transform([message]) for each in self._vectorizers], "csr")
             similarities = self._documents @ self._retriever.transform([message.text]).T
         scores = (features.astype(np.float32) @ self._weights).toarray()[0]
-        scores += RETRIEVAL_WEIGHT * similarities.toarray()[:, 0]
+        scores += RETRIEVAL_WEIGHT * similarities.toarray()[:, 0] + self._priors
+        scores += NEIGHBOUR_WEIGHT * self._find_nearest_similarities(features) ** 2
         scores[[self._labels.index(label) for label in excluded_labels]] = -np.inf
         best_indices = np.argsort(-scores)[:CANDIDATE_COUNT]
-        content_text = " ".join(terms.list_content_words(message.request)) or message.request
+        content_text = " ".join(terms.list_content_words(message.text)) or message.text
         return Prediction(
             {self._labels[index]: float(scores[index]) for index in best_indices},
             self._speller.calculate_unknown_share(content_text),
         )
+
+    def _find_nearest_similarities(self, features: csr_array) -> np.ndarray:
+        """Return, for each label, the cosine similarity of its closest training example."""
+        similarities = (normalize(features) @ self._examples).toarray()[0]
+        nearest_similarities = np.zeros(len(self._labels))
+        np.maximum.at(nearest_similarities, self._example_label_indices, similarities)
+        return nearest_similarities
 
     def read_message(self, raw_text: str) -> Message:
         return Message(self.correct_text(raw_text), self.correct_text(find_request(raw_text)))

@@ -24,6 +24,10 @@ SECOND_START = re.compile(
     re.IGNORECASE,
 )
 IS_REQUEST = re.compile(rf"(?:^|{BOUNDARY}){CONNECTIVE}(?:{OPENER}|{COMMAND})", re.IGNORECASE)
+# "How do I prevent it?" and "Any tips?" leave their topic to the preamble.
+BACK_REFERENCE = re.compile(
+    r"^any|\b(?:it|that|this|them|mine|do)\W*$|^\w+ (?:that|this) ", re.IGNORECASE
+)
 # "What is my HRV and resting heart rate?" shares its opening between two nouns.
 NOUN_PAIR = re.compile(
     r"((?:(?:what|how)(?:[’']?s| is| are| was| were)|(?:show|tell|give) me|explain)(?: my)? )"
@@ -33,9 +37,10 @@ NOUN_PAIR = re.compile(
 
 
 def find_request(raw_text: str) -> str:
-    """Return `raw_text` from its first question on, or all of it if it has none."""
+    """Return `raw_text` from its first question on, or all of it if none stands alone."""
     match = PUNCTUATED_START.search(raw_text) or UNPUNCTUATED_START.match(raw_text)
-    return raw_text[match.end() :] if match else raw_text
+    request = raw_text[match.end() :] if match else raw_text
+    return raw_text if BACK_REFERENCE.search(request) else request
 
 
 def split_requests(raw_text: str) -> tuple[str, str] | None:

@@ -65,7 +65,7 @@ KEYWORDS: dict[str, dict[str, str]] = {
         "recovery": r"recovery|zone 1|(?:easy|gentle) spin|just spin",
     },
     "effort": {
-        "hard": r"hard|intervals?|intense|tough|brutal|spicy",
+        "hard": r"hard|intervals?|intense|tough|brutal|spicy|hurts?|nasty|suffer\w*|smash",
         "easy": r"easy|gentle|chill\w*|relaxed",
     },
     "goal": {
@@ -85,7 +85,10 @@ NAMED_DISTANCES_M = {
 DURATION_REWRITES = (
     (rf"(?:an|1) {HOURS} and a half", "90 min"),
     (rf"(\d+) (?:and a half {HOURS}|{HOURS} and a half)", r"\1.5 h"),
+    (rf"(?:an|1) {HOURS} and a quarter", "75 min"),
     (r"half (?:an )?hour", "30 min"),
+    (rf"(?:after|past|beyond) (?:about )?\d\S* {HOURS}(?=.*\d)", ""),
+    (r"(out|riding|going) for ([1-8])(?= (?:on|this|\w+day|tomorrow)|$)", r"\1 for \2 h"),
     (r"3 quarters of an hour", "45 min"),
     (r"(?:a )?couple (?:of )?hours", "2 h"),
     (r"an hour|the hour|another hour|hour long", "1 h"),

@@ -7,13 +7,27 @@ from chainring.coach import formatting as fmt
 from chainring.coach.language.corpus import Article
 from chainring.coach.language.periods import create_recent_days
 from chainring.coach.language.terms import list_content_terms
-from chainring.coach.language.text import normalize_text
+from chainring.coach.language.text import SENTENCE_END, normalize_text
 from chainring.coach.replies import Reply
 from chainring.coach.rider import USUAL_WEEK_COUNT, Rider
 from chainring.coach.skills import measurements
+from chainring.coach.skills.fitness import list_power_ranges
 from chainring.training.load_model import CTL_DAY_COUNT
 
 PLACEHOLDER = re.compile(r"\{(\w+)(?::([\d.-]+))?\}")
+POLAR_ANSWER = re.compile(r"(?:Yes|No|Not|As little|Nearly|After riding)\b")
+TIME_UNIT = r"(?:second|minute|hour|day|week|month)s?\b"
+# What a sentence contains if it answers each kind of question.
+ANSWER_PATTERNS = {
+    "how often": re.compile(r"\b(?:[Oo]nce|[Tt]wice|a week|a day|[Ee]very|weekly|daily)\b"),
+    "how long": re.compile(TIME_UNIT),
+    "how much": re.compile(r"\d|quarters?|half|third"),
+    "how many": re.compile(r"\d|\b(?:[Oo]ne|[Tt]wo|[Tt]hree|four|five)\b"),
+    "how hard": re.compile(r"%|\d W\b|bpm|feel"),
+    "when": re.compile(r"\b(?:before|after|within|early|late|morning|evening)"),
+}
+ADVICE_WORDS = re.compile(r"\b(?:should|Take|Aim|Try|Eat|Do|enough|plenty|For you)\b")
+MAX_FOLLOW_UP_SENTENCE_COUNT = 2
 ENDURANCE_PERCENT = 65
 CAFFEINE_MG_PER_KG = 3
 MAX_CAFFEINE_MG = 400
@@ -29,27 +43,50 @@ SCALED_FACTS: dict[str, tuple[Callable[[Rider], float], str]] = {
 def answer_from_article(
     rider: Rider, article: Article, question: str, *, is_repeated: bool
 ) -> Reply:
-    includes_detail = is_repeated or _asks_for_detail(question, article)
-    is_on_hold = rider.must_rest and article.category == "training"
+    """`is_repeated` is true if the last reply came from the same article."""
     personal = fill_template(rider, article.personal) if article.personal else None
+    if rider.must_rest and article.category == "training":
+        personal = "Keep that for when you’re well again."
+    if is_repeated and not rider.must_rest:
+        return Reply(_answer_follow_up(article, personal, question), reason=article.detail)
+    includes_detail = _asks_for_detail(question, article)
+    text = fmt.join_sentences(article.answer, personal, article.detail if includes_detail else None)
     return Reply(
-        # An answer is worded for its title, which can differ from the rider's question.
-        f"{article.title}\n"
-        + fmt.join_sentences(
-            article.answer,
-            "Keep that for when you’re well again." if is_on_hold else personal,
-            article.detail if includes_detail else None,
-        ),
+        f"{article.title}\n{text}" if _needs_title(question, article) else text,
         reason=article.detail,
         quick_replies=() if includes_detail else ("Tell me more",),
     )
 
 
+def _answer_follow_up(article: Article, personal: str | None, question: str) -> str:
+    """Return the sentences that fit the kind of question, or else share a new term with it."""
+    sentences = SENTENCE_END.split(fmt.join_sentences(article.answer, personal, article.detail))
+    pattern = next((each for kind, each in ANSWER_PATTERNS.items() if kind in question), None)
+    terms = _collect_terms(question) - _collect_terms(article.title)
+    matches = [each for each in sentences if pattern and pattern.search(each)] or [
+        each for each in sentences if terms & _collect_terms(each)
+    ]
+    advice = [each for each in matches if ADVICE_WORDS.search(each)]
+    return " ".join((advice or matches)[:MAX_FOLLOW_UP_SENTENCE_COUNT]) or article.detail
+
+
+def _needs_title(question: str, article: Article) -> bool:
+    """The title is left out where the answer opens by naming the topic of `question`."""
+    opening = SENTENCE_END.split(article.answer)[0]
+    shared_terms = (
+        _collect_terms(article.title) & _collect_terms(opening) & _collect_terms(question)
+    )
+    return not shared_terms or bool(POLAR_ANSWER.match(opening))
+
+
 def _asks_for_detail(question: str, article: Article) -> bool:
     """Return True if `question` has a term that only the article's detail contains."""
-    summary_terms = list_content_terms(normalize_text(f"{article.title} {article.answer}"))
-    detail_terms = set(list_content_terms(normalize_text(article.detail))) - set(summary_terms)
-    return not detail_terms.isdisjoint(list_content_terms(question))
+    summary_terms = _collect_terms(f"{article.title} {article.answer}")
+    return bool((_collect_terms(article.detail) - summary_terms) & _collect_terms(question))
+
+
+def _collect_terms(text: str) -> set[str]:
+    return set(list_content_terms(normalize_text(text)))
 
 
 def fill_template(rider: Rider, template: str) -> str | None:
@@ -64,6 +101,12 @@ def fill_template(rider: Rider, template: str) -> str | None:
 
 
 def _format_fact(rider: Rider, name: str, argument: str | None) -> str | None:
+    if name == "power_zone":
+        return (
+            list_power_ranges(rider.user.ftp_w)[int(str(argument)) - 1]
+            if rider.user.ftp_w
+            else None
+        )
     if argument:
         get_base, unit = SCALED_FACTS[name]
         base = get_base(rider)

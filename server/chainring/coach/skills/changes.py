@@ -15,9 +15,8 @@ from chainring.coach.skills.sessions import (
     filter_sessions,
     propose_changes,
 )
-from chainring.dates import ONE_DAY
 from chainring.plan import changes
-from chainring.plan.adaptation_rules import ease_session, is_demanding
+from chainring.plan.adaptation_rules import is_demanding
 from chainring.plan.library import choose_workout
 from chainring.plan.models import PlannedSession
 from chainring.plan.reports import get_progression_level
@@ -80,44 +79,8 @@ def step_purpose(purpose: str | None, direction: int) -> Purpose:
     return ladder[min(max(index + direction, 0), len(ladder) - 1)]
 
 
-def ease_sessions(rider: Rider, request: Request) -> Reply:
-    period = request.period
-    if period is None and re.search(r"\b(?:week|plan)\b", request.text):
-        period = Period(rider.today, rider.today + 6 * ONE_DAY)
-    rides = _list_rides(rider, period)
-    if not rides:
-        return report_no_session(rider, period)
-    is_recovery = request.slots.purpose == "recovery" or findings.assess_capacity(rider) == "low"
-    eased = [
-        ease_session(
-            ride, "recovery" if is_recovery or ride.purpose == "endurance" else "endurance"
-        )
-        for ride in (filter(is_demanding, rides) if len(rides) > 1 else rides)
-        if ride.purpose != "recovery"
-    ]
-    if not eased or eased[0].after is None:
-        return Reply(
-            "That’s already as easy as riding gets. You could take the day off.",
-            quick_replies=("Skip it",),
-        )
-    text = f"Here are {len(eased)} rides with the intensity taken out."
-    if len(eased) == 1:
-        workout, when = eased[0].after.workout, fmt.format_on_day(eased[0].after.date, rider.today)
-        text = fmt.join_sentences(
-            f"Ride {describe_workout(workout)} {when} instead.", describe_targets(rider, workout)
-        )
-    return Reply(
-        text,
-        reason="An easier day costs almost no fitness, and makes the next hard one better.",
-        proposal=propose_changes(
-            rider, "Take it easier", "Less intensity, so that you recover.", eased
-        ),
-        chosen_slots=Slots(periods=[period or create_day(rides[0].date)]),
-    )
-
-
 def harden_session(rider: Rider, request: Request) -> Reply:
-    rides = _list_rides(rider, request.period)
+    rides = list_open_rides(rider, request.period)
     if not rides:
         return report_no_session(rider, request.period)
     ride = rides[0]
@@ -141,6 +104,7 @@ def harden_session(rider: Rider, request: Request) -> Reply:
             f"One step up is {describe_workout(workout)} "
             f"{fmt.format_on_day(ride.date, rider.today)}.",
             describe_targets(rider, workout),
+            workouts.describe_caution(rider, ride.date, workout),
         ),
         reason=workout.description,
         proposal=propose_changes(
@@ -162,7 +126,7 @@ def list_candidates(
     return filter_sessions(sessions, request) or (sessions if period.day_count == 1 else [])
 
 
-def _list_rides(rider: Rider, period: Period | None) -> list[PlannedSession]:
+def list_open_rides(rider: Rider, period: Period | None) -> list[PlannedSession]:
     """Return the period's open rides; without a period, the next one."""
     if period is None:
         return [each for each in rider.upcoming_sessions if each.type == "ride"][:1]
@@ -211,15 +175,18 @@ def _propose_duration(rider: Rider, session: PlannedSession, duration_s: int) ->
 
 def report_no_session(rider: Rider, period: Period | None) -> Reply:
     when = fmt.format_period(period, rider.today) if period else "in the next two weeks"
-    upcoming = next(iter(rider.upcoming_sessions), None)
+    first_day = period.first_day if period else rider.today
+    upcoming = next((each for each in rider.upcoming_sessions if each.date >= first_day), None)
     is_empty = period and not list_open_sessions(rider.user, period.first_day, period.last_day)
     return Reply(
         fmt.join_sentences(
             f"You have nothing {'' if is_empty else 'like that '}planned {when}.",
-            f"Next up is {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}."
+            f"The next session is {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}."
             if upcoming
             else None,
         ),
+        reason="I can only change a session that is still on your plan. Name its day, or ask me to "
+        "plan a new ride.",
         chosen_slots=Slots(periods=[create_day(upcoming.date)] if upcoming else None),
         quick_replies=("Move it", "Make it easier", "Skip it") if upcoming else ("Plan a ride",),
     )

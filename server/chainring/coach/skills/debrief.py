@@ -33,7 +33,9 @@ RIDE_CHARACTERS = (
 LONG_RECOVERY_TSS = 150
 MIN_FADE_DURATION_S = 3600
 MIN_FADE_RATIO = 0.1
-STRUGGLE_WORDS = re.compile(r"why|struggl|fade|wrong|bonk|blow|died|slow|could not")
+NEXT_TIME_WORDS = re.compile(r"next time|differently|done better")
+TSS_TOLERANCE = 0.15
+STRUGGLE_WORDS = re.compile(r"why|struggl|fade|wrong|bonk|blow|die|slow|could not")
 
 
 def debrief_ride(rider: Rider, request: Request) -> Reply:
@@ -61,6 +63,8 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
         )
         or bool(STRUGGLE_WORDS.search(request.text))
     )
+    if NEXT_TIME_WORDS.search(request.text) and not rider.must_rest:
+        return _advise_for_next_time(ride, report, causes)
     record_count = sum(record.ride_id == ride.id for record in list_records(rider.user.id))
     return Reply(
         fmt.join_sentences(
@@ -150,8 +154,35 @@ def _describe_execution(ride: Ride, report: RideReport) -> str:
         "of your FTP."
     )
     if report.session and report.session.target_tss:
-        text += f" The plan called for {report.session.target_tss:.0f} TSS."
+        text += f" {_compare_with_plan(ride, report.session.target_tss)}"
     return text
+
+
+def _compare_with_plan(ride: Ride, target_tss: float) -> str:
+    ratio = (ride.tss or 0) / target_tss
+    if abs(ratio - 1) <= TSS_TOLERANCE:
+        return f"You were on target for the planned {target_tss:.0f} TSS."
+    direction = "over" if ratio > 1 else "under"
+    return f"You went {direction} the planned {target_tss:.0f} TSS by {abs(ratio - 1):.0%}."
+
+
+def _advise_for_next_time(ride: Ride, report: RideReport, causes: findings.Causes) -> Reply:
+    target_tss = report.session.target_tss if report.session else None
+    is_over = target_tss and (ride.tss or 0) > (1 + TSS_TOLERANCE) * target_tss
+    text = fmt.join_sentences(
+        report.advice.text if report.advice else None,
+        f"Stay closer to the plan: you rode {ride.tss:.0f} TSS against {target_tss:.0f}."
+        if is_over
+        else None,
+        f"Arrive rested and well fed. {findings.describe_causes(causes)}"
+        if causes.clauses
+        else None,
+    )
+    return Reply(
+        text or f"Nothing: “{ride.title}” shows no fault to fix.",
+        link=create_link("ride", ride.id),
+        chosen_slots=Slots(periods=[create_day(ride.local_date)]),
+    )
 
 
 def _calculate_fade_ratio(rider: Rider, ride: Ride) -> float | None:
@@ -176,14 +207,14 @@ def _describe_fade(fade_ratio: float | None) -> str | None:
     return f"Your power was {fade_ratio:.0%} lower in the last third than in the first."
 
 
-def _advise_next_step(ride: Ride, report: RideReport) -> str:
+def _advise_next_step(ride: Ride, report: RideReport) -> str | None:
     if report.advice:
         return report.advice.text
     if (ride.tss or 0) >= LONG_RECOVERY_TSS:
         return "A ride that big needs two easy days after it."
     if (ride.intensity_factor or 0) >= RIDE_CHARACTERS[0][0]:
         return "Follow it with an easy day."
-    return "A ride like that usually clears within a day."
+    return None
 
 
 def _describe_rep(rep: RepResult) -> str:

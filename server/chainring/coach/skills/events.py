@@ -5,6 +5,10 @@ from chainring.coach.language.periods import create_recent_days
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
+from chainring.dates import ONE_WEEK
+from chainring.plan.blocks.builder import EVENT
+from chainring.plan.blocks.types import MAX_WEEK_COUNT
+from chainring.plan.sessions import list_open_sessions
 from chainring.routing.planning import get_pace
 from chainring.training.load_model import CTL_DAY_COUNT
 
@@ -37,6 +41,25 @@ def estimate_ride_time(rider: Rider, request: Request) -> Reply:
         f"At {source} {fmt.format_speed(rider.user, speed_ms)}, {distance} takes about "
         f"{fmt.format_duration(duration_s)}, plus stops. Hills and wind will change that.",
         quick_replies=("How do I fuel for that?",),
+    )
+
+
+def report_countdown(rider: Rider, request: Request) -> Reply:
+    last_day = rider.today + MAX_WEEK_COUNT * ONE_WEEK
+    sessions = list_open_sessions(rider.user, rider.today, last_day)
+    event = next((each for each in sessions if each.title == EVENT.title), None)
+    if event is None:
+        end = (
+            f" It runs until {fmt.format_day(sessions[-1].date, rider.today)}." if sessions else ""
+        )
+        return Reply(
+            f"There’s no event on your plan.{end} Give me a date and I’ll plan towards it.",
+            quick_replies=("Build a training block",),
+        )
+    return Reply(
+        f"Your event is {fmt.format_on_day(event.date, rider.today)}, "
+        f"{fmt.format_count((event.date - rider.today).days, 'day')} away.",
+        quick_replies=("How do I taper for an event?",),
     )
 
 

@@ -1,14 +1,18 @@
 """Questions about fitness, fatigue, power and the rider's profile."""
 
+import datetime as dt
 import re
 from bisect import bisect_right
+from collections.abc import Callable
+from functools import partial
 from itertools import pairwise
 
 from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import create_recent_days
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
-from chainring.coach.skills.rides import NO_RIDES, ZONE_INDEX_BY_PURPOSE
+from chainring.coach.skills.rides import NO_RIDES
+from chainring.coach.skills.zone_time import ZONE_INDEX_BY_PURPOSE
 from chainring.dates import ONE_DAY
 from chainring.rides.metrics.zones import HR_ZONE_MIN_PERCENTS, POWER_ZONE_MIN_PERCENTS
 from chainring.training.best_efforts import list_recent_efforts, list_top_efforts
@@ -18,12 +22,25 @@ from chainring.training.load_model import CTL_DAY_COUNT, FRESH_TSB, HOLE_TSB, de
 from chainring.training.power_curve import suggest_ftp
 from chainring.training.records import POWER_RECORD_DURATIONS_S, Record, list_records
 from chainring.users import history
+from chainring.users.models import HistoryKind
 
+MIN_CTL_CHANGE = 3
 PRODUCTIVE_TSB = -10
 MAX_FITNESS_DAY_COUNT = 740
 POWER_ZONE_NAMES = ("Recovery", "Endurance", "Tempo", "Threshold", "VO₂ max", "Anaerobic", "Sprint")
 HR_UNITS = ("bpm", "beats")
 STATED_VALUE = re.compile(rf"\b(\d{{2,4}}) (w|watts|{'|'.join(HR_UNITS)})\b")
+FTP_CHECK_WORDS = re.compile(
+    r"right|correct|accura|should|test|estimat|updat|too |stale|could|need"
+)
+JUDGEMENT_WORDS = re.compile(r"\b(?:good|decent|bad|ok|strong|compare|rank)\b")
+WATTS_PER_KG_LEVELS = (
+    (4, "strong racers"),
+    (3, "keen club riders"),
+    (2, "recreational riders"),
+    (0, "riders starting out"),
+)
+EXCESS_WORDS = re.compile(r"over ?(?:do|train|reach|cook)|too (?:much|hard)|burn|hole")
 SWEET_SPOT_PERCENTS = (88, 94)
 NO_PROFILE = Reply("I don’t have your FTP and weight yet. Add them in Settings and ask me again.")
 
@@ -41,10 +58,25 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     ctl, change = round(rider.load.today.ctl), round(rider.load.today.ctl) - round(start.ctl)
     since = f"since {fmt.format_day(start.date, rider.today)}"
     course = f"has gone from {ctl - change} to {ctl}" if change else f"is {ctl}, level"
-    weekly_change = fmt.format_signed(rider.load.ctl_change_per_week, 1)
+    ftp_gain_w = _calculate_change(rider, "ftp_w", start.date)
+    if change >= MIN_CTL_CHANGE or (ftp_gain_w > 0 and change > -MIN_CTL_CHANGE):
+        verdict = "You’re getting fitter."
+    elif change <= -MIN_CTL_CHANGE or ftp_gain_w < 0:
+        verdict = "You’ve lost a little fitness."
+    else:
+        verdict = "You’re holding steady, and it takes a little more riding each week to build."
     return Reply(
-        f"Your fitness (CTL) {course} {since}. In the last week it moved {weekly_change}, and "
-        f"your form is {fmt.format_signed(rider.load.today.tsb)}. {rider.load.summary}",
+        fmt.join_sentences(
+            verdict,
+            f"Your fitness (CTL) {course} {since}, and moved "
+            f"{fmt.format_signed(rider.load.ctl_change_per_week, 1)} in the last week.",
+            f"Your FTP has {'risen' if ftp_gain_w > 0 else 'fallen'} {abs(ftp_gain_w):.0f} W in "
+            f"that time, to {rider.user.ftp_w} W."
+            if ftp_gain_w
+            else None,
+        ),
+        verdict="Many recreational riders have a fitness of 30 to 50, and keen amateurs 60 to 90. "
+        f"Yours is {ctl}.",
         reason=f"Fitness is your average daily training stress over about six weeks. Around "
         f"{ctl * 7} TSS a week holds it, and a rise of 3 to 5 points a week is a "
         "sustainable build.",
@@ -57,7 +89,8 @@ def report_fatigue(rider: Rider, request: Request) -> Reply:
     if rider.load is None or rider.last_ride is None:
         return NO_RIDES
     load = rider.load.today
-    if load.tsb < HOLE_TSB or rider.load.trend == "fatigued":
+    is_sustainable = load.tsb >= HOLE_TSB and rider.load.trend != "fatigued"
+    if not is_sustainable:
         verdict = "Fatigue is piling up faster than you can absorb it."
     elif load.tsb < PRODUCTIVE_TSB:
         verdict = "You’re carrying the normal fatigue of productive training."
@@ -67,6 +100,9 @@ def report_fatigue(rider: Rider, request: Request) -> Reply:
     rest_day_count = next((count for count, each in rest_loads if each.ctl >= each.atl), None)
     return Reply(
         fmt.join_sentences(
+            "You’re not overdoing it."
+            if is_sustainable and EXCESS_WORDS.search(request.text)
+            else None,
             verdict,
             f"Your form (TSB) is {fmt.format_signed(load.tsb)}, with fitness (CTL) at "
             f"{load.ctl:.0f} and fatigue (ATL) at {load.atl:.0f}.",
@@ -77,6 +113,7 @@ def report_fatigue(rider: Rider, request: Request) -> Reply:
             if rider.readiness.band == "low" and load.tsb >= HOLE_TSB
             else None,
         ),
+        verdict=verdict,
         reason="Form is yesterday’s fitness minus yesterday’s fatigue. From −10 to −30 builds "
         "fitness, and below −30 the risk of illness and burnout climbs.",
         link=create_link("fitness"),
@@ -119,28 +156,28 @@ def report_ftp(rider: Rider, request: Request) -> Reply:
     user = rider.user
     if not user.ftp_w or not user.weight_kg:
         return NO_PROFILE
-    entries = history.list_entries(user, "ftp_w")
-    change = None
-    if len(entries) > 1 and entries[0].value != entries[1].value:
-        change = (
-            f"It went {'up' if entries[0].value > entries[1].value else 'down'} from "
-            f"{entries[1].value:.0f} W {fmt.format_on_day(entries[0].date, rider.today)}."
-        )
-    advice = "Nothing in your recent rides suggests it is higher." if rider.last_ride else None
+    change = _describe_history(rider, request, "ftp_w", lambda value: f"{value:.0f} W")
+    asks_for_check = rider.last_ride and FTP_CHECK_WORDS.search(request.text)
+    advice = "Your recent rides give no reason to raise it." if asks_for_check else None
     if suggestion := suggest_ftp(list_recent_efforts(user), user.ftp_w):
         advice = (
             f"Your {suggestion.effort.source} {suggestion.effort.power_w:.0f} W for "
             f"{fmt.format_duration(suggestion.effort.duration_s)} suggests {suggestion.ftp_w} W, "
             "which you can confirm in Fitness."
         )
+    watts_per_kg = user.ftp_w / user.weight_kg
+    level = next(name for minimum, name in WATTS_PER_KG_LEVELS if watts_per_kg >= minimum)
+    verdict = f"{watts_per_kg:.1f} W/kg is typical of {level}."
     return Reply(
         fmt.join_sentences(
-            f"Your FTP is {user.ftp_w} W, or {user.ftp_w / user.weight_kg:.1f} W/kg.",
+            f"Your FTP is {user.ftp_w} W, or {watts_per_kg:.1f} W/kg.",
+            verdict if JUDGEMENT_WORDS.search(request.text) else None,
             change,
             advice,
         ),
         reason="FTP is the power you can hold for 40 to 60 minutes. Around 2 to 3 W/kg is typical "
         "for recreational riders, and 3 to 4 for keen club riders.",
+        verdict=verdict,
         link=create_link("fitness") if suggestion else None,
         quick_replies=("What are my zones?", "How do I raise my FTP?"),
     )
@@ -150,9 +187,7 @@ def report_zones(rider: Rider, request: Request) -> Reply:
     ftp_w, max_hr = rider.user.ftp_w, rider.user.max_hr
     if not ftp_w or not max_hr:
         return NO_PROFILE
-    power_starts = [round(ftp_w * percent / 100) for percent in POWER_ZONE_MIN_PERCENTS]
-    power_ranges = [f"{low}–{high - 1} W" for low, high in pairwise(power_starts)]
-    power_ranges.append(f"{power_starts[-1]} W and up")
+    power_starts, power_ranges = _list_power_starts(ftp_w), list_power_ranges(ftp_w)
     hr_starts = [round(max_hr * percent / 100) for percent in (*HR_ZONE_MIN_PERCENTS, 100)]
     hr_ranges = [f"{low}–{high} bpm" for low, high in pairwise(hr_starts)]
     reason = f"They come from your FTP of {ftp_w} W and maximum heart rate of {max_hr} bpm."
@@ -164,8 +199,8 @@ def report_zones(rider: Rider, request: Request) -> Reply:
         return Reply(f"{match[1]} {unit} is in your zone {index + 1}: {zone_range}.", reason=reason)
     purpose = request.slots.purpose or ("endurance" if request.slots.effort == "easy" else "")
     if purpose == "sweet_spot":
-        low, high = map(rider.convert_ftp_percent, SWEET_SPOT_PERCENTS)
-        return Reply(f"Your sweet spot is {low}–{high} W.", reason=reason)
+        low_w, high_w = map(rider.convert_ftp_percent, SWEET_SPOT_PERCENTS)
+        return Reply(f"Your sweet spot is {low_w}–{high_w} W.", reason=reason)
     if (index := ZONE_INDEX_BY_PURPOSE.get(purpose)) is not None:
         return Reply(
             f"Your zone {index + 1} ({POWER_ZONE_NAMES[index]}) is {power_ranges[index]}. "
@@ -188,15 +223,9 @@ def report_profile(rider: Rider, request: Request) -> Reply:
     user = rider.user
     if not user.weight_kg or not user.height_cm or not user.birth_year:
         return NO_PROFILE
-    entries = history.list_entries(user, "weight_kg")
-    weight_text = f"Your weight is {fmt.format_weight(user, user.weight_kg)}."
-    if len(entries) > 1:
-        weight_text += (
-            f" It was {fmt.format_weight(user, entries[1].value)} until "
-            f"{fmt.format_day(entries[0].date, rider.today)}."
-        )
-    if "weigh" in request.text and "bike" not in request.text:
-        return Reply(weight_text)
+    if re.search(r"weigh|kilos|heav|light", request.text) and "bike" not in request.text:
+        change = _describe_history(rider, request, "weight_kg", partial(fmt.format_weight, user))
+        return Reply(f"Your weight is {fmt.format_weight(user, user.weight_kg)}. {change}")
     if request.slots.metric in ("hr", "max_hr"):
         return Reply(f"Your maximum heart rate is set to {user.max_hr} bpm.")
     feet, inches = divmod(round(user.height_cm / 2.54), 12)
@@ -221,3 +250,40 @@ def _describe_record(rider: Rider, record: Record) -> tuple[str, str]:
         return "Climbing", fmt.format_elevation(rider.user, record.value)
     label = fmt.format_duration(POWER_RECORD_DURATIONS_S[record.kind])
     return label, f"{record.value:,.0f} W, {record.source}"
+
+
+def list_power_ranges(ftp_w: int) -> list[str]:
+    starts = _list_power_starts(ftp_w)
+    return [*(f"{low}–{high - 1} W" for low, high in pairwise(starts)), f"{starts[-1]} W and up"]
+
+
+def _list_power_starts(ftp_w: int) -> list[int]:
+    return [round(ftp_w * percent / 100) for percent in POWER_ZONE_MIN_PERCENTS]
+
+
+def _calculate_change(rider: Rider, kind: HistoryKind, day: dt.date) -> float:
+    values = history.get_values(rider.user, kind, (day, rider.today))
+    return (values[rider.today] or 0) - (values[day] or 0)
+
+
+def _describe_history(
+    rider: Rider, request: Request, kind: HistoryKind, format_value: Callable[[float], str]
+) -> str:
+    """Compare with the start of the period asked about, or else with the entry before."""
+    entries = history.list_entries(rider.user, kind)
+    index = next((i for i, each in enumerate(entries) if each.value != entries[0].value), None)
+    if index is None:
+        return "I have no other value on record."
+    value = entries[index].value
+    when = f"until {fmt.format_day(entries[index - 1].date, rider.today)}"
+    if request.period and request.period.first_day < rider.today:
+        day = max(request.period.first_day, entries[-1].date)
+        value, when = (
+            entries[0].value - _calculate_change(rider, kind, day),
+            fmt.format_on_day(day, rider.today),
+        )
+    if value == entries[0].value:
+        return f"It was the same {when}."
+    return (
+        f"That is {'up' if entries[0].value > value else 'down'} from {format_value(value)} {when}."
+    )

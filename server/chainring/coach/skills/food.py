@@ -26,6 +26,7 @@ SURPLUS_RATIO = 1.15
 BIG_MEAL_CARB_G = 150
 BIG_MEAL_PROTEIN_G = 40
 NUTRIENT_LABELS = {"kcal": "Energy", "carb_g": "Carbs", "protein_g": "Protein", "fat_g": "Fat"}
+MEAL_HOURS = {"breakfast": range(4, 10), "lunch": range(11, 15), "dinner": range(17, 24)}
 # By meal, then: high in carbohydrate, high in protein, light.
 MEAL_IDEAS = {
     "breakfast": (
@@ -79,16 +80,14 @@ def report_intake(rider: Rider, request: Request) -> Reply:
         for part in ("eaten", "target")
     )
     nutrient = request.slots.nutrient or "kcal"
-    amounts = (
-        f"{fmt.format_number(eaten[nutrient])} against a target of "
-        f"{format_nutrient(nutrient, target[nutrient])}"
-    )
+    amount = format_nutrient(nutrient, eaten[nutrient])
+    comparison = f"against a target of {fmt.format_number(target[nutrient])}"
     if days[0].date == rider.today:
         remainder = target[nutrient] - eaten[nutrient]
         verdict = (
             f"{format_nutrient(nutrient, remainder)} to go" if remainder > 0 else "target reached"
         )
-        text = f"So far today you’ve logged {amounts}: {verdict}."
+        text = f"So far today you’ve logged {amount}, {comparison}: {verdict}."
     else:
         scope = (
             f"a day {when} ({fmt.format_count(len(days), 'day')} logged)"
@@ -96,7 +95,8 @@ def report_intake(rider: Rider, request: Request) -> Reply:
             else when
         )
         text = fmt.join_sentences(
-            f"You logged {amounts} {scope}.", _judge_intake(days, eaten, target, nutrient)
+            f"You logged {amount} {scope}, {comparison}.",
+            _judge_intake(days, eaten, target, nutrient),
         )
     return Reply(
         text,
@@ -152,12 +152,25 @@ def list_meals(rider: Rider, request: Request) -> Reply:
     if not fuel_days:
         return _report_no_meals(when)
     meals = sorted(fuel_days[0].meals, key=lambda meal: meal.ts)
+    zone = ZoneInfo(rider.user.timezone)
+    for name, hours in MEAL_HOURS.items():
+        if name in request.text:
+            foods = [
+                item["name"].lower()
+                for meal in meals
+                if meal.ts.astimezone(zone).hour in hours
+                for item in meal.items
+            ]
+            text = f"For {name} {when} you logged {fmt.join_phrases(foods) or 'nothing'}."
+            return Reply(
+                text, link=create_link("fuel"), chosen_slots=Slots(periods=[create_day(day)])
+            )
     return Reply(
         f"You logged {fmt.format_count(len(meals), 'meal')} {when}: "
         f"{describe_macros(fuel_days[0].eaten)}.",
         rows=[
             create_row(
-                f"{meal.ts.astimezone(ZoneInfo(rider.user.timezone)):%H:%M}",
+                f"{meal.ts.astimezone(zone):%H:%M}",
                 "; ".join(item["name"] for item in meal.items),
             )
             for meal in meals
@@ -234,8 +247,8 @@ def _judge_intake(
     ratio = eaten[nutrient] / target[nutrient]
     if ratio < ENOUGH_RATIO:
         return (
-            f"That is {format_nutrient(nutrient, target[nutrient] - eaten[nutrient])} short, if "
-            "the log is complete."
+            f"That’s not enough: {format_nutrient(nutrient, target[nutrient] - eaten[nutrient])} "
+            "short, if the log is complete."
         )
     verdict = "That covers it comfortably." if ratio > SURPLUS_RATIO else "That is enough."
     if nutrient == "kcal" and eaten["carb_g"] < findings.LOW_CARB_RATIO * target["carb_g"]:

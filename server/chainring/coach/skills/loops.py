@@ -1,5 +1,6 @@
 """Plan a loop. It is saved only if the rider asks for that in the app."""
 
+import re
 from typing import cast
 
 from chainring.coach import formatting as fmt
@@ -9,11 +10,14 @@ from chainring.coach.rider import Rider
 from chainring.coach.skills.workouts import MAX_RIDE_S, choose_day
 from chainring.errors import ApiError
 from chainring.routing.geometry import Waypoint, decode_line
-from chainring.routing.planning import plan_loop
+from chainring.routing.planning import RouteDraft, plan_loop
 from chainring.routing.route_plan import Preference
 
 MAX_LOOP_M = 300_000
 START_RIDE_COUNT = 10
+# Three searches of up to 5 s each stay within the app's 30 s timeout.
+LENGTH_RATIOS = (1, 0.7, 0.4)
+TERRAIN_WORDS = re.compile(r"\b(?:flat\w*|hill\w*|lumpy)\b")
 
 
 def plan_route(rider: Rider, request: Request) -> Reply:
@@ -39,14 +43,7 @@ def plan_route(rider: Rider, request: Request) -> Reply:
             "Ask the coach, or record a ride first."
         )
     try:
-        route = plan_loop(
-            rider.user.id,
-            start,
-            distance_m=slots.distance_m,
-            duration_s=duration_s,
-            preference=cast(Preference, slots.surface or "road"),
-            seed=slots.variant or 0,
-        )
+        route, is_shortened = _plan_longest_loop(rider, start, slots, duration_s)
     except ApiError as error:
         if error.code == "waypoint_off_map":
             return Reply("I have no road map for where you start, so I can’t draw a route there.")
@@ -64,12 +61,42 @@ def plan_route(rider: Rider, request: Request) -> Reply:
     return Reply(
         f"Here’s a {fmt.format_distance(rider.user, route.distance_m)} loop from "
         f"{origin}{climbing}, "
-        f"about {fmt.format_duration(route.duration_s)} at your pace. It is the closest fit "
-        "that the roads allow.",
+        f"about {fmt.format_duration(route.duration_s)} at your pace."
+        + (
+            " The roads there allow no loop of the full length, so repeat a part."
+            if is_shortened
+            else ""
+        )
+        + (" I can’t choose roads by their hills." if TERRAIN_WORDS.search(request.text) else ""),
         route=route,
         quick_replies=("Another route", "Make it shorter", "Make it longer"),
         chosen_slots=Slots(duration_s=duration_s),
     )
+
+
+def _plan_longest_loop(
+    rider: Rider, start: Waypoint, slots: Slots, duration_s: int | None
+) -> tuple[RouteDraft, bool]:
+    """Return a loop, and whether it is shorter than asked because the full length has none."""
+
+    def plan_scaled_loop(ratio: float) -> RouteDraft:
+        return plan_loop(
+            rider.user.id,
+            start,
+            distance_m=slots.distance_m and slots.distance_m * ratio,
+            duration_s=duration_s and duration_s * ratio,
+            preference=cast(Preference, slots.surface or "road"),
+            seed=slots.variant or 0,
+        )
+
+    *ratios, last_ratio = LENGTH_RATIOS
+    for ratio in ratios:
+        try:
+            return plan_scaled_loop(ratio), ratio < 1
+        except ApiError as error:
+            if error.code != "no_loop":
+                raise
+    return plan_scaled_loop(last_ratio), True
 
 
 def _find_usual_start(rider: Rider) -> Waypoint | None:

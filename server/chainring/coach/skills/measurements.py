@@ -25,6 +25,8 @@ from chainring.recovery.sleep_sessions import get_sleep_settings
 from chainring.users.models import User
 
 MAX_TREND_DAY_COUNT = 366
+# With fewer nights before today, "this week" means the last seven.
+MIN_WEEK_NIGHT_COUNT = 2
 EXTREME_WORDS = re.compile(r"\b(?:(highest|longest|best)|lowest|shortest|worst)\b(?! part)")
 COMPARISON = re.compile(r"\b(?:than|compared? (?:to|with)|vs|versus)\b(?! (?:usual|normal|my))")
 TREND_WORDS = re.compile(
@@ -99,7 +101,7 @@ def report_measurement(measurement: Measurement, rider: Rider, request: Request)
     if value is None:
         return Reply(f"I have no {measurement.name} reading for {format_night(rider, night.date)}.")
     text = f"Your {measurement.name} was {measurement.format(rider.user, value)} {when}"
-    causes = []
+    causes, verdict = [], None
     if normal := night.normal_ranges.get(measurement.attribute):
         position = (
             "below" if value < normal["low"] else "above" if value > normal["high"] else "within"
@@ -107,6 +109,11 @@ def report_measurement(measurement: Measurement, rider: Rider, request: Request)
         text += f", {position} your normal range"
         if measurement is not TEMPERATURE:
             text += f" of {normal['low']:.0f}–{measurement.format(rider.user, normal['high'])}"
+        verdict = (
+            "Yes, it’s normal for you."
+            if position == "within"
+            else f"It’s {position} your normal. {measurement.explanation}"
+        )
         if (measurement, position) in ((HRV, "below"), (RESTING_HR, "above")):
             clauses = findings.find_causes(rider, night.date).clauses
             causes = [each for each in clauses if not re.search("HRV|heart rate", each)]
@@ -116,6 +123,7 @@ def report_measurement(measurement: Measurement, rider: Rider, request: Request)
         ),
         reason=measurement.explanation,
         link=create_link("recovery"),
+        verdict=verdict,
         quick_replies=("And the last 30 days?", "What’s my readiness?"),
     )
 
@@ -130,6 +138,10 @@ def list_trend_periods(rider: Rider, request: Request) -> list[Period]:
     """Return the periods asked about, newest first; none for a question about a single night."""
     periods = sorted(request.slots.periods or [], key=lambda each: each.first_day, reverse=True)
     is_single_night = "than" in request.text and "been" not in request.text
+    if [each.label for each in periods] == [
+        "this week"
+    ] and rider.today.weekday() < MIN_WEEK_NIGHT_COUNT:
+        periods = [create_recent_days(rider.today, 7)]
     if not periods and EXTREME_WORDS.search(request.text):
         periods = [create_recent_days(rider.today, 30)]
     if not periods and TREND_WORDS.search(request.text) and not is_single_night:
@@ -172,7 +184,9 @@ def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Re
         need = f"That {f'is {shortfall}' if need_minutes - mean > 10 else 'meets'} your need of "
         need += f"{fmt.format_duration(need_minutes * 60)}."
     return Reply(
-        fmt.join_sentences(_describe_extreme(rider, request, measurement, nights), f"{text}.", need),
+        fmt.join_sentences(
+            _describe_extreme(rider, request, measurement, nights), f"{text}.", need
+        ),
         chosen_slots=Slots(periods=[period]),
         reason=measurement.explanation,
         link=create_link("recovery"),

@@ -43,7 +43,8 @@ def report_readiness(rider: Rider, request: Request) -> Reply:
         )
     causes = findings.find_causes(rider, night.date, includes_night=False).clauses
     parts = [
-        f"{CONTRIBUTOR_NAMES[each['kind']]} scored {each['score']:.0f} ({each['weight']:.0%})"
+        f"{CONTRIBUTOR_NAMES[each['kind']]} scored {each['score']:.0f} "
+        f"and counts for {each['weight']:.0%}"
         for each in night.contributors
     ]
     return Reply(
@@ -55,6 +56,7 @@ def report_readiness(rider: Rider, request: Request) -> Reply:
             None if is_past or rider.must_rest else BAND_ADVICE[night.band],
         ),
         reason=fmt.join_sentences(f"{fmt.join_phrases(parts)}.", READINESS.explanation),
+        verdict=f"It’s {night.band}. {READINESS.explanation}",
         link=create_link("recovery"),
         quick_replies=("Should I train today?", "How did I sleep?"),
     )

@@ -9,9 +9,10 @@ from chainring.coach.language.periods import Period, create_day, create_recent_d
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, Row, create_link, create_row
 from chainring.coach.rider import Rider
-from chainring.coach.skills import measurements, rides
+from chainring.coach.skills import measurements, rides, zone_time
 from chainring.coach.skills.food import MAX_INTAKE_DAY_COUNT
 from chainring.coach.skills.nights import describe_missing_readiness
+from chainring.coach.skills.rider_type import describe_strengths
 from chainring.coach.skills.sessions import describe_adherence, describe_workout
 from chainring.dates import ONE_DAY
 from chainring.recovery.sleep_sessions import get_sleep_settings
@@ -116,7 +117,7 @@ def report_insights(rider: Rider, request: Request) -> Reply:
         return rides.NO_RIDES
     period = create_recent_days(rider.today, 28)
     points = [*_list_limiters(rider, period)][:2] or [
-        "I see no weak spot in your last four weeks, so consistency is your best lever."
+        "Your load, sleep and intensity mix over the last four weeks are sound, so keep it regular."
     ]
     missing = [
         name
@@ -129,6 +130,7 @@ def report_insights(rider: Rider, request: Request) -> Reply:
     return Reply(
         fmt.join_sentences(
             _compare_sleep_and_rides(rider) if "sleep" in request.text else None,
+            describe_strengths(rider) if "weak" in request.text else None,
             *points,
             _find_readiness_pattern(rider),
             f"I have no recent {' or '.join(missing)} data to check." if missing else None,
@@ -199,9 +201,9 @@ def _list_limiters(rider: Rider, period: Period) -> Iterator[str]:
         )
     if period.day_count < 7:
         return
-    seconds = rides.sum_intensity_seconds(rider, period)
+    seconds = zone_time.sum_intensity_seconds(rider, period)
     easy_share = sum(seconds[:2]) / sum(seconds) if any(seconds) else None
-    if easy_share is not None and easy_share < rides.MIN_EASY_SHARE:
+    if easy_share is not None and easy_share < zone_time.MIN_EASY_SHARE:
         yield (
             f"Only {easy_share:.0%} of your riding was easy. Slow the easy days down, towards 75%."
         )

@@ -1,6 +1,7 @@
 """Fuel a long ride: before, hour by hour and after, in real foods."""
 
 import math
+import re
 from collections import Counter
 from typing import NamedTuple
 
@@ -38,6 +39,7 @@ SOLID_FOODS = (
     RideFood("rice cake", "rice cakes", 30),
 )
 PORTION_CARB_G = 30
+OWN_FOOD_WORDS = re.compile(r"\b(?:enough|only have|instead|no gels|real food|in the house)\b")
 
 
 def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
@@ -57,7 +59,7 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
     subject = f"{fmt.format_duration(duration_s)} of riding"
     if session:
         subject = (
-            f"{session.title} {fmt.format_on_day(session.date, rider.today)} "
+            f"the ride {fmt.format_on_day(session.date, rider.today)} "
             f"({fmt.format_duration(duration_s)})"
         )
     elif request.slots.distance_m:
@@ -104,13 +106,13 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
             f"For {subject}, take up to {fuel.carb_g_per_hour} g of carbs and about "
             f"{fmt.format_volume(rider.user, BOTTLE_ML)} of fluid an hour, starting in the "
             "first half hour.",
-            "If you haven’t practised eating this much, drop one item an hour."
-            if fuel.needs_fructose
+            "Any food with the same carbs will do, so use what you have."
+            if OWN_FOOD_WORDS.search(request.text)
             else None,
         ),
         reason="You store only about 90 hard minutes of carbohydrate, so the longer the ride, the "
         "more has to come from your pockets. Above 60 g an hour, use drinks and gels that mix "
-        "glucose and fructose. Drink more in the heat.",
+        "glucose and fructose, and drop an item an hour until you’re used to it.",
         rows=rows,
         quick_replies=("Why?", "How do I carb load?", "How do I pace it?"),
         chosen_slots=chosen_slots,

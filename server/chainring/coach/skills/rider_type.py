@@ -7,7 +7,7 @@ from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
 from chainring.coach.skills.fitness import NO_PROFILE
 from chainring.coach.skills.rides import NO_RIDES
-from chainring.training.power_curve import list_top_efforts
+from chainring.training.best_efforts import Effort, list_top_efforts
 
 
 class Ability(NamedTuple):
@@ -30,17 +30,12 @@ def report_rider_type(rider: Rider, request: Request) -> Reply:
         return NO_PROFILE
     if rider.last_ride is None:
         return NO_RIDES
-    efforts = list_top_efforts(rider.user.id, list(ABILITIES_BY_DURATION_S), 1)
-    if len(efforts) < len(ABILITIES_BY_DURATION_S):
+    efforts, strengths = _list_efforts(rider), describe_strengths(rider)
+    if strengths is None:
         return Reply("I can’t tell yet, as I need a ride of at least 20 minutes from you.")
-    ranked_efforts = sorted(
-        efforts, key=lambda each: each.power_w / ABILITIES_BY_DURATION_S[each.duration_s].ftp_ratio
-    )
-    weakest, *_, strongest = (ABILITIES_BY_DURATION_S[each.duration_s] for each in ranked_efforts)
     is_estimated = any(each.source == "estimated" for each in efforts)
     return Reply(
-        f"Your best powers lean towards {strongest.description}, and away from "
-        f"{weakest.description}. I only see efforts that you have made"
+        f"{strengths} I only see efforts that you have made"
         f"{', and some are estimated' if is_estimated else ''}.",
         reason="I compared each best with an all-rounder of your FTP, who makes about 4 times FTP "
         "for 5 seconds, twice for a minute, 120% for 5 minutes and 105% for 20.",
@@ -53,3 +48,18 @@ def report_rider_type(rider: Rider, request: Request) -> Reply:
         ],
         link=create_link("fitness"),
     )
+
+
+def describe_strengths(rider: Rider) -> str | None:
+    efforts = _list_efforts(rider)
+    if len(efforts) < len(ABILITIES_BY_DURATION_S):
+        return None
+    efforts.sort(key=lambda each: each.power_w / ABILITIES_BY_DURATION_S[each.duration_s].ftp_ratio)
+    weakest, *_, strongest = (ABILITIES_BY_DURATION_S[each.duration_s] for each in efforts)
+    return (
+        f"Your power is strongest in {strongest.description}, and weakest in {weakest.description}."
+    )
+
+
+def _list_efforts(rider: Rider) -> list[Effort]:
+    return list_top_efforts(rider.user.id, list(ABILITIES_BY_DURATION_S), 1)

@@ -1,4 +1,4 @@
-"""Questions about rides: totals, single rides and time in zones."""
+"""Questions about rides: totals and single rides."""
 
 import re
 from collections.abc import Callable, Sequence
@@ -21,11 +21,7 @@ from chainring.training.totals import Totals, find_first_ride_date
 from chainring.users.models import User
 
 MAX_LISTED_RIDE_COUNT = 7
-MAX_ZONE_DAY_COUNT = 366
-MAX_ZONE_RIDE_COUNT = 500
-MIN_EASY_SHARE = 0.7
-ZONE_LABELS = ("Zone 1", "Zone 2", "Zone 3", "Zone 4", "Zones 5–7")
-ZONE_INDEX_BY_PURPOSE = {"recovery": 0, "endurance": 1, "tempo": 2, "threshold": 3, "vo2max": 4}
+MAX_READ_RIDE_COUNT = 500
 AVERAGE_WORDS = re.compile(r"average|usual|typical|normal|\bmean\b|how often|(?:a|per|each) week")
 ALL_TIME_WORDS = re.compile(
     r"\b(?:in total|grand total|in all|odometer|since i (?:started|joined))"
@@ -120,7 +116,16 @@ def report_totals(rider: Rider, request: Request) -> Reply:
     metric = METRICS.get(request.slots.metric or "")
     value = (get_total(totals, metric) or _combine_rides(rider, period, metric)) if metric else None
     text = f"{when} you rode {describe_period(user, totals)}."
-    if metric and value is not None and metric.attribute not in ("distance_m", "duration_s"):
+    distance = fmt.format_distance(user, totals.distance_m)
+    duration, count = (
+        fmt.format_duration(totals.duration_s),
+        fmt.format_count(totals.ride_count, "ride"),
+    )
+    if request.slots.metric == "count":
+        text = f"{when} you did {count}: {distance} in {duration}."
+    elif request.slots.metric == "duration":
+        text = f"{when} you rode for {duration}, covering {distance} over {count}."
+    elif metric and value is not None and metric.attribute != "distance_m":
         text = f"Your {metric.name} {when} was {metric.format(user, value)}, from "
         text += f"{describe_totals(user, totals)}."
     first_day = max(period.first_day, find_first_ride_date(user.id) or period.first_day)
@@ -141,6 +146,8 @@ def report_totals(rider: Rider, request: Request) -> Reply:
         fmt.join_sentences(text, average_text),
         reason=f"I added up your saved rides from {first_day:%-d %B %Y} to "
         f"{period.last_day:%-d %B %Y}.",
+        verdict=f"It comes to {fmt.format_duration(totals.duration_s / max(week_count, 1))} "
+        f"a week, against your recent average of {fmt.format_duration(rider.usual_week_s)}.",
         quick_replies=("How does that compare?", "Am I getting fitter?"),
         chosen_slots=Slots(periods=[period]),
     )
@@ -162,7 +169,8 @@ def report_ride(rider: Rider, request: Request) -> Reply:
     is_last_ride = period is None and ride is rider.last_ride
     name = f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}"
     text = (
-        f"{'Your last ride was' if is_last_ride else 'You rode'} {name}: {describe_ride(user, ride)}, "
+        f"{'Your last ride was' if is_last_ride else 'You rode'} {name}: "
+        f"{describe_ride(user, ride)}, "
         f"with {fmt.format_elevation(user, ride.elev_gain_m or 0)} of climbing."
     )
     metric = METRICS.get(request.slots.metric or "")
@@ -201,41 +209,6 @@ def report_best_ride(rider: Rider, request: Request) -> Reply:
         chosen_slots=Slots(periods=[Period(ride.local_date, ride.local_date)]),
         link=create_link("ride", ride.id),
         quick_replies=("What are my records?",),
-    )
-
-
-def sum_intensity_seconds(rider: Rider, period: Period) -> list[int]:
-    """Return the seconds in each of power zones 1 to 4, and then in zones 5 to 7 together."""
-    rides = rider.list_rides(period, limit=MAX_ZONE_RIDE_COUNT)
-    zones = [
-        sum((ride.zone_seconds_power or [0] * 7)[index] for ride in rides) for index in range(7)
-    ]
-    return [*zones[:4], sum(zones[4:])]
-
-
-def report_zone_time(rider: Rider, request: Request) -> Reply:
-    if rider.last_ride is None:
-        return NO_RIDES
-    period = request.period or create_recent_days(rider.today, 28)
-    if "last ride" in request.text:
-        period = Period(rider.last_ride.local_date, rider.last_ride.local_date)
-    period = rider.limit_to_past(period, MAX_ZONE_DAY_COUNT)
-    seconds = sum_intensity_seconds(rider, period)
-    if not any(seconds):
-        return report_no_rides(rider, period)
-    easy_share = sum(seconds[:2]) / sum(seconds)
-    verdict = "a good balance" if easy_share >= MIN_EASY_SHARE else "less than the usual 75 to 80%"
-    index = ZONE_INDEX_BY_PURPOSE.get(request.slots.purpose or "", 1)
-    return Reply(
-        f"You spent {fmt.format_duration(seconds[index])} in {ZONE_LABELS[index].lower()} "
-        f"{fmt.format_period(period, rider.today)}. Zones 1 and 2 were {easy_share:.0%} of your "
-        f"riding{f', {verdict}' if period.day_count >= 7 else ''}.",
-        reason="Keeping about three quarters of your time easy leaves you fresh for the hard days.",
-        rows=[
-            create_row(label, f"{fmt.format_duration(value)} ({value / sum(seconds):.0%})")
-            for label, value in zip(ZONE_LABELS, seconds, strict=True)
-        ],
-        quick_replies=("What are my zones?", "What is zone 2 training?"),
     )
 
 
@@ -285,7 +258,7 @@ def _count_long_rides(rider: Rider, request: Request) -> Reply:
 def _combine_rides(rider: Rider, period: Period, metric: Metric) -> float | None:
     """Return the maximum of a peak metric, or else the mean weighted by duration."""
     durations_s, values = [], []
-    for ride in rider.list_rides(period, limit=MAX_ZONE_RIDE_COUNT):
+    for ride in rider.list_rides(period, limit=MAX_READ_RIDE_COUNT):
         if ride.duration_s and (value := getattr(ride, metric.attribute)):
             durations_s.append(ride.duration_s)
             values.append(value)

@@ -17,9 +17,10 @@ from chainring.coach.skills.sessions import (
 from chainring.dates import ONE_DAY
 from chainring.plan import changes
 from chainring.plan.adaptation import propose_time_off, review_plan
-from chainring.plan.sessions import list_open_sessions
+from chainring.plan.sessions import list_open_sessions, list_sessions
 
 MAX_AWAY_DAY_COUNT = 120
+SKIP_REASON = "Fitness is a six-week average, so one day moves it by about 2%."
 SWAP_WORDS = re.compile(r"\b(?:swap|switch|flip|trade|exchange|other way)")
 TARGET_ONLY = re.compile(
     r"\b(?:to|until|till|for|on) (?:the |next |this )?\w+(?: instead)?$|instead$"
@@ -59,7 +60,10 @@ def move_session(rider: Rider, request: Request) -> Reply:
         )
 
     moves = [changes.move_session(session, target)]
-    text = f"Here’s {session.title} moved to {fmt.format_day(target, rider.today)}."
+    text = (
+        f"Here’s {session.title} moved from {fmt.format_day(session.date, rider.today)} to "
+        f"{fmt.format_day(target, rider.today)}."
+    )
     other = rider.find_planned_ride(target) if session.type == "ride" else None
     if other and session.date >= rider.today:
         moves.append(changes.move_session(other, session.date))
@@ -71,6 +75,7 @@ def move_session(rider: Rider, request: Request) -> Reply:
         text += " It makes two hard days in a row, so expect the second to feel heavy."
     return Reply(
         text,
+        reason="Moving a session costs nothing, if an easy day still separates the hard ones.",
         proposal=propose_changes(
             rider, "Move a session", "The session itself stays the same.", moves
         ),
@@ -83,10 +88,13 @@ def skip_sessions(rider: Rider, request: Request) -> Reply:
     sessions = sessions if request.period else sessions[:1]
     if not sessions:
         return report_no_session(rider, request.period)
-    names = [f"{each.title} {fmt.format_on_day(each.date, rider.today)}" for each in sessions]
+    period = request.period or create_day(sessions[0].date)
+    names = [each.title for each in sessions]
     subject = fmt.join_phrases(names) if len(names) <= 2 else f"{len(names)} sessions"
     return Reply(
-        f"No problem. Accept to skip {subject}. There’s no need to make it up.",
+        f"No problem. Accept to skip {subject} {fmt.format_period(period, rider.today)}. "
+        "There’s no need to make it up.",
+        reason=SKIP_REASON,
         proposal=propose_changes(
             rider,
             "Skip it",
@@ -94,7 +102,7 @@ def skip_sessions(rider: Rider, request: Request) -> Reply:
             list(map(changes.skip_session, sessions)),
         ),
         quick_replies=("Move it instead",) if len(sessions) == 1 else (),
-        chosen_slots=Slots(periods=[request.period or create_day(sessions[0].date)]),
+        chosen_slots=Slots(periods=[period]),
     )
 
 
@@ -159,14 +167,27 @@ def handle_missed_session(rider: Rider, request: Request) -> Reply:
     upcoming = next(iter(rider.upcoming_sessions), None)
     return Reply(
         fmt.join_sentences(
-            "Let it go. A missed session costs very little, and doubling up costs more.",
+            _check_missed_day(rider, request) or "Let it go.",
+            "A missed session costs very little, and doubling up costs more.",
             f"Pick up with {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}."
             if upcoming
             else None,
         ),
-        reason="Fitness is a six-week average, so one day moves it by about 2%.",
+        reason=SKIP_REASON,
         quick_replies=("What’s on my plan?",) if upcoming else PLANNING_REPLIES,
     )
+
+
+def _check_missed_day(rider: Rider, request: Request) -> str | None:
+    """Say so if the plan shows no missed session on the day that the rider names."""
+    if request.period is None or request.period.day_count > 1:
+        return None
+    day = request.period.first_day
+    states = {each.state for each in list_sessions(rider.user.id, day, day) if each.type == "ride"}
+    when = fmt.format_on_day(day, rider.today)
+    if states == {"done"}:
+        return f"Your plan shows the ride {when} as done, so nothing is owed."
+    return None if states else f"You had no ride planned {when}, so nothing is owed."
 
 
 def _choose_move_days(rider: Rider, request: Request) -> tuple[dt.date | None, dt.date | None]:

@@ -20,6 +20,18 @@ MAX_LISTED_SESSION_COUNT = 10
 MAX_PLAN_DAY_COUNT = 120
 NEXT_WORDS = re.compile(r"\b(?:next|when|which day)\b")
 PURPOSE_WORDS = re.compile(r"\b(?:why|point|purpose|goal|aim|benefit|explain|do for me)\b")
+PURPOSE_BENEFITS = {
+    "recovery": "It keeps your legs moving while fatigue clears.",
+    "endurance": "It builds your aerobic base for little fatigue.",
+    "tempo": "It builds the stamina to hold a firm pace for a long time.",
+    "sweet_spot": "It raises your FTP for less fatigue than threshold work.",
+    "threshold": "It raises the power that you can sustain, which is your FTP.",
+    "vo2max": "It lifts your aerobic ceiling, which leaves your FTP room to grow.",
+    "sprint": "It builds your peak power and your jump.",
+    "ftp_test": "It measures your FTP, so that your zones and targets stay right.",
+    "strength": "It builds the strength and bone that riding alone does not.",
+    "mobility": "It keeps you comfortable in your riding position.",
+}
 PLANNING_REPLIES = ("Plan a ride", "Build a training block")
 
 
@@ -97,14 +109,15 @@ def report_plan(rider: Rider, request: Request) -> Reply:
         )
     if period.day_count == 1:
         is_open = sessions[0].state == "planned" and not rider.must_rest
+        benefit = PURPOSE_BENEFITS.get(sessions[0].purpose or sessions[0].type)
         names = [describe_workout(each.workout) + _format_state(each) for each in sessions]
         return Reply(
             fmt.join_sentences(
                 f"{when} you have {fmt.join_phrases(names)}.",
                 describe_targets(rider, sessions[0].workout) if is_open else None,
-                sessions[0].description if asks_for_purpose else None,
+                benefit if asks_for_purpose else None,
             ),
-            reason=sessions[0].description or None,
+            reason=fmt.join_sentences(benefit, sessions[0].description) or None,
             link=create_link("plan"),
             quick_replies=("Make it shorter", "Make it easier", "Move it") if is_open else (),
             chosen_slots=Slots(periods=[period]),

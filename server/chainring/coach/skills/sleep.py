@@ -58,6 +58,8 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
         reason=f"You were asleep for {sleep.efficiency:.0%} of your time in bed. Half of "
         "the score is "
         "time asleep, and the rest is efficiency, deep sleep and REM.",
+        verdict=f"{'It’s on the short side' if is_short else 'It’s a decent night'}, against your "
+        f"need of {fmt.format_duration(recovery.settings.need_minutes * 60)}.",
         rows=[create_row(STAGE_NAMES[name], text) for name, text in stage_texts.items()],
         link=create_link("recovery"),
         quick_replies=("When should I go to bed?", "How can I sleep better?"),

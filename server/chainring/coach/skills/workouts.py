@@ -22,7 +22,7 @@ from chainring.plan.library import choose_workout
 from chainring.plan.library.routines import MOBILITY_ROUTINES, STRENGTH_ROUTINES
 from chainring.plan.reports import get_progression_level
 from chainring.plan.sessions import list_sessions
-from chainring.plan.workouts import HIGH_INTENSITY_FACTOR, PURPOSE_NAMES, Purpose
+from chainring.plan.workouts import HIGH_INTENSITY_FACTOR, PURPOSE_NAMES, Purpose, Workout
 
 MIN_RIDE_S = 15 * 60
 MAX_RIDE_S = 8 * 3600
@@ -39,7 +39,10 @@ PURPOSE_LADDER: tuple[Purpose, ...] = (
     "threshold",
     "vo2max",
 )
-TIREDNESS_WORDS = re.compile(r"tired|heavy|sore|dead|knackered|exhausted|flat|badly|stiff")
+TIREDNESS_WORDS = re.compile(
+    r"tired|heavy|sore|dead|knackered|exhausted|flat|badly|stiff|shattered|wreck|drain"
+)
+REST_WORDS = re.compile(r"\b(?:rest|off|skip|bail)\b")
 MOBILITY_WORDS = ("mobility", "stretch", "yoga", "flexib")
 
 
@@ -53,7 +56,7 @@ def plan_ride(rider: Rider, request: Request) -> Reply:
     if planned and not has_preference:
         reply = advise_on_training(rider, replace(request, slots=Slots(periods=[create_day(day)])))
         text = fmt.join_sentences(
-            f"You already have {describe_workout(planned.workout)} {when}.",
+            f"Your plan has {describe_workout(planned.workout)} {when}.",
             None if is_low else describe_targets(rider, planned.workout),
             _describe_capacity(rider) if day == rider.today else None,
         )
@@ -88,7 +91,7 @@ def plan_ride(rider: Rider, request: Request) -> Reply:
         fmt.join_sentences(
             f"I suggest {describe_workout(workout)} {when}.",
             describe_targets(rider, workout),
-            reason,
+            reason or describe_caution(rider, day, workout),
         ),
         reason=fmt.join_sentences(reason, workout.description),
         proposal=propose_changes(rider, f"Ride {when}", workout.description, [change]),
@@ -153,7 +156,13 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
     if capacity == "high" and TIREDNESS_WORDS.search(request.text):
         capacity = "moderate"
     verdict, proposal = _choose_verdict(capacity, planned is not None), None
-    if not state:
+    if (
+        capacity != "low"
+        and TIREDNESS_WORDS.search(request.text)
+        and REST_WORDS.search(request.text)
+    ):
+        verdict = "If you feel that tired, rest or ride easy: one day off costs nothing."
+    elif not state:
         verdict = "Go by feel today: if the warm-up feels hard, keep it easy."
     if capacity == "low" and planned:
         if is_demanding(planned):
@@ -175,7 +184,7 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
             verdict,
             f"{state}." if state else None,
             f"{fmt.join_phrases(causes.clauses[:3])}."
-            if causes.clauses and capacity != "high"
+            if causes.clauses and capacity == "low"
             else None,
             describe_missing_readiness(rider, rider.readiness)
             if rider.readiness.score is None
@@ -193,6 +202,16 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
     )
 
 
+def describe_caution(rider: Rider, day: dt.date, workout: Workout) -> str | None:
+    if (
+        day == rider.today
+        and workout.is_high_intensity
+        and findings.assess_capacity(rider) != "high"
+    ):
+        return "You’re not fully fresh, so ease off if the warm-up feels heavy."
+    return None
+
+
 def _describe_capacity(rider: Rider) -> str | None:
     state = fmt.join_phrases(findings.list_state_clauses(rider))
     verdict = _choose_verdict(findings.assess_capacity(rider), has_session=True)
@@ -204,7 +223,7 @@ def _choose_verdict(capacity: findings.Capacity, has_session: bool) -> str:
         return "Nothing hard today: spin easy or rest."
     if capacity == "moderate":
         if has_session:
-            return "Ride, but let the warm-up decide, and ease off if it feels heavy."
+            return "Go ahead with the session, but ease off if the warm-up feels heavy."
         return "A steady ride is fine today, but I’d save hard efforts."
     return "You’re good to train today."
 

@@ -1,0 +1,152 @@
+"""Reads a follow-up that names no topic, such as "how often?", as being about the last answer."""
+
+import re
+
+from chainring.coach.intents import TASK_SKILLS
+from chainring.coach.language.classifier import Prediction
+from chainring.coach.language.corpus import load_articles
+from chainring.coach.language.periods import extract_periods
+from chainring.coach.language.terms import REFERENCE, list_content_words
+from chainring.coach.language.text import normalize_text
+from chainring.coach.state import Context
+
+# The "it" of "is it ok to ride" refers to nothing.
+PRONOUN = re.compile(r"\b(?:it(?! (?:is )?(?:\w+ ){1,2}to\b)|that|them|they|those|mine)\b")
+MAX_WORD_COUNT = 10
+MAX_OWN_CONTENT_WORD_COUNT = 2
+MIN_TASK_CONFIDENCE = 0.7
+TOPICS_BY_INTENT = {
+    "ftp": "ftp",
+    "hrv": "hrv",
+    "resting_hr": "resting heart rate",
+    "readiness": "readiness",
+    "sleep": "sleep",
+    "fitness": "ctl",
+    "fatigue": "tsb",
+    "temperature": "skin temperature",
+    "blood_oxygen": "blood oxygen",
+}
+TOPICLESS_WORDS = frozenset(
+    [
+        "a",
+        "about",
+        "after",
+        "all",
+        "an",
+        "and",
+        "any",
+        "are",
+        "average",
+        "bad",
+        "be",
+        "before",
+        "best",
+        "but",
+        "can",
+        "could",
+        "day",
+        "do",
+        "does",
+        "each",
+        "enough",
+        "exactly",
+        "fine",
+        "for",
+        "good",
+        "hard",
+        "high",
+        "how",
+        "i",
+        "is",
+        "it",
+        "kind",
+        "long",
+        "lot",
+        "low",
+        "many",
+        "me",
+        "much",
+        "need",
+        "normal",
+        "of",
+        "often",
+        "ok",
+        "okay",
+        "1",
+        "per",
+        "really",
+        "right",
+        "roughly",
+        "should",
+        "so",
+        "sort",
+        "take",
+        "that",
+        "the",
+        "them",
+        "then",
+        "there",
+        "these",
+        "they",
+        "this",
+        "those",
+        "though",
+        "time",
+        "times",
+        "to",
+        "too",
+        "type",
+        "use",
+        "week",
+        "what",
+        "when",
+        "which",
+        "why",
+        "worried",
+        "would",
+        "you",
+    ]
+)
+JUDGEMENT = re.compile(
+    r"\b(?:is|was) (?:that|it|this) (?:any |too |a )?"
+    r"(?:good|bad|ok|okay|fine|normal|lot|enough|much|high|low|all right)\b|\bbe worried"
+)
+OPEN_QUESTION = re.compile(r"\b(?:how (?:much|many|often|long|hard)|when|which|what (?:kind|sort))")
+# These labels already act on the last exchange.
+REFERRING_LABELS = ("why", "more", "judge", "affirm", "deny", "another", "thanks", "complaint")
+TOPIC_WORDS = re.compile(r"\b(?:mean|improve|raise|increase|mine)\b")
+
+
+def classify_bare_follow_up(text: str, context: Context) -> str | None:
+    """Return "why", "judge" or the last article, or None if `text` has words of its own."""
+    if context.intent is None or not set(text.split()) <= TOPICLESS_WORDS:
+        return None
+    if JUDGEMENT.search(text):
+        return "judge"
+    if text.removeprefix("but ").removeprefix("and ").startswith("why"):
+        return "why"
+    is_question = bool(OPEN_QUESTION.search(text)) and not extract_periods(text, REFERENCE)[0]
+    return context.intent if is_question and context.intent in load_articles() else None
+
+
+def resolve_pronoun(text: str, prediction: Prediction, last_label: str | None) -> str | None:
+    """Return None unless `text` is a short follow-up that names no topic of its own."""
+    topic = _get_topic(last_label)
+    is_understood = prediction.label in REFERRING_LABELS or (
+        prediction.label in TASK_SKILLS and prediction.confidence >= MIN_TASK_CONFIDENCE
+    )
+    if (
+        topic is None
+        or not PRONOUN.search(text)
+        or len(text.split()) > MAX_WORD_COUNT
+        or len(list_content_words(text)) > MAX_OWN_CONTENT_WORD_COUNT
+        or (is_understood and not TOPIC_WORDS.search(text))
+    ):
+        return None
+    return PRONOUN.sub(lambda match: f"my {topic}" if match[0] == "mine" else topic, text, count=1)
+
+
+def _get_topic(label: str | None) -> str | None:
+    if article := load_articles().get(label or ""):
+        return " ".join(list_content_words(normalize_text(article.title)))
+    return TOPICS_BY_INTENT.get(label or "")

@@ -1,0 +1,118 @@
+"""Requests for less training, on one day or over a week. Each one ends in a proposal."""
+
+import re
+
+from chainring.coach import findings
+from chainring.coach import formatting as fmt
+from chainring.coach.language.periods import Period, create_day
+from chainring.coach.language.slots import Slots
+from chainring.coach.replies import Reply, Request
+from chainring.coach.rider import Rider
+from chainring.coach.skills.changes import RESIZE_STEP_S, list_open_rides, report_no_session
+from chainring.coach.skills.sessions import describe_targets, describe_workout, propose_changes
+from chainring.dates import ONE_DAY
+from chainring.plan import changes
+from chainring.plan.adaptation_rules import ease_session, is_demanding
+from chainring.plan.models import PlannedSession
+from chainring.plan.workouts import get_reps
+
+EASY_WEEK_DURATION_RATIO = 0.6
+WEEK_WORDS = re.compile(r"\b(?:week|plan|deload|sessions|workouts|training)\b")
+RIDE_COUNT = re.compile(r"\b([1-6]) (?:rides?|sessions?|days?|times|workouts?)\b|\b(once|twice)\b")
+EASING_REASON = "An easier day costs almost no fitness, and makes the next hard one better."
+
+
+def ease_sessions(rider: Rider, request: Request) -> Reply:
+    period = request.period or (
+        _create_coming_week(rider) if WEEK_WORDS.search(request.text) else None
+    )
+    rides = list_open_rides(rider, period)
+    if not rides:
+        return report_no_session(rider, period)
+    if period and len(rides) > 1 and any(map(is_demanding, rides)):
+        return _ease_week(rider, period, list(filter(is_demanding, rides)))
+    ride = rides[0]
+    is_recovery = (
+        request.slots.purpose == "recovery"
+        or ride.purpose == "endurance"
+        or findings.assess_capacity(rider) == "low"
+    )
+    change = ease_session(ride, "recovery" if is_recovery else "endurance")
+    if ride.purpose == "recovery" or change.after is None:
+        return Reply(
+            "That’s already as easy as riding gets. You could take the day off.",
+            quick_replies=("Skip it",),
+        )
+    return Reply(
+        fmt.join_sentences(
+            f"Ride {describe_workout(change.after.workout)} "
+            f"{fmt.format_on_day(ride.date, rider.today)} instead of {ride.title}.",
+            describe_targets(rider, change.after.workout),
+        ),
+        reason=EASING_REASON,
+        proposal=propose_changes(
+            rider, "Take it easier", "Less intensity, so that you recover.", [change]
+        ),
+        chosen_slots=Slots(periods=[create_day(ride.date)]),
+    )
+
+
+def limit_rides(rider: Rider, request: Request) -> Reply:
+    """Keep the rides with the most training stress."""
+    period = request.period or _create_coming_week(rider)
+    when, rides = fmt.format_period(period, rider.today), list_open_rides(rider, period)
+    match = RIDE_COUNT.search(request.text)
+    count = int(match[1] or {"once": 1, "twice": 2}[match[2]]) if match else max(len(rides) - 1, 1)
+    if len(rides) <= count:
+        return Reply(f"That works: you have {fmt.format_count(len(rides), 'ride')} left {when}.")
+    dropped_rides = sorted(rides, key=lambda ride: -(ride.target_tss or 0))[count:]
+    kept_names = [_name_ride(rider, ride) for ride in rides if ride not in dropped_rides]
+    return Reply(
+        f"Keep {fmt.join_phrases(kept_names)}, and skip "
+        f"{fmt.join_phrases([_name_ride(rider, ride) for ride in dropped_rides])}.",
+        reason="I kept the rides with the most training stress, as they do most for your fitness.",
+        proposal=propose_changes(
+            rider,
+            f"Down to {fmt.format_count(count, 'ride')}",
+            "The key sessions stay.",
+            list(map(changes.skip_session, dropped_rides)),
+        ),
+        chosen_slots=Slots(periods=[period]),
+    )
+
+
+def _ease_week(rider: Rider, period: Period, rides: list[PlannedSession]) -> Reply:
+    """Intervals become endurance riding, and steady rides become shorter."""
+    interval_rides = [ride for ride in rides if get_reps(ride.workout.intervals)]
+    steady_rides = [ride for ride in rides if ride not in interval_rides]
+    eased = [
+        ease_session(ride, "endurance")
+        if ride in interval_rides
+        else changes.resize_session(
+            ride, RESIZE_STEP_S * round(ride.duration_s * EASY_WEEK_DURATION_RATIO / RESIZE_STEP_S)
+        )
+        for ride in rides
+    ]
+    details = [
+        f"{fmt.format_count(len(each), noun)} {effect}"
+        for each, noun, effect in (
+            (interval_rides, "interval session", "turned into steady riding"),
+            (steady_rides, "longer ride", f"cut by {1 - EASY_WEEK_DURATION_RATIO:.0%}"),
+        )
+        if each
+    ]
+    return Reply(
+        f"Here’s an easier plan {fmt.format_period(period, rider.today)}, with "
+        f"{fmt.join_phrases(details)}.",
+        reason=EASING_REASON,
+        proposal=propose_changes(rider, "Take it easier", "Less load, so that you recover.", eased),
+        chosen_slots=Slots(periods=[period]),
+    )
+
+
+def _create_coming_week(rider: Rider) -> Period:
+    return Period(rider.today, rider.today + 6 * ONE_DAY, "in the next 7 days")
+
+
+def _name_ride(rider: Rider, ride: PlannedSession) -> str:
+    return f"{ride.title} {fmt.format_on_day(ride.date, rider.today)}"

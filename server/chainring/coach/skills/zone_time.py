@@ -1,0 +1,47 @@
+"""Questions about the time that the rider spent in each power zone."""
+
+from chainring.coach import formatting as fmt
+from chainring.coach.language.periods import Period, create_recent_days
+from chainring.coach.replies import Reply, Request, create_row
+from chainring.coach.rider import Rider
+from chainring.coach.skills.rides import MAX_READ_RIDE_COUNT, NO_RIDES, report_no_rides
+
+MAX_ZONE_DAY_COUNT = 366
+MIN_EASY_SHARE = 0.7
+ZONE_LABELS = ("Zone 1", "Zone 2", "Zone 3", "Zone 4", "Zones 5–7")
+ZONE_INDEX_BY_PURPOSE = {"recovery": 0, "endurance": 1, "tempo": 2, "threshold": 3, "vo2max": 4}
+
+
+def sum_intensity_seconds(rider: Rider, period: Period) -> list[int]:
+    """Return the seconds in each of power zones 1 to 4, and then in zones 5 to 7 together."""
+    rides = rider.list_rides(period, limit=MAX_READ_RIDE_COUNT)
+    zones = [
+        sum((ride.zone_seconds_power or [0] * 7)[index] for ride in rides) for index in range(7)
+    ]
+    return [*zones[:4], sum(zones[4:])]
+
+
+def report_zone_time(rider: Rider, request: Request) -> Reply:
+    if rider.last_ride is None:
+        return NO_RIDES
+    period = request.period or create_recent_days(rider.today, 28)
+    if "last ride" in request.text:
+        period = Period(rider.last_ride.local_date, rider.last_ride.local_date)
+    period = rider.limit_to_past(period, MAX_ZONE_DAY_COUNT)
+    seconds = sum_intensity_seconds(rider, period)
+    if not any(seconds):
+        return report_no_rides(rider, period)
+    easy_share = sum(seconds[:2]) / sum(seconds)
+    verdict = "a good balance" if easy_share >= MIN_EASY_SHARE else "less than the usual 75 to 80%"
+    index = ZONE_INDEX_BY_PURPOSE.get(request.slots.purpose or "", 1)
+    return Reply(
+        f"You spent {fmt.format_duration(seconds[index])} in {ZONE_LABELS[index].lower()} "
+        f"{fmt.format_period(period, rider.today)}. Zones 1 and 2 were {easy_share:.0%} of your "
+        f"riding{f', {verdict}' if period.day_count >= 7 else ''}.",
+        reason="Keeping about three quarters of your time easy leaves you fresh for the hard days.",
+        rows=[
+            create_row(label, f"{fmt.format_duration(value)} ({value / sum(seconds):.0%})")
+            for label, value in zip(ZONE_LABELS, seconds, strict=True)
+        ],
+        quick_replies=("What are my zones?", "What is zone 2 training?"),
+    )
