@@ -201,7 +201,8 @@ def report_zones(rider: Rider, request: Request) -> Reply:
     if purpose == "sweet_spot":
         low_w, high_w = map(rider.convert_ftp_percent, SWEET_SPOT_PERCENTS)
         return Reply(f"Your sweet spot is {low_w}–{high_w} W.", reason=reason)
-    if (index := ZONE_INDEX_BY_PURPOSE.get(purpose)) is not None:
+    if purpose in ZONE_INDEX_BY_PURPOSE:
+        index = ZONE_INDEX_BY_PURPOSE[purpose]
         return Reply(
             f"Your zone {index + 1} ({POWER_ZONE_NAMES[index]}) is {power_ranges[index]}. "
             f"Heart-rate zone {index + 1} is {hr_ranges[index]}.",
