@@ -12,6 +12,7 @@ MAX_SPEED_MS = 45
 SPEED_RATIO_RANGE = (0.5, 1.8)
 # An odometer can restart at each lap. One that runs back more often mixes two sources.
 MAX_BACKWARD_STEP_FRACTION = 0.02
+MIN_SPARSE_INTERVAL_S = 2
 WALKING_SPEED_LIMIT_MS = 2.5
 # Even on steep trails, the descents are a larger part of a ride's distance.
 MIN_FAST_DISTANCE_FRACTION = 0.25
@@ -24,9 +25,7 @@ def select_speed(track: Track, odometer_m: FloatArray) -> FloatArray:
     """
     odometer_steps_m = np.diff(_fill_gaps(track, odometer_m))
     if not _is_reliable(odometer_steps_m):
-        ratio = _calculate_speed_ratio(track, _calculate_position_steps(track))
-        is_usable = ratio is None or _is_same_unit(ratio)
-        return track.speed_ms if is_usable else np.full(len(track), np.nan)
+        return _select_speed_by_positions(track)
     ratio = _calculate_speed_ratio(track, odometer_steps_m)
     if ratio is None or not _is_same_unit(ratio):
         return _derive_speed(track, odometer_steps_m)
@@ -41,6 +40,17 @@ def has_cycling_speed(track: Track) -> bool:
     steps_m = speed_ms * np.minimum(np.diff(track.time_s), MAX_GAP_S)
     fast_distance_m = steps_m[speed_ms > WALKING_SPEED_LIMIT_MS].sum()
     return bool(fast_distance_m > MIN_FAST_DISTANCE_FRACTION * np.nansum(steps_m))
+
+
+def _select_speed_by_positions(track: Track) -> FloatArray:
+    """Scale a sparse track's speed to its positions, whose noise is small beside such steps."""
+    ratio = _calculate_speed_ratio(track, _calculate_position_steps(track))
+    if ratio is None:
+        return track.speed_ms
+    if not _is_same_unit(ratio):
+        return np.full(len(track), np.nan)
+    is_sparse = np.median(np.diff(track.time_s)) >= MIN_SPARSE_INTERVAL_S
+    return track.speed_ms / ratio if is_sparse else track.speed_ms
 
 
 def _is_reliable(odometer_steps_m: FloatArray) -> bool:

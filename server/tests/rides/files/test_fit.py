@@ -67,6 +67,18 @@ def test_speed_is_scaled_to_the_odometer():
     assert analyze_fit(*create_fit_records(speed=7.5)).distance_m == pytest.approx(480)
 
 
+def test_sparse_speed_without_odometer_is_scaled_to_the_positions():
+    records = create_fit_records(range(0, 61, 4), speed=7.5, distance=None)
+
+    assert analyze_fit(*records).distance_m == pytest.approx(480, rel=0.005)
+
+
+def test_speed_every_second_without_odometer_is_kept():
+    records = create_fit_records(speed=7.5, distance=None)
+
+    assert analyze_fit(*records).distance_m == pytest.approx(450)
+
+
 def test_odometer_fills_in_missing_speed():
     moving_records = create_fit_records(range(30, 61), position_lat=None)
     records = create_fit_records(range(30), position_lat=None, speed=None)
