@@ -26,7 +26,11 @@ export function PrimaryFigures({
   const color = isDimmed ? 'textMuted' : 'text';
   return (
     <Row align="flex-end" justify="space-between">
-      <View accessible role="group" aria-label={`${powerLabel}: ${power} W`}>
+      <View
+        accessible
+        role="group"
+        aria-label={`${powerLabel}: ${power} W`}
+        style={styles.power}>
         <Row gap="xs" align="baseline">
           <Text variant={isCompact ? 'display' : 'hero'} color={color}>
             {power}
@@ -58,6 +62,7 @@ export function PrimaryFigures({
 }
 
 const styles = StyleSheet.create({
+  power: {flexShrink: 1},
   // Puts the power and the speed on one baseline.
   heroLabel: {marginTop: -spacing.sm},
 });
