@@ -34,21 +34,21 @@ export function PreviewFrame({
   );
 }
 
-const useStyles = createStyles(({colors}) => ({
+const useStyles = createStyles(({colors, isDark}) => ({
   frame: {
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.card,
-    backgroundColor: colors.header,
+    backgroundColor: colors.surface,
   },
   rim: {
     position: 'absolute',
     inset: 0,
     pointerEvents: 'none',
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.headerRim,
+    borderWidth: isDark ? 1 : 3,
+    borderColor: isDark ? colors.headerRim : colors.surface,
   },
 }));

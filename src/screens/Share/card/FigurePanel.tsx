@@ -7,6 +7,8 @@ import {CardText} from './CardText';
 import type {Figure} from './figures';
 
 const PROFILE_INSET = 3;
+/** A lower profile would be a straight line across the panel. */
+const MIN_VISIBLE_PEAK = 0.04;
 const PROFILE_BASE_HEIGHT = 8;
 
 function ProfileChart({
@@ -61,7 +63,7 @@ export function FigurePanel({
   const columnCount = figures.length === 4 ? 2 : Math.min(figures.length, 3);
   return (
     <View style={styles.panel}>
-      {profile.length > 1 && (
+      {profile.some(({y}) => y >= MIN_VISIBLE_PEAK) && (
         <ProfileChart profile={profile} {...profileSize} />
       )}
       <View style={styles.figures}>
