@@ -64,7 +64,7 @@ export function FtpSuggestionCard({
       />
       <ConfirmSheet
         isVisible={isConfirming}
-        title={`Set your FTP to ${ftpW} W?`}
+        title={`Set your FTP to ${ftpW}\u00A0W?`}
         message="Your zones and workout targets change from today. Earlier rides keep the FTP of their day."
         confirmLabel={`Use ${ftpW} W`}
         isDestructive={false}

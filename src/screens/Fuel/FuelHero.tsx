@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },

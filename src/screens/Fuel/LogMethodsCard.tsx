@@ -76,7 +76,7 @@ export function LogMethodsCard({
             onPress={() => void selectOption(option)}
             style={styles.option}>
             <IconDisc name={option.icon} size={48} />
-            <Text variant="caption" align="center">
+            <Text variant="caption" align="center" maxFontSizeMultiplier={1.2}>
               {option.label}
             </Text>
           </Touchable>

@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useUnits} from '../../hooks/useUnits';
 import type {PersonalRecord} from '../../services/training.api';
 import {sizes, spacing} from '../../theme';
@@ -27,6 +28,7 @@ const RUNNER_UP_RANKS = ['2nd', '3rd'];
 
 export function RecordCard({record}: {record: PersonalRecord}): ReactElement {
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const units = useUnits();
   const {kind, runnersUp} = record;
   const {title, icon} = RECORD_DESCRIPTIONS[kind];
@@ -44,7 +46,7 @@ export function RecordCard({record}: {record: PersonalRecord}): ReactElement {
           navigation.navigate('RideSummary', {rideId: record.rideId})
         }>
         <Row>
-          <IconDisc name={icon} size={56} tone="warning" />
+          {!isNarrowLayout && <IconDisc name={icon} size={56} tone="warning" />}
           <Column gap="none" isFlexible>
             <Text variant="captionStrong" color="textMuted">
               {title}
@@ -54,7 +56,7 @@ export function RecordCard({record}: {record: PersonalRecord}): ReactElement {
               {value}
               <Text variant="caption" color="textMuted">{` ${unit}`}</Text>
             </Text>
-            <Text variant="captionStrong" numberOfLines={1}>
+            <Text variant="captionStrong" numberOfLines={2}>
               {record.rideTitle}
             </Text>
             <Text variant="caption" color="textMuted">

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Column, Row, Text, Touchable} from '../../components';
 import {RouteThumbnail} from '../../components/map';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useUnits} from '../../hooks/useUnits';
 import type {RideListItem, SyncState} from '../../services/rides.api';
 import {spacing} from '../../theme';
@@ -21,6 +22,7 @@ export function RideRow({
   ride: RideListItem & SyncState;
 }): ReactElement {
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const units = useUnits();
   const figures =
     ride.durationS === null
@@ -35,7 +37,9 @@ export function RideRow({
       <Touchable
         onPress={() => navigation.navigate('RideSummary', {rideId: ride.id})}>
         <Row>
-          <RouteThumbnail polylines={ride.thumbnailPolylines} />
+          {!isNarrowLayout && (
+            <RouteThumbnail polylines={ride.thumbnailPolylines} />
+          )}
           <Column gap="none" align="flex-start" isFlexible>
             <Text variant="heading" numberOfLines={2} style={styles.title}>
               {ride.title}

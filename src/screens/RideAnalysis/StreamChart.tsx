@@ -7,6 +7,9 @@ import {formatNumber} from '../../utils/format';
 import type {StreamAxis} from './streamAxis';
 import {getStreamUnit, STREAM_DESCRIPTIONS, type StreamName} from './streams';
 
+/** A heading that wraps until the first touch would move the chart under the finger. */
+const MAX_FONT_SCALE = 1.1;
+
 interface StreamChartProps {
   name: StreamName;
   ride: Ride;
@@ -47,16 +50,26 @@ export function StreamChart({
   return (
     <Column gap="xs">
       <Row justify="space-between" gap="sm">
-        <Text role="heading" variant="bodyStrong">
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {heading}
         </Text>
         <Column isFlexible>
           {cursorIndex === null ? (
-            <Text variant="caption" color="textMuted" align="right">
+            <Text
+              variant="caption"
+              color="textMuted"
+              align="right"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {summary} {symbol}
             </Text>
           ) : (
-            <Text variant="bodyStrong" align="right">
+            <Text
+              variant="bodyStrong"
+              align="right"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {formatValue(values[cursorIndex])} {symbol}
             </Text>
           )}

@@ -16,6 +16,7 @@ import {
   useRefreshControl,
 } from '../../components';
 import {RouteThumbnail} from '../../components/map';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useUnits} from '../../hooks/useUnits';
 import {usePlatform} from '../../platform/PlatformContext';
 import {
@@ -35,6 +36,7 @@ function RouteCard({
   route: RouteSummary;
   onPress: () => void;
 }): ReactElement {
+  const isNarrowLayout = useIsNarrowLayout();
   const units = useUnits();
   const ascent =
     route.elevGainM === null
@@ -43,7 +45,10 @@ function RouteCard({
   return (
     <Card onPress={onPress} style={styles.item}>
       <Row>
-        <RouteThumbnail polylines={[route.thumbnailPolyline]} size={72} />
+        <RouteThumbnail
+          polylines={[route.thumbnailPolyline]}
+          size={isNarrowLayout ? 48 : 72}
+        />
         <Column gap="none" isFlexible>
           <Text variant="heading" numberOfLines={2}>
             {route.name}

@@ -148,7 +148,7 @@ export function ItemCard({
 const styles = StyleSheet.create({
   card: {gap: spacing.sm},
   remove: {marginTop: -spacing.sm, marginRight: -spacing.sm},
-  amount: {width: 80},
+  amount: {width: 88},
   units: {marginRight: -spacing.lg},
   unitsContent: {gap: spacing.xs, paddingRight: spacing.lg},
 });

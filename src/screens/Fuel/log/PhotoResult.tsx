@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {Button, Card, Column, Row, Text} from '../../../components';
+import {Button, Card, Column, Text} from '../../../components';
 import type {LocalFile} from '../../../platform/types';
 import {getErrorText} from '../../../services/apiError';
 import type {Analysis} from '../../../services/meals.api';
@@ -103,20 +103,18 @@ export function PhotoResult({
             localPath={photo.file.path}
             size={PHOTO_SIZE}
           />
-          <Row gap="sm">
-            {isPending && (
-              <ActivityIndicator aria-hidden color={colors.primary} />
-            )}
-            <Text
-              role={analysis.error ? 'alert' : 'heading'}
-              variant="title"
-              align="center">
-              {title}
-            </Text>
-          </Row>
+          <Text
+            role={analysis.error ? 'alert' : 'heading'}
+            variant="title"
+            align="center">
+            {title}
+          </Text>
           <Text color="textMuted" align="center">
             {message}
           </Text>
+          {isPending && (
+            <ActivityIndicator aria-hidden color={colors.primary} />
+          )}
         </Column>
       </Card>
       {suggestions.length > 0 && (
