@@ -5,13 +5,15 @@ import re
 from chainring.coach.intents import TASK_SKILLS
 from chainring.coach.language.classifier import Prediction
 from chainring.coach.language.corpus import load_articles
-from chainring.coach.language.periods import extract_periods
+from chainring.coach.language.period_extraction import extract_periods
 from chainring.coach.language.terms import REFERENCE, list_content_words
 from chainring.coach.language.text import normalize_text
 from chainring.coach.state import Context
 
 # The "it" of "is it ok to ride" refers to nothing.
-PRONOUN = re.compile(r"\b(?:it(?! (?:is )?(?:\w+ ){1,2}to\b)|that|them|they|those|mine)\b")
+PRONOUN = re.compile(
+    r"\b(?:it(?! (?:is )?(?:\w+ ){1,2}to\b)|that(?! (?:day|week|month))|them|they|those|mine)\b"
+)
 MAX_WORD_COUNT = 10
 MAX_OWN_CONTENT_WORD_COUNT = 2
 MIN_TASK_CONFIDENCE = 0.7
@@ -21,7 +23,7 @@ TOPICS_BY_INTENT = {
     "resting_hr": "resting heart rate",
     "readiness": "readiness",
     "sleep": "sleep",
-    "fitness": "ctl",
+    "fitness": "fitness",
     "fatigue": "tsb",
     "temperature": "skin temperature",
     "blood_oxygen": "blood oxygen",
@@ -133,7 +135,9 @@ def resolve_pronoun(text: str, prediction: Prediction, last_label: str | None) -
     """Return None unless `text` is a short follow-up that names no topic of its own."""
     topic = _get_topic(last_label)
     is_understood = prediction.label in REFERRING_LABELS or (
-        prediction.label in TASK_SKILLS and prediction.confidence >= MIN_TASK_CONFIDENCE
+        prediction.label in TASK_SKILLS
+        and prediction.confidence >= MIN_TASK_CONFIDENCE
+        and list_content_words(extract_periods(text, REFERENCE)[1])
     )
     if (
         topic is None

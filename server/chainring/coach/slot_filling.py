@@ -19,7 +19,7 @@ from chainring.coach.language.text import normalize_text
 from chainring.coach.state import Context
 from chainring.dates import ONE_DAY
 
-CONTINUATION = re.compile(r"^(?:and|what about|how about|what if|same for)\b")
+CONTINUATION = re.compile(r"^(?:and|what about|how about|what if|same for|vs|versus|compared)\b")
 PRECEDING_PERIOD = re.compile(
     r"(?:and )?(?:(?:what|how) about )?(?:the )?(?:(?:day|night|week|month|1) )?before(?: that)?"
 )
@@ -127,6 +127,8 @@ def inherit_slots(text: str, intent: str, slots: Slots, context: Context) -> Slo
     if article and context.date and intent == "plan_ride" and not slots.purpose:
         title_slots = _extract(normalize_text(article.title), intent, context.date).slots
         return replace(slots, purpose=title_slots.purpose)
+    if intent == "zones" and context.intent == "plan_ride" and "zones" not in text:
+        return Slots(purpose=context.slots.purpose).merge(slots)
     if not slots.periods and context.slots.periods and DAY_BEFORE.search(text):
         return replace(slots, periods=[create_day(context.slots.periods[0].first_day - ONE_DAY)])
     continues_ride = (

@@ -11,10 +11,8 @@ from chainring.coach.language.clauses import split_requests
 from chainring.coach.language.corpus import SAFETY_PREFIX, Advice, load_articles
 from chainring.coach.language.features import Message
 from chainring.coach.language.lexicon import remove_denied_symptoms
-from chainring.coach.language.periods import (
-    Reference,
-    extract_periods,
-)
+from chainring.coach.language.period_extraction import extract_periods
+from chainring.coach.language.periods import Reference
 from chainring.coach.language.safety import Assessment, assess_message
 from chainring.coach.language.slots import Slots
 from chainring.coach.slot_filling import (
@@ -67,6 +65,8 @@ NAMED_FOOD = re.compile(r"^(?:and|what about|how about) (?!my\b|last\b|the last\
 # A wrong "recovered" would lift a safety hold.
 MIN_RECOVERY_CONFIDENCE = 0.6
 NON_QUESTION_LABELS = ("affirm", "deny", "thanks", "goodbye", "celebrate", "recovered")
+PAST_QUESTION = re.compile(r"(?:(?:which|what|when|why|how)(?: \w+){0,2}? )?(?:was|were|did) ")
+PAST_RIDE_INTENTS = ("ride_totals", "ride_detail", "best_ride")
 MIN_PART_CONFIDENCE = 0.5
 # Within this margin, the reply has both a metric's explanation and the rider's own value.
 MAX_SAME_METRIC_MARGIN = 0.25
@@ -148,11 +148,11 @@ def _interpret_request(
         for each in classifier.read_message(raw_text)
     )
     text = message.text
-    # "Should I do it?" must never accept a proposal.
-    prediction = classifier.predict(message, NON_QUESTION_LABELS if QUESTION.match(text) else ())
+    prediction = classifier.predict(message, _list_excluded_labels(message))
     continued_slots = None if forced_label else continue_exchange(text, prediction, context, today)
     if not continued_slots and (resolved_text := resolve_pronoun(text, prediction, context.intent)):
-        prediction = classifier.predict(Message(resolved_text, resolved_text), NON_QUESTION_LABELS)
+        message = Message(resolved_text, resolved_text)
+        prediction = classifier.predict(message, NON_QUESTION_LABELS)
     continued_intent = context.intent if continued_slots else None
     label = (
         forced_label
@@ -168,6 +168,18 @@ def _interpret_request(
     elif label in SKILLS:
         slots = inherit_slots(text, label, extract_message_slots(message, label, today), context)
     return Interpretation(label, raw_text, text, slots, prediction, assessment)
+
+
+def _list_excluded_labels(message: Message) -> list[str]:
+    """A question accepts no proposal, and one about the past changes no plan."""
+    labels = list(NON_QUESTION_LABELS) if QUESTION.match(message.text) else []
+    if PAST_QUESTION.match(message.request):
+        labels += [
+            label
+            for label, skill in SKILLS.items()
+            if skill.tense == "future" and not skill.is_report
+        ]
+    return labels
 
 
 def _choose_safety_label(assessment: Assessment, ordinary_label: str) -> str | None:
@@ -199,11 +211,18 @@ def _choose_label(
         return next((each for each in prediction.scores if each in TASK_SKILLS), prediction.label)
     if prediction.label in METRIC_INTENTS and _asks_for_value(message.request, context):
         return METRIC_INTENTS[prediction.label]
+    if prediction.label in PAST_RIDE_INTENTS and _is_about_future(message.request, today):
+        return "plan"
     if prediction.label != "compare_periods":
         return prediction.label
     named_intents = (intent for intent, words in NIGHT_WORDS.items() if re.search(words, text))
     is_about_nights = context.intent in NIGHT_WORDS and PRONOUN.search(text)
     return next(named_intents, str(context.intent) if is_about_nights else prediction.label)
+
+
+def _is_about_future(text: str, today: dt.date) -> bool:
+    periods, _ = extract_periods(text, Reference(today, "past"))
+    return bool(periods) and all(period.first_day > today for period in periods)
 
 
 def _is_personal_request(text: str, today: dt.date) -> bool:

@@ -6,7 +6,8 @@ from chainring.coach.dialogue import CONTEXT_INTENTS
 from chainring.coach.intents import SKILLS
 from chainring.coach.language.corpus import load_articles, load_utterances
 from chainring.coach.language.foods import extract_food_description
-from chainring.coach.language.periods import Reference, extract_periods
+from chainring.coach.language.period_extraction import extract_periods
+from chainring.coach.language.periods import Reference
 from chainring.coach.language.slots import extract_slots
 from chainring.coach.language.text import normalize_text
 from chainring.coach.state import Context

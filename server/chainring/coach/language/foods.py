@@ -5,7 +5,7 @@ import re
 QUESTION_WORDS = re.compile(
     r"^(?:\W*\b(?:how|many|much|what|what[’']?s|whats|is|are|there|the|in|of|for|does|do|tell|me"
     r"|about|and|grams|g|carbs?|carbohydrates?|calories?|kcals?|cals|protein|fat|sugar|energy"
-    r"|macros?|nutrition(?:al)?|info|content|value|would|i|get|from)\b)+",
+    r"|macros?|nutrition(?:al)?|info|content|value|would|i|get|from|which|has|more)\b)+",
     re.IGNORECASE,
 )
 TRAILING_WORDS = re.compile(
@@ -16,4 +16,5 @@ TRAILING_WORDS = re.compile(
 
 def extract_food_description(text: str) -> str:
     """Return "2 eggs" for "How much protein do 2 eggs have?"."""
-    return TRAILING_WORDS.sub("", QUESTION_WORDS.sub("", text)).strip(" ?.!")
+    description = TRAILING_WORDS.sub("", QUESTION_WORDS.sub("", text))
+    return description.replace(" or ", " and ").strip(" ?.!,")

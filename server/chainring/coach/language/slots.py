@@ -5,14 +5,8 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
 from typing import Any, Self
 
-from chainring.coach.language.periods import (
-    COUNT,
-    COUNT_WORDS,
-    WEEKDAYS,
-    Period,
-    Reference,
-    extract_periods,
-)
+from chainring.coach.language.period_extraction import extract_periods
+from chainring.coach.language.periods import COUNT, COUNT_WORDS, WEEKDAYS, Period, Reference
 
 METERS_PER_MILE = 1609.344
 NUMBER = r"(\d{1,4}(?:\.\d+)?)"

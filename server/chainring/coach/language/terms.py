@@ -9,7 +9,8 @@ from itertools import combinations, pairwise
 from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS
 
 from chainring.coach.language.corpus import load_synonyms, load_word_groups
-from chainring.coach.language.periods import Period, Reference, extract_periods
+from chainring.coach.language.period_extraction import extract_periods
+from chainring.coach.language.periods import Period, Reference
 from chainring.coach.language.text import normalize_text
 
 STOP_WORDS = frozenset(("a", "an", "the", "please", "coach", "really", "actually", "just", "so"))

@@ -47,7 +47,11 @@ def answer_from_article(
     personal = fill_template(rider, article.personal) if article.personal else None
     if rider.must_rest and article.category == "training":
         personal = "Keep that for when you’re well again."
-    if is_repeated and not rider.must_rest:
+    if (
+        is_repeated
+        and not rider.must_rest
+        and normalize_text(question) != normalize_text(article.title)
+    ):
         return Reply(_answer_follow_up(article, personal, question), reason=article.detail)
     includes_detail = _asks_for_detail(question, article)
     text = fmt.join_sentences(article.answer, personal, article.detail if includes_detail else None)
@@ -67,11 +71,17 @@ def _answer_follow_up(article: Article, personal: str | None, question: str) -> 
         each for each in sentences if terms & _collect_terms(each)
     ]
     advice = [each for each in matches if ADVICE_WORDS.search(each)]
-    return " ".join((advice or matches)[:MAX_FOLLOW_UP_SENTENCE_COUNT]) or article.detail
+    fallback = article.answer if _collect_terms(question) - terms else article.detail
+    return " ".join((advice or matches)[:MAX_FOLLOW_UP_SENTENCE_COUNT]) or fallback
 
 
 def _needs_title(question: str, article: Article) -> bool:
-    """The title is left out where the answer opens by naming the topic of `question`."""
+    """The title is left out if `question` repeats it, or the answer opens with its topic."""
+    if (
+        _collect_terms(article.title) == _collect_terms(question)
+        and question.split()[0] == article.title.split()[0].lower()
+    ):
+        return False
     opening = SENTENCE_END.split(article.answer)[0]
     shared_terms = (
         _collect_terms(article.title) & _collect_terms(opening) & _collect_terms(question)
@@ -154,9 +164,7 @@ def _get_night_facts(rider: Rider) -> dict[str, str]:
         if (value := getattr(rider.readiness, measurement.attribute)) is not None:
             facts[name] = measurement.format(rider.user, value)
         if normal := rider.readiness.normal_ranges.get(measurement.attribute):
-            facts[f"{name}_range"] = (
-                f"{normal['low']:.0f}–{measurement.format(rider.user, normal['high'])}"
-            )
+            facts[f"{name}_range"] = measurements.format_normal_range(rider, measurement, normal)
     nights = rider.list_nights(create_recent_days(rider.today, 7))
     if sleep_minutes := measurements.calculate_mean(nights, measurements.SLEEP):
         facts["average_sleep"] = fmt.format_duration(sleep_minutes * 60)

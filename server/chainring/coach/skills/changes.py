@@ -40,7 +40,10 @@ def limit_time(rider: Rider, request: Request) -> Reply:
         return workouts.plan_ride(rider, request)
     if duration_s >= session.duration_s and not re.search(r"\bmake\b", request.text):
         return Reply(
-            f"That’s enough: {session.title} takes {fmt.format_duration(session.duration_s)}.",
+            f"That’s enough: {session.title} takes {fmt.format_duration(session.duration_s)}."
+            + (" Shall I extend it?" if duration_s > session.duration_s else ""),
+            quick_replies=(f"Make it {duration_s // 60} minutes",)
+            * (duration_s > session.duration_s),
             chosen_slots=Slots(periods=[create_day(day)]),
         )
     return _propose_duration(rider, session, duration_s)

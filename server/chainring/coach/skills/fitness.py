@@ -1,4 +1,4 @@
-"""Questions about fitness, fatigue, power and the rider's profile."""
+"""Questions about fitness, fatigue, FTP, zones and the rider's profile."""
 
 import datetime as dt
 import re
@@ -14,13 +14,20 @@ from chainring.coach.rider import Rider
 from chainring.coach.skills.rides import NO_RIDES
 from chainring.coach.skills.zone_time import ZONE_INDEX_BY_PURPOSE
 from chainring.dates import ONE_DAY
+from chainring.plan.sessions import list_open_sessions
 from chainring.rides.metrics.zones import HR_ZONE_MIN_PERCENTS, POWER_ZONE_MIN_PERCENTS
-from chainring.training.best_efforts import list_recent_efforts, list_top_efforts
-from chainring.training.efforts import CURVE_DURATIONS_S
+from chainring.training.best_efforts import list_recent_efforts
 from chainring.training.load import list_daily_loads
-from chainring.training.load_model import CTL_DAY_COUNT, FRESH_TSB, HOLE_TSB, decay_load
+from chainring.training.load_model import (
+    CTL_DAY_COUNT,
+    FRESH_TSB,
+    HOLE_TSB,
+    DailyLoad,
+    Load,
+    decay_load,
+    project_load,
+)
 from chainring.training.power_curve import suggest_ftp
-from chainring.training.records import POWER_RECORD_DURATIONS_S, Record, list_records
 from chainring.users import history
 from chainring.users.models import HistoryKind
 
@@ -41,6 +48,7 @@ WATTS_PER_KG_LEVELS = (
     (0, "riders starting out"),
 )
 EXCESS_WORDS = re.compile(r"over ?(?:do|train|reach|cook)|too (?:much|hard)|burn|hole")
+PAST_WORDS = re.compile(r"\b(?:was|did|after|since|had|last)\b")
 SWEET_SPOT_PERCENTS = (88, 94)
 NO_PROFILE = Reply("I don’t have your FTP and weight yet. Add them in Settings and ask me again.")
 
@@ -59,21 +67,21 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     since = f"since {fmt.format_day(start.date, rider.today)}"
     course = f"has gone from {ctl - change} to {ctl}" if change else f"is {ctl}, level"
     ftp_gain_w = _calculate_change(rider, "ftp_w", start.date)
-    if change >= MIN_CTL_CHANGE or (ftp_gain_w > 0 and change > -MIN_CTL_CHANGE):
+    ftp_change = f"{'up' if ftp_gain_w > 0 else 'down'} {abs(ftp_gain_w):.0f} W"
+    if change >= MIN_CTL_CHANGE:
         verdict = "You’re getting fitter."
-    elif change <= -MIN_CTL_CHANGE or ftp_gain_w < 0:
-        verdict = "You’ve lost a little fitness."
+    elif change <= -MIN_CTL_CHANGE:
+        verdict = "Your fitness has slipped."
+    elif ftp_gain_w > 0:
+        verdict = "You’re getting stronger on a steady load."
     else:
         verdict = "You’re holding steady, and it takes a little more riding each week to build."
     return Reply(
         fmt.join_sentences(
             verdict,
-            f"Your fitness (CTL) {course} {since}, and moved "
+            f"Your FTP is {ftp_change} {since}, to {rider.user.ftp_w} W." if ftp_gain_w else None,
+            f"Your fitness (CTL) {course} {'in that time' if ftp_gain_w else since}, and moved "
             f"{fmt.format_signed(rider.load.ctl_change_per_week, 1)} in the last week.",
-            f"Your FTP has {'risen' if ftp_gain_w > 0 else 'fallen'} {abs(ftp_gain_w):.0f} W in "
-            f"that time, to {rider.user.ftp_w} W."
-            if ftp_gain_w
-            else None,
         ),
         verdict="Many recreational riders have a fitness of 30 to 50, and keen amateurs 60 to 90. "
         f"Yours is {ctl}.",
@@ -89,6 +97,14 @@ def report_fatigue(rider: Rider, request: Request) -> Reply:
     if rider.load is None or rider.last_ride is None:
         return NO_RIDES
     load = rider.load.today
+    if (
+        request.period
+        and request.period.first_day > rider.today
+        and not PAST_WORDS.search(request.text)
+    ):
+        return _project_form(
+            rider, load, min(request.period.first_day, rider.today + CTL_DAY_COUNT * ONE_DAY)
+        )
     is_sustainable = load.tsb >= HOLE_TSB and rider.load.trend != "fatigued"
     if not is_sustainable:
         verdict = "Fatigue is piling up faster than you can absorb it."
@@ -106,6 +122,9 @@ def report_fatigue(rider: Rider, request: Request) -> Reply:
             verdict,
             f"Your form (TSB) is {fmt.format_signed(load.tsb)}, with fitness (CTL) at "
             f"{load.ctl:.0f} and fatigue (ATL) at {load.atl:.0f}.",
+            "It is negative because your last week was heavier than your six-week average."
+            if load.tsb < 0 and "why" in request.text
+            else None,
             f"About {fmt.format_count(rest_day_count, 'day')} of rest would clear it."
             if load.tsb < PRODUCTIVE_TSB and rest_day_count
             else None,
@@ -118,37 +137,6 @@ def report_fatigue(rider: Rider, request: Request) -> Reply:
         "fitness, and below −30 the risk of illness and burnout climbs.",
         link=create_link("fitness"),
         quick_replies=("Should I train today?", "Adapt my plan"),
-    )
-
-
-def report_records(rider: Rider, request: Request) -> Reply:
-    records = list_records(rider.user.id)
-    if not records:
-        return NO_RIDES
-    requested_s = request.slots.duration_s or (
-        5 if re.search("sprint|peak", request.text) else None
-    )
-    if requested_s:
-        duration_s = min(CURVE_DURATIONS_S, key=lambda each: abs(each - requested_s))
-        efforts = list_top_efforts(rider.user.id, [duration_s], 1)
-        if not efforts:
-            return Reply(f"You have no effort of {fmt.format_duration(duration_s)} on record yet.")
-        return Reply(
-            f"Your all-time best for {fmt.format_duration(duration_s)} is "
-            f"{efforts[0].power_w:,.0f} W ({efforts[0].source}), set "
-            f"{fmt.format_on_day(efforts[0].date, rider.today)}.",
-            reason=f"That is {efforts[0].power_w / rider.user.ftp_w:.0%} of your FTP. Most riders "
-            "reach about 105% for 20 minutes, 120% for 5, 200% for one and 400% in a sprint."
-            if rider.user.ftp_w
-            else None,
-            link=create_link("ride", efforts[0].ride_id),
-            quick_replies=("What are my records?", "What’s my FTP?"),
-        )
-    newest = max(record.date for record in records)
-    return Reply(
-        f"Here are your bests. The newest was set {fmt.format_on_day(newest, rider.today)}.",
-        rows=[create_row(*_describe_record(rider, record)) for record in records],
-        quick_replies=("What’s my FTP?", "Am I getting fitter?"),
     )
 
 
@@ -244,13 +232,22 @@ def report_profile(rider: Rider, request: Request) -> Reply:
     )
 
 
-def _describe_record(rider: Rider, record: Record) -> tuple[str, str]:
-    if record.kind == "longestDistance":
-        return "Longest", fmt.format_distance(rider.user, record.value)
-    if record.kind == "mostElevation":
-        return "Climbing", fmt.format_elevation(rider.user, record.value)
-    label = fmt.format_duration(POWER_RECORD_DURATIONS_S[record.kind])
-    return label, f"{record.value:,.0f} W, {record.source}"
+def _project_form(rider: Rider, load: DailyLoad, day: dt.date) -> Reply:
+    """`load` is today's, and holds the rides that are already done."""
+    daily_tss = [0.0] * ((day - rider.today).days + 1)
+    for session in list_open_sessions(rider.user, rider.today, day):
+        daily_tss[(session.date - rider.today).days] += session.target_tss or 0
+    daily_tss[0] += load.tss
+    yesterday = rider.today - ONE_DAY
+    initial_load = next(iter(list_daily_loads(rider.user, yesterday, yesterday)), load)
+    tsb = project_load(Load(initial_load.ctl, initial_load.atl), rider.today, daily_tss)[-1].tsb
+    return Reply(
+        f"If you follow your plan, your form will be about {fmt.format_signed(tsb)} "
+        f"{fmt.format_on_day(day, rider.today)}, from {fmt.format_signed(load.tsb)} today. "
+        "For an event, aim for +5 to +20.",
+        link=create_link("fitness"),
+        quick_replies=("Make this week easier",),
+    )
 
 
 def list_power_ranges(ftp_w: int) -> list[str]:
@@ -276,7 +273,7 @@ def _describe_history(
     if index is None:
         return "I have no other value on record."
     value = entries[index].value
-    when = f"until {fmt.format_day(entries[index - 1].date, rider.today)}"
+    when = f"before {fmt.format_day(entries[index - 1].date, rider.today)}"
     if request.period and request.period.first_day < rider.today:
         day = max(request.period.first_day, entries[-1].date)
         value, when = (

@@ -2,9 +2,10 @@
 
 import datetime as dt
 import re
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from statistics import fmean
+from typing import Any
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
@@ -25,6 +26,7 @@ from chainring.recovery.sleep_sessions import get_sleep_settings
 from chainring.users.models import User
 
 MAX_TREND_DAY_COUNT = 366
+STEADY_RATIO = 0.03
 # With fewer nights before today, "this week" means the last seven.
 MIN_WEEK_NIGHT_COUNT = 2
 EXTREME_WORDS = re.compile(r"\b(?:(highest|longest|best)|lowest|shortest|worst)\b(?! part)")
@@ -108,7 +110,7 @@ def report_measurement(measurement: Measurement, rider: Rider, request: Request)
         )
         text += f", {position} your normal range"
         if measurement is not TEMPERATURE:
-            text += f" of {normal['low']:.0f}–{measurement.format(rider.user, normal['high'])}"
+            text += f" of {format_normal_range(rider, measurement, normal)}"
         verdict = (
             "Yes, it’s normal for you."
             if position == "within"
@@ -126,6 +128,10 @@ def report_measurement(measurement: Measurement, rider: Rider, request: Request)
         verdict=verdict,
         quick_replies=("And the last 30 days?", "What’s my readiness?"),
     )
+
+
+def format_normal_range(rider: Rider, measurement: Measurement, normal: Mapping[str, Any]) -> str:
+    return f"{normal['low']:.0f}–{measurement.format(rider.user, normal['high'])}"
 
 
 def calculate_mean(nights: Sequence[TrendDay], measurement: Measurement) -> float | None:
@@ -157,7 +163,7 @@ def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Re
     """Return None if the question is about a single night."""
     periods = list_trend_periods(rider, request)
     if not periods:
-        return None
+        return _compare_nights(rider, request, measurement)
     period = rider.limit_to_past(periods[0], MAX_TREND_DAY_COUNT)
     when = fmt.format_period(period, rider.today)
     nights = rider.list_nights(period)
@@ -177,7 +183,13 @@ def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Re
     if (earlier_mean := calculate_mean(rider.list_nights(earlier), measurement)) is not None:
         text += f", against {measurement.format(rider.user, earlier_mean)} "
         text += fmt.format_period(earlier, rider.today)
+        if measurement is not TEMPERATURE:
+            text += f", so it is {_describe_direction(mean, earlier_mean)}"
     need = None
+    if measurement in (HRV, RESTING_HR) and (
+        normal := rider.readiness.normal_ranges.get(measurement.attribute)
+    ):
+        need = f"Your normal range is {format_normal_range(rider, measurement, normal)}."
     if measurement is SLEEP:
         need_minutes = get_sleep_settings(rider.user.id).need_minutes
         shortfall = f"{fmt.format_duration((need_minutes - mean) * 60)} a night short of"
@@ -188,6 +200,37 @@ def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Re
             _describe_extreme(rider, request, measurement, nights), f"{text}.", need
         ),
         chosen_slots=Slots(periods=[period]),
+        reason=measurement.explanation,
+        link=create_link("recovery"),
+    )
+
+
+def _describe_direction(value: float, earlier_value: float) -> str:
+    if abs(value - earlier_value) <= STEADY_RATIO * abs(earlier_value):
+        return "steady"
+    return "up" if value > earlier_value else "down"
+
+
+def _compare_nights(rider: Rider, request: Request, measurement: Measurement) -> Reply | None:
+    """Return None unless the question compares two nights that both have a value."""
+    days = {period.first_day for period in request.slots.periods or []}
+    if COMPARISON.search(request.text) and len(days) == 1:
+        days.add(rider.today)
+    if len(days) != 2:
+        return None
+    values = {
+        day: calculate_mean(rider.list_nights(Period(day, day)), measurement)
+        for day in sorted(days, reverse=True)
+    }
+    phrases = [
+        f"{measurement.format(rider.user, value)} {format_night(rider, day, 'on ')}"
+        for day, value in values.items()
+        if value is not None
+    ]
+    if len(phrases) != 2:
+        return None
+    return Reply(
+        f"Your {measurement.name} was {', against '.join(phrases)}.",
         reason=measurement.explanation,
         link=create_link("recovery"),
     )

@@ -181,34 +181,15 @@ def report_ride(rider: Rider, request: Request) -> Reply:
         if value is not None:
             text = f"Your {metric.name} on {name} was {metric.format(user, value)}"
             text += " (estimated)." if is_estimated else "."
+    if re.search(r"\b(?:usual|normal|compar\w+|typical)\b", request.text):
+        text = compare_with_usual_ride(rider, ride) or text
     return Reply(
         text,
-        reason=_compare_with_usual_ride(rider, ride),
-        rows=_list_detail_rows(user, ride, ("speed", "power", "np", "hr", "work"), metric),
+        reason=compare_with_usual_ride(rider, ride),
+        rows=list_detail_rows(user, ride, ("speed", "power", "np", "hr", "work"), metric),
         link=create_link("ride", ride.id),
         quick_replies=("Debrief this ride",),
         chosen_slots=Slots(periods=[Period(ride.local_date, ride.local_date)]),
-    )
-
-
-def report_best_ride(rider: Rider, request: Request) -> Reply:
-    if rider.last_ride is None:
-        return NO_RIDES
-    period = request.period or Period(EARLIEST_DAY, rider.today)
-    metric = METRICS.get(request.slots.metric or "", METRICS["distance"])
-    ride = rider.find_top_ride(period, metric.attribute)
-    if ride is None:
-        return report_no_rides(rider, period)
-    when = "" if period.first_day == EARLIEST_DAY else f" {fmt.format_period(period, rider.today)}"
-    subject = "longest ride" if metric.attribute == "distance_m" else f"best for {metric.name}"
-    return Reply(
-        f"Your {subject}{when} is {metric.format(rider.user, getattr(ride, metric.attribute))}: "
-        f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}.",
-        reason=_compare_with_usual_ride(rider, ride),
-        rows=_list_detail_rows(rider.user, ride, ("distance", "duration", "climbing"), metric),
-        chosen_slots=Slots(periods=[Period(ride.local_date, ride.local_date)]),
-        link=create_link("ride", ride.id),
-        quick_replies=("What are my records?",),
     )
 
 
@@ -220,7 +201,7 @@ def get_total(totals: Totals, metric: Metric) -> float | None:
     return getattr(totals, metric.attribute, None)
 
 
-def _compare_with_usual_ride(rider: Rider, ride: Ride) -> str | None:
+def compare_with_usual_ride(rider: Rider, ride: Ride) -> str | None:
     totals = rider.sum_rides(create_recent_days(rider.today, 28))
     if totals.ride_count == 0:
         return None
@@ -231,7 +212,7 @@ def _compare_with_usual_ride(rider: Rider, ride: Ride) -> str | None:
     )
 
 
-def _list_detail_rows(
+def list_detail_rows(
     user: User, ride: Ride, metric_names: Sequence[str], stated_metric: Metric | None
 ) -> list[Row]:
     return [
@@ -284,6 +265,13 @@ def _list_rides(rider: Rider, period: Period, rides: list[Ride], metric: Metric 
 def report_no_rides(rider: Rider, period: Period) -> Reply:
     ride = rider.last_ride
     is_this_week = period.first_day == create_week(rider.today, 0).first_day
+    last_week = rider.sum_rides(create_week(rider.today, -1)) if is_this_week else None
+    if last_week and last_week.ride_count and period.label == "this week":
+        return Reply(
+            "You have no rides yet this week. "
+            f"Last week you rode {describe_period(rider.user, last_week)}.",
+            quick_replies=("And last week?", "Plan a ride"),
+        )
     return Reply(
         fmt.join_sentences(
             f"I have no rides from you {fmt.format_period(period, rider.today)}.",

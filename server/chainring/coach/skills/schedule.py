@@ -85,10 +85,10 @@ def move_session(rider: Rider, request: Request) -> Reply:
 
 def skip_sessions(rider: Rider, request: Request) -> Reply:
     sessions = list_candidates(rider, request, request.period)
-    sessions = sessions if request.period else sessions[:1]
+    sessions = sessions if request.period or re.search(r"\ball\b", request.text) else sessions[:1]
     if not sessions:
         return report_no_session(rider, request.period)
-    period = request.period or create_day(sessions[0].date)
+    period = request.period or Period(sessions[0].date, sessions[-1].date)
     names = [each.title for each in sessions]
     subject = fmt.join_phrases(names) if len(names) <= 2 else f"{len(names)} sessions"
     return Reply(

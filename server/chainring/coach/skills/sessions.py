@@ -9,16 +9,17 @@ from chainring.coach.language.periods import Period, create_day, create_recent_d
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import UPCOMING_DAY_COUNT, Rider
-from chainring.dates import ONE_DAY
+from chainring.dates import ONE_DAY, get_monday
 from chainring.plan.changes import Change
 from chainring.plan.models import PlannedSession, Proposal
 from chainring.plan.proposals import add_proposal
-from chainring.plan.sessions import list_sessions
+from chainring.plan.sessions import list_open_sessions, list_sessions
 from chainring.plan.workouts import Workout, get_reps
 
 MAX_LISTED_SESSION_COUNT = 10
 MAX_PLAN_DAY_COUNT = 120
 NEXT_WORDS = re.compile(r"\b(?:next|when|which day)\b")
+EASY_WEEK_WORDS = re.compile(r"(?:recovery|rest|easy) week|deload")
 PURPOSE_WORDS = re.compile(r"\b(?:why|point|purpose|goal|aim|benefit|explain|do for me)\b")
 PURPOSE_BENEFITS = {
     "recovery": "It keeps your legs moving while fatigue clears.",
@@ -75,15 +76,17 @@ def filter_sessions(sessions: Sequence[PlannedSession], request: Request) -> lis
 
 def report_plan(rider: Rider, request: Request) -> Reply:
     period = request.period
-    if period is None and re.search(r"rest day|day off", request.text):
-        return _report_rest_day(rider)
+    if EASY_WEEK_WORDS.search(request.text):
+        return _report_easy_week(rider)
+    if re.search(r"rest days?|days? off", request.text) and (
+        period is None or period.day_count > 1
+    ):
+        return _report_rest_days(rider, period)
     asks_for_purpose = bool(PURPOSE_WORDS.search(request.text))
     if period is None and (asks_for_purpose or NEXT_WORDS.search(request.text)):
-        matches = filter_sessions(rider.upcoming_sessions, request)
+        matches = filter_sessions(_list_remaining_sessions(rider), request)
         if not matches:
-            return Reply(
-                "I see nothing like that in the next two weeks.", quick_replies=PLANNING_REPLIES
-            )
+            return Reply("I see nothing like that on your plan.", quick_replies=PLANNING_REPLIES)
         period = create_day(matches[0].date)
     period = period or Period(rider.today, rider.today + 6 * ONE_DAY, "in the next 7 days")
     when = fmt.format_period(period, rider.today)
@@ -172,13 +175,46 @@ def report_adherence(rider: Rider, request: Request) -> Reply:
     )
 
 
-def _report_rest_day(rider: Rider) -> Reply:
+def _list_remaining_sessions(rider: Rider) -> list[PlannedSession]:
+    return list_open_sessions(rider.user, rider.today, rider.today + MAX_PLAN_DAY_COUNT * ONE_DAY)
+
+
+def _report_rest_days(rider: Rider, period: Period | None) -> Reply:
+    """Without a period, name only the next one."""
     busy_days = {session.date for session in rider.upcoming_sessions}
     days = (rider.today + offset * ONE_DAY for offset in range(UPCOMING_DAY_COUNT))
-    rest_day = next((day for day in days if day not in busy_days), None)
-    if rest_day is None:
-        return Reply("You have no day off in the next two weeks. I’d take at least one a week.")
-    return Reply(f"Your next day with nothing planned is {fmt.format_day(rest_day, rider.today)}.")
+    names = [
+        fmt.format_day(day, rider.today)
+        for day in days
+        if day not in busy_days and (period is None or period.first_day <= day <= period.last_day)
+    ]
+    when = fmt.format_period(period, rider.today) if period else "in the next two weeks"
+    if not names:
+        return Reply(f"I see no day off ahead {when}. I’d take at least one a week.")
+    if period is None:
+        return Reply(f"Your next day with nothing planned is {names[0]}.")
+    return Reply(
+        f"You have {fmt.format_count(len(names), 'day')} off ahead {when}: "
+        f"{fmt.join_phrases(names)}."
+    )
+
+
+def _report_easy_week(rider: Rider) -> Reply:
+    """An easy week has sessions, but no intervals other than an FTP test."""
+    sessions = _list_remaining_sessions(rider)
+    hard_mondays = {
+        get_monday(each.date)
+        for each in sessions
+        if get_reps(each.workout.intervals) and each.purpose != "ftp_test"
+    }
+    mondays = sorted({get_monday(each.date) for each in sessions} - hard_mondays)
+    monday = next((each for each in mondays if each >= rider.today), None)
+    if monday is None:
+        return Reply("Your plan has no easy week ahead.", quick_replies=("Make this week easier",))
+    return Reply(
+        f"Your next easy week starts {fmt.format_on_day(monday, rider.today)}.",
+        link=create_link("plan"),
+    )
 
 
 def _format_state(session: PlannedSession) -> str:

@@ -48,6 +48,9 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
     return Reply(
         fmt.join_sentences(
             f"{STAGE_NAMES[stage]}: {stage_texts[stage]}." if stage else None,
+            f"Your efficiency was {sleep.efficiency:.0%}, and 85% or more is good."
+            if "efficien" in request.text
+            else None,
             f"You slept {fmt.format_duration(sleep.asleep_minutes * 60)} "
             f"{format_night(rider, sleep.date, 'on ')}, from {start:%H:%M} to {end:%H:%M}, for a "
             f"sleep score of {sleep.score}.",
@@ -97,9 +100,10 @@ def suggest_bedtime(rider: Rider, request: Request) -> Reply:
 def _describe_stage(rider: Rider, request: Request) -> str | None:
     """Return the nightly mean of the stage that a question about a trend names."""
     stage = request.slots.stage
-    if stage is None:
+    periods = list_trend_periods(rider, request)
+    if stage is None or not periods:
         return None
-    period = rider.limit_to_past(list_trend_periods(rider, request)[0], MAX_STAGE_DAY_COUNT)
+    period = rider.limit_to_past(periods[0], MAX_STAGE_DAY_COUNT)
     sessions = list_sessions(rider.user.id, period.first_day, period.last_day)
     nights = (select_night_session(each) for _, each in groupby(sessions, lambda each: each.date))
     stage_minutes = [

@@ -69,8 +69,13 @@ def plan_ride(rider: Rider, request: Request) -> Reply:
         duration_s = min(duration_s or RECOVERY_SPIN_S, RECOVERY_SPIN_S)
     duration_s = duration_s or (planned.duration_s if planned else None)
     if not duration_s and (not slots.purpose or purpose == "endurance"):
+        is_rest_day = (
+            bool(rider.upcoming_sessions) and not has_preference and "should" in request.text
+        )
         return Reply(
-            f"How long have you got {when}?",
+            f"Your plan has no ride {when}, so rest. If you’d rather ride, how long have you got?"
+            if is_rest_day
+            else f"How long have you got {when}?",
             quick_replies=DURATION_CHOICES,
             asked_slot="duration_s",
         )
