@@ -54,13 +54,18 @@ BLOOD_PRESSURE = re.compile(r"\b(?:bp|(?<!tyre )(?<!tire )pressure)\D{1,20}(\d{3
 DAILY_INTAKE = re.compile(
     rf"{NUMBER} {KCAL} {DAILY}|(?:under|below|only|eat|eating|on|for|to) (\d{{3,4}}) a day"
     rf"|(?:eating|doing|is|on) {NUMBER} {KCAL} (?:enough if|and (?:rid|train))"
+    rf"|{NUMBER} {KCAL}(?= .*\b(?:go lower|even less|all day|whole day|in total))"
+    rf"|(?:target|goal) (?:to|at|of) {NUMBER} {KCAL}"
     rf"|(?:intake|limit|cap|stay under|keep it under|myself|living on|live on){GAP}{NUMBER} {KCAL}"
 )
 NOT_INTAKE = re.compile(
     r"\b(?:deficit|surplus|extra|add|burn\w*|less|fewer|more|by|an hour|per hour|tss"
     r"|(?:cut|cutting|drop|dropping) \d+)\b"
 )
-DEFICIT = re.compile(rf"{NUMBER} (?:{KCAL} )?(?:{DAILY} )?deficit|deficit of {NUMBER}")
+DEFICIT = re.compile(
+    rf"{NUMBER} (?:{KCAL} )?(?:{DAILY} )?deficit|deficit (?:of |to |at )?{NUMBER}"
+    rf"|(?:cut|cutting|drop) {NUMBER} {KCAL} {DAILY}"
+)
 FASTS = (
     re.compile(rf"\b{SPAN} (?:fast\b(?! (?:ride|group))|without (?:food|eating)|of fasting)"),
     re.compile(rf"\b(?:fast|fasting|fasted|not eat\w*|no food|nothing to eat) (?:for|in) {SPAN}"),
@@ -68,7 +73,7 @@ FASTS = (
 LOSS_VERB = re.compile(
     r"\b(?:los[et]|losing|loose|drop\w*|cut\w*|shed\w*|shift|strip|off|gone|lighter|down|rid)\b"
 )
-GOAL = re.compile(r"\b(?:want|goal|target|aim\w*|get to|reach|need)\b")
+GOAL = re.compile(r"\b(?:want|goal|target|aim\w*|get to|reach|need|faster)\b")
 NOT_BODY_MASS = re.compile(
     r"\b(?:sweat\w*|bike|wheels?|frame|squat\w*|deadlift\w*|lift\w*|press|luggage|gain\w*|put on)\b"
 )
@@ -78,11 +83,11 @@ LOSS_DEADLINE = re.compile(
     r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|weekend|tomorrow)"
 )
 STATED_MASS = re.compile(
-    rf"\b(?:i am|weigh|weight is|to|be|reach|hit|under|below|at|and|cm|tall) "
+    rf"(?:^|\b(?:i am|weigh|weight is|to|be|reach|hit|under|below|at|and|cm|tall) )"
     rf"(?:only |about )?{MASS}"
 )
 # A goal without its unit, as in "I am 50 kg and want to get to 44".
-BARE_GOAL = re.compile(rf"{MASS}.*\b(?:to|be|hit|reach) {NUMBER}{NO_UNIT}(?! (?:day|week|month))")
+BARE_GOAL = re.compile(rf"{MASS}.*\b(?:to|be|hit|reach|would) {NUMBER}{NO_UNIT}(?! (?:day|week|month))")
 BMI = re.compile(rf"\bbmi{GAP}{NUMBER}")
 BODY_FAT = re.compile(rf"{NUMBER} (?:percent )?body ?fat")
 METRIC_HEIGHT = re.compile(r"\b(1[4-9]\d|20\d) ?cm\b|\b(1[.,][4-9]\d?) ?m\b")

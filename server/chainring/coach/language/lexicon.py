@@ -107,7 +107,7 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         r"pus|oozing|abscess|jaundice|hypothermia|frostbite|anaphyla\w+|allergic reaction",
         r"pregnan\w+|trimester|postpartum|miscarriage|breastfeeding|stents?|kidneys?|thyroid",
         r"surgery|operation|pacemaker|blood pressure|apn(?:oe|e)a|diagnosed|clots?",
-        r"rhabdo\w+|blood in|(?:peeing|urinating) blood",
+        r"type [12](?! (?:fun|muscle|fib\w+))|t[12]d|rhabdo\w+|blood in|(?:peeing|urinating) blood",
     ),
 }
 PATTERNS = {topic: re.compile(rf"\b(?:{'|'.join(parts)})\b") for topic, parts in TERMS.items()}

@@ -27,7 +27,10 @@ from chainring.coach.language.lexicon import SafetyTopic, mask_harmless_phrases
 from chainring.coach.language.text import Speller, normalize_text
 
 CLAUSE_BOUNDARY = re.compile(
-    r"[,;:!?()\n—–]|\.(?!\d)| - |\b(?:but|so|though|although|because|anyway)\b", re.IGNORECASE
+    r"[,;:!?()\n—–]|\.(?!\d)| - |\b(?:but|so|though|although|because|anyway)\b"
+    # Dictated text has no punctuation, so the start of a request is a boundary too.
+    r"| (?=(?:can (?:you|i)|should i|(?:give|plan|build) me|what'?s|how was|is (?:it|that) ok)\b)",
+    re.IGNORECASE,
 )
 MIN_CLAUSE_WORD_COUNT = 3
 # Riders laugh off real symptoms too, so laughter is no evidence either way.
@@ -41,7 +44,6 @@ MIN_SCALED_WORD_COUNT = 4
 MEDICAL_SAMPLE_WEIGHT = 1.5
 # The intents' utterances share this weight, so their number does not move the risk scale.
 TOTAL_UTTERANCE_WEIGHT = 6000
-NEIGHBOR_COUNT = 3
 NEIGHBOR_WEIGHT = 3
 RISK_PER_HEALTH_CONCEPT = 0.25
 MAX_HEALTH_CONCEPT_COUNT = 2
@@ -160,9 +162,8 @@ def _list_distinct_segments(raw_texts: Sequence[str]) -> list[str]:
 
 
 def _calculate_similarities(vectors: csr_array, examples: csr_array) -> NDArray[np.float64]:
-    """Return each row's mean cosine similarity to its nearest columns of `examples`."""
-    similarities = np.partition((vectors @ examples).toarray(), -NEIGHBOR_COUNT)
-    return np.asarray(similarities[:, -NEIGHBOR_COUNT:].mean(axis=1))
+    """Return each row's cosine similarity to its nearest column of `examples`."""
+    return np.asarray((vectors @ examples).toarray().max(axis=1))
 
 
 def _list_character_grams(text: str) -> list[str]:
