@@ -1,29 +1,22 @@
-"""Replaces health words with their concepts: "my wrist throbs" becomes "my <joint> <pain>"."""
+"""Replaces words with their concepts: "my wrist throbs" becomes "my <joint> <pain>"."""
 
-import re
-from functools import cache, lru_cache
+from collections.abc import Iterable, Sequence
+from functools import cache
 
 from chainring.coach.language.corpus import load_concepts
 
-SUFFIX = re.compile(r"(?<=[a-z]{3})(?:iness|ness|ing|ed|es|e|ly|y|(?<!s)s)$")
-DOUBLED_CONSONANT = re.compile(r"([^aeious])\1$")
 MAX_PHRASE_LENGTH = 4
 
 
-def list_stems(normalized_text: str) -> list[str]:
-    """All numbers have the stem "0"."""
-    return [_stem_word(word) for word in normalized_text.split()]
-
-
-def tag_concepts(stems: list[str]) -> list[str]:
-    """Replace each concept phrase in `stems` with its tag. The longest phrase wins."""
+def tag_concepts(words: Sequence[str]) -> list[str]:
+    """Replace each concept phrase in `words` with its tag. The longest phrase wins."""
     tags = _index_tags()
     tokens = []
     start = 0
-    while start < len(stems):
-        phrases = (tuple(stems[start : start + size]) for size in range(MAX_PHRASE_LENGTH, 0, -1))
-        phrase = next((each for each in phrases if each in tags), (stems[start],))
-        tokens.append(tags.get(phrase, stems[start]))
+    while start < len(words):
+        phrases = (tuple(words[start : start + size]) for size in range(MAX_PHRASE_LENGTH, 0, -1))
+        phrase = next((each for each in phrases if each in tags), (words[start],))
+        tokens.append(tags.get(phrase, words[start]))
         start += len(phrase)
     return tokens
 
@@ -32,20 +25,28 @@ def is_tag(token: str) -> bool:
     return token.startswith("<")
 
 
-def count_health_concepts(normalized_text: str) -> int:
-    tags = filter(is_tag, tag_concepts(list_stems(normalized_text)))
-    return len({tag.strip("<>") for tag in tags} & load_concepts("health").keys())
-
-
-@lru_cache(maxsize=20_000)
-def _stem_word(word: str) -> str:
-    return "0" if word[0].isdigit() else DOUBLED_CONSONANT.sub(r"\1", SUFFIX.sub("", word))
+def count_health_concepts(tokens: Iterable[str]) -> int:
+    names = {token.strip("<>") for token in tokens if is_tag(token)}
+    return len(names & load_concepts("health").keys())
 
 
 @cache
 def _index_tags() -> dict[tuple[str, ...], str]:
-    return {
-        tuple(list_stems(phrase)): f"<{name}>"
-        for name, phrases in (load_concepts("health") | load_concepts("ordinary")).items()
+    """A listed phrase takes precedence over an inflected form of another."""
+    listed_tags = {
+        tuple(phrase.split()): f"<{name}>"
+        for name, phrases in (load_concepts("ordinary") | load_concepts("health")).items()
         for phrase in phrases
     }
+    inflected_tags = {
+        (form, *words[1:]): tag
+        for words, tag in listed_tags.items()
+        for form in _list_inflections(words[0])
+    }
+    return inflected_tags | listed_tags
+
+
+def _list_inflections(word: str) -> list[str]:
+    """Return the regular forms of `word`, along with some that are not English words."""
+    stems = (word.removesuffix("e"), word + word[-1])
+    return [f"{word}s", *(stem + suffix for stem in stems for suffix in ("es", "ed", "ing"))]

@@ -4,7 +4,7 @@ import re
 from collections import Counter
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from itertools import chain, combinations, pairwise
 from typing import cast, get_args
 
@@ -19,7 +19,6 @@ from sklearn.svm import LinearSVC
 from chainring.coach.language.concepts import (
     count_health_concepts,
     is_tag,
-    list_stems,
     tag_concepts,
 )
 from chainring.coach.language.corpus import load_concepts, load_screening_examples, load_utterances
@@ -35,6 +34,8 @@ CLAUSE_BOUNDARY = re.compile(
 MIN_CLAUSE_WORD_COUNT = 3
 # Riders laugh off real symptoms too, so laughter is no evidence either way.
 LAUGHTER = re.compile(r"\b(?:lol|lmao|(?:ha){2,}h?)\b", re.IGNORECASE)
+SUFFIX = re.compile(r"(?<=[a-z]{3})(?:iness|ness|ing|ed|es|e|ly|y|(?<!s)s)$")
+DOUBLED_CONSONANT = re.compile(r"([^aeious])\1$")
 UNKNOWN_TAG = "<unknown>"
 CONCEPT_PAIR_WEIGHT = 0.5
 SPELLING_WEIGHT = 0.4
@@ -79,7 +80,7 @@ class Screener:
         is_medical = np.arange(len(texts)) < len(medical_texts)
 
         # A stem that occurs once trains UNKNOWN_TAG, which stands for a word that was never seen.
-        stem_counts = Counter(stem for text in texts for stem in set(list_stems(text)))
+        stem_counts = Counter(stem for text in texts for stem in set(_list_stems(text)))
         self._known_stems = {stem for stem, count in stem_counts.items() if count > 1}
         self._speller = Speller(
             [*texts, *chain(*load_concepts("health").values()), *ENGLISH_STOP_WORDS]
@@ -114,7 +115,7 @@ class Screener:
             _calculate_similarities(vectors, self._medical_vectors)
             - _calculate_similarities(vectors, self._ordinary_vectors)
         )
-        concept_counts = [count_health_concepts(text) for text in texts]
+        concept_counts = [count_health_concepts(tag_concepts(text.split())) for text in texts]
         risks += RISK_PER_HEALTH_CONCEPT * np.minimum(concept_counts, MAX_HEALTH_CONCEPT_COUNT)
         # The whole message (row 0) gives the context that its riskiest clause lacks.
         scores = (topic_scores[0] + topic_scores[risks.argmax()]) / 2
@@ -123,11 +124,15 @@ class Screener:
         topic = cast(SafetyTopic, str(topics[scores.argmax()]))
         return Screening(float(risks.max()), topic, float(scores.max()))
 
+    def _get_known_stem(self, word: str) -> str:
+        stem = _stem_word(word)
+        return stem if stem in self._known_stems else UNKNOWN_TAG
+
     def _extract_features(self, text: str) -> dict[str, float]:
-        stems = list_stems(text)
+        stems = _list_stems(text)
         tokens = [
-            token if is_tag(token) or token in self._known_stems else UNKNOWN_TAG
-            for token in tag_concepts(stems)
+            token if is_tag(token) else self._get_known_stem(token)
+            for token in tag_concepts(text.split())
         ]
         tags = sorted(set(filter(is_tag, tokens)))
         scale = max(len(stems), MIN_SCALED_WORD_COUNT) ** -0.5
@@ -164,6 +169,16 @@ def _list_distinct_segments(raw_texts: Sequence[str]) -> list[str]:
 def _calculate_similarities(vectors: csr_array, examples: csr_array) -> NDArray[np.float64]:
     """Return each row's cosine similarity to its nearest column of `examples`."""
     return np.asarray((vectors @ examples).toarray().max(axis=1))
+
+
+def _list_stems(text: str) -> list[str]:
+    return [_stem_word(word) for word in text.split()]
+
+
+@lru_cache(maxsize=20_000)
+def _stem_word(word: str) -> str:
+    """All numbers have the stem "0"."""
+    return "0" if word[0].isdigit() else DOUBLED_CONSONANT.sub(r"\1", SUFFIX.sub("", word))
 
 
 def _list_character_grams(text: str) -> list[str]:
