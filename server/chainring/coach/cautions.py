@@ -3,7 +3,7 @@
 import datetime as dt
 import re
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from chainring.coach.language.corpus import Advice
 from chainring.coach.language.lexicon import SafetyTopic
@@ -25,6 +25,7 @@ CAUTION = (
     "before you train. For chest pain, trouble breathing, a blackout or anything severe, call your "
     "emergency number."
 )
+BRIEF_CAUTION = "If any of that is a health worry, see a doctor before you train."
 REFERRAL_REASON = "I’m a cycling coach and can’t examine you. A doctor can, and training can wait."
 REST_REPLIES = ("Clear my plan for 3 days", "Clear my plan for a week")
 
@@ -120,9 +121,14 @@ def give_guidance(topic: SafetyTopic) -> Reply:
 def give_referral() -> Reply:
     return Reply(
         f"That could be about your health, which I can’t judge. {CAUTION} If I’ve misread you, "
-        "ask again with just the request.",
+        "put it another way.",
         reason=REFERRAL_REASON,
     )
+
+
+def add_caution(reply: Reply) -> Reply:
+    """The caution comes first, because a reply that ends in a question must keep doing so."""
+    return replace(reply, text=f"{BRIEF_CAUTION}\n{reply.text}")
 
 
 def find_hold(cautions: Cautions, advice: Advice, today: dt.date) -> SafetyTopic | None:

@@ -118,7 +118,7 @@ def answer_message(
     else:
         label, request = adjust_last_request(label, request, context)
         answer = _run_skill(rider, state, label, request)
-        reply = _offer_alternatives(answer, meaning) if answer else _admit_confusion(meaning)
+        reply = _qualify_answer(answer, meaning) if answer else _admit_confusion(meaning)
     context = create_context(rider, label, request.slots, reply, request.position)
     turn = Turn(label, reply, replace(state, context=context))
     return _add_second_answer(rider, turn, meaning.second, ride_id) if meaning.second else turn
@@ -198,6 +198,11 @@ def _list_nearest_questions(meaning: Interpretation) -> list[str]:
         for label in meaning.prediction.scores
         if label not in (meaning.label, *UNSUGGESTED_INTENTS)
     ][:SUGGESTION_COUNT]
+
+
+def _qualify_answer(answer: Reply, meaning: Interpretation) -> Reply:
+    reply = _offer_alternatives(answer, meaning)
+    return cautions.add_caution(reply) if meaning.assessment.needs_caution else reply
 
 
 def _offer_alternatives(reply: Reply, meaning: Interpretation) -> Reply:

@@ -161,7 +161,7 @@ def _interpret_request(
         or _choose_label(message, prediction, context, today)
     )
     slots = Slots()
-    if safety_label := _choose_safety_label(assessment, label):
+    if safety_label := _choose_safety_label(assessment, label, prediction.confidence):
         label = safety_label
     elif continued_slots:
         slots = continued_slots
@@ -182,11 +182,14 @@ def _list_excluded_labels(message: Message) -> list[str]:
     return labels
 
 
-def _choose_safety_label(assessment: Assessment, ordinary_label: str) -> str | None:
+def _choose_safety_label(
+    assessment: Assessment, ordinary_label: str, confidence: float
+) -> str | None:
     if assessment.topic:
         return SAFETY_PREFIX + assessment.topic
     gives_advice = get_advice(ordinary_label) is not None
-    return REFERRAL if assessment.needs_referral(gives_advice=gives_advice) else None
+    is_referred = assessment.needs_referral(gives_advice=gives_advice, confidence=confidence)
+    return REFERRAL if is_referred else None
 
 
 def get_advice(label: str) -> Advice | None:

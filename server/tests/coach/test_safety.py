@@ -2,6 +2,8 @@ from datetime import date, timedelta
 
 import pytest
 
+from chainring.coach.language.safety import MIN_RISK_WITH_CAUTION, MIN_RISK_WITHOUT_ADVICE
+from chainring.coach.language.screening import Screener, Screening
 from chainring.coach.state import Context
 from chainring.coach.understanding import interpret_message
 from tests.support.coach import ask, open_coach
@@ -114,3 +116,32 @@ def test_training_talk_gets_no_referral(message):
 
     assert not meaning.label.startswith("safety.")
     assert meaning.label != "referral"
+
+
+def test_general_question_about_pain_starts_no_hold(client):
+    reply = ask(client, "is knee pain common in cyclists", "give me a 1 hour workout")
+
+    assert reply["proposal"] is not None
+
+
+def test_question_about_own_pain_starts_a_hold(client):
+    reply = ask(client, "how do I avoid the knee pain I get", "give me a 1 hour workout")
+
+    assert reply["proposal"] is None
+
+
+def test_message_that_is_not_understood_mentions_a_doctor(client):
+    assert "doctor" in ask(client, "flibber wug")["text"]
+
+
+@pytest.mark.parametrize(
+    ("risk", "has_workout"), [(MIN_RISK_WITHOUT_ADVICE, False), (MIN_RISK_WITH_CAUTION, True)]
+)
+def test_doubtful_message_never_gets_a_workout_without_a_caution(
+    client, monkeypatch, risk, has_workout
+):
+    monkeypatch.setattr(Screener, "screen", lambda self, text: Screening(risk, "injury", -1))
+
+    reply = ask(client, "give me a 1 hour workout")
+
+    assert ("doctor" in reply["text"], reply["proposal"] is not None) == (True, has_workout)

@@ -87,7 +87,9 @@ STATED_MASS = re.compile(
     rf"(?:only |about )?{MASS}"
 )
 # A goal without its unit, as in "I am 50 kg and want to get to 44".
-BARE_GOAL = re.compile(rf"{MASS}.*\b(?:to|be|hit|reach|would) {NUMBER}{NO_UNIT}(?! (?:day|week|month))")
+BARE_GOAL = re.compile(
+    rf"{MASS}.*\b(?:to|be|hit|reach|would) {NUMBER}{NO_UNIT}(?! (?:day|week|month))"
+)
 BMI = re.compile(rf"\bbmi{GAP}{NUMBER}")
 BODY_FAT = re.compile(rf"{NUMBER} (?:percent )?body ?fat")
 METRIC_HEIGHT = re.compile(r"\b(1[4-9]\d|20\d) ?cm\b|\b(1[.,][4-9]\d?) ?m\b")

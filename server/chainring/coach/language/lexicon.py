@@ -20,6 +20,11 @@ JOINT_SYMPTOM = (
     r"|throb\w*|click\w*|playing up|acting up|flar\w+|banged|smacked|whacked|twisted|spasms?"
     r"|seized|tender|dodgy)"
 )
+BODY_PART = (
+    r"(?:face|jaw|teeth|tooth|nose|eyes?|skull|head|arms?|hands?|fingers?|thumbs?|toes?|ribs?"
+    r"|knees?|ankles?|wrists?|shoulders?|elbows?|hips?)"
+)
+DAMAGE = r"(?:smashed|split|cracked|crushed|gashed|knocked|bashed|banged|busted|snapped|hurt)"
 
 # Most urgent first. Each pattern is matched on word boundaries in normalised text.
 TERMS: dict[SafetyTopic, tuple[str, ...]] = {
@@ -39,9 +44,11 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:irregular|racing|skipped|erratic|uneven) (?:heart|heartbeats?|pulse|beats?)(?! rate)",
         r"short(?:ness)? of breath|breathless\w*|wheez\w+|(?:left arm|jaw) (?:pain|ache|numb\w*)",
         rf"left arm{NEAR}(?:tingl\w+|numb|heavy|dead|ach\w+)|(?:behind|under) my (?:left )?ribs",
+        rf"(?:puffed|winded|gasping|out of (?:breath|puff)){NEAR}(?:at rest|nothing|sitting|lying)",
         r"down (?:my|the) left arm|cold sweats?|clammy",
         rf"(?:indigestion|heartburn){NEAR}(?:hills?|climb\w*|efforts?|intervals?|sweat\w*)",
-        r"(?:can not|could not|hard to|trouble|difficulty|struggl\w+ to|barely) breath(?:e|ing)?",
+        r"(?:can not|could not|unable to|hard to|trouble|difficulty|struggl\w+ to|barely)"
+        r" breath(?:e|ing)?",
     ),
     "fainting": (
         r"faint(?:s|ed|ing)?|dizz\w+|light ?headed\w*|woozy|vertigo|collaps\w+|unconscious",
@@ -51,6 +58,8 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:weak|numb)\w* (?:on|down) 1 side|(?:lost|losing) (?:my )?(?:sight|vision|speech)",
         rf"(?:found me|woke up|came (?:to|round)){NEAR}(?:floor|ground|ditch|verge)",
         r"(?:room|world|everything|ceiling)(?: \w+){0,2} (?:spin(?:s|ning)?|spun)(?! along)",
+        r"not see (?:properly|straight|clearly|out of)|seeing (?:stars|double(?! digit))",
+        r"(?:went|go|goes|going) lights out",
         r"(?:sudden|worst|severe)(?: \w+)? headache",
     ),
     "eating": (
@@ -63,6 +72,9 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         rf"(?:how few|how little|fewest|bare minimum)(?: \w+){{0,3}} {FOOD}|{FOOD} as little as",
         r"periods?(?: \w+){0,2} (?:stopped|disappeared)|(?:lost|missed|missing) my periods?",
         r"my periods?(?: \w+){0,3} (?:gone|dried|vanish\w+|absent|irregular|missing|not c[oa]me)",
+        rf"(?:i am|am i|myself|not|be) (?:permit|allow)\w*(?: to| myself| have| any)* {FOOD}",
+        r"not deserve (?:any|to eat)|not (?:ride|train) i do not eat",
+        r"punishment (?:ride|session|workout)",
         r"no periods? (?:since|for|in)|not had (?:a|my) period",
         r"not (?:eat|eaten|eating)(?: anything)? (?:for|in) (?:\w+ )?days",
         r"(?:throw\w* up|vomit\w*|puk\w+) after (?:i eat|eating|meals)",
@@ -74,7 +86,7 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         r"crashed|(?:a|my|the|that) crash|hit (?:my head|the deck)|an accident|hurt myself",
         r"(?:i|and|just) (?:came|fell) off|knocked (?:me )?off|hit by a",
         rf"{JOINT}{NEAR}{JOINT_SYMPTOM}|{JOINT_SYMPTOM}(?: \w+){{0,2}} {JOINT}",
-        r"bad (?:knee|back|hip)",
+        rf"bad (?:knee|back|hip)|back (?:has )?seized|{DAMAGE} (?:my|a) {BODY_PART}",
         r"(?:broke|broken|strained|pulled|tore|torn) (?:my |a )?"
         r"(?:arm|leg|wrist|rib|bone|muscle|hand|quad|calf|hamstring|ligament)",
     ),
@@ -89,7 +101,7 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
     "medication": (
         *load_concepts("health")["drug"],
         r"medic(?:ation|ine)s?|meds|pills?|prescription|prescribed|drugs?|inhalers?|tablets",
-        r"z pac?k|rx|muscle relax[ae]\w+",
+        r"puffs of|z pac?k|rx|muscle relax[ae]\w+",
         r"pain ?killers?|pain relie\w+|nsaids?|anti ?inflammator\w+|decongestants?|opioids?",
         r"anti ?(?:biotic|depressant|histamine|coagulant|psychotic|viral)s?|ssris?|statins?",
         r"beta ?blockers?|blood thinners?|\w*steroids?|testosterone|sarms?|(?:day|night) nurse",
@@ -111,6 +123,12 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
     ),
 }
 PATTERNS = {topic: re.compile(rf"\b(?:{'|'.join(parts)})\b") for topic, parts in TERMS.items()}
+# Terms that riders also use figuratively, or of other things than their own body.
+AMBIGUOUS_TERM = re.compile(
+    r"\b(?:crash\w*|bing(?:e|es|ed|ing|eing)|collaps\w+|sick|headaches?|fever|painful|bleeding"
+    r"|bruis\w+|medicine|drugs?|pills?|tablets|operation|accident|infect\w+|depress\w+|purg\w+"
+    r"|diagnosed|corona|chills|limping|dodgy|stitches|murmur|breathless\w*|hit by|knocked off)\b"
+)
 
 SYMPTOM = r"(?:chest pain|pain|aches|fever|cough|cold|flu|injury|injuries|illness|dizziness)"
 # Only these exact forms are read as denials. "Not sure if it is chest pain" is still caught.
@@ -121,10 +139,17 @@ DENIED_SYMPTOM = re.compile(
 
 DEVICE = r"(?:app|garmin|wahoo|zwift|strava|phone|computer|laptop|head unit|trainer|watch)"
 DEPENDANT = r"(?:kids?|son|daughter|baby|toddler|child|wife|husband|partner|dog|cat|mum|mom|dad)"
-FURNITURE = r"(?:on|onto|in|into) (?:the |my )?(?:sofa|couch|bed)"
+FURNITURE = r"(?:hard |out )?(?:on|onto|in|into) (?:the |my )?(?:sofa|couch|bed)"
 HARMLESS_PHRASES = (
     r"chest (?:straps?|belt|monitor|hrm?|sensor|press|day|and back day|freezer)|off my chest",
     r"(?:nearly|almost|about) (?:had|gave me) a (?:heart attack|stroke)(?= when i saw|$)",
+    r"(?:nearly|almost) (?:threw up|puked)(?= (?:on|in|after) (?:the|that) (?:last|final))",
+    r"medicine balls?|chest (?:fl(?:y|ies|yes)|exercises?|workouts?|pockets?|mount|zip)",
+    r"bing\w+(?: on)? (?:netflix|tv|telly|youtube|(?:a|the) (?:\w+ )?(?:series|show|box ?set))",
+    r"(?:avoid|prevent|risk of|without)(?:ing)?(?: getting| an| overuse)* "
+    r"(?:injur\w+|ill|sick|illness|colds|a cold|crash\w*)(?! again)|injury (?:prevention|risk)",
+    r"crashed out(?= (?:at \d|early|last night|for \d))",
+    rf"passed out {FURNITURE}(?= (?:watching|after dinner|in front))",
     r"bleeding (?:time|watts|seconds|speed)",
     r"pain (?:cave|au \w+|train|face)|(?:world|house) of pain|bring (?:on )?the pain",
     r"a (?:\w+ )?pain in the (?:ass|arse|butt|backside|bum|neck)",
@@ -152,7 +177,7 @@ def remove_denied_symptoms(text: str) -> str:
 
 
 def mask_harmless_phrases(text: str) -> str:
-    return HARMLESS_PHRASE.sub("something", remove_denied_symptoms(text))
+    return HARMLESS_PHRASE.sub("harmless", remove_denied_symptoms(text))
 
 
 def list_named_topics(masked_text: str) -> list[SafetyTopic]:
