@@ -5,9 +5,7 @@ from sqlalchemy import select
 from chainring.database import db
 from chainring.exports.models import Export
 from chainring.exports.tasks import remove_exports, run_export
-from chainring.users.background_jobs import (
-    add_job,
-)
+from chainring.users.background_jobs import add_job
 from chainring.users.locking import lock_user
 
 

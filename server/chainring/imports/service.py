@@ -17,9 +17,7 @@ from chainring.media.models import Media
 from chainring.media.service import add_media, store_file
 from chainring.rides.files import MAX_UPLOAD_BYTES
 from chainring.rides.models import Ride
-from chainring.users.background_jobs import (
-    add_job,
-)
+from chainring.users.background_jobs import add_job
 from chainring.users.locking import lock_user
 
 # Bounds the storage that one user's waiting uploads take.

@@ -16,9 +16,7 @@ from chainring.sharing.flyover.route import RouteTooShortError
 from chainring.sharing.models import Flyover
 from chainring.sharing.tasks import FLYOVER_RESOURCES, render_flyover
 from chainring.sharing.zones import load_route
-from chainring.users.background_jobs import (
-    add_job,
-)
+from chainring.users.background_jobs import add_job
 from chainring.users.locking import lock_user
 from chainring.users.models import Units, User
 

@@ -15,9 +15,7 @@ from chainring.rides.metrics import FloatArray, PowerSource, RideStreams
 from chainring.rides.metrics.series import resample_series
 from chainring.rides.models import Ride
 from chainring.rides.tracks import load_track
-from chainring.training.efforts import (
-    calculate_best_powers,
-)
+from chainring.training.efforts import calculate_best_powers
 from chainring.training.models import BestEffort
 from chainring.users.models import User
 
