@@ -11,7 +11,7 @@ from chainring.coach.language.text import normalize_text
 from chainring.coach.state import Context
 
 # The "it" of "is it ok to ride" refers to nothing.
-PRONOUN = re.compile(
+TOPIC_PRONOUN = re.compile(
     r"\b(?:it(?! (?:is )?(?:\w+ ){1,2}to\b)|that(?! (?:day|week|month))|them|they|those|mine)\b"
 )
 MAX_WORD_COUNT = 10
@@ -28,90 +28,18 @@ TOPICS_BY_INTENT = {
     "temperature": "skin temperature",
     "blood_oxygen": "blood oxygen",
 }
-TOPICLESS_WORDS = frozenset(
-    [
-        "a",
-        "about",
-        "after",
-        "all",
-        "an",
-        "and",
-        "any",
-        "are",
-        "average",
-        "bad",
-        "be",
-        "before",
-        "best",
-        "but",
-        "can",
-        "could",
-        "day",
-        "do",
-        "does",
-        "each",
-        "enough",
-        "exactly",
-        "fine",
-        "for",
-        "good",
-        "hard",
-        "high",
-        "how",
-        "i",
-        "is",
-        "it",
-        "kind",
-        "long",
-        "lot",
-        "low",
-        "many",
-        "me",
-        "much",
-        "need",
-        "normal",
-        "of",
-        "often",
-        "ok",
-        "okay",
-        "1",
-        "per",
-        "really",
-        "right",
-        "roughly",
-        "should",
-        "so",
-        "sort",
-        "take",
-        "that",
-        "the",
-        "them",
-        "then",
-        "there",
-        "these",
-        "they",
-        "this",
-        "those",
-        "though",
-        "time",
-        "times",
-        "to",
-        "too",
-        "type",
-        "use",
-        "week",
-        "what",
-        "when",
-        "which",
-        "why",
-        "worried",
-        "would",
-        "you",
-    ]
+TOPICLESS_TEXT = re.compile(
+    r"(?:(?:a|about|after|all|an|and|any|are|average|bad|be|before|best|but|can|"
+    r"could|day|do|does|each|enough|exactly|fine|for|good|hard|high|how|i|is|it|"
+    r"kind|long|lot|low|many|me|much|need|normal|of|often|ok|okay|1|per|really|"
+    r"right|roughly|should|so|sort|take|that|the|them|then|there|these|they|this|"
+    r"those|though|time|times|to|too|type|use|week|what|when|which|why|worried|"
+    r"worry|would|you)(?: |$))+"
 )
 JUDGEMENT = re.compile(
     r"\b(?:is|was) (?:that|it|this) (?:any |too |a )?"
-    r"(?:good|bad|ok|okay|fine|normal|lot|enough|much|high|low|all right)\b|\bbe worried"
+    r"(?:good|bad|ok|okay|fine|normal|lot|enough|much|high|low|all right)\b"
+    r"|\b(?:be worried|i worry)"
 )
 OPEN_QUESTION = re.compile(r"\b(?:how (?:much|many|often|long|hard)|when|which|what (?:kind|sort))")
 # These labels already act on the last exchange.
@@ -121,7 +49,7 @@ TOPIC_WORDS = re.compile(r"\b(?:mean|improve|raise|increase|mine)\b")
 
 def classify_bare_follow_up(text: str, context: Context) -> str | None:
     """Return "why", "judge" or the last article, or None if `text` has words of its own."""
-    if context.intent is None or not set(text.split()) <= TOPICLESS_WORDS:
+    if context.intent is None or not TOPICLESS_TEXT.fullmatch(text):
         return None
     if JUDGEMENT.search(text):
         return "judge"
@@ -141,13 +69,15 @@ def resolve_pronoun(text: str, prediction: Prediction, last_label: str | None) -
     )
     if (
         topic is None
-        or not PRONOUN.search(text)
+        or not TOPIC_PRONOUN.search(text)
         or len(text.split()) > MAX_WORD_COUNT
         or len(list_content_words(text)) > MAX_OWN_CONTENT_WORD_COUNT
         or (is_understood and not TOPIC_WORDS.search(text))
     ):
         return None
-    return PRONOUN.sub(lambda match: f"my {topic}" if match[0] == "mine" else topic, text, count=1)
+    return TOPIC_PRONOUN.sub(
+        lambda match: f"my {topic}" if match[0] == "mine" else topic, text, count=1
+    )
 
 
 def _get_topic(label: str | None) -> str | None:

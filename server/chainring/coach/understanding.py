@@ -67,6 +67,7 @@ MIN_RECOVERY_CONFIDENCE = 0.6
 NON_QUESTION_LABELS = ("affirm", "deny", "thanks", "goodbye", "celebrate", "recovered")
 PAST_QUESTION = re.compile(r"(?:(?:which|what|when|why|how)(?: \w+){0,2}? )?(?:was|were|did) ")
 PAST_RIDE_INTENTS = ("ride_totals", "ride_detail", "best_ride")
+MAX_GREETING_WORD_COUNT = 7
 MIN_PART_CONFIDENCE = 0.5
 # Within this margin, the reply has both a metric's explanation and the rider's own value.
 MAX_SAME_METRIC_MARGIN = 0.25
@@ -173,6 +174,8 @@ def _interpret_request(
 def _list_excluded_labels(message: Message) -> list[str]:
     """A question accepts no proposal, and one about the past changes no plan."""
     labels = list(NON_QUESTION_LABELS) if QUESTION.match(message.text) else []
+    if len(message.text.split()) > MAX_GREETING_WORD_COUNT:
+        labels.append("greeting")
     if PAST_QUESTION.match(message.request):
         labels += [
             label

@@ -69,3 +69,13 @@ def test_bare_follow_up_picks_the_articles_matching_sentence(client):
 
 def test_request_for_a_verdict_judges_the_last_value(client):
     assert "W/kg is typical of" in ask(client, "what's my ftp", "is that good?")["text"]
+
+
+def test_long_word_after_a_noun_pair_does_not_split():
+    text = f"what is my ftp and {'x' * 900} looks like a good ride to me"
+
+    assert split_requests(text) is None
+
+
+def test_splits_two_sentences():
+    assert split_requests("Am I fresh? What is CTL?") == ("Am I fresh", "What is CTL?")

@@ -11,7 +11,7 @@ OPENER = (
 )
 COMMAND = r"(?:please|plan|move|swap|skip|cancel|make|add|build|put|suggest|explain|shorten)\b"
 CONNECTIVE = r"(?:(?:so|and|but|also|then|plus|anyway|ok|okay|um|btw|if not|if so),? )*"
-BOUNDARY = r"(?:[.?!,;:]\s+|\s[-–]\s|\s?—\s?|\n+)"
+BOUNDARY = r"(?:[.?!,;:]\s\s?|\s[-–]\s|\s?—\s?|\n)"
 # These open a question even without punctuation, as in dictated text.
 UNPUNCTUATED_OPENER = (
     r"(?:how (?:much|many|do|can|should|did|was|is)|what (?:should|do|is|was|are|can)|what[’']?s"
@@ -20,7 +20,7 @@ UNPUNCTUATED_OPENER = (
 PUNCTUATED_START = re.compile(rf"(?:^|{BOUNDARY}){CONNECTIVE}(?={OPENER})", re.IGNORECASE)
 UNPUNCTUATED_START = re.compile(rf"(?:\S+ ){{4,}}?(?={UNPUNCTUATED_OPENER})", re.IGNORECASE)
 SECOND_START = re.compile(
-    rf"(?:(?:[.?!;]\s+|\n+){CONNECTIVE}|,? (?:and|also|plus),? {CONNECTIVE})(?={OPENER}|{COMMAND})",
+    rf"(?:[.?!;]\s\s?|\n|,? (?:and|also|plus),? ){CONNECTIVE}(?={OPENER}|{COMMAND})",
     re.IGNORECASE,
 )
 IS_REQUEST = re.compile(rf"(?:^|{BOUNDARY}){CONNECTIVE}(?:{OPENER}|{COMMAND})", re.IGNORECASE)
@@ -31,7 +31,7 @@ BACK_REFERENCE = re.compile(
 # "What is my HRV and resting heart rate?" shares its opening between two nouns.
 NOUN_PAIR = re.compile(
     r"((?:(?:what|how)(?:[’']?s| is| are| was| were)|(?:show|tell|give) me|explain)(?: my)? )"
-    r"((?:\w+ ){1,3})and (?:my )?((?:\S+ ?){1,5})",
+    r"((?:\w+ ){1,3})and (?:my )?(\S+(?: \S+){0,4})",
     re.IGNORECASE,
 )
 

@@ -70,10 +70,11 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     ftp_change = f"{'up' if ftp_gain_w > 0 else 'down'} {abs(ftp_gain_w):.0f} W"
     if change >= MIN_CTL_CHANGE:
         verdict = "You’re getting fitter."
+    elif ftp_gain_w > 0:
+        load = "a steady" if change > -MIN_CTL_CHANGE else "a lighter"
+        verdict = f"You’re getting stronger on {load} load."
     elif change <= -MIN_CTL_CHANGE:
         verdict = "Your fitness has slipped."
-    elif ftp_gain_w > 0:
-        verdict = "You’re getting stronger on a steady load."
     else:
         verdict = "You’re holding steady, and it takes a little more riding each week to build."
     return Reply(

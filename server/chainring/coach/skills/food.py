@@ -1,5 +1,6 @@
 """Questions about what the rider ate, needs to eat, and what is in a food."""
 
+import re
 from dataclasses import replace
 from statistics import fmean
 from zoneinfo import ZoneInfo
@@ -11,6 +12,7 @@ from chainring.coach.language.foods import extract_food_description
 from chainring.coach.language.periods import Period, create_day, create_recent_days
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, create_row
+from chainring.coach.ride_lookup import find_named_ride
 from chainring.coach.rider import Rider
 from chainring.coach.skills.fitness import NO_PROFILE
 from chainring.dates import ONE_DAY
@@ -21,12 +23,15 @@ from chainring.nutrition.targets import FuelDay
 
 # A day's target takes several queries, so a longer period is cut to its end.
 MAX_INTAKE_DAY_COUNT = 14
+BIG_DAY_KJ = 700
+BIG_DAY_WORDS = re.compile(r"\b(?:big|hard|long|training|riding) days\b")
 ENOUGH_RATIO = 0.9
 SURPLUS_RATIO = 1.15
 BIG_MEAL_CARB_G = 150
 BIG_MEAL_PROTEIN_G = 40
 NUTRIENT_LABELS = {"kcal": "Energy", "carb_g": "Carbs", "protein_g": "Protein", "fat_g": "Fat"}
 MEAL_HOURS = {"breakfast": range(4, 10), "lunch": range(11, 15), "dinner": range(17, 24)}
+RIDE_WORDS = re.compile(r"\b(?:did|was)\b.*\b(?:ride|session|workout|intervals)\b")
 # By meal, then: high in carbohydrate, high in protein, light.
 MEAL_IDEAS = {
     "breakfast": (
@@ -68,6 +73,10 @@ def report_intake(rider: Rider, request: Request) -> Reply:
     days = [day for day in rider.list_fuel_days(period) if day.meals]
     # Today is unfinished, so it would lower an average.
     days = [day for day in days if day.date < rider.today] or days
+    if BIG_DAY_WORDS.search(request.text) and (
+        big_days := [day for day in days if day.target.completed_kj >= BIG_DAY_KJ]
+    ):
+        days, when = big_days, f"on your big days {when}"
     if not days and period.first_day == rider.today:
         target_reply = report_fuel_target(
             rider, replace(request, slots=replace(request.slots, periods=None))
@@ -122,6 +131,9 @@ def report_fuel_target(rider: Rider, request: Request) -> Reply:
         if request.period and request.period.day_count == 1
         else rider.today
     )
+    if request.period is None and re.search(r"rest days?|days? off", request.text):
+        week = (day + offset * ONE_DAY for offset in range(7))
+        day = next((each for each in week if rider.find_planned_ride(each) is None), day)
     fuel_days = rider.list_fuel_days(create_day(day))
     if not fuel_days:
         return NO_PROFILE
@@ -233,7 +245,8 @@ def refer_to_meal_log(rider: Rider, request: Request) -> Reply:
 def _get_period(rider: Rider, request: Request, default: Period | None) -> Period:
     if request.period and request.period.label == "last night":
         return create_day(rider.today - ONE_DAY)
-    period = request.period or default or create_day(rider.today)
+    ride = RIDE_WORDS.search(request.text) and find_named_ride(rider, request.text)
+    period = request.period or default or create_day(ride.local_date if ride else rider.today)
     if period.label == "this week" and period.first_day == rider.today:
         period = create_recent_days(rider.today, 7)
     return rider.limit_to_past(period, MAX_INTAKE_DAY_COUNT)

@@ -61,6 +61,7 @@ def report_records(rider: Rider, request: Request) -> Reply:
             if rider.user.ftp_w
             else None,
             link=create_link("ride", efforts[0].ride_id),
+            chosen_slots=Slots(periods=[Period(efforts[0].date, efforts[0].date)]),
             quick_replies=("What are my records?", "What’s my FTP?"),
         )
     newest = max(record.date for record in records)

@@ -259,7 +259,14 @@ def _list_rides(rider: Rider, period: Period, rides: list[Ride], metric: Metric 
             else describe_ride(rider.user, ride)
         )
         rows.append(create_row(fmt.format_short_day(ride.local_date), f"{ride.title}: {detail}"))
-    return Reply(f"You rode {totals} {fmt.format_period(period, rider.today)}.", rows=rows)
+    overall = metric and get_total(rider.sum_rides(period), metric)
+    text = fmt.join_sentences(
+        f"Your {metric.name} was {metric.format(rider.user, overall)}."
+        if metric and overall
+        else None,
+        f"You rode {totals} {fmt.format_period(period, rider.today)}.",
+    )
+    return Reply(text, rows=rows)
 
 
 def report_no_rides(rider: Rider, period: Period) -> Reply:

@@ -193,6 +193,9 @@ def _check_missed_day(rider: Rider, request: Request) -> str | None:
 def _choose_move_days(rider: Rider, request: Request) -> tuple[dt.date | None, dt.date | None]:
     """Return the day of the session and its new day, where the request gives them."""
     days = list(dict.fromkeys(period.first_day for period in request.slots.periods or []))
+    if len(days) > 2 and " and " in request.text:
+        # Of two moves, the first.
+        return days[0], days[1]
     if len(days) > 1:
         is_reversed = re.search(r"\b(?:instead of|rather than)\b", request.text)
         return (days[-1], days[0]) if is_reversed else (days[0], days[-1])

@@ -18,7 +18,7 @@ from chainring.plan.workouts import Workout, get_reps
 
 MAX_LISTED_SESSION_COUNT = 10
 MAX_PLAN_DAY_COUNT = 120
-NEXT_WORDS = re.compile(r"\b(?:next|when|which day)\b")
+NEXT_WORDS = re.compile(r"\b(?:next|when|which day|the long (?:ride|1)|the intervals)\b")
 EASY_WEEK_WORDS = re.compile(r"(?:recovery|rest|easy) week|deload")
 PURPOSE_WORDS = re.compile(r"\b(?:why|point|purpose|goal|aim|benefit|explain|do for me)\b")
 PURPOSE_BENEFITS = {
