@@ -98,6 +98,33 @@ function findLayoutProblems({
   });
 }
 
+/**
+ * Runs in the page. Behind a scroll view, axe samples only the view's centre, which is
+ * below the gradient. True for white text inside the opaque part of a `GradientBackdrop`,
+ * whose contrast `colors.test.ts` checks.
+ */
+function isWhiteOnGradient(selector: string): boolean {
+  const element = document.querySelector(selector);
+  if (!element || getComputedStyle(element).color !== 'rgb(255, 255, 255)') {
+    return false;
+  }
+  const {bottom} = element.getBoundingClientRect();
+  let page = element.parentElement;
+  while (
+    page &&
+    getComputedStyle(page).backgroundColor === 'rgba(0, 0, 0, 0)'
+  ) {
+    const ground = page.querySelector(
+      ':scope > [data-testid="opaque-gradient"]',
+    );
+    if (ground) {
+      return bottom <= ground.getBoundingClientRect().bottom;
+    }
+    page = page.parentElement;
+  }
+  return false;
+}
+
 /** Describes each axe violation, small control, and clipped, overflowing or broken text. */
 export async function findScreenProblems(page: Page): Promise<string[]> {
   const {violations} = await new AxeBuilder({page})
@@ -118,7 +145,11 @@ export async function findScreenProblems(page: Page): Promise<string[]> {
         String(target[0]),
       );
       // Text that has scrolled off the top has left the gradient behind.
-      if (id !== 'color-contrast' || top >= 0) {
+      if (
+        id !== 'color-contrast' ||
+        (top >= 0 &&
+          !(await page.evaluate(isWhiteOnGradient, String(target[0]))))
+      ) {
         const element = html.replace(/ (class|style)="[^"]*"/g, '');
         axeProblems.push(`${id}: ${any[0]?.message ?? ''} ${element}`);
       }

@@ -31,11 +31,9 @@ export function GradientBackdrop(): ReactElement {
       />
     )),
   ];
-  // The solid colour is the lightest ground of white text. Contrast checkers cannot read an SVG.
+  // The view covers the opaque part, and the fade overflows it.
   return (
-    <View
-      pointerEvents="none"
-      style={[styles.backdrop, {backgroundColor: colors.gradientEnd}]}>
+    <View pointerEvents="none" testID="opaque-gradient" style={styles.backdrop}>
       <Svg width="100%" height={HEIGHT} style={styles.drawing}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">

@@ -27,7 +27,9 @@ const TEXT_ON_GROUND = [
   ['warning', 'warningMuted'],
   ['error', 'errorMuted'],
   ['onHeaderMuted', 'header'],
+  ['onHeader', 'gradientStart'],
   ['onHeader', 'gradientEnd'],
+  ['surface', 'text'],
 ];
 
 describe.each([
