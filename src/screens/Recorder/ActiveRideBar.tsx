@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Icon, Text, Touchable} from '../../components';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useUnits} from '../../hooks/useUnits';
 import {createStyles, radii, sizes, spacing} from '../../theme';
 import {formatQuantity, formatTimer} from '../../utils/format';
@@ -12,6 +13,7 @@ export function ActiveRideBar(): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
+  const isNarrowLayout = useIsNarrowLayout();
   const ride = useRecorder(snapshot => snapshot.ride);
   if (ride === null) {
     return null;
@@ -35,9 +37,9 @@ export function ActiveRideBar(): ReactElement | null {
         {statusLabel}
       </Text>
       <Text variant="bodyStrong" color="onPrimary" maxFontSizeMultiplier={1.3}>
-        {figures}
+        {isNarrowLayout ? formatTimer(ride.timerS) : figures}
       </Text>
-      <Icon name="chevron-right" color="onPrimary" />
+      {!isNarrowLayout && <Icon name="chevron-right" color="onPrimary" />}
     </Touchable>
   );
 }
