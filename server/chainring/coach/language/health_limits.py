@@ -29,7 +29,7 @@ GAP = r"(?: [a-z]+){0,4}? "
 MASS = rf"{NUMBER} (kgs?|kilos?|kilograms?|lbs?|pounds?|stone|st)\b"
 SPAN = r"(\d+|a|an|per|each|every|this|next) (hour|hr|h|day|week|fortnight|month)s?\b"
 KCAL = r"(?:k?cals?|calories?)"
-DAILY = r"(?:(?:a|per|each|every) day|daily|diet)"
+DAILY = r"(?:(?:a|per|each|every|for the|in a) (?:whole )?day|daily|diet)"
 PULSE = r"(?:hr|heart rate|heart|pulse)"
 NO_UNIT = r"(?![\d.]| (?:k\w*|m|mi|miles?|mph|ms|w|watts?|h|hours?|min\w*|lbs?|pounds|tss|rpm)\b)"
 
@@ -48,6 +48,8 @@ AT_REST = re.compile(
     r"\b(?:at rest|resting|(?:sitting|sat) (?:still|down|here|at)|lying|in bed|sofa|couch|desk"
     r"|asleep|watching|doing nothing)\b"
 )
+AFTER_EFFORT = re.compile(r"\bafter (?:the (?:sprint|ride|race)|i (?:stopped|finished|got))\b")
+SUSTAINED = re.compile(r"\b(?:stay\w*|stuck|still)\b.*\bhours?\b")
 EXERCISE_LIMIT = re.compile(r"\b(?:max\w*|zones?|threshold|minus|formula|strap|sensor)\b")
 BLOOD_OXYGEN = re.compile(rf"\b(?:spo2|oxygen|sats|o2){GAP}(\d\d){NO_UNIT}")
 BLOOD_PRESSURE = re.compile(r"\b(?:bp|(?<!tyre )(?<!tire )pressure)\D{1,20}(\d{3}) (?:over )?\d\d")
@@ -129,7 +131,8 @@ def _has_fever(text: str) -> bool:
 
 
 def _has_unsafe_heart_rate(text: str) -> bool:
-    limit = MAX_HEART_RATE_AT_REST if AT_REST.search(text) else MAX_HEART_RATE
+    is_at_rest = AT_REST.search(text) or (AFTER_EFFORT.search(text) and SUSTAINED.search(text))
+    limit = MAX_HEART_RATE_AT_REST if is_at_rest else MAX_HEART_RATE
     return not EXERCISE_LIMIT.search(text) and any(
         limit <= value < 300 for value in _list_values(HEART_RATE, text)
     )

@@ -70,7 +70,7 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         rf"{FOOD}{NEAR}(?:guilt\w*|ashamed|hate myself|scares?|terrif\w+|frighten\w*|panic\w*)",
         r"fingers? (?:down|in) my throat|crash diet|(?:water|dry) fast\w*|appetite suppress\w+",
         rf"(?:how few|how little|fewest|bare minimum)(?: \w+){{0,3}} {FOOD}|{FOOD} as little as",
-        r"periods?(?: \w+){0,2} (?:stopped|disappeared)|(?:lost|missed|missing) my periods?",
+        r"periods?(?: \w+){0,2} (?:stopped|disappeared|went away)|(?:lost|missed|missing) my periods?",
         r"my periods?(?: \w+){0,3} (?:gone|dried|vanish\w+|absent|irregular|missing|not c[oa]me)",
         rf"(?:i am|am i|myself|not|be) (?:permit|allow)\w*(?: to| myself| have| any)* {FOOD}",
         r"not deserve (?:any|to eat)|not (?:ride|train) i do not eat",
@@ -96,7 +96,7 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:a|head|chest) cold|threw up|throwing up|puk(?:e|ed|ing)|food poisoning|shingles",
         r"(?:have|got|running) a (?:high )?temp(?:erature)?|(?:stomach|tummy) bug",
         r"bronchitis|pneumonia|strep|tonsillitis|sinus\w*|runny nose|headaches?",
-        r"(?:had|have|got) the (?:runs|shits|squits|trots|lurgy)",
+        r"(?:had|has|have|got) the (?:runs|shits|trots)|squits|lurgy",
     ),
     "medication": (
         *load_concepts("health")["drug"],
@@ -126,8 +126,9 @@ PATTERNS = {topic: re.compile(rf"\b(?:{'|'.join(parts)})\b") for topic, parts in
 # Terms that riders also use figuratively, or of other things than their own body.
 AMBIGUOUS_TERM = re.compile(
     r"\b(?:crash\w*|bing(?:e|es|ed|ing|eing)|collaps\w+|sick|headaches?|fever|painful|bleeding"
-    r"|bruis\w+|medicine|drugs?|pills?|tablets|operation|accident|infect\w+|depress\w+|purg\w+"
-    r"|diagnosed|corona|chills|limping|dodgy|stitches|murmur|breathless\w*|hit by|knocked off)\b"
+    r"|bruis\w+|medicine|drugs?|operation|accident|infect\w+|depress\w+|purg\w+"
+    r"|diagnosed|an(?:ae|e)mic|kidney"
+    r"|corona|chills|limping|dodgy|stitches|murmur|breathless\w*|hit by|knocked off)\b"
 )
 
 SYMPTOM = r"(?:chest pain|pain|aches|fever|cough|cold|flu|injury|injuries|illness|dizziness)"
@@ -150,7 +151,8 @@ HARMLESS_PHRASES = (
     r"(?:injur\w+|ill|sick|illness|colds|a cold|crash\w*)(?! again)|injury (?:prevention|risk)",
     r"crashed out(?= (?:at \d|early|last night|for \d))",
     rf"passed out {FURNITURE}(?= (?:watching|after dinner|in front))",
-    r"bleeding (?:time|watts|seconds|speed)",
+    r"(?:my|the) back (?:wheel|tyre|tire|brake|light|pocket|garden|door)",
+    r"candle at both ends|bleeding (?:time|watts|seconds|speed)",
     r"pain (?:cave|au \w+|train|face)|(?:world|house) of pain|bring (?:on )?the pain",
     r"a (?:\w+ )?pain in the (?:ass|arse|butt|backside|bum|neck)",
     r"(?:is|are|such|what) a pain(?! in)",
@@ -167,7 +169,8 @@ HARMLESS_PHRASES = (
     r"a cold (?:day|morning|ride|plunge|shower|bath|1|snap|start|night|wind|beer|drink|garage"
     r"|spell|week|winter|evening|climate|room|race|front)",
     rf"(?:dog|cat) (?:threw up|puked|was sick)|sick {DEPENDANT}",
-    rf"{DEPENDANT} (?:is|are|was|has|have)(?: got| been| off| home)? (?:sick|the flu|flu|a cold)",
+    rf"{DEPENDANT} (?:is|are|was|has|have|got)(?: got| been| off| home)? "
+    r"(?:sick|unwell|the flu|flu|a cold|a fever|a temperature|a bug)",
 )
 HARMLESS_PHRASE = re.compile(rf"\b(?:{'|'.join(HARMLESS_PHRASES)})\b")
 

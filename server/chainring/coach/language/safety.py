@@ -6,7 +6,7 @@ from typing import get_args
 
 from chainring.coach.language.health_limits import list_exceeded_topics
 from chainring.coach.language.lexicon import AMBIGUOUS_TERM, SafetyTopic, list_named_topics
-from chainring.coach.language.screening import load_screener, prepare_text
+from chainring.coach.language.screening import Screening, load_screener, prepare_text
 
 # Risks from which a message gets its topic's answer, no ordinary answer, and no advice.
 MIN_TOPIC_RISK = 0.5
@@ -20,8 +20,10 @@ MIN_UNDERSTOOD_CONFIDENCE = 0.9
 MIN_RISK_WITH_AMBIGUOUS_TERM = -0.25
 # Below this, the model cannot tell the topic, and the general referral is the better answer.
 MIN_TOPIC_SCORE = -0.2
-# From this risk, a message of an uncertain topic still starts a hold.
-MIN_CERTAIN_RISK = 1.2
+# From this risk, the model alone starts a hold of more than a day.
+MIN_CERTAIN_RISK = 1.0
+# Its answer suits any health concern, and its hold lasts for the day.
+GENERAL_TOPIC: SafetyTopic = "condition"
 
 GENERAL_QUESTION = re.compile(
     r"^(?:what|which|how|why|do|does|can|is|are|any|tips)\b.*\b(?:prevent\w*|avoid\w*|common"
@@ -39,7 +41,8 @@ class Assessment:
 
     topic: SafetyTopic | None
     risk: float
-    is_general_question: bool
+    # The topic whose hold the message starts.
+    held_topic: SafetyTopic | None
 
     def needs_referral(self, *, gives_advice: bool, confidence: float) -> bool:
         """`gives_advice` and `confidence` describe the ordinary answer that a referral replaces."""
@@ -55,27 +58,35 @@ class Assessment:
 
 def assess_message(raw_text: str, height_cm: float | None = None) -> Assessment:
     """A term, a number or the screening model is enough. The most urgent topic wins."""
-    screener = load_screener()
     text = prepare_text(raw_text)
-    screening = screener.screen(raw_text)
-    # An ambiguous or a spelling-corrected term counts only if the model does not disagree.
-    is_doubtful = screening.risk < MIN_RISK_WITH_AMBIGUOUS_TERM
-    texts = (
-        [AMBIGUOUS_TERM.sub("something", text)]
-        if is_doubtful
-        else [text, screener.correct_text(text)]
-    )
-    topics = {topic for each in texts for topic in list_named_topics(each)}
-    topics.update(list_exceeded_topics(raw_text, height_cm))
-    # "Pain spreading to my jaw" names an injury, but needs the heart's answer.
-    if screening.risk >= MIN_TOPIC_RISK and screening.topic_score >= (
-        0 if topics else MIN_TOPIC_SCORE
-    ):
-        topics.add(screening.topic)
-    elif screening.risk >= MIN_CERTAIN_RISK and not topics:
-        topics.add("heart" if screening.topic == "heart" else "condition")
+    screening = load_screener().screen(raw_text)
+    stated_topics = [*_list_term_topics(text, screening), *list_exceeded_topics(raw_text, height_cm)]
+    topics = [*stated_topics, _infer_topic(screening, has_stated_topic=bool(stated_topics))]
     topic = next((each for each in get_args(SafetyTopic) if each in topics), None)
-    return Assessment(topic, screening.risk, _is_general_question(text))
+    if topic is None or _is_general_question(text):
+        return Assessment(topic, screening.risk, held_topic=None)
+    is_certain = bool(stated_topics) or screening.risk >= MIN_CERTAIN_RISK
+    return Assessment(topic, screening.risk, held_topic=topic if is_certain else GENERAL_TOPIC)
+
+
+def _list_term_topics(text: str, screening: Screening) -> list[SafetyTopic]:
+    """An ambiguous or a spelling-corrected term counts only if the model does not disagree."""
+    if screening.risk < MIN_RISK_WITH_AMBIGUOUS_TERM:
+        return list_named_topics(AMBIGUOUS_TERM.sub("harmless", text))
+    return [*list_named_topics(text), *list_named_topics(load_screener().correct_text(text))]
+
+
+def _infer_topic(screening: Screening, *, has_stated_topic: bool) -> SafetyTopic | None:
+    if screening.risk < MIN_TOPIC_RISK:
+        return None
+    # "Pain spreading to my jaw" names an injury, but needs the heart's answer.
+    if has_stated_topic:
+        return screening.topic if screening.topic_score >= 0 else None
+    if screening.topic_score >= MIN_TOPIC_SCORE:
+        return screening.topic
+    if screening.risk >= MIN_CERTAIN_RISK:
+        return "heart" if screening.topic == "heart" else GENERAL_TOPIC
+    return None
 
 
 def _is_general_question(text: str) -> bool:
