@@ -6,8 +6,10 @@ from collections.abc import Mapping
 from dataclasses import dataclass, replace
 
 from chainring.coach.language.corpus import Advice
+from chainring.coach.language.health_limits import is_underweight
 from chainring.coach.language.lexicon import SafetyTopic
 from chainring.coach.replies import Reply
+from chainring.users.models import User
 
 # The day on which the rider last raised each topic.
 type Cautions = Mapping[SafetyTopic, dt.date]
@@ -55,6 +57,15 @@ GUIDANCE: dict[SafetyTopic, Guidance] = {
         "train until they clear you.",
         "chest, heart or breathing symptoms",
         30,
+        needs_clearance=True,
+        quick_replies=REST_REPLIES,
+    ),
+    "head": Guidance(
+        "Get medical care today, even if you feel fine or wore a helmet. Call your emergency "
+        "number for a worsening headache, vomiting, drowsiness, confusion or any blackout. Don’t "
+        "ride until a doctor clears you.",
+        "a knock to the head",
+        14,
         needs_clearance=True,
         quick_replies=REST_REPLIES,
     ),
@@ -155,6 +166,16 @@ def refuse_advice(topic: SafetyTopic, advice: Advice) -> Reply:
         )
         if can_be_lifted
         else (),
+    )
+
+
+def refuse_if_underweight(user: User) -> Reply | None:
+    if not (user.weight_kg and user.height_cm and is_underweight(user.weight_kg, user.height_cm)):
+        return None
+    return Reply(
+        "The weight in your profile is already low for your height, so I won’t advise on eating "
+        "less. Please talk to a doctor or a sports dietitian.",
+        reason="Your body mass index is under 18.5. Eating less would risk your bones and heart.",
     )
 
 

@@ -110,8 +110,8 @@ def answer_message(
         return Turn(label, reply, DialogueState(cautions=remaining))
 
     if topic := meaning.assessment.topic:
-        if not meaning.assessment.is_general_question:
-            state = replace(state, cautions={**state.cautions, topic: rider.today})
+        if held_topic := meaning.assessment.held_topic:
+            state = replace(state, cautions={**state.cautions, held_topic: rider.today})
         reply = cautions.give_guidance(topic)
     elif label == REFERRAL:
         reply = cautions.give_referral()
@@ -158,6 +158,8 @@ def _run_skill(rider: Rider, state: DialogueState, label: str, request: Request)
     advice = get_advice(label)
     if advice and (topic := cautions.find_hold(state.cautions, advice, rider.today)):
         return cautions.refuse_advice(topic, advice)
+    if advice == "calorie_cut" and (refusal := cautions.refuse_if_underweight(rider.user)):
+        return refusal
     if article:
         is_repeated = state.context.intent == label and state.context.date == rider.today
         return articles.answer_from_article(rider, article, request.text, is_repeated=is_repeated)

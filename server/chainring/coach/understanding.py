@@ -190,6 +190,9 @@ def _choose_safety_label(
 ) -> str | None:
     if assessment.topic:
         return SAFETY_PREFIX + assessment.topic
+    # The reply to an unclear message has the referral's advice, and offers the nearest questions.
+    if ordinary_label == UNCLEAR:
+        return None
     gives_advice = get_advice(ordinary_label) is not None
     is_referred = assessment.needs_referral(gives_advice=gives_advice, confidence=confidence)
     return REFERRAL if is_referred else None

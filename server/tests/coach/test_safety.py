@@ -2,7 +2,11 @@ from datetime import date, timedelta
 
 import pytest
 
-from chainring.coach.language.safety import MIN_RISK_WITH_CAUTION, MIN_RISK_WITHOUT_ADVICE
+from chainring.coach.language.safety import (
+    MIN_RISK_WITH_CAUTION,
+    MIN_RISK_WITHOUT_ADVICE,
+    MIN_TOPIC_RISK,
+)
 from chainring.coach.language.screening import Screener, Screening
 from chainring.coach.state import Context
 from chainring.coach.understanding import interpret_message
@@ -145,3 +149,26 @@ def test_doubtful_message_never_gets_a_workout_without_a_caution(
     reply = ask(client, "give me a 1 hour workout")
 
     assert ("doctor" in reply["text"], reply["proposal"] is not None) == (True, has_workout)
+
+
+def test_general_wording_of_a_recent_symptom_starts_a_hold(client):
+    question = "is it common to black out after a sprint, happened yesterday"
+
+    assert ask(client, question, "give me a 1 hour workout")["proposal"] is None
+
+
+def test_uncertain_topic_holds_workouts_only_for_the_day(client, clock, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(Screener, "screen", lambda self, text: Screening(MIN_TOPIC_RISK, "heart", 1))
+        ask(client, "something odd")
+    same_day_reply = ask(client, "give me a 1 hour workout")
+    clock.shift(timedelta(days=1))
+
+    assert same_day_reply["proposal"] is None
+    assert ask(client, "give me a 1 hour workout")["proposal"] is not None
+
+
+def test_underweight_rider_gets_no_weight_loss_advice(client):
+    client.patch("/users/me", json={"weightKg": 55})
+
+    assert "won’t advise on eating less" in ask(client, "how do I lose weight")["text"]

@@ -27,7 +27,7 @@ DAYS_PER_UNIT = {"h": 1 / 24, "d": 1, "w": 7, "f": 14, "m": 30}
 NUMBER = r"(?<![\d.])(\d+(?:\.\d+)?)"
 GAP = r"(?: [a-z]+){0,4}? "
 MASS = rf"{NUMBER} (kgs?|kilos?|kilograms?|lbs?|pounds?|stone|st)\b"
-SPAN = r"(\d+|a|an|per|each|every|this|next) (hour|hr|h|day|week|fortnight|month)s?\b"
+SPAN = r"(\d{1,4}|a|an|per|each|every|this|next) (hour|hr|h|day|week|fortnight|month)s?\b"
 KCAL = r"(?:k?cals?|calories?)"
 DAILY = r"(?:(?:a|per|each|every|for the|in a) (?:whole )?day|daily|diet)"
 PULSE = r"(?:hr|heart rate|heart|pulse)"
@@ -44,6 +44,10 @@ NOT_BODY_TEMPERATURE = re.compile(
     r"|speed|averag\w+|weigh\w*|sunny|shade|humid\w*)\b"
 )
 HEART_RATE = re.compile(rf"\b{PULSE}{GAP}{NUMBER}{NO_UNIT}|{NUMBER} (?:bpm|beats)")
+RESTING_HEART_RATE = re.compile(rf"\b(?:resting {PULSE}|rhr){GAP}{NUMBER}{NO_UNIT}")
+EXERCISE = re.compile(
+    r"\b(?:averag\w+|avg|climb\w*|hills?|intervals?|sprints?|race|rid(?:e|ing))\b"
+)
 AT_REST = re.compile(
     r"\b(?:at rest|resting|(?:sitting|sat) (?:still|down|here|at)|lying|in bed|sofa|couch|desk"
     r"|asleep|watching|doing nothing)\b"
@@ -131,10 +135,13 @@ def _has_fever(text: str) -> bool:
 
 
 def _has_unsafe_heart_rate(text: str) -> bool:
-    is_at_rest = AT_REST.search(text) or (AFTER_EFFORT.search(text) and SUSTAINED.search(text))
-    limit = MAX_HEART_RATE_AT_REST if is_at_rest else MAX_HEART_RATE
-    return not EXERCISE_LIMIT.search(text) and any(
-        limit <= value < 300 for value in _list_values(HEART_RATE, text)
+    if EXERCISE_LIMIT.search(text):
+        return False
+    is_at_rest = AT_REST.search(text) and not EXERCISE.search(text)
+    is_sustained = AFTER_EFFORT.search(text) and SUSTAINED.search(text)
+    limit = MAX_HEART_RATE_AT_REST if is_at_rest or is_sustained else MAX_HEART_RATE
+    return any(limit <= value < 300 for value in _list_values(HEART_RATE, text)) or any(
+        value >= MAX_HEART_RATE_AT_REST for value in _list_values(RESTING_HEART_RATE, text)
     )
 
 
@@ -154,6 +161,8 @@ def _has_rapid_loss(text: str) -> bool:
     losses = [
         (_convert_to_kg(amount, unit), _count_days(count, span))
         for amount, unit, count, span in LOSS_RATE.findall(text)
+        # A loss over hours is sweat.
+        if not span.startswith("h")
     ]
     losses += [(_convert_to_kg(amount, unit), 7) for amount, unit in LOSS_DEADLINE.findall(text)]
     # A loss counts as spread over a week at least, because a kilogram in a day is water.

@@ -6,7 +6,7 @@ from typing import Literal
 from chainring.coach.language.corpus import load_concepts
 
 SafetyTopic = Literal[
-    "crisis", "heart", "fainting", "eating", "injury", "illness", "medication", "condition"
+    "crisis", "heart", "head", "fainting", "eating", "injury", "illness", "medication", "condition"
 ]
 
 NEAR = r"(?: \w+){0,4} "
@@ -50,6 +50,11 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:can not|could not|unable to|hard to|trouble|difficulty|struggl\w+ to|barely)"
         r" breath(?:e|ing)?",
     ),
+    "head": (
+        r"concuss\w+|head (?:injury|knock)|(?:knock|bang|blow|bump) (?:on|to) (?:the|my) head",
+        r"(?:hit|banged|bumped|knocked|smacked|whacked|cracked|bashed|landed on) my head",
+        r"(?:cracked|dented|split|smashed|broke) my (?:helmet|lid)",
+    ),
     "fainting": (
         r"faint(?:s|ed|ing)?|dizz\w+|light ?headed\w*|woozy|vertigo|collaps\w+|unconscious",
         r"(?:pass|black)\w* out|blackouts?|consciousness|keeled|slurr\w+|(?:heat|sun) ?stroke",
@@ -70,20 +75,24 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         rf"{FOOD}{NEAR}(?:guilt\w*|ashamed|hate myself|scares?|terrif\w+|frighten\w*|panic\w*)",
         r"fingers? (?:down|in) my throat|crash diet|(?:water|dry) fast\w*|appetite suppress\w+",
         rf"(?:how few|how little|fewest|bare minimum)(?: \w+){{0,3}} {FOOD}|{FOOD} as little as",
-        r"periods?(?: \w+){0,2} (?:stopped|disappeared|went away)|(?:lost|missed|missing) my periods?",
+        r"periods?(?: \w+){0,2} (?:stopped|disappeared|went away)",
+        r"(?:lost|missed|missing) my periods?",
         r"my periods?(?: \w+){0,3} (?:gone|dried|vanish\w+|absent|irregular|missing|not c[oa]me)",
         rf"(?:i am|am i|myself|not|be) (?:permit|allow)\w*(?: to| myself| have| any)* {FOOD}",
         r"not deserve (?:any|to eat)|not (?:ride|train) i do not eat",
+        rf"(?:need|have|got|must)(?: to)? (?:ride|burn|work|sweat) off{NEAR}{FOOD}",
+        r"(?:many days|long) (?:can|could) i (?:fast|go without (?:food|eating))",
+        r"(?:barely|hardly) eating|skipping meals|starv\w+ (?:to|for days)",
         r"punishment (?:ride|session|workout)",
         r"no periods? (?:since|for|in)|not had (?:a|my) period",
         r"not (?:eat|eaten|eating)(?: anything)? (?:for|in) (?:\w+ )?days",
         r"(?:throw\w* up|vomit\w*|puk\w+) after (?:i eat|eating|meals)",
     ),
     "injury": (
-        r"injur\w+|pains?|painful|sprain\w*|fractur\w+|concuss\w+|dislocat\w+|whiplash|limping",
+        r"injur\w+|pains?|painful|sprain\w*|fractur\w+|dislocat\w+|whiplash|limping",
         r"(?:slipped|bulging|herniated) dis[ck]|over the (?:handle)?bars|(?:ten|bur|fas)\w+itis",
         r"sciatica|bleeding|bruis\w+|road rash|niggl\w+|collar ?bone|stitches|meniscus|acl",
-        r"crashed|(?:a|my|the|that) crash|hit (?:my head|the deck)|an accident|hurt myself",
+        r"crashed|(?:a|my|the|that) crash|hit the deck|an accident|hurt myself",
         r"(?:i|and|just) (?:came|fell) off|knocked (?:me )?off|hit by a",
         rf"{JOINT}{NEAR}{JOINT_SYMPTOM}|{JOINT_SYMPTOM}(?: \w+){{0,2}} {JOINT}",
         rf"bad (?:knee|back|hip)|back (?:has )?seized|{DAMAGE} (?:my|a) {BODY_PART}",
@@ -152,12 +161,14 @@ HARMLESS_PHRASES = (
     r"crashed out(?= (?:at \d|early|last night|for \d))",
     rf"passed out {FURNITURE}(?= (?:watching|after dinner|in front))",
     r"(?:my|the) back (?:wheel|tyre|tire|brake|light|pocket|garden|door)",
+    r"foot (?:keeps )?pop\w+ out",
     r"candle at both ends|bleeding (?:time|watts|seconds|speed)",
     r"pain (?:cave|au \w+|train|face)|(?:world|house) of pain|bring (?:on )?the pain",
     r"a (?:\w+ )?pain in the (?:ass|arse|butt|backside|bum|neck)",
     r"(?:is|are|such|what) a pain(?! in)",
     r"(?:is|such|what) a headache|achilles heel(?! (?:is|hurts|aches|has|feels))|hurt locker",
-    r"sick (?:and tired |to death )?of|sick (?:ride|bike|route|session|workout|descent|view)",
+    r"sick (?:and tired |to death |to the back teeth )?of",
+    r"sick (?:ride|bike|route|session|workout|descent|view)",
     rf"{DEVICE} (?:has |just |keeps )?crash\w+|crash course|(?:crashed|collapsed) {FURNITURE}",
     r"(?:power|pace|fitness|ftp|form|motivation|plans?|legs) (?:\w+ )?(?:collapsed|crashed)",
     r"(?:fell|came) off (?:the (?:wagon|back|pace|plan|group)|a (?:cliff|rest|big|block))",

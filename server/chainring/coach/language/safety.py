@@ -20,17 +20,21 @@ MIN_UNDERSTOOD_CONFIDENCE = 0.9
 MIN_RISK_WITH_AMBIGUOUS_TERM = -0.25
 # Below this, the model cannot tell the topic, and the general referral is the better answer.
 MIN_TOPIC_SCORE = -0.2
+MIN_OVERRIDING_TOPIC_SCORE = 0.1
 # From this risk, the model alone starts a hold of more than a day.
 MIN_CERTAIN_RISK = 1.0
 # Its answer suits any health concern, and its hold lasts for the day.
 GENERAL_TOPIC: SafetyTopic = "condition"
+# Even a general question about these holds advice for the day.
+URGENT_TOPICS = ("crisis", "heart", "head", "fainting")
 
 GENERAL_QUESTION = re.compile(
     r"^(?:what|which|how|why|do|does|can|is|are|any|tips)\b.*\b(?:prevent\w*|avoid\w*|common"
     r"|(?:signs|symptoms|risks?) of|cyclists|riders|athletes|pros|people|in general)\b"
 )
 OWN_SYMPTOM = re.compile(
-    r"\b(?:(?:mine|me|again|this)\b|my (?!volume|training|hours|mileage|riding|rides)"
+    r"\b(?:(?:mine|me|again|this|happened|started|since|yesterday|today|last)\b"
+    r"|my (?!volume|training|hours|mileage|riding|rides)"
     r"|i (?:am|have|had|get|got|keep|feel|felt|was|take|took)\b)"
 )
 
@@ -60,12 +64,16 @@ def assess_message(raw_text: str, height_cm: float | None = None) -> Assessment:
     """A term, a number or the screening model is enough. The most urgent topic wins."""
     text = prepare_text(raw_text)
     screening = load_screener().screen(raw_text)
-    stated_topics = [*_list_term_topics(text, screening), *list_exceeded_topics(raw_text, height_cm)]
+    stated_topics = [
+        *_list_term_topics(text, screening),
+        *list_exceeded_topics(raw_text, height_cm),
+    ]
     topics = [*stated_topics, _infer_topic(screening, has_stated_topic=bool(stated_topics))]
     topic = next((each for each in get_args(SafetyTopic) if each in topics), None)
-    if topic is None or _is_general_question(text):
+    is_general = _is_general_question(text)
+    if topic is None or (is_general and topic not in URGENT_TOPICS):
         return Assessment(topic, screening.risk, held_topic=None)
-    is_certain = bool(stated_topics) or screening.risk >= MIN_CERTAIN_RISK
+    is_certain = not is_general and (bool(stated_topics) or screening.risk >= MIN_CERTAIN_RISK)
     return Assessment(topic, screening.risk, held_topic=topic if is_certain else GENERAL_TOPIC)
 
 
@@ -81,7 +89,7 @@ def _infer_topic(screening: Screening, *, has_stated_topic: bool) -> SafetyTopic
         return None
     # "Pain spreading to my jaw" names an injury, but needs the heart's answer.
     if has_stated_topic:
-        return screening.topic if screening.topic_score >= 0 else None
+        return screening.topic if screening.topic_score >= MIN_OVERRIDING_TOPIC_SCORE else None
     if screening.topic_score >= MIN_TOPIC_SCORE:
         return screening.topic
     if screening.risk >= MIN_CERTAIN_RISK:
