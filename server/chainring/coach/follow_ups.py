@@ -30,7 +30,7 @@ TOPICS_BY_INTENT = {
 }
 TOPICLESS_TEXT = re.compile(
     r"(?:(?:a|about|after|all|an|and|any|are|average|bad|be|before|best|but|can|"
-    r"could|day|do|does|each|enough|exactly|fine|for|good|hard|high|how|i|is|it|"
+    r"could|day|do|does|each|enough|exactly|fast|soon|fine|for|good|hard|high|how|i|is|it|"
     r"kind|long|lot|low|many|me|much|need|normal|of|often|ok|okay|1|per|really|"
     r"right|roughly|should|so|sort|take|that|the|them|then|there|these|they|this|"
     r"those|though|time|times|to|too|type|use|week|what|when|which|why|worried|"
@@ -41,14 +41,30 @@ JUDGEMENT = re.compile(
     r"(?:good|bad|ok|okay|fine|normal|lot|enough|much|high|low|all right)\b"
     r"|\b(?:be worried|i worry)"
 )
-OPEN_QUESTION = re.compile(r"\b(?:how (?:much|many|often|long|hard)|when|which|what (?:kind|sort))")
+SESSION_INTENTS = ("skip_session", "plan", "missed_session", "should_train")
+MOVE_REQUEST = re.compile(
+    r"(?:(?:ok|then|just|can|could|i|we|you) )*(?:put|do|make|stick) (?:it|that)"
+    r"(?! (?:short|long|eas|hard|\d))"
+)
+MEANING_QUESTION = re.compile(r"(?:and |so )?what does (?:that|this|it) mean\b")
+OPEN_QUESTION = re.compile(
+    r"\b(?:how (?:much|many|often|long|hard|fast|soon)|when|which|what (?:kind|sort))"
+)
 # These labels already act on the last exchange.
 REFERRING_LABELS = ("why", "more", "judge", "affirm", "deny", "another", "thanks", "complaint")
-TOPIC_WORDS = re.compile(r"\b(?:mean|improve|raise|increase|mine)\b")
+TOPIC_WORDS = re.compile(r"\b(?:mean|improve|raise|increase|mine|about|fix)\b")
 
 
 def classify_bare_follow_up(text: str, context: Context) -> str | None:
-    """Return "why", "judge" or the last article, or None if `text` has words of its own."""
+    """Return the label that the last exchange implies, or None if `text` has its own topic."""
+    if (
+        context.intent in SESSION_INTENTS
+        and MOVE_REQUEST.match(text)
+        and extract_periods(text, REFERENCE)[0]
+    ):
+        return "move_session"
+    if context.intent in TASK_SKILLS and MEANING_QUESTION.match(text):
+        return "more"
     if context.intent is None or not TOPICLESS_TEXT.fullmatch(text):
         return None
     if JUDGEMENT.search(text):

@@ -29,7 +29,7 @@ FOLLOWING_PERIOD = re.compile(
 DAY_BEFORE = re.compile(r"\bthe day before(?: that)?$")
 COMPARED_PERIOD = re.compile(r"(?:and )?(?:compared (?:to|with)|vs|versus|against) ")
 BARE_NUMBER = re.compile(
-    r"(?:(?:and|what|how|about|if|it|is|was|for|only|just|actually|say) )*(\d{1,3}(?:\.\d)?)"
+    r"(?:(?:and|what|how|about|if|it|is|was|for|only|just|actually|say|make) )*(\d{1,3}(?:\.\d)?)"
 )
 MAX_FOLLOW_UP_WORD_COUNT = 8
 MIN_SKILL_CHANGE_CONFIDENCE = 0.5
@@ -51,6 +51,8 @@ MIN_TOPIC_CHANGE_CONFIDENCE = 0.7
 # In "I rode far on Sunday. How is my HRV?", the date is not that of the answer.
 CURRENT_STATE_INTENTS = (*NIGHT_WORDS, "temperature", "blood_oxygen", "fitness", "best_ride")
 SINGLE_RIDE_INTENTS = ("ride_detail", "debrief")
+# These keep the day and the length of a session that has just been proposed.
+SIZED_INTENTS = ("plan_route", "harder", "easier", "fuel_ride")
 NAMED_NIGHT = re.compile(r"day night\b")
 
 
@@ -127,6 +129,12 @@ def inherit_slots(text: str, intent: str, slots: Slots, context: Context) -> Slo
     if article and context.date and intent == "plan_ride" and not slots.purpose:
         title_slots = _extract(normalize_text(article.title), intent, context.date).slots
         return replace(slots, purpose=title_slots.purpose)
+    if (
+        intent in SIZED_INTENTS
+        and context.proposal_id
+        and not (slots.periods or slots.duration_s or slots.distance_m)
+    ):
+        return Slots(context.slots.periods, context.slots.duration_s).merge(slots)
     if intent == "zones" and context.intent == "plan_ride" and "zones" not in text:
         return Slots(purpose=context.slots.purpose).merge(slots)
     if not slots.periods and context.slots.periods and DAY_BEFORE.search(text):

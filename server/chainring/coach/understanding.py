@@ -36,6 +36,11 @@ PERSONAL_REQUEST = re.compile(
     r"^(?:did i|was i|was my|have i (?!to\b))|\bi have (?:ever )?(?:done|ridden|hit)\b"
     r"|^(?:make|turn|change) (?:today|tomorrow|this week|next week)"
 )
+SESSION_REQUEST = re.compile(
+    r"^(?:i )?(?:need|want|fancy|give me) an? (?:\S+ ){0,3}(?:ride|spin|session|workout)\b"
+    r"|^an hour (?:of|on|in) (?!.*\b(?:is|enough|equal|worth)\b)"
+    r"|\b(?:make|build|write) (?:me )?a plan\b"
+)
 # A greeting before a question would outweigh it.
 SALUTATION = re.compile(r"^(?:hi|hey|hello|hiya|yo)(?: there| coach)* (?=\S+ \S+ \S+ )")
 # The skill that reports the rider's own value of the metric that an article explains.
@@ -216,7 +221,10 @@ def _choose_label(
         return UNCLEAR
     if prediction.label == "recovered" and prediction.confidence < MIN_RECOVERY_CONFIDENCE:
         return UNCLEAR
-    if prediction.label not in SKILLS and not is_sure and _is_personal_request(text, today):
+    is_personal = SESSION_REQUEST.search(text) or (
+        not is_sure and _is_personal_request(text, today)
+    )
+    if prediction.label not in SKILLS and is_personal:
         return next((each for each in prediction.scores if each in TASK_SKILLS), prediction.label)
     if prediction.label in METRIC_INTENTS and _asks_for_value(message.request, context):
         return METRIC_INTENTS[prediction.label]

@@ -31,7 +31,7 @@ KEYWORDS: dict[str, dict[str, str]] = {
         "np": r"normali[sz]ed(?: power)?|np",
         "intensity": r"intensity(?: factor)?",
         "tss": r"tss|stress|load|hardest|toughest|how hard",
-        "climbing": r"climb\w*|elevation|ascent|vert\w*|hill\w+",
+        "climbing": r"climb\w*|elevation|ascent|(?:height|altitude) met\w+|vert\w*|hill\w+",
         "work": r"calories|kcal|kj|kilojoules|burn\w*|energy",
         "speed": r"speed|fast\w*|quickest|pace|mph|kph",
         "power": r"power|watts|wattage",
@@ -81,6 +81,8 @@ DURATION_REWRITES = (
     (rf"(\d+) (?:and a half {HOURS}|{HOURS} and a half)", r"\1.5 h"),
     (rf"(?:an|1) {HOURS} and a quarter", "75 min"),
     (r"half (?:an )?hour", "30 min"),
+    # This many are metres of climbing, not minutes.
+    (r"(?:[2-9]\d\d|\d{4}) m", ""),
     (rf"(?:after|past|beyond) (?:about )?\d\S* {HOURS}(?=.*\d)", ""),
     (r"(out|riding|going) for ([1-8])(?= (?:on|this|\w+day|tomorrow)|$)", r"\1 for \2 h"),
     (r"3 quarters of an hour", "45 min"),

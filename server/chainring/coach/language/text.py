@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from collections import Counter
-from collections.abc import Container, Iterable
+from collections.abc import Callable, Container, Iterable
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -37,8 +37,16 @@ ABBREVIATIONS = {
     **{"jun": "june", "jul": "july", "aug": "august", "sep": "september", "sept": "september"},
     **{"oct": "october", "nov": "november", "dec": "december"},
 }
+# The middle of each northern season. Replies name the date that they used.
+SEASON_MONTHS = {
+    "spring": "april",
+    "summer": "july",
+    "autumn": "october",
+    "fall": "october",
+    "winter": "january",
+}
 # Applied in order, before ABBREVIATIONS.
-REWRITES = (
+REWRITES: tuple[tuple[str, str | Callable[[re.Match[str]], str]], ...] = (
     (r"[’‘`]", "'"),
     (r"\bill (?=(?:be|have|do|need|go|take|try)\b)", "i will "),
     (r"\bcan't", "can not"),
@@ -64,11 +72,16 @@ REWRITES = (
     (r"\bz([1-7])\b", r"zone \1"),
     (r"\bv[o0] ?2 ?(max)?\b", "vo2 max "),
     (r"\b(\d{1,2}) ?x ?(\d{1,2})s?\b", r"\1 x \2"),
+    (
+        r"\bsince (?:the |last )?(spring|summer|autumn|fall|winter)\b",
+        lambda match: f"since {SEASON_MONTHS[match[1]]}",
+    ),
     (r"\bsweetspot\b", "sweet spot"),
     (r"\bforty five\b", "45"),
-    (r"\b(on|to|this|next|last|until|and) sat\b", r"\1 saturday"),
-    (r"\b(on|to|this|next|last|until|and) sun\b", r"\1 sunday"),
-    (r"\bsat to\b", "saturday to"),
+    (r"\b(this (week|month|year)\b.*) the last \2\b", r"\1 last \2"),
+    (r"\b(on|to|this|next|last|until|and|swap|move|skip|with|for|or) sat\b", r"\1 saturday"),
+    (r"\b(on|to|this|next|last|until|and|swap|move|skip|with|or) sun\b", r"\1 sunday"),
+    (r"\bsat (to|and sunday)\b", r"saturday \1"),
 )
 COMPILED_REWRITES = [(re.compile(pattern), replacement) for pattern, replacement in REWRITES]
 COMBINING_MARK = re.compile(r"[\u0300-\u036f]")

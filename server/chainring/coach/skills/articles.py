@@ -12,10 +12,12 @@ from chainring.coach.replies import Reply
 from chainring.coach.rider import USUAL_WEEK_COUNT, Rider
 from chainring.coach.skills import measurements
 from chainring.coach.skills.fitness import list_power_ranges
+from chainring.coach.skills.zone_time import sum_intensity_seconds
 from chainring.training.load_model import CTL_DAY_COUNT
 
 PLACEHOLDER = re.compile(r"\{(\w+)(?::([\d.-]+))?\}")
 POLAR_ANSWER = re.compile(r"(?:Yes|No|Not|As little|Nearly|After riding)\b")
+METHOD_WORDS = re.compile(r"calculat|worked out|formula")
 TIME_UNIT = r"(?:second|minute|hour|day|week|month)s?\b"
 # What a sentence contains if it answers each kind of question.
 ANSWER_PATTERNS = {
@@ -23,10 +25,11 @@ ANSWER_PATTERNS = {
     "how long": re.compile(TIME_UNIT),
     "how much": re.compile(r"\d|quarters?|half|third"),
     "how many": re.compile(r"\d|\b(?:[Oo]ne|[Tt]wo|[Tt]hree|four|five)\b"),
+    "how fast": re.compile(r"\d|" + TIME_UNIT),
     "how hard": re.compile(r"%|\d W\b|bpm|feel"),
     "when": re.compile(r"\b(?:before|after|within|early|late|morning|evening)"),
 }
-ADVICE_WORDS = re.compile(r"\b(?:should|Take|Aim|Try|Eat|Do|enough|plenty|For you)\b")
+ADVICE_WORDS = re.compile(r"\b(?:should|a week holds|Take|Aim|Try|Eat|Do|enough|plenty|For you)\b")
 MAX_FOLLOW_UP_SENTENCE_COUNT = 2
 ENDURANCE_PERCENT = 65
 CAFFEINE_MG_PER_KG = 3
@@ -53,7 +56,7 @@ def answer_from_article(
         and normalize_text(question) != normalize_text(article.title)
     ):
         return Reply(_answer_follow_up(article, personal, question), reason=article.detail)
-    includes_detail = _asks_for_detail(question, article)
+    includes_detail = bool(METHOD_WORDS.search(question)) or _asks_for_detail(question, article)
     text = fmt.join_sentences(article.answer, personal, article.detail if includes_detail else None)
     return Reply(
         f"{article.title}\n{text}" if _needs_title(question, article) else text,
@@ -64,6 +67,8 @@ def answer_from_article(
 
 def _answer_follow_up(article: Article, personal: str | None, question: str) -> str:
     """Return the sentences that fit the kind of question, or else share a new term with it."""
+    if personal and re.search(r"\bmine\b|what i do|for me", question):
+        return personal
     sentences = SENTENCE_END.split(fmt.join_sentences(article.answer, personal, article.detail))
     pattern = next((each for kind, each in ANSWER_PATTERNS.items() if kind in question), None)
     terms = _collect_terms(question) - _collect_terms(article.title)
@@ -180,7 +185,10 @@ def _get_ride_facts(rider: Rider) -> dict[str, str]:
         "last_intensity": f"{ride.intensity_factor or 0:.2f}",
         "weekly_hours": fmt.format_duration(rider.usual_week_s),
     }
-    totals = rider.sum_rides(create_recent_days(rider.today, 7 * USUAL_WEEK_COUNT))
+    recent_days = create_recent_days(rider.today, 7 * USUAL_WEEK_COUNT)
+    if any(seconds := sum_intensity_seconds(rider, recent_days)):
+        facts["easy_share"] = f"{sum(seconds[:2]) / sum(seconds):.0%}"
+    totals = rider.sum_rides(recent_days)
     if totals.distance_m and totals.duration_s:
         facts["average_speed"] = fmt.format_speed(rider.user, totals.distance_m / totals.duration_s)
     if longest := rider.find_top_ride(create_recent_days(rider.today, CTL_DAY_COUNT), "duration_s"):

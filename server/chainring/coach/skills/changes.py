@@ -66,7 +66,7 @@ def calculate_new_duration_s(duration_s: int, direction: int, request: Request) 
             r"\b(?:add|by|extra|another|off)\b|(?:min\w*|h\w*) (?:long|short)er", request.text
         )
         return duration_s + direction * stated_s if is_difference else stated_s
-    ratio = 0.5 if "halve" in request.text else RESIZE_RATIO
+    ratio = 0.5 if re.search(r"halve|in half", request.text) else RESIZE_RATIO
     return duration_s + direction * RESIZE_STEP_S * max(
         1, round(duration_s * ratio / RESIZE_STEP_S)
     )
@@ -95,7 +95,7 @@ def harden_session(rider: Rider, request: Request) -> Reply:
         )
     purpose = step_purpose(ride.purpose, 1)
     level = get_progression_level(rider.user.id, purpose) + (purpose == ride.purpose)
-    workout = choose_workout(purpose, ride.duration_s or None, level)
+    workout = choose_workout(purpose, request.slots.duration_s or ride.duration_s or None, level)
     if workout.intervals == ride.workout.intervals:
         return Reply(
             f"{ride.title} is as hard as I’d go in that time. If it feels easy, retest your FTP.",

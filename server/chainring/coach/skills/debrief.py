@@ -13,7 +13,7 @@ from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.ride_lookup import find_named_ride
 from chainring.coach.rider import Rider
 from chainring.coach.skills.rides import NO_RIDES, describe_ride
-from chainring.coach.skills.workouts import advise_on_training
+from chainring.coach.skills.training_advice import advise_on_training
 from chainring.plan.adaptation_rules import HARD_EFFORT_RATING, is_demanding
 from chainring.plan.execution import RepResult
 from chainring.plan.reports import RideReport, get_ride_report
@@ -33,9 +33,13 @@ RIDE_CHARACTERS = (
 LONG_RECOVERY_TSS = 150
 MIN_FADE_DURATION_S = 3600
 MIN_FADE_RATIO = 0.1
-NEXT_TIME_WORDS = re.compile(r"next time|differently|done better")
+LAST_REP_WORDS = re.compile(r"fade|(?:last|final) (?:rep|interval|effort)\b(?! session)")
+NEXT_TIME_WORDS = re.compile(r"next time|differently|done better|repeat")
 TSS_TOLERANCE = 0.15
-STRUGGLE_WORDS = re.compile(r"why|struggl|fade|wrong|bonk|blow|die|slow|could not")
+STRUGGLE_WORDS = re.compile(
+    r"why|struggl|fade|wrong|bonk|blow|die|slow|could not"
+    r"|harder|so hard|heavy|awful|terrible|suffer"
+)
 
 
 def debrief_ride(rider: Rider, request: Request) -> Reply:
@@ -72,7 +76,10 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
             f"{describe_ride(rider.user, ride)}.",
             _describe_execution(ride, report),
             _describe_fade(fade_ratio),
-            f"It holds {record_count} of your records." if record_count else None,
+            _check_last_rep(report) if LAST_REP_WORDS.search(request.text) else None,
+            f"You set {fmt.format_count(record_count, 'personal record')}."
+            if record_count
+            else None,
             _explain_causes(causes) if has_struggled else None,
             None if rider.must_rest else _advise_next_step(ride, report),
         ),
@@ -112,6 +119,11 @@ def respond_to_good_legs(rider: Rider, request: Request) -> Reply:
     reply = advise_on_training(rider, request)
     if findings.assess_capacity(rider) == "low":
         return replace(reply, text=f"Good to hear, but your numbers disagree. {reply.text}")
+    planned = rider.find_planned_ride(rider.today)
+    if planned and planned.workout.is_high_intensity:
+        text = f"Glad to hear it. Put it into today’s {planned.title}, which is hard "
+        text += "enough, and add some easy time after if you want more."
+        return replace(reply, text=text, quick_replies=("Make it longer", "Make it harder"))
     quick_replies = (
         ("Make it harder",) if rider.find_planned_ride(rider.today) else ("Plan a ride",)
     )
@@ -156,6 +168,14 @@ def _describe_execution(ride: Ride, report: RideReport) -> str:
     if report.session and report.session.target_tss:
         text += f" {_compare_with_plan(ride, report.session.target_tss)}"
     return text
+
+
+def _check_last_rep(report: RideReport) -> str | None:
+    """Say so if a rider who asks about a fade had none."""
+    watts = [rep.actual_avg_w or 0 for rep in report.items]
+    if len(watts) > 1 and watts[-1] == max(watts) > 0:
+        return f"You didn’t fade: the last was your strongest, at {watts[-1]} W."
+    return None
 
 
 def _compare_with_plan(ride: Ride, target_tss: float) -> str:

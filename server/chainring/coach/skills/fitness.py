@@ -36,7 +36,9 @@ PRODUCTIVE_TSB = -10
 MAX_FITNESS_DAY_COUNT = 740
 POWER_ZONE_NAMES = ("Recovery", "Endurance", "Tempo", "Threshold", "VO₂ max", "Anaerobic", "Sprint")
 HR_UNITS = ("bpm", "beats")
-STATED_VALUE = re.compile(rf"\b(\d{{2,4}}) (w|watts|{'|'.join(HR_UNITS)})\b")
+STATED_VALUE = re.compile(
+    rf"\b(\d{{2,4}})(?: (w|watts|{'|'.join(HR_UNITS)}))?\b(?! (?:min|h|k|mi))"
+)
 FTP_CHECK_WORDS = re.compile(
     r"right|correct|accura|should|test|estimat|updat|too |stale|could|need"
 )
@@ -49,6 +51,7 @@ WATTS_PER_KG_LEVELS = (
 )
 EXCESS_WORDS = re.compile(r"over ?(?:do|train|reach|cook)|too (?:much|hard)|burn|hole")
 PAST_WORDS = re.compile(r"\b(?:was|did|after|since|had|last)\b")
+FTP_PERCENT = re.compile(r"\b(\d{2,3}) ?(?:%|percent) of")
 SWEET_SPOT_PERCENTS = (88, 94)
 NO_PROFILE = Reply("I don’t have your FTP and weight yet. Add them in Settings and ask me again.")
 
@@ -67,6 +70,7 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     since = f"since {fmt.format_day(start.date, rider.today)}"
     course = f"has gone from {ctl - change} to {ctl}" if change else f"is {ctl}, level"
     ftp_gain_w = _calculate_change(rider, "ftp_w", start.date)
+    is_about_ctl = bool(re.search(r"\bctl\b|ramp rate", request.text))
     ftp_change = f"{'up' if ftp_gain_w > 0 else 'down'} {abs(ftp_gain_w):.0f} W"
     if change >= MIN_CTL_CHANGE:
         verdict = "You’re getting fitter."
@@ -79,10 +83,12 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
         verdict = "You’re holding steady, and it takes a little more riding each week to build."
     return Reply(
         fmt.join_sentences(
-            verdict,
-            f"Your FTP is {ftp_change} {since}, to {rider.user.ftp_w} W." if ftp_gain_w else None,
-            f"Your fitness (CTL) {course} {'in that time' if ftp_gain_w else since}, and moved "
-            f"{fmt.format_signed(rider.load.ctl_change_per_week, 1)} in the last week.",
+            None if is_about_ctl else verdict,
+            f"Your FTP is {ftp_change} {since}, to {rider.user.ftp_w} W."
+            if ftp_gain_w and not is_about_ctl
+            else None,
+            f"Your fitness (CTL) {course} {since}.",
+            f"It moved {fmt.format_signed(rider.load.ctl_change_per_week, 1)} in the last week.",
         ),
         verdict="Many recreational riders have a fitness of 30 to 50, and keen amateurs 60 to 90. "
         f"Yours is {ctl}.",
@@ -154,6 +160,8 @@ def report_ftp(rider: Rider, request: Request) -> Reply:
             f"{fmt.format_duration(suggestion.effort.duration_s)} suggests {suggestion.ftp_w} W, "
             "which you can confirm in Fitness."
         )
+    if match := FTP_PERCENT.search(request.raw_text):
+        return Reply(f"{match[1]}% of your FTP is {rider.convert_ftp_percent(int(match[1]))} W.")
     watts_per_kg = user.ftp_w / user.weight_kg
     level = next(name for minimum, name in WATTS_PER_KG_LEVELS if watts_per_kg >= minimum)
     verdict = f"{watts_per_kg:.1f} W/kg is typical of {level}."
@@ -181,8 +189,10 @@ def report_zones(rider: Rider, request: Request) -> Reply:
     hr_ranges = [f"{low}–{high} bpm" for low, high in pairwise(hr_starts)]
     reason = f"They come from your FTP of {ftp_w} W and maximum heart rate of {max_hr} bpm."
 
-    if match := STATED_VALUE.search(request.text):
-        starts, unit = (hr_starts[:-1], "bpm") if match[2] in HR_UNITS else (power_starts, "W")
+    match = STATED_VALUE.search(request.text)
+    if match and (match[2] or "what zone" in request.text or "which zone" in request.text):
+        is_hr = match[2] in HR_UNITS if match[2] else request.slots.metric in ("hr", "max_hr")
+        starts, unit = (hr_starts[:-1], "bpm") if is_hr else (power_starts, "W")
         index = max(bisect_right(starts, int(match[1])) - 1, 0)
         zone_range = (hr_ranges if unit == "bpm" else power_ranges)[index]
         return Reply(f"{match[1]} {unit} is in your zone {index + 1}: {zone_range}.", reason=reason)

@@ -109,6 +109,9 @@ def report_intake(rider: Rider, request: Request) -> Reply:
         )
     return Reply(
         text,
+        verdict=_judge_intake(days, eaten, target, nutrient)
+        if days[0].date < rider.today
+        else text,
         reason="Your target is your resting needs plus the day’s riding. I can only count what "
         "you log, so add any food from the bike.",
         rows=[
@@ -139,15 +142,18 @@ def report_fuel_target(rider: Rider, request: Request) -> Reply:
         return NO_PROFILE
     target, nutrient = fuel_days[0].target, request.slots.nutrient
     ride_kj = target.completed_kj + target.planned_kj
+    riding = (
+        f"That allows for {ride_kj:,} kcal of riding."
+        if ride_kj
+        else "That is for a day without a ride."
+    )
     amounts = describe_macros(target)
     if nutrient not in (None, "kcal"):
         amounts = format_nutrient(str(nutrient), getattr(target, str(nutrient)))
     return Reply(
         fmt.join_sentences(
             f"Aim for {amounts} {fmt.format_on_day(day, rider.today)}.",
-            f"That allows for {ride_kj:,} kcal of riding."
-            if ride_kj
-            else "That is for a day without a ride.",
+            None if nutrient == "protein_g" else riding,
         ),
         reason=f"You need {target.base_kcal:,} kcal before riding. Carbs are "
         f"{target.carb_g_per_kg:.1f} g per kg for this day’s load, and protein is "

@@ -17,7 +17,7 @@ MAX_LOOP_M = 300_000
 START_RIDE_COUNT = 10
 # Three searches of up to 5 s each stay within the app's 30 s timeout.
 LENGTH_RATIOS = (1, 0.7, 0.4)
-TERRAIN_WORDS = re.compile(r"\b(?:flat\w*|hill\w*|lumpy)\b")
+TERRAIN_WORDS = re.compile(r"\b(?:flat\w*|hill\w*|lumpy|climb\w*)\b")
 
 
 def plan_route(rider: Rider, request: Request) -> Reply:

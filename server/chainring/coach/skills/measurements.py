@@ -200,6 +200,7 @@ def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Re
             _describe_extreme(rider, request, measurement, nights), f"{text}.", need
         ),
         chosen_slots=Slots(periods=[period]),
+        verdict=need,
         reason=measurement.explanation,
         link=create_link("recovery"),
     )

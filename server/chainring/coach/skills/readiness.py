@@ -19,7 +19,7 @@ from chainring.recovery.service import get_readiness
 CONTRIBUTOR_NAMES = {"hrv": "HRV", "rhr": "resting heart rate", "sleep": "sleep"}
 BAND_ADVICE = {
     "low": "Keep today easy.",
-    "moderate": "Steady riding is fine, but go carefully with hard efforts.",
+    "moderate": "You can train, but ease off if the warm-up feels heavy.",
     "high": "You’re ready for hard work.",
 }
 

@@ -18,6 +18,13 @@ from chainring.training.best_efforts import list_top_efforts
 from chainring.training.efforts import CURVE_DURATIONS_S
 from chainring.training.records import POWER_RECORD_DURATIONS_S, Record, list_records
 
+RIDE_NAMES = {
+    "distance": "longest ride",
+    "duration": "longest ride",
+    "climbing": "hilliest ride",
+    "tss": "hardest ride",
+}
+
 
 def report_best_ride(rider: Rider, request: Request) -> Reply:
     if rider.last_ride is None:
@@ -28,7 +35,7 @@ def report_best_ride(rider: Rider, request: Request) -> Reply:
     if ride is None:
         return report_no_rides(rider, period)
     when = "" if period.first_day == EARLIEST_DAY else f" {fmt.format_period(period, rider.today)}"
-    subject = "longest ride" if metric.attribute == "distance_m" else f"best for {metric.name}"
+    subject = RIDE_NAMES.get(request.slots.metric or "distance", f"best {metric.name}")
     return Reply(
         f"Your {subject}{when} is {metric.format(rider.user, getattr(ride, metric.attribute))}: "
         f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}.",

@@ -1,5 +1,6 @@
 """The daily briefing, the weekly review, and what to work on."""
 
+import re
 from collections.abc import Iterator
 from statistics import fmean
 
@@ -115,6 +116,10 @@ def create_review(rider: Rider, period: Period) -> Reply | None:
 def report_insights(rider: Rider, request: Request) -> Reply:
     if rider.last_ride is None:
         return rides.NO_RIDES
+    if re.search(r"(?:rest|off) days?|days? off", request.text):
+        return _compare_rest_days(
+            rider, measurements.SLEEP if "sle" in request.text else measurements.READINESS
+        )
     period = create_recent_days(rider.today, 28)
     points = [*_list_limiters(rider, period)][:2] or [
         "Your load, sleep and intensity mix over the last four weeks are sound, so keep it regular."
@@ -130,7 +135,9 @@ def report_insights(rider: Rider, request: Request) -> Reply:
     return Reply(
         fmt.join_sentences(
             _compare_sleep_and_rides(rider) if "sleep" in request.text else None,
-            describe_strengths(rider) if "weak" in request.text else None,
+            describe_strengths(rider)
+            if re.search(r"weak|strength|good at", request.text)
+            else None,
             *points,
             _find_readiness_pattern(rider),
             f"I have no recent {' or '.join(missing)} data to check." if missing else None,
@@ -235,6 +242,25 @@ def _compare_sleep_and_rides(rider: Rider) -> str:
     return (
         f"Your rides averaged {fmean(powers_w[True]):.0f} W normalized after short nights and "
         f"{fmean(powers_w[False]):.0f} W after full ones."
+    )
+
+
+def _compare_rest_days(rider: Rider, measurement: measurements.Measurement) -> Reply:
+    period = create_recent_days(rider.today, PATTERN_DAY_COUNT)
+    loads = list_daily_loads(rider.user, period.first_day - ONE_DAY)
+    ride_days = {load.date for load in loads if load.tss}
+    nights = rider.list_nights(period)
+    groups = [
+        [night for night in nights if (night.date - ONE_DAY in ride_days) == has_ride]
+        for has_ride in (False, True)
+    ]
+    after_rest, after_ride = (measurements.calculate_mean(each, measurement) for each in groups)
+    if after_rest is None or after_ride is None or min(map(len, groups)) < MIN_SAMPLE_COUNT:
+        return Reply("I have too few nights after both rest days and rides to tell.")
+    return Reply(
+        f"Over six weeks, your {measurement.name} averaged "
+        f"{measurement.format(rider.user, after_rest)} after rest days and "
+        f"{measurement.format(rider.user, after_ride)} after rides."
     )
 
 

@@ -107,7 +107,7 @@ def report_totals(rider: Rider, request: Request) -> Reply:
     )
     if ALL_TIME_WORDS.search(request.text):
         default_period = Period(EARLIEST_DAY, rider.today, "in all")
-    period = rider.limit_to_past(request.period or default_period)
+    period = rider.limit_to_past(_join_adjacent(request.slots.periods or [default_period]))
     when = fmt.format_period(period, rider.today)
     totals = rider.sum_rides(period)
     if totals.ride_count == 0:
@@ -136,7 +136,7 @@ def report_totals(rider: Rider, request: Request) -> Reply:
             f"That averages {fmt.format_distance(user, totals.distance_m / totals.ride_count)} and "
             f"{fmt.format_duration(totals.duration_s / totals.ride_count)} a ride."
         )
-    elif week_count >= 2:
+    elif week_count >= 2 and request.slots.metric in (None, "distance", "duration", "count"):
         average_text = (
             f"That averages {fmt.format_distance(user, totals.distance_m / week_count)}, "
             f"{fmt.format_duration(totals.duration_s / week_count)} and "
@@ -210,6 +210,12 @@ def compare_with_usual_ride(rider: Rider, ride: Ride) -> str | None:
         f"{fmt.format_distance(rider.user, totals.distance_m / totals.ride_count)} and "
         f"{totals.tss / totals.ride_count:.0f} TSS."
     )
+
+
+def _join_adjacent(periods: Sequence[Period]) -> Period:
+    """Read "November and December" as one period. Otherwise the first one counts."""
+    is_adjacent = len(periods) == 2 and (periods[1].first_day - periods[0].last_day).days == 1
+    return Period(periods[0].first_day, periods[1].last_day) if is_adjacent else periods[0]
 
 
 def list_detail_rows(

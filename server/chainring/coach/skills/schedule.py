@@ -14,6 +14,7 @@ from chainring.coach.skills.sessions import (
     PLANNING_REPLIES,
     propose_changes,
 )
+from chainring.coach.skills.week_changes import shift_week
 from chainring.dates import ONE_DAY
 from chainring.plan import changes
 from chainring.plan.adaptation import propose_time_off, review_plan
@@ -21,6 +22,9 @@ from chainring.plan.sessions import list_open_sessions, list_sessions
 
 MAX_AWAY_DAY_COUNT = 120
 SKIP_REASON = "Fitness is a six-week average, so one day moves it by about 2%."
+WHOLE_WEEK_WORDS = re.compile(
+    r"\b(?:everything|all (?:of )?(?:my|the)|whole (?:week|plan))\b.*\b(?:back|by|later)\b"
+)
 SWAP_WORDS = re.compile(r"\b(?:swap|switch|flip|trade|exchange|other way)")
 TARGET_ONLY = re.compile(
     r"\b(?:to|until|till|for|on) (?:the |next |this )?\w+(?: instead)?$|instead$"
@@ -28,6 +32,8 @@ TARGET_ONLY = re.compile(
 
 
 def move_session(rider: Rider, request: Request) -> Reply:
+    if WHOLE_WEEK_WORDS.search(request.text) and len(request.slots.periods or []) < 2:
+        return shift_week(rider, request)
     source, target = _choose_move_days(rider, request)
     candidates = list_candidates(
         rider, request, create_day(source) if source else None, allows_missed=True

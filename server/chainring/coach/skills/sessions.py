@@ -103,6 +103,7 @@ def report_plan(rider: Rider, request: Request) -> Reply:
         return Reply(
             fmt.join_sentences(
                 f"Nothing is planned {when}.",
+                "Rest is when the training sinks in." if asks_for_purpose else None,
                 f"Next up is {upcoming.title} {fmt.format_on_day(upcoming.date, rider.today)}."
                 if upcoming
                 else None,

@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
+from chainring.coach.language.periods import Period, create_recent_days
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
 from chainring.coach.skills.measurements import SLEEP, SLEEP_SCORE, list_trend_periods, report_trend
@@ -17,11 +18,14 @@ from chainring.coach.skills.nights import (
     get_wake_day,
     report_missing_night,
 )
+from chainring.recovery.models import SleepSession
 from chainring.recovery.service import get_recovery
 from chainring.recovery.sleep_sessions import list_sessions, select_night_session
 
 FALLING_ASLEEP_MINUTES = 30
 MAX_STAGE_DAY_COUNT = 92
+QUALITY_WORDS = re.compile(r"\b(?:well|good|ok|okay|bad\w*|enough|decent|terribl\w+)\b")
+HABIT_WORDS = re.compile(r"\b(?:usually|normally|average|typical\w*)\b")
 WAKE_TIME = re.compile(
     r"\b(?:up|wak\w+|alarm)\b\D{0,20}\b(?:at|for|by) (0?[3-9]|1[01])(?:[:.]([0-5]\d))?\b(?! pm)"
 )
@@ -51,6 +55,9 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
             f"Your efficiency was {sleep.efficiency:.0%}, and 85% or more is good."
             if "efficien" in request.text
             else None,
+            ("It was a short night." if is_short else "It was a decent night.")
+            if QUALITY_WORDS.search(request.text)
+            else None,
             f"You slept {fmt.format_duration(sleep.asleep_minutes * 60)} "
             f"{format_night(rider, sleep.date, 'on ')}, from {start:%H:%M} to {end:%H:%M}, for a "
             f"sleep score of {sleep.score}.",
@@ -70,6 +77,8 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
 
 
 def suggest_bedtime(rider: Rider, request: Request) -> Reply:
+    if HABIT_WORDS.search(request.text) and (text := _describe_usual_times(rider)):
+        return Reply(text, quick_replies=("When should I go to bed?",))
     recovery = get_recovery(rider.user.id, rider.today)
     settings, sleep = recovery.settings, recovery.sleep
     stated_time = WAKE_TIME.search(request.text)
@@ -97,6 +106,27 @@ def suggest_bedtime(rider: Rider, request: Request) -> Reply:
     )
 
 
+def _list_night_sessions(rider: Rider, period: Period) -> list[SleepSession]:
+    sessions = list_sessions(rider.user.id, period.first_day, period.last_day)
+    nights = (select_night_session(each) for _, each in groupby(sessions, lambda each: each.date))
+    return [night for night in nights if night]
+
+
+def _describe_usual_times(rider: Rider) -> str | None:
+    nights = _list_night_sessions(rider, create_recent_days(rider.today, 14))
+    if not nights:
+        return None
+    start, end = (
+        # Ordered from noon, so that 23:30 comes before 00:30.
+        sorted(
+            (getattr(night, name).astimezone(ZoneInfo(night.timezone)) for night in nights),
+            key=lambda time: ((time.hour + 12) % 24, time.minute),
+        )[len(nights) // 2]
+        for name in ("start", "end")
+    )
+    return f"In the last two weeks you typically slept from {start:%H:%M} to {end:%H:%M}."
+
+
 def _describe_stage(rider: Rider, request: Request) -> str | None:
     """Return the nightly mean of the stage that a question about a trend names."""
     stage = request.slots.stage
@@ -104,12 +134,9 @@ def _describe_stage(rider: Rider, request: Request) -> str | None:
     if stage is None or not periods:
         return None
     period = rider.limit_to_past(periods[0], MAX_STAGE_DAY_COUNT)
-    sessions = list_sessions(rider.user.id, period.first_day, period.last_day)
-    nights = (select_night_session(each) for _, each in groupby(sessions, lambda each: each.date))
     stage_minutes = [
         sum(segment["minutes"] for segment in night.segments if segment["stage"] == stage)
-        for night in nights
-        if night
+        for night in _list_night_sessions(rider, period)
     ]
     if not stage_minutes:
         return None

@@ -1,4 +1,4 @@
-"""Requests for less training, on one day or over a week. Each one ends in a proposal."""
+"""Requests to ease a day, or to ease, thin out or shift a week."""
 
 import re
 
@@ -13,7 +13,9 @@ from chainring.coach.skills.sessions import describe_targets, describe_workout, 
 from chainring.dates import ONE_DAY
 from chainring.plan import changes
 from chainring.plan.adaptation_rules import ease_session, is_demanding
+from chainring.plan.library import choose_workout
 from chainring.plan.models import PlannedSession
+from chainring.plan.sessions import list_open_sessions
 from chainring.plan.workouts import get_reps
 
 EASY_WEEK_DURATION_RATIO = 0.6
@@ -38,6 +40,10 @@ def ease_sessions(rider: Rider, request: Request) -> Reply:
         or findings.assess_capacity(rider) == "low"
     )
     change = ease_session(ride, "recovery" if is_recovery else "endurance")
+    if request.slots.duration_s and not is_recovery:
+        change = changes.replace_workout(
+            ride, choose_workout("endurance", request.slots.duration_s)
+        )
     if ride.purpose == "recovery" or change.after is None:
         return Reply(
             "That’s already as easy as riding gets. You could take the day off.",
@@ -45,7 +51,7 @@ def ease_sessions(rider: Rider, request: Request) -> Reply:
         )
     return Reply(
         fmt.join_sentences(
-            f"Ride {describe_workout(change.after.workout)} "
+            f"I suggest {describe_workout(change.after.workout)} "
             f"{fmt.format_on_day(ride.date, rider.today)} instead of {ride.title}.",
             describe_targets(rider, change.after.workout),
         ),
@@ -81,6 +87,26 @@ def limit_rides(rider: Rider, request: Request) -> Reply:
     )
 
 
+def shift_week(rider: Rider, request: Request) -> Reply:
+    """Move every session of the period later by the same number of days."""
+    period = (
+        request.period
+        if request.period and request.period.day_count > 1
+        else _create_coming_week(rider)
+    )
+    sessions = list_open_sessions(rider.user, period.first_day, period.last_day)
+    if not sessions:
+        return report_no_session(rider, period)
+    day_count = request.slots.day_count or 1
+    moves = [changes.move_session(each, each.date + day_count * ONE_DAY) for each in sessions]
+    return Reply(
+        f"Here’s everything {fmt.format_period(period, rider.today)} moved "
+        f"{fmt.format_count(day_count, 'day')} later: {fmt.format_count(len(moves), 'session')}.",
+        reason="The order and the gaps stay the same, so the training effect does too.",
+        proposal=propose_changes(rider, "Shift the week", "The sessions stay the same.", moves),
+    )
+
+
 def _ease_week(rider: Rider, period: Period, rides: list[PlannedSession]) -> Reply:
     """Intervals become endurance riding, and steady rides become shorter."""
     interval_rides = [ride for ride in rides if get_reps(ride.workout.intervals)]
@@ -102,8 +128,7 @@ def _ease_week(rider: Rider, period: Period, rides: list[PlannedSession]) -> Rep
         if each
     ]
     return Reply(
-        f"Here’s an easier plan {fmt.format_period(period, rider.today)}, with "
-        f"{fmt.join_phrases(details)}.",
+        f"I’d ease off {fmt.format_period(period, rider.today)}, with {fmt.join_phrases(details)}.",
         reason=EASING_REASON,
         proposal=propose_changes(rider, "Take it easier", "Less load, so that you recover.", eased),
         chosen_slots=Slots(periods=[period]),

@@ -1,7 +1,6 @@
-"""Plan a ride or an off-bike session, and decide whether to train."""
+"""Plan a ride or an off-bike session."""
 
 import datetime as dt
-import re
 from dataclasses import replace
 from typing import cast
 
@@ -12,12 +11,11 @@ from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
 from chainring.coach.skills.events import estimate_duration_s
-from chainring.coach.skills.nights import describe_missing_readiness
 from chainring.coach.skills.sessions import describe_targets, describe_workout, propose_changes
+from chainring.coach.skills.training_advice import advise_on_training
 from chainring.dates import ONE_DAY
 from chainring.plan import changes
-from chainring.plan.adaptation import review_plan
-from chainring.plan.adaptation_rules import RECOVERY_SPIN_S, ease_session, is_demanding
+from chainring.plan.adaptation_rules import RECOVERY_SPIN_S
 from chainring.plan.library import choose_workout
 from chainring.plan.library.routines import MOBILITY_ROUTINES, STRENGTH_ROUTINES
 from chainring.plan.reports import get_progression_level
@@ -39,10 +37,6 @@ PURPOSE_LADDER: tuple[Purpose, ...] = (
     "threshold",
     "vo2max",
 )
-TIREDNESS_WORDS = re.compile(
-    r"tired|heavy|sore|dead|knackered|exhausted|flat|badly|stiff|shattered|wreck|drain"
-)
-REST_WORDS = re.compile(r"\b(?:rest|off|skip|bail)\b")
 MOBILITY_WORDS = ("mobility", "stretch", "yoga", "flexib")
 
 
@@ -58,7 +52,9 @@ def plan_ride(rider: Rider, request: Request) -> Reply:
         text = fmt.join_sentences(
             f"Your plan has {describe_workout(planned.workout)} {when}.",
             None if is_low else describe_targets(rider, planned.workout),
-            _describe_capacity(rider) if day == rider.today else None,
+            f"{fmt.join_phrases(findings.list_state_clauses(rider))}, so spin easy or rest."
+            if is_low
+            else describe_caution(rider, day, planned.workout),
         )
         return replace(
             reply, text=text, quick_replies=("Add a route", "Something else", "Make it shorter")
@@ -132,81 +128,6 @@ def plan_routine(rider: Rider, request: Request) -> Reply:
     )
 
 
-def advise_on_training(rider: Rider, request: Request) -> Reply:
-    day = max(request.period.first_day, rider.today) if request.period else rider.today
-    planned = rider.find_planned_ride(day)
-    state = fmt.join_phrases(findings.list_state_clauses(rider))
-    causes = findings.find_causes(rider, rider.today)
-    reason = fmt.join_sentences(
-        f"{fmt.join_phrases(causes.clauses)}."
-        if causes.clauses
-        else "Nothing in your data is off.",
-        findings.describe_missing_sources(causes),
-        "Hard work only pays when you are recovered enough to do it well.",
-    )
-    chosen_slots = Slots(periods=[create_day(day)])
-    if day > rider.today:
-        return Reply(
-            fmt.join_sentences(
-                f"You have {describe_workout(planned.workout) if planned else 'no ride planned'} "
-                f"{fmt.format_on_day(day, rider.today)}.",
-                f"Today {state}." if state else None,
-                "Check in that morning and I’ll tell you whether it still fits.",
-            ),
-            reason=reason,
-            chosen_slots=chosen_slots,
-        )
-
-    capacity = findings.assess_capacity(rider)
-    if capacity == "high" and TIREDNESS_WORDS.search(request.text):
-        capacity = "moderate"
-    verdict, proposal = _choose_verdict(capacity, planned is not None), None
-    if (
-        capacity != "low"
-        and TIREDNESS_WORDS.search(request.text)
-        and REST_WORDS.search(request.text)
-    ):
-        verdict = "If you feel that tired, rest or ride easy: one day off costs nothing."
-    elif not state:
-        verdict = "Go by feel today: if the warm-up feels hard, keep it easy."
-    if capacity == "low" and planned:
-        if is_demanding(planned):
-            pending = [each for each in review_plan(rider.user.id).proposals if each.trigger_key]
-            proposal = (
-                pending[-1]
-                if pending
-                else propose_changes(
-                    rider,
-                    "Recover today",
-                    "An easy spin sets up your next hard session.",
-                    [ease_session(planned)],
-                )
-            )
-        else:
-            verdict = f"Today’s {planned.title} is gentle enough, or take the day off."
-    return Reply(
-        fmt.join_sentences(
-            verdict,
-            f"{state}." if state else None,
-            f"{fmt.join_phrases(causes.clauses[:3])}."
-            if causes.clauses and capacity == "low"
-            else None,
-            describe_missing_readiness(rider, rider.readiness)
-            if rider.readiness.score is None
-            else None,
-            f"On the plan: {describe_workout(planned.workout)}."
-            if planned and capacity != "low"
-            else None,
-        ),
-        reason=reason,
-        proposal=proposal,
-        quick_replies=("Why?", "Make it easier")
-        if planned and not proposal
-        else ("Why?", "Plan a ride")[: 1 if planned else 2],
-        chosen_slots=chosen_slots,
-    )
-
-
 def describe_caution(rider: Rider, day: dt.date, workout: Workout) -> str | None:
     if (
         day == rider.today
@@ -215,22 +136,6 @@ def describe_caution(rider: Rider, day: dt.date, workout: Workout) -> str | None
     ):
         return "You’re not fully fresh, so ease off if the warm-up feels heavy."
     return None
-
-
-def _describe_capacity(rider: Rider) -> str | None:
-    state = fmt.join_phrases(findings.list_state_clauses(rider))
-    verdict = _choose_verdict(findings.assess_capacity(rider), has_session=True)
-    return fmt.join_sentences(f"{state}.", verdict) if state else None
-
-
-def _choose_verdict(capacity: findings.Capacity, has_session: bool) -> str:
-    if capacity == "low":
-        return "Nothing hard today: spin easy or rest."
-    if capacity == "moderate":
-        if has_session:
-            return "Go ahead with the session, but ease off if the warm-up feels heavy."
-        return "A steady ride is fine today, but I’d save hard efforts."
-    return "You’re good to train today."
 
 
 def choose_day(rider: Rider, request: Request) -> dt.date:
@@ -259,7 +164,7 @@ def _choose_purpose(
         return requested, None
     if slots.effort:
         is_hard = slots.effort == "hard"
-        return ("threshold" if capacity == "high" else "tempo") if is_hard else "endurance", None
+        return "threshold" if is_hard else "endurance", None
     if capacity == "moderate":
         return "endurance", f"{state}, so steady beats hard today."
     if (duration_s or 0) > MAX_INTERVAL_RIDE_S:

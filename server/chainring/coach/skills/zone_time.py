@@ -38,6 +38,7 @@ def report_zone_time(rider: Rider, request: Request) -> Reply:
         f"You spent {fmt.format_duration(seconds[index])} in {ZONE_LABELS[index].lower()} "
         f"{fmt.format_period(period, rider.today)}. Zones 1 and 2 were {easy_share:.0%} of your "
         f"riding{f', {verdict}' if period.day_count >= 7 else ''}.",
+        verdict=f"An easy share of {easy_share:.0%} is {verdict}.",
         reason="Keeping about three quarters of your time easy leaves you fresh for the hard days.",
         rows=[
             create_row(label, f"{fmt.format_duration(value)} ({value / sum(seconds):.0%})")
