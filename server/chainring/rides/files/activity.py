@@ -68,7 +68,7 @@ def build_ride(activity: Activity) -> ParsedRide:
     start_s = _find_start(track, activity.events)
     if activity.sport is None and not has_meter and not has_cycling_speed(track):
         raise RideFileError(
-            "other_sport", "This file names no sport, and is too slow to be a ride."
+            "other_sport", "This file names no sport, and has no speed or is too slow to be a ride."
         )
     return ParsedRide(
         track=track,
