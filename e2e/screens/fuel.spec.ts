@@ -47,7 +47,7 @@ test('fuel history', async ({page, signInDemoRider, captureScreen}) => {
   await pressButton(page, /^Week view/);
   await waitForText(page, 'Daily average');
   await captureScreen('fuel-week', {fullContent: true});
-  await pressButton(page, /kcal · .*(kJ|rest day)/);
+  await pressButton(page, /kcal\s.*(of riding|Rest day)/);
 
   await pressButton(page, 'Search');
   await waitForText(page, 'Usual meals');

@@ -11,6 +11,7 @@ import {
 } from '../support/planActions';
 import {finishRide, openRecorder} from '../support/recorder';
 import {openRidesTab, uploadSteadyRide} from '../support/rides';
+import {HAS_LONG_HISTORY} from '../support/variant';
 
 const FULL = {fullContent: true};
 
@@ -38,6 +39,14 @@ test('calendar and sessions', async ({
   await captureScreen('plan-past-week');
   await pressRow(page, /show month/);
   await captureScreen('plan-month', FULL);
+});
+
+test('interval report', async ({page, signInDemoRider, captureScreen}) => {
+  test.skip(HAS_LONG_HISTORY, 'The long history has no structured ride');
+  await signInDemoRider();
+  await openPlanTab(page);
+  await pressButton(page, 'Previous week');
+  await pressRow(page, /show month/);
   await page
     .getByRole('radio', {name: /(×|sprints).*done/})
     .first()

@@ -28,7 +28,7 @@ export function WeekChartCard({
     days[index]?.date ?? selectedDay.date;
   const {date, eaten, target} = selectedDay;
   const workKj = target ? target.completedKj + target.plannedKj : 0;
-  const work = workKj > 0 ? `${formatNumber(workKj)} kJ ride` : 'rest day';
+  const work = workKj > 0 ? `${formatNumber(workKj)} kJ of riding` : 'Rest day';
   return (
     <Card>
       <SegmentedControl
@@ -63,7 +63,7 @@ export function WeekChartCard({
       <ListRow
         icon={workKj > 0 ? 'bike' : 'sofa-outline'}
         title={format(parseISO(date), 'EEEE d MMMM')}
-        subtitle={`${formatNumber(eaten[key])} of ${formatNumber(target?.[key])} ${unit} · ${work}`}
+        subtitle={`${formatNumber(eaten[key])} of ${formatNumber(target?.[key])} ${unit}\n${work}`}
         onPress={onOpenDay}
       />
     </Card>
