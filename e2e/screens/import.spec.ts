@@ -69,6 +69,7 @@ test('import', async ({page, phone, signInNewRider, captureScreen}) => {
   await pressButton(page, /export_48213377.zip/);
   await expect(page.getByText('Importing, 62%')).toBeVisible();
   await captureScreen('import-running');
+  await page.unrouteAll({behavior: 'ignoreErrors'});
 });
 
 test('unavailable imports', async ({

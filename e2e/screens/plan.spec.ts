@@ -22,7 +22,7 @@ test('calendar and sessions', async ({
 }) => {
   test.slow();
   await signInDemoRider();
-  await expect(page.getByRole('button', {name: /TSS.*Today/})).toBeVisible();
+  await expect(page.getByRole('button', {name: /· \d+\sTSS/})).toBeVisible();
   await captureScreen('plan-today');
   await openPlanTab(page);
   await captureScreen('plan-week', FULL);
