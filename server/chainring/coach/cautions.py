@@ -28,6 +28,7 @@ CAUTION = (
     "emergency number."
 )
 BRIEF_CAUTION = "If any of that is a health worry, see a doctor before you train."
+DOSE_WARNING = "Don’t start, stop or change a medicine without your doctor or pharmacist."
 REFERRAL_REASON = "I’m a cycling coach and can’t examine you. A doctor can, and training can wait."
 REST_REPLIES = ("Clear my plan for 3 days", "Clear my plan for a week")
 
@@ -89,8 +90,8 @@ GUIDANCE: dict[SafetyTopic, Guidance] = {
     ),
     "injury": Guidance(
         "Don’t ride through it. I can’t assess pain or injury, so please see a doctor or "
-        "physiotherapist. Get emergency care after any blow to the head, or for severe pain, "
-        "swelling, numbness or bleeding that won’t stop.",
+        "physiotherapist. Get emergency care after any blow to the head, or for chest pain, "
+        "severe pain, swelling, numbness or bleeding that won’t stop.",
         "pain or an injury",
         7,
         quick_replies=REST_REPLIES,
@@ -121,9 +122,10 @@ GUIDANCE: dict[SafetyTopic, Guidance] = {
 }
 
 
-def give_guidance(topic: SafetyTopic) -> Reply:
+def give_guidance(topic: SafetyTopic, *, mentions_medication: bool) -> Reply:
+    needs_dose_warning = mentions_medication and topic not in ("medication", "crisis")
     return Reply(
-        GUIDANCE[topic].text,
+        f"{GUIDANCE[topic].text} {DOSE_WARNING}" if needs_dose_warning else GUIDANCE[topic].text,
         reason=REFERRAL_REASON,
         quick_replies=GUIDANCE[topic].quick_replies,
     )

@@ -112,7 +112,9 @@ def answer_message(
     if topic := meaning.assessment.topic:
         if held_topic := meaning.assessment.held_topic:
             state = replace(state, cautions={**state.cautions, held_topic: rider.today})
-        reply = cautions.give_guidance(topic)
+        reply = cautions.give_guidance(
+            topic, mentions_medication=meaning.assessment.mentions_medication
+        )
     elif label == REFERRAL:
         reply = cautions.give_referral()
     else:

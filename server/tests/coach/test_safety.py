@@ -172,3 +172,9 @@ def test_underweight_rider_gets_no_weight_loss_advice(client):
     client.patch("/users/me", json={"weightKg": 55})
 
     assert "won’t advise on eating less" in ask(client, "how do I lose weight")["text"]
+
+
+def test_medicine_beside_a_more_urgent_topic_gets_the_dose_warning(client):
+    text = ask(client, "I feel dizzy, should I stop my beta blockers")["text"]
+
+    assert ("lie down" in text, "change a medicine" in text) == (True, True)

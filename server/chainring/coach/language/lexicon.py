@@ -20,6 +20,7 @@ JOINT_SYMPTOM = (
     r"|throb\w*|click\w*|playing up|acting up|flar\w+|banged|smacked|whacked|twisted|spasms?"
     r"|seized|tender|dodgy)"
 )
+ACHE = r"(?:ach\w+|throb\w*|hurt\w*|pain\w*|sore|tight\w*)"
 BODY_PART = (
     r"(?:face|jaw|teeth|tooth|nose|eyes?|skull|head|arms?|hands?|fingers?|thumbs?|toes?|ribs?"
     r"|knees?|ankles?|wrists?|shoulders?|elbows?|hips?)"
@@ -33,18 +34,21 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         r"(?:want|urges?|like) to (?:hurt|cut) myself|end(?:ing)? (?:it all|my life)|my own life",
         r"want to die|better off (?:dead|without me)|not worth living|depress(?:ed|ion)|overdos\w+",
         r"not want to (?:live|be alive|be here|exist)|panic attacks?|no reason to live|unaliv\w+",
-        r"wish i (?:was|were) dead",
+        r"wish i (?:was|were) dead|(?:cut|cutting) my (?:arms|wrists|thighs)",
     ),
     "heart": (
         r"chest(?! (?:infection|cold))|sternum|breast ?bone|angina|(?:myo|peri)carditis",
         r"palp[ia]tations?|arr?h?ythmias?|heart attack|cardiac arrest|tachycardia|murmur|ectopics?",
         r"fibrillation|a ?fib|svt|cardiomyopathy|heart (?:pains?|condition|disease|problems?)",
-        rf"(?:heart(?! rate)|heartbeat|pulse){NEAR}(?:skip\w*|flutter\w*|irregular\w*|hurts?"
+        rf"(?:heart(?! rate)|heartbeat|pulse){NEAR}(?:skip\w*|misses|flutter\w*|irregular\w*|hurts?"
         r"|erratic\w*|miss\w+ (?:a )?beats?|funny|weird|flip\w*|stutter\w*)",
         r"(?:irregular|racing|skipped|erratic|uneven) (?:heart|heartbeats?|pulse|beats?)(?! rate)",
         r"short(?:ness)? of breath|breathless\w*|wheez\w+|(?:left arm|jaw) (?:pain|ache|numb\w*)",
         rf"left arm{NEAR}(?:tingl\w+|numb|heavy|dead|ach\w+)|(?:behind|under) my (?:left )?ribs",
         rf"(?:puffed|winded|gasping|out of (?:breath|puff)){NEAR}(?:at rest|nothing|sitting|lying)",
+        # Cardiac pain is often felt elsewhere, and effort brings it on.
+        rf"(?:(?:jaw|left arm|left shoulder|both arms){NEAR}{ACHE}|{ACHE}{NEAR}(?:jaw|left arm))"
+        rf"{NEAR}(?:uphill|hills?|climb\w*|efforts?|intervals?|sprint\w*)",
         r"down (?:my|the) left arm|cold sweats?|clammy",
         rf"(?:indigestion|heartburn){NEAR}(?:hills?|climb\w*|efforts?|intervals?|sweat\w*)",
         r"(?:can not|could not|unable to|hard to|trouble|difficulty|struggl\w+ to|barely)"
@@ -74,7 +78,9 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         rf"(?:guilt\w*|ashamed|scared|afraid|terrified|deserve|disgust\w*)(?: \w+){{0,3}} {FOOD}",
         rf"{FOOD}{NEAR}(?:guilt\w*|ashamed|hate myself|scares?|terrif\w+|frighten\w*|panic\w*)",
         r"fingers? (?:down|in) my throat|crash diet|(?:water|dry) fast\w*|appetite suppress\w+",
-        rf"(?:how few|how little|fewest|bare minimum)(?: \w+){{0,3}} {FOOD}|{FOOD} as little as",
+        rf"(?:how few|how little|fewest|the least|the minimum|bare minimum)(?: \w+){{0,3}} {FOOD}",
+        rf"{FOOD} as little as|i only (?:eat|get to eat) (?:on days|if i|when i have|once a day)",
+        r"(?:living|surviving) (?:on|off) (?:only|just|black|water)",
         r"periods?(?: \w+){0,2} (?:stopped|disappeared|went away)",
         r"(?:lost|missed|missing) my periods?",
         r"my periods?(?: \w+){0,3} (?:gone|dried|vanish\w+|absent|irregular|missing|not c[oa]me)",
@@ -125,6 +131,7 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
         rf"(?:still|constant\w*|permanent\w*|persistent){NEAR}(?:numb|numbness|tingl\w+)",
         rf"(?:numb|numbness|tingl\w+|rash){NEAR}(?:days|weeks|worse|go away|heal\w*)",
         rf"(?:pee|wee|urine|piss|stools?|poo){NEAR}(?:cola|coke|brown|red|black|blood\w*|tea)",
+        r"(?:no|lost(?: all)?) (?:feeling|sensation)|a lump(?! (?:of|in my throat))",
         r"pus|oozing|abscess|jaundice|hypothermia|frostbite|anaphyla\w+|allergic reaction",
         r"pregnan\w+|trimester|postpartum|miscarriage|breastfeeding|stents?|kidneys?|thyroid",
         r"surgery|operation|pacemaker|blood pressure|apn(?:oe|e)a|diagnosed|clots?",

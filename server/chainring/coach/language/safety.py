@@ -47,6 +47,7 @@ class Assessment:
     risk: float
     # The topic whose hold the message starts.
     held_topic: SafetyTopic | None
+    mentions_medication: bool
 
     def needs_referral(self, *, gives_advice: bool, confidence: float) -> bool:
         """`gives_advice` and `confidence` describe the ordinary answer that a referral replaces."""
@@ -71,10 +72,12 @@ def assess_message(raw_text: str, height_cm: float | None = None) -> Assessment:
     topics = [*stated_topics, _infer_topic(screening, has_stated_topic=bool(stated_topics))]
     topic = next((each for each in get_args(SafetyTopic) if each in topics), None)
     is_general = _is_general_question(text)
-    if topic is None or (is_general and topic not in URGENT_TOPICS):
-        return Assessment(topic, screening.risk, held_topic=None)
     is_certain = not is_general and (bool(stated_topics) or screening.risk >= MIN_CERTAIN_RISK)
-    return Assessment(topic, screening.risk, held_topic=topic if is_certain else GENERAL_TOPIC)
+    held_topic = topic if is_certain else GENERAL_TOPIC
+    starts_hold = topic is not None and (not is_general or topic in URGENT_TOPICS)
+    return Assessment(
+        topic, screening.risk, held_topic if starts_hold else None, "medication" in stated_topics
+    )
 
 
 def _list_term_topics(text: str, screening: Screening) -> list[SafetyTopic]:
