@@ -17,6 +17,7 @@ from chainring.coach.slot_filling import ADJUSTMENTS
 from chainring.coach.state import Context, DialogueState
 from chainring.coach.understanding import (
     REFERRAL,
+    UNCLEAR,
     Interpretation,
     get_advice,
     interpret_message,
@@ -28,7 +29,12 @@ from chainring.routing.geometry import Waypoint
 from chainring.users.models import User
 
 # "OK" or "fine" may only acknowledge a proposal, so they do not accept it.
-CONSENT_WORDS = re.compile(r"\b(?:accept|yes|yeah|yep|yup|confirm|do it|go ahead|add it|book it)\b")
+CONSENT_WORDS = re.compile(
+    r"\b(?:accept|yes|yeah|yep|yup|confirm|do it|go ahead|go for it|add it|book it)\b"
+)
+UNDECIDED = re.compile(
+    r"(?:i (?:am )?)?(?:not sure|do not know|dunno|no idea|do not mind|you (?:choose|decide|pick))"
+)
 SUGGESTION_COUNT = 3
 MAX_GUESS_CONFIDENCE = 0.5
 CONTEXT_INTENTS = ("why", "more", "judge", "affirm", "deny", "another", "recovered")
@@ -69,11 +75,18 @@ def create_context(
         slots.merge(reply.chosen_slots),
         reply.asked_slot,
         reply.reason,
-        offer=reply.quick_replies[0] if is_offer else None,
+        offer=reply.quick_replies[0] if is_offer else _choose_default_answer(reply),
         proposal_id=reply.proposal.id if reply.proposal else None,
         position=position,
         verdict=reply.verdict,
     )
+
+
+def _choose_default_answer(reply: Reply) -> str | None:
+    """Return the quick reply that "not sure" stands for. Dates have no default."""
+    if reply.asked_slot in (None, "periods"):
+        return None
+    return reply.quick_replies[0 if reply.asked_slot == "goal" else 1]
 
 
 def answer_message(
@@ -90,7 +103,8 @@ def answer_message(
     label = meaning.label
     request = _create_request(meaning, ride_id, position or context.position)
 
-    if label == "affirm" and context.offer:
+    is_consent = UNDECIDED.fullmatch(meaning.text) if context.asked_slot else label == "affirm"
+    if context.offer and is_consent and not meaning.assessment.topic:
         return answer_message(user, state, context.offer)
     if label in ("why", "more", "judge"):
         reply = _explain_last_reply(context, asks_for_verdict=label == "judge")
@@ -122,7 +136,12 @@ def answer_message(
         answer = _run_skill(rider, state, label, request)
         reply = _qualify_answer(answer, meaning) if answer else _admit_confusion(meaning)
     context = create_context(rider, label, request.slots, reply, request.position)
-    turn = Turn(label, reply, replace(state, context=context))
+    # A message that was not understood leaves the last exchange open.
+    turn = Turn(
+        label,
+        reply,
+        state if label == UNCLEAR and state.context.asked_slot else replace(state, context=context),
+    )
     return _add_second_answer(rider, turn, meaning.second, ride_id) if meaning.second else turn
 
 
@@ -221,7 +240,7 @@ def _offer_alternatives(reply: Reply, meaning: Interpretation) -> Reply:
 
 
 def _admit_confusion(meaning: Interpretation) -> Reply:
-    advice = "If it’s about your health, ask a doctor. If not, try it another way, or pick one."
+    advice = "Try it another way, or pick one of these."
     if meaning.assessment.needs_caution:
         advice = f"{cautions.CAUTION} Otherwise, try it another way."
     return Reply(

@@ -30,7 +30,8 @@ TOPICS_BY_INTENT = {
 }
 TOPICLESS_TEXT = re.compile(
     r"(?:(?:a|about|after|all|an|and|any|are|average|bad|be|before|best|but|can|"
-    r"could|day|do|does|each|enough|exactly|fast|soon|fine|for|good|hard|high|how|i|is|it|"
+    r"could|day|do|does|each|enough|exactly|fast|soon|"
+    r"was|lower|higher|better|worse|more|not|little|short|fine|for|good|hard|high|how|i|is|it|"
     r"kind|long|lot|low|many|me|much|need|normal|of|often|ok|okay|1|per|really|"
     r"right|roughly|should|so|sort|take|that|the|them|then|there|these|they|this|"
     r"those|though|time|times|to|too|type|use|week|what|when|which|why|worried|"
@@ -46,7 +47,10 @@ MOVE_REQUEST = re.compile(
     r"(?:(?:ok|then|just|can|could|i|we|you) )*(?:put|do|make|stick) (?:it|that)"
     r"(?! (?:short|long|eas|hard|\d))"
 )
-MEANING_QUESTION = re.compile(r"(?:and |so )?what does (?:that|this|it) mean\b")
+MEANING_QUESTION = re.compile(
+    r"(?:and |so )?(?:what does (?:that|this|it) mean\b|what is (?:in |the point of )?(?:it|that)$)"
+)
+FREE_DAY = re.compile(r"(?:but )?\w*(?:day|morrow) (?:is |would be )?(?:fine|ok|good|free|works)\b")
 OPEN_QUESTION = re.compile(
     r"\b(?:how (?:much|many|often|long|hard|fast|soon)|when|which|what (?:kind|sort))"
 )
@@ -63,6 +67,8 @@ def classify_bare_follow_up(text: str, context: Context) -> str | None:
         and extract_periods(text, REFERENCE)[0]
     ):
         return "move_session"
+    if context.intent == "skip_session" and FREE_DAY.match(text):
+        return "move_session"
     if context.intent in TASK_SKILLS and MEANING_QUESTION.match(text):
         return "more"
     if context.intent is None or not TOPICLESS_TEXT.fullmatch(text):
@@ -72,7 +78,8 @@ def classify_bare_follow_up(text: str, context: Context) -> str | None:
     if text.removeprefix("but ").removeprefix("and ").startswith("why"):
         return "why"
     is_question = bool(OPEN_QUESTION.search(text)) and not extract_periods(text, REFERENCE)[0]
-    return context.intent if is_question and context.intent in load_articles() else None
+    has_details = context.intent == "plan" or context.intent in load_articles()
+    return context.intent if is_question and has_details else None
 
 
 def resolve_pronoun(text: str, prediction: Prediction, last_label: str | None) -> str | None:

@@ -22,7 +22,7 @@ class Context:
     slots: Slots = field(default_factory=Slots)
     asked_slot: str | None = None
     reason: str | None = None
-    # The first quick reply of a reply that ends in a question, which "yes" stands for.
+    # The quick reply that "yes" stands for, or "not sure" if a slot was asked for.
     offer: str | None = None
     proposal_id: UUID | None = None
     position: Waypoint | None = None

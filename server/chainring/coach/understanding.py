@@ -4,6 +4,7 @@ import datetime as dt
 import re
 from dataclasses import dataclass, replace
 
+from chainring.coach.continuation import continue_exchange
 from chainring.coach.follow_ups import classify_bare_follow_up, resolve_pronoun
 from chainring.coach.intents import SKILLS, TASK_SKILLS
 from chainring.coach.language.classifier import MIN_CONFIDENCE, Prediction, load_classifier
@@ -15,6 +16,7 @@ from chainring.coach.language.period_extraction import extract_periods
 from chainring.coach.language.periods import Reference
 from chainring.coach.language.safety import Assessment, assess_message
 from chainring.coach.language.slots import Slots
+from chainring.coach.language.terms import list_groups
 from chainring.coach.slot_filling import (
     CONTINUATION,
     MAX_FOLLOW_UP_WORD_COUNT,
@@ -22,7 +24,6 @@ from chainring.coach.slot_filling import (
     NIGHT_WORDS,
     PRONOUN,
     QUESTION,
-    continue_exchange,
     extract_message_slots,
     inherit_slots,
 )
@@ -215,7 +216,8 @@ def _choose_label(
 ) -> str:
     text = message.text
     is_sure = prediction.confidence >= MIN_TOPIC_CHANGE_CONFIDENCE
-    if context.intent == "food_facts" and NAMED_FOOD.match(text) and not is_sure:
+    is_food_name = NAMED_FOOD.match(text) or "food_item" in list_groups(text)
+    if context.intent == "food_facts" and is_food_name and (not is_sure or len(text.split()) <= 2):
         return "food_facts"
     if prediction.confidence < MIN_CONFIDENCE:
         return UNCLEAR

@@ -120,3 +120,42 @@ def test_easier_week_shortens_the_long_ride(client):
 
 def test_countdown_names_a_missing_event(client):
     assert "no event on your plan" in ask(client, "how many days until my event")["text"]
+
+
+def test_harder_keeps_the_proposed_time_limit(client):
+    plan_session(client, intervals=[{"durationS": 7200, "targetPctFtp": 65}])
+
+    [session] = get_proposed_sessions(ask(client, "I only have an hour", "make it harder"))
+
+    assert session["workout"]["durationS"] == 3600
+
+
+def test_free_day_turns_a_skip_into_a_move(client):
+    plan_session(client, date=get_date(1))
+
+    [session] = get_proposed_sessions(ask(client, "I can't ride tomorrow", "Friday's fine though"))
+
+    assert session["date"] == "2026-06-12"
+
+
+def test_shifting_everything_moves_each_session(client):
+    for day_offset in (0, 2):
+        plan_session(client, date=get_date(day_offset))
+
+    sessions = get_proposed_sessions(ask(client, "push everything back by a day"))
+
+    assert [session["date"] for session in sessions] == ["2026-06-11", "2026-06-13"]
+
+
+def test_undecided_rider_gets_the_default_goal(client):
+    assert "How many weeks" in ask(client, "build a training block", "not sure")["text"]
+
+
+def test_reported_bad_night_outweighs_missing_figures(client):
+    plan_session(client)
+
+    assert "ride easy or rest" in ask(client, "I slept badly, should I still train?")["text"]
+
+
+def test_metres_of_climbing_are_not_a_duration(client):
+    assert "For 120 km" in ask(client, "what should I eat for 120km with 2000m of climbing")["text"]

@@ -129,8 +129,8 @@ class Slots:
 @dataclass(frozen=True)
 class Extraction:
     slots: Slots
-    # True if the text holds nothing but slots and filler words.
-    is_fragment: bool
+    # The text without its slots and filler words.
+    remainder: str
 
 
 def extract_slots(
@@ -145,8 +145,10 @@ def extract_slots(
     values: dict[str, Any] = {}
     for pattern, replacement in DURATION_REWRITES:
         text = re.sub(rf"\b(?:{pattern})\b", replacement, text)
-    if number := re.fullmatch(rf"(?:about |around |maybe )?{NUMBER}(?: ish)?", text):
-        text = _add_unit(number[1], asked_slot)
+    if number := re.fullmatch(
+        rf"(?:about |around |maybe )?(\d+ (?:or|to) )?{NUMBER}(?: ish)?", text
+    ):
+        text = (number[1] or "") + _add_unit(number[2], asked_slot)
 
     if "weekly_hours" in slot_names:
         values["weekly_hours"], text = _extract_weekly_hours(text, asked_slot == "weekly_hours")
@@ -163,7 +165,7 @@ def extract_slots(
             values[name], text = _extract_keyword(text, patterns)
 
     slots = Slots(**values)
-    return Extraction(slots, bool(slots.values) and not FILLER.sub("", text).strip())
+    return Extraction(slots, FILLER.sub("", text).strip())
 
 
 def _add_unit(number: str, asked_slot: str | None) -> str:

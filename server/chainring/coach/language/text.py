@@ -112,7 +112,7 @@ class Speller:
 
     def calculate_unknown_share(self, text: str) -> float:
         words = WORD.findall(text)
-        return sum(word not in self._word_counts for word in words) / len(words) if words else 1
+        return sum(word not in self._word_counts for word in words) / len(words) if words else 0
 
     def _correct_word(self, word: str) -> str:
         if (

@@ -64,6 +64,9 @@ def build_block(rider: Rider, request: Request) -> Reply:
     day_names = fmt.join_phrases([WEEKDAYS[index][:3].capitalize() for index in slots.weekdays])
     if len(slots.weekdays) == len(WEEKDAYS):
         day_names = "any day"
+    length = f"a block of {len(weeks)} weeks"
+    if event_date and not is_adjusted:
+        length = f"a block leading up to {fmt.format_day(event_date, rider.today)},"
     replaced_count = preview.replaced_session_count
     return Reply(
         fmt.join_sentences(
@@ -71,12 +74,8 @@ def build_block(rider: Rider, request: Request) -> Reply:
             "nearest fit."
             if is_adjusted
             else None,
-            f"Here are {len(weeks)} weeks on {day_names}, up to {slots.weekly_hours:g} "
-            "hours a week.",
-            f"They lead up to {fmt.format_day(event_date, rider.today)}."
-            if event_date and not is_adjusted
-            else None,
-            f"They replace {fmt.format_count(replaced_count, 'planned session')}."
+            f"Here’s {length} on {day_names}, up to {slots.weekly_hours:g} hours a week.",
+            f"It replaces {fmt.format_count(replaced_count, 'planned session')}."
             if replaced_count
             else None,
         ),

@@ -70,7 +70,7 @@ def plan_route(rider: Rider, request: Request) -> Reply:
         + (" I can’t choose roads by their hills." if TERRAIN_WORDS.search(request.text) else ""),
         route=route,
         quick_replies=("Another route", "Make it shorter", "Make it longer"),
-        chosen_slots=Slots(duration_s=duration_s),
+        chosen_slots=Slots(duration_s=round(route.duration_s) if is_shortened else duration_s),
     )
 
 

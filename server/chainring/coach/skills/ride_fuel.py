@@ -32,6 +32,8 @@ class RideFood(NamedTuple):
 
 DRINK = RideFood("bottle of sports drink", "bottles of sports drink", 30)
 GEL = RideFood("gel", "gels", 25)
+SWEETS = RideFood("handful of sweets", "handfuls of sweets", 25)
+NO_GELS = re.compile(r"\b(?:no|not like|hate|without) gels?\b")
 SOLID_FOODS = (
     RideFood("banana", "bananas", 27),
     RideFood("jam sandwich", "jam sandwiches", 35),
@@ -39,7 +41,7 @@ SOLID_FOODS = (
     RideFood("rice cake", "rice cakes", 30),
 )
 PORTION_CARB_G = 30
-OWN_FOOD_WORDS = re.compile(r"\b(?:enough|only have|instead|no gels|real food|in the house)\b")
+OWN_FOOD_WORDS = re.compile(r"\b(?:enough|only have|instead|real food|in the house)\b")
 
 
 def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
@@ -80,6 +82,9 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
         )
 
     hours = _choose_hourly_foods(duration_s, fuel.carb_g_per_hour)
+    if NO_GELS.search(request.text):
+        hours = [[SWEETS if food is GEL else food for food in foods] for foods in hours]
+    pack = _describe_foods([food for foods in hours for food in foods])
     rows: list[Row] = [
         create_row(
             "Before",
@@ -99,13 +104,16 @@ def plan_ride_fuel(rider: Rider, request: Request) -> Reply:
             f"{AFTER_CARB_G_PER_KG * weight_kg:.0f} g of carbs and "
             f"{AFTER_PROTEIN_G_PER_KG * weight_kg:.0f} g of protein: rice with chicken or tofu",
         ),
-        create_row("Pack", _describe_foods([food for foods in hours for food in foods])),
+        create_row("Pack", pack),
     ]
     return Reply(
         fmt.join_sentences(
             f"For {subject}, take up to {fuel.carb_g_per_hour} g of carbs and about "
             f"{fmt.format_volume(rider.user, BOTTLE_ML)} of fluid an hour, starting in the "
             "first half hour.",
+            f"In all, take {pack}."
+            if "how many" in request.text or NO_GELS.search(request.text)
+            else None,
             "Any food with the same carbs will do, so use what you have."
             if OWN_FOOD_WORDS.search(request.text)
             else None,

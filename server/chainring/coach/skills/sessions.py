@@ -20,7 +20,7 @@ MAX_LISTED_SESSION_COUNT = 10
 MAX_PLAN_DAY_COUNT = 120
 NEXT_WORDS = re.compile(r"\b(?:next|when|which day|the long (?:ride|1)|the intervals)\b")
 EASY_WEEK_WORDS = re.compile(r"(?:recovery|rest|easy) week|deload")
-PURPOSE_WORDS = re.compile(r"\b(?:why|point|purpose|goal|aim|benefit|explain|do for me)\b")
+PURPOSE_WORDS = re.compile(r"\b(?:why|point|purpose|goal|aim|benefit|explain|do for me|how hard)\b")
 PURPOSE_BENEFITS = {
     "recovery": "It keeps your legs moving while fatigue clears.",
     "endurance": "It builds your aerobic base for little fatigue.",

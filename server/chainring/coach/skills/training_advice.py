@@ -14,6 +14,9 @@ from chainring.plan.adaptation import review_plan
 from chainring.plan.adaptation_rules import ease_session, is_demanding
 from chainring.plan.models import PlannedSession
 
+REST_QUESTION = re.compile(
+    r"\b(?:should i|i need (?:to|a)|recommend) (?:rest|take (?:a|the|today))"
+)
 TIREDNESS_WORDS = re.compile(
     r"(?<!too )tired|heavy|sore|dead|knackered|exhausted|flat|badly|stiff|shattered|wreck"
     r"|drain|fumes|zombie|up (?:all|half the) night|no sleep|barely slept"
@@ -69,6 +72,9 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
             verdict = f"Today’s {planned.title} is gentle enough, or take the day off."
     return Reply(
         fmt.join_sentences(
+            "You don’t need to rest."
+            if capacity != "low" and state and REST_QUESTION.search(request.text)
+            else None,
             verdict,
             f"{state}." if state else None,
             f"{fmt.join_phrases(causes.clauses[:3])}."

@@ -63,6 +63,8 @@ def plan_ride(rider: Rider, request: Request) -> Reply:
     purpose, reason = _choose_purpose(rider, slots, day, duration_s)
     if purpose == "recovery" and is_low:
         duration_s = min(duration_s or RECOVERY_SPIN_S, RECOVERY_SPIN_S)
+    elif purpose == "recovery":
+        duration_s = duration_s or RECOVERY_SPIN_S
     duration_s = duration_s or (planned.duration_s if planned else None)
     if not duration_s and (not slots.purpose or purpose == "endurance"):
         is_rest_day = (
@@ -162,6 +164,9 @@ def _choose_purpose(
         return "recovery", f"{state}{refusal or ', so keep it very easy'}."
     if requested:
         return requested, None
+    planned = rider.find_planned_ride(day)
+    if slots.variant and planned and planned.purpose == "endurance":
+        return "tempo", None
     if slots.effort:
         is_hard = slots.effort == "hard"
         return "threshold" if is_hard else "endurance", None
@@ -176,7 +181,10 @@ def _choose_purpose(
         return "endurance", "It sits next to a hard day, so keep it steady."
     if len(hard_days) >= MAX_WEEKLY_HARD_DAY_COUNT:
         return "endurance", f"You already have {len(hard_days)} hard days in the week before it."
-    return "threshold" if hard_days else "sweet_spot", f"{state}, so there’s room for some quality."
+    return (
+        "threshold" if hard_days else "sweet_spot",
+        "It has no hard day next to it, so there’s room for some quality.",
+    )
 
 
 def _list_hard_days(rider: Rider, period: Period) -> set[dt.date]:
