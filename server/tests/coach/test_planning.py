@@ -159,3 +159,21 @@ def test_reported_bad_night_outweighs_missing_figures(client):
 
 def test_metres_of_climbing_are_not_a_duration(client):
     assert "For 120 km" in ask(client, "what should I eat for 120km with 2000m of climbing")["text"]
+
+
+def test_ride_moves_to_the_nearest_available_day(client):
+    plan_session(client, date=get_date(1))
+
+    [session] = get_proposed_sessions(ask(client, "I'm only free on Friday and Sunday this week"))
+
+    assert session["date"] == "2026-06-12"
+
+
+def test_daily_time_limit_resizes_only_longer_rides(client):
+    for day_offset, duration_s in ((0, 7200), (1, 1800)):
+        intervals = [{"durationS": duration_s, "targetPctFtp": 65}]
+        plan_session(client, date=get_date(day_offset), intervals=intervals)
+
+    [session] = get_proposed_sessions(ask(client, "I only have 45 minutes a day this week"))
+
+    assert session["workout"]["durationS"] == 2700

@@ -52,15 +52,16 @@ KEYWORDS: dict[str, dict[str, str]] = {
         "ftp_test": r"(?:ftp|ramp|threshold) test|test my ftp",
         "sweet_spot": r"sweet spot|sst",
         "vo2max": r"vo2 max|zone 5|hiit|hill rep\w+",
-        "threshold": r"threshold|zone 4|over unders?|climbing",
+        "threshold": r"threshold|zone 4|over unders?|climbing|hills?(?= session| workout)",
         "tempo": r"tempo|zone 3",
         "sprint": r"sprints?|anaerobic|zone [67]",
         "endurance": r"endurance|zone 2|base|steady|long(?= (?:ride|1))",
         "recovery": r"recovery|zone 1|(?:easy|gentle) spin|just spin",
     },
     "effort": {
-        "hard": r"hard|intervals?|intense|tough|brutal|spicy|hurts?|nasty|suffer\w*|smash",
-        "easy": r"easy|gentle|chill\w*|relaxed",
+        "hard": r"(?<!not )(?<!too )(?<!nothing )hard|intervals?|intense|tough|brutal"
+        r"|spicy|hurts?|nasty|suffer\w*|smash",
+        "easy": r"easy|gentle|chill\w*|relaxed|hard|coffee|cafe|social|cruise|pootle",
     },
     "goal": {
         "climbing": r"climb\w*|hill\w*|mountain\w*|alps|etape",
@@ -81,6 +82,11 @@ DURATION_REWRITES = (
     (rf"(\d+) (?:and a half {HOURS}|{HOURS} and a half)", r"\1.5 h"),
     (rf"(?:an|1) {HOURS} and a quarter", "75 min"),
     (r"half (?:an )?hour", "30 min"),
+    (r"(easy|quick|steady) ([2-9][05])(?! (?:min|m|k|mi))", r"\1 \2 min"),
+    (
+        r"(?:instead of|rather than) (?:the |my )?(?:sweet spot|threshold|tempo|vo2 max|endurance)",
+        "",
+    ),
     # This many are metres of climbing, not minutes.
     (r"(?:[2-9]\d\d|\d{4}) m", ""),
     (rf"(?:after|past|beyond) (?:about )?\d\S* {HOURS}(?=.*\d)", ""),

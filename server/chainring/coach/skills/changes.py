@@ -9,12 +9,14 @@ from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
 from chainring.coach.skills import workouts
+from chainring.coach.skills.events import estimate_duration_s
 from chainring.coach.skills.sessions import (
     describe_targets,
     describe_workout,
     filter_sessions,
     propose_changes,
 )
+from chainring.dates import ONE_DAY
 from chainring.plan import changes
 from chainring.plan.adaptation_rules import is_demanding
 from chainring.plan.library import choose_workout
@@ -25,6 +27,7 @@ from chainring.plan.workouts import Purpose
 
 RESIZE_RATIO = 0.25
 RESIZE_STEP_S = 300
+RESIZE_REASON = "When time is short, the easy riding goes first and the efforts last."
 
 
 def limit_time(rider: Rider, request: Request) -> Reply:
@@ -36,6 +39,8 @@ def limit_time(rider: Rider, request: Request) -> Reply:
             quick_replies=("30 minutes", "45 minutes", "1 hour"),
             asked_slot="duration_s",
         )
+    if re.search(r"\b(?:a|per|each|every) day\b", request.text):
+        return _resize_week(rider, -1, request)
     if session is None:
         return workouts.plan_ride(rider, request)
     if duration_s >= session.duration_s and not re.search(r"\bmake\b", request.text):
@@ -54,9 +59,42 @@ def resize_session(direction: int, rider: Rider, request: Request) -> Reply:
     rides = [each for each in list_candidates(rider, request, request.period) if each.duration_s]
     if not rides:
         return report_no_session(rider, request.period)
+    if request.slots.distance_m and (duration_s := estimate_duration_s(rider, request.slots)):
+        return _propose_duration(rider, rides[0], RESIZE_STEP_S * round(duration_s / RESIZE_STEP_S))
+    if re.search(r"\b(?:everything|all|rides|sessions|workouts)\b", request.text):
+        return _resize_week(rider, direction, request)
     return _propose_duration(
         rider, rides[0], calculate_new_duration_s(rides[0].duration_s, direction, request)
     )
+
+
+def _resize_week(rider: Rider, direction: int, request: Request) -> Reply:
+    period = request.period or create_coming_week(rider)
+    durations_s = {
+        ride: calculate_new_duration_s(ride.duration_s, direction, request)
+        for ride in list_open_rides(rider, period)
+    }
+    resizes = [
+        changes.resize_session(ride, duration_s)
+        for ride, duration_s in durations_s.items()
+        if workouts.MIN_RIDE_S <= duration_s <= workouts.MAX_RIDE_S
+        and direction * (duration_s - ride.duration_s) > 0
+        and ride.duration_s
+    ]
+    if not resizes:
+        return report_no_session(rider, period)
+    return Reply(
+        f"Here’s a {'longer' if direction > 0 else 'shorter'} version of "
+        f"{fmt.format_count(len(resizes), 'ride')} {fmt.format_period(period, rider.today)}.",
+        reason=RESIZE_REASON,
+        proposal=propose_changes(
+            rider, "Resize the week", "Resized to the time you have.", resizes
+        ),
+    )
+
+
+def create_coming_week(rider: Rider) -> Period:
+    return Period(rider.today, rider.today + 6 * ONE_DAY, "in the next 7 days")
 
 
 def calculate_new_duration_s(duration_s: int, direction: int, request: Request) -> int:
@@ -66,7 +104,7 @@ def calculate_new_duration_s(duration_s: int, direction: int, request: Request) 
             r"\b(?:add|by|extra|another|off)\b|(?:min\w*|h\w*) (?:long|short)er", request.text
         )
         return duration_s + direction * stated_s if is_difference else stated_s
-    ratio = 0.5 if re.search(r"halve|in half", request.text) else RESIZE_RATIO
+    ratio = 0.5 if re.search(r"halve|in half|half as", request.text) else RESIZE_RATIO
     return duration_s + direction * RESIZE_STEP_S * max(
         1, round(duration_s * ratio / RESIZE_STEP_S)
     )
@@ -165,7 +203,7 @@ def _propose_duration(rider: Rider, session: PlannedSession, duration_s: int) ->
             note,
             describe_targets(rider, workout),
         ),
-        reason="When time is short, the easy riding goes first and the efforts last.",
+        reason=RESIZE_REASON,
         proposal=propose_changes(
             rider,
             f"Fit it into {fmt.format_duration(duration_s)}",

@@ -25,6 +25,7 @@ SKIP_REASON = "Fitness is a six-week average, so one day moves it by about 2%."
 WHOLE_WEEK_WORDS = re.compile(
     r"\b(?:everything|all (?:of )?(?:my|the)|whole (?:week|plan))\b.*\b(?:back|by|later)\b"
 )
+TIME_OF_DAY = re.compile(r"\bto the (?:evening|afternoon|morning)|\blater today")
 SWAP_WORDS = re.compile(r"\b(?:swap|switch|flip|trade|exchange|other way)")
 TARGET_ONLY = re.compile(
     r"\b(?:to|until|till|for|on) (?:the |next |this )?\w+(?: instead)?$|instead$"
@@ -48,6 +49,8 @@ def move_session(rider: Rider, request: Request) -> Reply:
     if target is None and (request.slots.day_count or "next day" in request.text):
         direction = -1 if re.search(r"earlier|forward", request.text) else 1
         target = session.date + direction * (request.slots.day_count or 1) * ONE_DAY
+    if target is None and TIME_OF_DAY.search(request.text):
+        return Reply("Sessions have a day but no time, so ride whenever suits you that day.")
     if target is None or target < rider.today or target == session.date:
         days = [rider.today + offset * ONE_DAY for offset in range(7)]
         adverb = "already " if target == session.date else ""
@@ -199,8 +202,8 @@ def _check_missed_day(rider: Rider, request: Request) -> str | None:
 def _choose_move_days(rider: Rider, request: Request) -> tuple[dt.date | None, dt.date | None]:
     """Return the day of the session and its new day, where the request gives them."""
     days = list(dict.fromkeys(period.first_day for period in request.slots.periods or []))
-    if len(days) > 2 and " and " in request.text:
-        # Of two moves, the first.
+    if len(days) > 2 and re.search(r" (?:and|or) ", request.text):
+        # Of two moves or two targets, the first.
         return days[0], days[1]
     if len(days) > 1:
         is_reversed = re.search(r"\b(?:instead of|rather than)\b", request.text)

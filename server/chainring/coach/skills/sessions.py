@@ -20,7 +20,11 @@ MAX_LISTED_SESSION_COUNT = 10
 MAX_PLAN_DAY_COUNT = 120
 NEXT_WORDS = re.compile(r"\b(?:next|when|which day|the long (?:ride|1)|the intervals)\b")
 EASY_WEEK_WORDS = re.compile(r"(?:recovery|rest|easy) week|deload")
-PURPOSE_WORDS = re.compile(r"\b(?:why|point|purpose|goal|aim|benefit|explain|do for me|how hard)\b")
+EXECUTION_WORDS = re.compile(
+    r"\b(?:how (?:hard|do i|should)|feel|rests|recoveries|cadence|involve"
+    r"|exercises|describe|details?)\b"
+)
+PURPOSE_WORDS = re.compile(r"\b(?:why|point|purpose|goal|aim|benefit|explain|do for me)\b")
 PURPOSE_BENEFITS = {
     "recovery": "It keeps your legs moving while fatigue clears.",
     "endurance": "It builds your aerobic base for little fatigue.",
@@ -120,6 +124,7 @@ def report_plan(rider: Rider, request: Request) -> Reply:
                 f"{when} you have {fmt.join_phrases(names)}.",
                 describe_targets(rider, sessions[0].workout) if is_open else None,
                 benefit if asks_for_purpose else None,
+                _describe_execution(sessions) if EXECUTION_WORDS.search(request.text) else None,
             ),
             reason=fmt.join_sentences(benefit, sessions[0].description) or None,
             link=create_link("plan"),
@@ -173,6 +178,17 @@ def report_adherence(rider: Rider, request: Request) -> Reply:
             if each.state == "missed"
         ][-MAX_LISTED_SESSION_COUNT:],
         link=create_link("plan"),
+    )
+
+
+def _describe_execution(sessions: Sequence[PlannedSession]) -> str:
+    workout = sessions[0].workout
+    rests_s = [each.duration_s for each in workout.intervals if each.kind == "recovery"]
+    exercises = [each.name.lower() for session in sessions for each in session.workout.exercises]
+    return fmt.join_sentences(
+        f"Spin easy for {fmt.format_duration(rests_s[0])} between them." if rests_s else None,
+        workout.description,
+        f"Off the bike: {fmt.join_phrases(exercises)}." if exercises else None,
     )
 
 

@@ -1,5 +1,6 @@
 """Decides whether the rider should train on a day."""
 
+import datetime as dt
 import re
 
 from chainring.coach import findings
@@ -10,6 +11,7 @@ from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
 from chainring.coach.skills.nights import describe_missing_readiness
 from chainring.coach.skills.sessions import describe_workout, propose_changes
+from chainring.dates import ONE_DAY
 from chainring.plan.adaptation import review_plan
 from chainring.plan.adaptation_rules import ease_session, is_demanding
 from chainring.plan.models import PlannedSession
@@ -42,8 +44,8 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
             fmt.join_sentences(
                 f"You have {describe_workout(planned.workout) if planned else 'no ride planned'} "
                 f"{fmt.format_on_day(day, rider.today)}.",
-                f"Today {state}." if state else None,
-                "Check in that morning and I’ll tell you whether it still fits.",
+                _judge_future_day(rider, day, planned),
+                "Check in that morning, and I’ll look at your recovery.",
             ),
             reason=reason,
             chosen_slots=chosen_slots,
@@ -91,6 +93,15 @@ def advise_on_training(rider: Rider, request: Request) -> Reply:
         else ("Why?", "Plan a ride")[: 1 if planned else 2],
         chosen_slots=chosen_slots,
     )
+
+
+def _judge_future_day(rider: Rider, day: dt.date, planned: PlannedSession | None) -> str:
+    if planned:
+        return "Plan on doing it."
+    neighbours = filter(None, map(rider.find_planned_ride, (day - ONE_DAY, day + ONE_DAY)))
+    if hard_ride := next(filter(is_demanding, neighbours), None):
+        return f"It is next to {hard_ride.title}, so rest or ride easy."
+    return "There’s room for a hard ride."
 
 
 def _choose_verdict(capacity: findings.Capacity, planned: PlannedSession | None) -> str:

@@ -1,6 +1,7 @@
 """Requests to ease a day, or to ease, thin out or shift a week."""
 
 import re
+from collections.abc import Sequence
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
@@ -8,9 +9,14 @@ from chainring.coach.language.periods import Period, create_day
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
-from chainring.coach.skills.changes import RESIZE_STEP_S, list_open_rides, report_no_session
+from chainring.coach.skills.changes import (
+    RESIZE_STEP_S,
+    create_coming_week,
+    list_open_rides,
+    report_no_session,
+)
 from chainring.coach.skills.sessions import describe_targets, describe_workout, propose_changes
-from chainring.dates import ONE_DAY
+from chainring.dates import ONE_DAY, list_days
 from chainring.plan import changes
 from chainring.plan.adaptation_rules import ease_session, is_demanding
 from chainring.plan.library import choose_workout
@@ -19,14 +25,14 @@ from chainring.plan.sessions import list_open_sessions
 from chainring.plan.workouts import get_reps
 
 EASY_WEEK_DURATION_RATIO = 0.6
-WEEK_WORDS = re.compile(r"\b(?:week|plan|deload|sessions|workouts|training)\b")
+WEEK_WORDS = re.compile(r"\b(?:week|plan(?! says| has)|deload|sessions|workouts|training)\b")
 RIDE_COUNT = re.compile(r"\b([1-6]) (?:rides?|sessions?|days?|times|workouts?)\b|\b(once|twice)\b")
 EASING_REASON = "An easier day costs almost no fitness, and makes the next hard one better."
 
 
 def ease_sessions(rider: Rider, request: Request) -> Reply:
     period = request.period or (
-        _create_coming_week(rider) if WEEK_WORDS.search(request.text) else None
+        create_coming_week(rider) if WEEK_WORDS.search(request.text) else None
     )
     rides = list_open_rides(rider, period)
     if not rides:
@@ -65,9 +71,11 @@ def ease_sessions(rider: Rider, request: Request) -> Reply:
 
 def limit_rides(rider: Rider, request: Request) -> Reply:
     """Keep the rides with the most training stress."""
-    period = request.period or _create_coming_week(rider)
+    period = request.period or create_coming_week(rider)
     when, rides = fmt.format_period(period, rider.today), list_open_rides(rider, period)
     match = RIDE_COUNT.search(request.text)
+    if request.slots.weekdays and not match:
+        return _fit_rides_to_days(rider, period, rides, request.slots.weekdays)
     count = int(match[1] or {"once": 1, "twice": 2}[match[2]]) if match else max(len(rides) - 1, 1)
     if len(rides) <= count:
         return Reply(f"That works: you have {fmt.format_count(len(rides), 'ride')} left {when}.")
@@ -87,12 +95,42 @@ def limit_rides(rider: Rider, request: Request) -> Reply:
     )
 
 
+def _fit_rides_to_days(
+    rider: Rider, period: Period, rides: list[PlannedSession], weekdays: Sequence[int]
+) -> Reply:
+    """Move the other days' rides to the free available days, most training stress first."""
+    free_days = [
+        day
+        for day in list_days(max(period.first_day, rider.today), period.last_day)
+        if day.weekday() in weekdays and day not in {ride.date for ride in rides}
+    ]
+    ride_changes, phrases = [], []
+    for ride in sorted(rides, key=lambda ride: -(ride.target_tss or 0)):
+        if ride.date.weekday() in weekdays:
+            continue
+        if not free_days:
+            ride_changes.append(changes.skip_session(ride))
+            phrases.append(f"skip {_name_ride(rider, ride)}")
+            continue
+        _, day = min((abs(day - ride.date), day) for day in free_days)
+        free_days.remove(day)
+        ride_changes.append(changes.move_session(ride, day))
+        phrases.append(f"move {ride.title} to {fmt.format_day(day, rider.today)}")
+    if not ride_changes:
+        return Reply("That works: your rides already fall on those days.")
+    return Reply(
+        f"I’d {fmt.join_phrases(phrases)}.",
+        reason="The rides with the most training stress get the free days first.",
+        proposal=propose_changes(rider, "Fit your days", "The key sessions stay.", ride_changes),
+    )
+
+
 def shift_week(rider: Rider, request: Request) -> Reply:
     """Move every session of the period later by the same number of days."""
     period = (
         request.period
         if request.period and request.period.day_count > 1
-        else _create_coming_week(rider)
+        else create_coming_week(rider)
     )
     sessions = list_open_sessions(rider.user, period.first_day, period.last_day)
     if not sessions:
@@ -133,10 +171,6 @@ def _ease_week(rider: Rider, period: Period, rides: list[PlannedSession]) -> Rep
         proposal=propose_changes(rider, "Take it easier", "Less load, so that you recover.", eased),
         chosen_slots=Slots(periods=[period]),
     )
-
-
-def _create_coming_week(rider: Rider) -> Period:
-    return Period(rider.today, rider.today + 6 * ONE_DAY, "in the next 7 days")
 
 
 def _name_ride(rider: Rider, ride: PlannedSession) -> str:

@@ -20,7 +20,7 @@ from chainring.plan.library import choose_workout
 from chainring.plan.library.routines import MOBILITY_ROUTINES, STRENGTH_ROUTINES
 from chainring.plan.reports import get_progression_level
 from chainring.plan.sessions import list_sessions
-from chainring.plan.workouts import HIGH_INTENSITY_FACTOR, PURPOSE_NAMES, Purpose, Workout
+from chainring.plan.workouts import HIGH_INTENSITY_FACTOR, PURPOSE_NAMES, Purpose, Workout, get_reps
 
 MIN_RIDE_S = 15 * 60
 MAX_RIDE_S = 8 * 3600
@@ -192,7 +192,7 @@ def _list_hard_days(rider: Rider, period: Period) -> set[dt.date]:
     return {
         session.date
         for session in sessions
-        if session.state in ("planned", "done") and session.workout.is_high_intensity
+        if session.state in ("planned", "done") and get_reps(session.workout.intervals)
     } | {
         ride.local_date
         for ride in rider.list_rides(period, limit=2 * period.day_count)
