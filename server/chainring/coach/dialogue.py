@@ -35,6 +35,8 @@ CONSENT_WORDS = re.compile(
 UNDECIDED = re.compile(
     r"(?:i (?:am )?)?(?:not sure|do not know|dunno|no idea|do not mind|you (?:choose|decide|pick))"
 )
+# What riders say about themselves can be a symptom that the screening missed.
+FIRST_PERSON = re.compile(r"\b(?:i|my|myself)\b")
 SUGGESTION_COUNT = 3
 MAX_GUESS_CONFIDENCE = 0.5
 CONTEXT_INTENTS = ("why", "more", "judge", "affirm", "deny", "another", "recovered")
@@ -243,6 +245,8 @@ def _admit_confusion(meaning: Interpretation) -> Reply:
     advice = "Try it another way, or pick one of these."
     if meaning.assessment.needs_caution:
         advice = f"{cautions.CAUTION} Otherwise, try it another way."
+    elif FIRST_PERSON.search(meaning.text):
+        advice = "If it’s about your health, ask a doctor. If not, try it another way, or pick one."
     return Reply(
         f"I’m not sure what you mean. {advice}",
         quick_replies=_list_nearest_questions(meaning) or STARTER_REPLIES,
