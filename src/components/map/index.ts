@@ -8,3 +8,4 @@ export type {MapPalette} from './mapPalette';
 export {RideMap} from './RideMap';
 export {RouteThumbnail} from './RouteThumbnail';
 export {DownloadedTilesContext, useMapPalette} from './useMapStyle';
+export {createHeaderMapStyle, HEADER_MAP_INSETS} from './headerMap';

@@ -1,16 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {HEADER_OVERLAP, Touchable} from '../../components';
-import {RideMap, useMapPalette} from '../../components/map';
+import {Touchable} from '../../components';
+import {
+  createHeaderMapStyle,
+  HEADER_MAP_INSETS,
+  RideMap,
+  useMapPalette,
+} from '../../components/map';
 import type {Ride} from '../../services/rides.api';
-import {spacing} from '../../theme';
 import {useRouteSegments} from './useRouteSegments';
 
 const MAP_HEIGHT = 310;
-const CARD_OVERLAP = 40;
 
-/** The map reaches the screen's edges and lies under the header and the first card. */
 export function RouteHeader({ride}: {ride: Ride}): ReactElement | null {
   const navigation = useNavigation();
   const segments = useRouteSegments(ride);
@@ -23,7 +25,7 @@ export function RouteHeader({ride}: {ride: Ride}): ReactElement | null {
       segments={segments}
       cameraMode="fit"
       isInteractive={false}
-      insets={{top: HEADER_OVERLAP, bottom: CARD_OVERLAP}}
+      insets={HEADER_MAP_INSETS}
       style={styles.map}>
       {ride.analysisState === 'complete' && (
         <Touchable
@@ -49,10 +51,5 @@ export function RouteHeaderPlaceholder({
 }
 
 const styles = StyleSheet.create({
-  map: {
-    height: MAP_HEIGHT,
-    marginTop: -HEADER_OVERLAP - spacing.md,
-    marginHorizontal: -spacing.md,
-    marginBottom: -CARD_OVERLAP - spacing.md,
-  },
+  map: createHeaderMapStyle(MAP_HEIGHT),
 });

@@ -1,25 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useMemo, useState} from 'react';
+import {Button, Card, QueryView, ScreenLayout} from '../../components';
 import {
-  Button,
-  Card,
-  HEADER_OVERLAP,
-  QueryView,
-  ScreenLayout,
-} from '../../components';
-import {
+  createHeaderMapStyle,
+  HEADER_MAP_INSETS,
   BaseMap,
   createEndpointOverlay,
   createFitCamera,
   createRiderOverlay,
   createRouteOverlay,
-  resolveInsets,
   useMapPalette,
 } from '../../components/map';
 import {useAppServices} from '../../core/AppServicesContext';
 import {createRouteLine, getPointAt} from '../../recording/guidance/routeLine';
 import {type Route, useSavedRoute} from '../../services/routes.api';
-import {createStyles, spacing} from '../../theme';
+import {createStyles} from '../../theme';
 import {decodePolyline} from '../../utils/geo';
 import {ElevationCard} from './ElevationCard';
 import {RegionOffer} from './offlineMaps/RegionOffer';
@@ -29,8 +24,6 @@ import {TurnsCard} from './TurnsCard';
 import type {RoutesScreenProps} from './types';
 
 const MAP_HEIGHT = 340;
-const CARD_OVERLAP = 40;
-const MAP_INSETS = resolveInsets({top: HEADER_OVERLAP, bottom: CARD_OVERLAP});
 
 function RouteCards({route}: {route: Route}): ReactElement {
   const styles = useStyles();
@@ -41,7 +34,7 @@ function RouteCards({route}: {route: Route}): ReactElement {
     [route.polyline],
   );
   const camera = useMemo(
-    () => createFitCamera(line.positions, MAP_INSETS),
+    () => createFitCamera(line.positions, HEADER_MAP_INSETS),
     [line],
   );
   const overlays = useMemo(
@@ -124,10 +117,5 @@ export function RouteDetailScreen({
 const useStyles = createStyles(({colors}) => ({
   // The dark map is the colour of the dark surface.
   stats: {borderWidth: 1, borderColor: colors.border},
-  map: {
-    height: MAP_HEIGHT,
-    marginTop: -HEADER_OVERLAP - spacing.md,
-    marginHorizontal: -spacing.md,
-    marginBottom: -CARD_OVERLAP - spacing.md,
-  },
+  map: createHeaderMapStyle(MAP_HEIGHT),
 }));
