@@ -17,14 +17,19 @@ from chainring.coach.skills import (
     fitness,
     food,
     habits,
+    intake,
     loops,
+    measurement_reports,
     measurements,
+    patterns,
+    profile,
     readiness,
     records,
     reviews,
+    ride_details,
     ride_fuel,
+    ride_totals,
     rider_type,
-    rides,
     schedule,
     sessions,
     sleep,
@@ -32,6 +37,7 @@ from chainring.coach.skills import (
     week_changes,
     workouts,
     zone_time,
+    zones,
 )
 
 type Handler = Callable[[Rider, Request], Reply]
@@ -57,7 +63,9 @@ def _create_planning_skill(handle: Handler, *slot_names: str) -> Skill:
 
 
 def _create_measurement_skill(measurement: measurements.Measurement) -> Skill:
-    return _create_report_skill(partial(measurements.report_measurement, measurement), "periods")
+    return _create_report_skill(
+        partial(measurement_reports.report_measurement, measurement), "periods"
+    )
 
 
 def _create_fixed_skill(text: str, *quick_replies: str) -> Skill:
@@ -69,34 +77,35 @@ KIND = ("purpose", "effort")
 STARTER_REPLIES = ("Should I train today?", "Am I getting fitter?", "Did I eat enough yesterday?")
 
 TASK_SKILLS: dict[str, Skill] = {
-    "ride_totals": _create_report_skill(rides.report_totals, "periods", "metric", *LENGTH),
+    "ride_totals": _create_report_skill(ride_totals.report_totals, "periods", "metric", *LENGTH),
     "compare_periods": _create_report_skill(comparisons.compare_periods, "periods", "metric"),
-    "ride_detail": _create_report_skill(rides.report_ride, "periods", "metric"),
-    "best_ride": _create_report_skill(records.report_best_ride, "periods", "metric"),
+    "ride_detail": _create_report_skill(ride_details.report_ride, "periods", "metric", *LENGTH),
+    "best_ride": _create_report_skill(records.report_best_ride, "periods", "metric", *LENGTH),
     "best_period": _create_report_skill(habits.report_best_period, "periods", "metric"),
     "ride_habits": _create_report_skill(habits.report_habits, "periods"),
     "zone_time": _create_report_skill(zone_time.report_zone_time, "periods", "purpose"),
-    "records": _create_report_skill(records.report_records, "duration_s"),
+    "records": _create_report_skill(records.report_records, "periods", "duration_s"),
     "rider_type": _create_report_skill(rider_type.report_rider_type),
-    "ftp": _create_report_skill(fitness.report_ftp, "periods"),
-    "zones": _create_report_skill(fitness.report_zones, "metric", *KIND),
-    "profile": _create_report_skill(fitness.report_profile, "periods", "metric"),
+    "ftp": _create_report_skill(profile.report_ftp, "periods"),
+    "zones": _create_report_skill(zones.report_zones, "metric", *KIND),
+    "profile": _create_report_skill(profile.report_profile, "periods", "metric"),
     "fitness": _create_report_skill(fitness.report_fitness, "periods"),
     "fatigue": _create_report_skill(fitness.report_fatigue, "periods", tense="future"),
     "ride_time": Skill(events.estimate_ride_time, LENGTH),
     "event_readiness": _create_planning_skill(events.assess_event, *LENGTH),
     "readiness": _create_report_skill(readiness.report_readiness, "periods"),
     "sleep": _create_report_skill(sleep.report_sleep, "periods", "stage"),
+    "night_pattern": _create_report_skill(patterns.report_night_pattern),
     "bedtime": _create_report_skill(sleep.suggest_bedtime),
     "hrv": _create_measurement_skill(measurements.HRV),
     "resting_hr": _create_measurement_skill(measurements.RESTING_HR),
     "temperature": _create_measurement_skill(measurements.TEMPERATURE),
     "blood_oxygen": _create_measurement_skill(measurements.BLOOD_OXYGEN),
-    "intake": _create_report_skill(food.report_intake, "periods", "nutrient"),
+    "intake": _create_report_skill(intake.report_intake, "periods", "nutrient"),
     "fuel_target": _create_report_skill(
         food.report_fuel_target, "periods", "nutrient", tense="future"
     ),
-    "meals": _create_report_skill(food.list_meals, "periods"),
+    "meals": _create_report_skill(intake.list_meals, "periods", "nutrient"),
     "meal_idea": _create_report_skill(food.suggest_meal, "nutrient"),
     "food_facts": Skill(food.report_food),
     "log_meal": Skill(food.refer_to_meal_log),

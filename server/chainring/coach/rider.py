@@ -15,8 +15,10 @@ from chainring.plan.sessions import list_open_sessions
 from chainring.recovery.service import Readiness, TrendDay, get_readiness, get_trend
 from chainring.rides.models import Ride
 from chainring.rides.service import list_rides
+from chainring.training.best_efforts import RANKING_ORDER, Effort
 from chainring.training.load import get_load_status
 from chainring.training.load_model import LoadStatus
+from chainring.training.models import BestEffort
 from chainring.training.totals import Totals, match_analyzed_rides, sum_rides
 from chainring.users.models import User
 
@@ -66,11 +68,34 @@ class Rider:
         page = list_rides(self.user.id, limit=limit, first_day=first_day, last_day=last_day)
         return [ride for ride in page.items if ride.tss is not None]
 
-    def find_top_ride(self, period: Period, attribute: str) -> Ride | None:
+    def find_top_ride(
+        self, period: Period, attribute: str, *, is_ascending: bool = False
+    ) -> Ride | None:
         column = getattr(Ride, attribute)
         is_in_period = match_analyzed_rides(self.user.id, period.first_day, period.last_day)
-        statement = select(Ride).where(is_in_period, column > 0).order_by(column.desc())
-        return db.session.scalar(statement.limit(1))
+        statement = select(Ride).where(is_in_period, column > 0)
+        return db.session.scalar(
+            statement.order_by(column if is_ascending else column.desc()).limit(1)
+        )
+
+    def find_last_ride(self, attribute: str, minimum: float) -> Ride | None:
+        is_analyzed = match_analyzed_rides(self.user.id, dt.date.min, self.today)
+        statement = select(Ride).where(is_analyzed, getattr(Ride, attribute) >= minimum)
+        return db.session.scalar(statement.order_by(Ride.start.desc()).limit(1))
+
+    def find_best_effort(self, period: Period, duration_s: int) -> Effort | None:
+        row = db.session.execute(
+            select(BestEffort.power_w, BestEffort.source, Ride.id, Ride.title, Ride.local_date)
+            .join(Ride, Ride.id == BestEffort.ride_id)
+            .where(
+                BestEffort.user_id == self.user.id,
+                BestEffort.duration_s == duration_s,
+                Ride.local_date.between(period.first_day, period.last_day),
+            )
+            .order_by(*RANKING_ORDER)
+            .limit(1)
+        ).first()
+        return Effort(duration_s, *row) if row else None
 
     def count_rides(self, period: Period, attribute: str, minimum: float) -> int:
         is_in_period = match_analyzed_rides(self.user.id, period.first_day, period.last_day)

@@ -26,6 +26,8 @@ from chainring.dates import ONE_DAY, ONE_WEEK, get_monday
 WEEK_INDICES = {"first": 0, "second": 1, "third": 2, "last": -1}
 MONTHS = [name.lower() for name in calendar.month_name[1:]]
 MONTH = f"({'|'.join(MONTHS)})"
+# The first month of each northern season. Its label names the months.
+SEASON_MONTHS = {"spring": 3, "summer": 6, "autumn": 9, "fall": 9, "winter": 12}
 UNIT = f"({'|'.join(UNIT_STEPS)})s?"
 ORDINAL = r"(\d{1,2})(?: (?:st|nd|rd|th))?"
 YEAR = r"(?: (20\d\d))?"
@@ -148,6 +150,25 @@ def _parse_week_of_month(match: re.Match[str], reference: Reference) -> Period:
     return Period(first_day, first_day + 6 * ONE_DAY)
 
 
+def _parse_season(match: re.Match[str], reference: Reference) -> Period:
+    """A coming season is too vague to plan by, so only a past one is a period."""
+    if reference.tense != "past":
+        raise ValueError(f"tense must be past for a season, got {reference.tense}")
+    first_day = reference.today.replace(month=SEASON_MONTHS[match[2]], day=1)
+    first_day = _shift_into_tense(first_day, UNIT_STEPS["year"], reference)
+    length = relativedelta(months=3, days=-1)
+    if match[1] == "last" and first_day + length >= reference.today:
+        first_day -= UNIT_STEPS["year"]
+    last_day = first_day + length
+    return Period(
+        first_day,
+        last_day,
+        f"from {first_day:%B} to {last_day:%B %Y}"
+        if last_day < reference.today
+        else f"since {first_day:%-d %B}",
+    )
+
+
 def _create_year(year: int, today: dt.date) -> Period:
     label = "this year" if year == today.year else f"in {year}"
     return Period(dt.date(year, 1, 1), dt.date(year, 12, 31), label)
@@ -241,15 +262,17 @@ PARSERS: tuple[tuple[str, Parser], ...] = (
     # "May" is a month only after a preposition.
     (rf"(?!(?<!in )(?<!of )(?<!since )(?<!and )(?<!for )may){MONTH}{YEAR}", _parse_month),
     (r"20[0-4]\d(?! (?:k|m|f|cal))", lambda match, ref: _create_year(int(match[0]), ref.today)),
+    (rf"(this|last|over the|during the|in the) ({'|'.join(SEASON_MONTHS)})", _parse_season),
     (r"ytd|year to date", lambda _, ref: _create_year(ref.today.year, ref.today)),
     (r"lately|recently|these days", lambda _, ref: create_recent_days(ref.today, 14)),
     (
-        r"all time|ever|lifetime|altogether",
+        r"all time|ever|on record|lifetime|altogether",
         lambda _, reference: Period(EARLIEST_DAY, reference.today, "in all"),
     ),
 )
 COMPILED_PARSERS = [(re.compile(rf"\b(?:{pattern})\b"), parse) for pattern, parse in PARSERS]
 # Every match of PARSERS contains one of these. Most texts have none, and skip the parsers.
 PERIOD_HINT = re.compile(
-    rf"\d|day|night|week|month|year|season|morrow|this|time|ever|lately|recently|ytd|altog|{MONTH}"
+    rf"\d|day|night|week|month|year|season|morrow|this|time|ever|lately|recently|ytd|altog|record|{MONTH}"
+    rf"|{'|'.join(SEASON_MONTHS)}"
 )

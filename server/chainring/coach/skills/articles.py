@@ -11,8 +11,8 @@ from chainring.coach.language.text import SENTENCE_END, normalize_text
 from chainring.coach.replies import Reply
 from chainring.coach.rider import USUAL_WEEK_COUNT, Rider
 from chainring.coach.skills import measurements
-from chainring.coach.skills.fitness import list_power_ranges
 from chainring.coach.skills.zone_time import sum_intensity_seconds
+from chainring.coach.skills.zones import list_power_ranges
 from chainring.training.load_model import CTL_DAY_COUNT
 
 PLACEHOLDER = re.compile(r"\{(\w+)(?::([\d.-]+))?\}")

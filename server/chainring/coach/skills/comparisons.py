@@ -1,6 +1,7 @@
 """Compare the riding of two periods."""
 
 import re
+from dataclasses import replace
 
 from dateutil.relativedelta import relativedelta
 
@@ -9,48 +10,69 @@ from chainring.coach.language.periods import (
     EARLIEST_DAY,
     Period,
     create_recent_days,
+    create_week,
 )
 from chainring.coach.replies import Reply, Request, create_row
 from chainring.coach.rider import Rider
-from chainring.coach.skills.rides import METRICS, NO_RIDES, describe_totals, get_total
+from chainring.coach.skills.rides import (
+    METRICS,
+    NO_RIDES,
+    Metric,
+    calculate_metric,
+    describe_first_ride,
+    describe_totals,
+)
 from chainring.dates import ONE_DAY
 
 SIMILAR_RATIO = 0.03
+TREND_WORDS = re.compile(
+    r"improv|getting|trend|going (?:up|down)|gone (?:up|down)|chang|used to|increas"
+)
+METRIC_NAMES_BY_WORD = {
+    "harder": "tss",
+    "easier": "tss",
+    "slower": "speed",
+    "further": "distance",
+    "farther": "distance",
+}
+RIDE_COUNT = Metric(
+    "ride_count", "ride count", lambda _, value: fmt.format_count(round(value), "ride")
+)
 
 
 def compare_periods(rider: Rider, request: Request) -> Reply:
     if rider.last_ride is None:
         return NO_RIDES
-    later, earlier = choose_compared_periods(rider, request)
-    metric = METRICS.get(request.slots.metric or "", METRICS["duration"])
-    totals = [rider.sum_rides(period) for period in (later, earlier)]
-    if None in (get_total(each, metric) for each in totals):
-        metric = METRICS["duration"]
-    later_value, earlier_value = (get_total(each, metric) or 0 for each in totals)
-    later_name, earlier_name = (fmt.format_period(each, rider.today) for each in (later, earlier))
-    change = None
-    if earlier_value and later_value:
-        ratio = later_value / earlier_value - 1
-        direction = f"{abs(ratio):.0%} {'more' if ratio > 0 else 'less'}"
-        change = f"That is {direction if abs(ratio) > SIMILAR_RATIO else 'about the same'}."
-    is_unfinished = later.last_day == rider.today and later.day_count < earlier.day_count - 1
+    periods = choose_compared_periods(rider, request)
+    metric = _choose_metric(request)
+    totals = [rider.sum_rides(period) for period in periods]
+    names = [fmt.format_period(period, rider.today) for period in periods]
+    values = [calculate_metric(rider, period, metric) for period in periods]
+    first_ride = describe_first_ride(rider, periods[1])
+    if first_ride and not totals[1].ride_count:
+        text = f"I can’t compare, as I have no rides from you {names[1]}. {first_ride}"
+    elif values[0] is None or values[1] is None:
+        text = f"I can’t compare, as I have no {metric.name} {names[values.index(None)]}."
+    else:
+        text = fmt.join_sentences(
+            f"Your {metric.name} was {_describe_change(values[0], values[1])} {names[0]}: "
+            f"{metric.format(rider.user, values[0])}, against "
+            f"{metric.format(rider.user, values[1])} {names[1]}.",
+            first_ride,
+            "Wind and hills sway speed, so power is the better guide."
+            if metric is METRICS["speed"]
+            else None,
+        )
     return Reply(
-        fmt.join_sentences(
-            f"Your {metric.name} came to {metric.format(rider.user, later_value)} "
-            f"{later_name}, against "
-            f"{metric.format(rider.user, earlier_value)} {earlier_name}.",
-            f"You are only {fmt.format_count(later.day_count, 'day')} in."
-            if is_unfinished
-            else change,
-        ),
+        text,
         rows=[
             create_row(
-                fmt.capitalize_first(name.removeprefix("in ").removeprefix("the ")),
+                fmt.capitalize_first(re.sub(r"^(?:in |on )?(?:the )?", "", name)),
                 f"{describe_totals(rider.user, each)}, {fmt.format_number(each.tss)} TSS"
                 if each.ride_count
                 else "No rides",
             )
-            for name, each in zip((later_name, earlier_name), totals, strict=True)
+            for name, each in zip(names, totals, strict=True)
         ],
         quick_replies=("Am I getting fitter?", "Review my week"),
     )
@@ -59,15 +81,16 @@ def compare_periods(rider: Rider, request: Request) -> Reply:
 def choose_compared_periods(rider: Rider, request: Request) -> tuple[Period, Period]:
     """Return the later period, then the earlier one."""
     periods = sorted(request.slots.periods or [], key=lambda period: period.first_day)
-    if len(periods) > 1:
-        return rider.limit_to_past(periods[-1]), rider.limit_to_past(periods[0])
     # On a Monday, this week has nothing to compare yet.
-    is_new_week = rider.today.weekday() == 0 and {each.label for each in periods} <= {
-        "this week",
-        "last week",
-    }
-    if not periods or periods[0].first_day == EARLIEST_DAY or is_new_week:
-        periods = [create_recent_days(rider.today, 7)]
+    labels = {each.label for each in periods}
+    if rider.today.weekday() == 0 and labels and labels <= {"this week", "last week"}:
+        return create_week(rider.today, -1), replace(
+            create_week(rider.today, -2), label="the week before"
+        )
+    if len(periods) > 1:
+        return _align_periods(rider, periods[-1], periods[0])
+    if not periods or periods[0].first_day == EARLIEST_DAY:
+        periods = [create_recent_days(rider.today, 28 if TREND_WORDS.search(request.text) else 7)]
     period = periods[0]
     is_calendar_period = (
         period.first_day.day == 1 and bool(period.label) and "last" not in str(period.label)
@@ -76,11 +99,42 @@ def choose_compared_periods(rider: Rider, request: Request) -> tuple[Period, Per
     step = relativedelta(days=7 if period.label == "this week" else period.day_count)
     if is_calendar_period and "week" not in str(period.label):
         step = relativedelta(years=1) if is_year else relativedelta(months=1)
-    if re.search(r"(?:than|with|to|of|against|vs) (?:the )?last", request.text):
+    if re.search(
+        r"(?:than|with|to|of|against|vs|as|time) (?:the |in )?(?:last|(?!this)[a-z]+ber|20\d\d)",
+        request.text,
+    ):
         later = Period(period.first_day + step, period.last_day + step)
         if later.first_day <= rider.today:
-            return rider.limit_to_past(later), period
+            return _align_periods(rider, later, period)
     later = rider.limit_to_past(period)
     is_whole = later.last_day < rider.today
     last_day = period.first_day - ONE_DAY if is_whole else later.last_day - step
     return later, Period(period.first_day - step, last_day, "in the same period before")
+
+
+def _align_periods(rider: Rider, later: Period, earlier: Period) -> tuple[Period, Period]:
+    """Cut `earlier` to as many days as an unfinished `later` has had."""
+    elapsed = rider.limit_to_past(later)
+    if later.last_day <= rider.today or elapsed.day_count >= earlier.day_count:
+        return elapsed, rider.limit_to_past(earlier)
+    last_day = earlier.first_day + (elapsed.day_count - 1) * ONE_DAY
+    label = f"by this point {earlier.label}" if earlier.label else None
+    return elapsed, Period(earlier.first_day, last_day, label)
+
+
+def _choose_metric(request: Request) -> Metric:
+    if request.slots.metric == "count":
+        return RIDE_COUNT
+    names = (name for word, name in METRIC_NAMES_BY_WORD.items() if word in request.text)
+    return METRICS[request.slots.metric or next(names, "duration")]
+
+
+def _describe_change(value: float, earlier_value: float) -> str:
+    if abs(value - earlier_value) <= SIMILAR_RATIO * earlier_value:
+        return "about the same"
+    direction = "higher" if value > earlier_value else "lower"
+    return (
+        f"{abs(value / earlier_value - 1):.0%} {direction}"
+        if value and earlier_value
+        else direction
+    )

@@ -12,7 +12,7 @@ from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.ride_lookup import find_named_ride
 from chainring.coach.rider import Rider
-from chainring.coach.skills.rides import NO_RIDES, describe_ride
+from chainring.coach.skills.rides import NO_RIDES, describe_ride, name_ride
 from chainring.coach.skills.training_advice import advise_on_training
 from chainring.plan.adaptation_rules import HARD_EFFORT_RATING, is_demanding
 from chainring.plan.execution import RepResult
@@ -33,7 +33,12 @@ RIDE_CHARACTERS = (
 LONG_RECOVERY_TSS = 150
 MIN_FADE_DURATION_S = 3600
 MIN_FADE_RATIO = 0.1
-LAST_REP_WORDS = re.compile(r"fade|(?:last|final) (?:rep|interval|effort)\b(?! session)")
+TARGET_WORDS = re.compile(
+    r"target|too (?:hard|easy)|over ?(?:do|did|cook)|as planned|to (?:the )?plan|nail"
+)
+PACING_WORDS = re.compile(
+    r"fade|pac(?:e|ed|ing)\b|(?:last|final) (?:rep|interval|effort)\b(?! session)"
+)
 NEXT_TIME_WORDS = re.compile(r"next time|differently|done better|repeat")
 TSS_TOLERANCE = 0.15
 STRUGGLE_WORDS = re.compile(
@@ -70,19 +75,26 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
     if NEXT_TIME_WORDS.search(request.text) and not rider.must_rest:
         return _advise_for_next_time(ride, report, causes)
     record_count = sum(record.ride_id == ride.id for record in list_records(rider.user.id))
+    summary = f"{name_ride(rider, ride)}: {describe_ride(rider.user, ride)}."
+    execution, fade = _describe_execution(ride, report), _describe_fade(fade_ratio)
+    target_tss = report.session.target_tss if report.session and not report.items else None
+    plan = _compare_with_plan(ride, target_tss) if target_tss else None
+    lead = None
+    if PACING_WORDS.search(request.text):
+        lead = _check_last_rep(report) or fade
+    elif TARGET_WORDS.search(request.text):
+        lead = plan or execution
     return Reply(
         fmt.join_sentences(
-            f"“{ride.title}” {fmt.format_on_day(ride.local_date, rider.today)}: "
-            f"{describe_ride(rider.user, ride)}.",
-            _describe_execution(ride, report),
-            _describe_fade(fade_ratio),
-            _check_last_rep(report) if LAST_REP_WORDS.search(request.text) else None,
+            lead,
+            *(each for each in (summary, execution, plan, fade) if each != lead),
             f"You set {fmt.format_count(record_count, 'personal record')}."
             if record_count
             else None,
             _explain_causes(causes) if has_struggled else None,
             None if rider.must_rest else _advise_next_step(ride, report),
         ),
+        verdict=plan or execution,
         reason=_explain_causes(causes) if has_struggled else _describe_lead_up(causes),
         rows=[
             create_row(f"Rep {rep.rep}", _describe_rep(rep))
@@ -161,13 +173,10 @@ def _describe_execution(ride: Ride, report: RideReport) -> str:
     intensity = ride.intensity_factor or 0
     character = next(name for minimum, name in RIDE_CHARACTERS if intensity >= minimum)
     source = " (estimated)" if ride.power_source == "estimated" else ""
-    text = (
+    return (
         f"That was {character}, at {ride.np_w or 0:.0f} W normalized{source}, {intensity:.0%} "
         "of your FTP."
     )
-    if report.session and report.session.target_tss:
-        text += f" {_compare_with_plan(ride, report.session.target_tss)}"
-    return text
 
 
 def _check_last_rep(report: RideReport) -> str | None:

@@ -8,7 +8,8 @@ from chainring.coach import formatting as fmt
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, create_link
 from chainring.coach.rider import Rider
-from chainring.coach.skills.measurements import READINESS, report_trend
+from chainring.coach.skills.measurement_reports import report_trend
+from chainring.coach.skills.measurements import READINESS
 from chainring.coach.skills.nights import (
     describe_missing_readiness,
     get_wake_day,

@@ -10,8 +10,8 @@ from chainring.coach.language.periods import Period, create_day, create_recent_d
 from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, Row, create_link, create_row
 from chainring.coach.rider import Rider
-from chainring.coach.skills import measurements, rides, zone_time
-from chainring.coach.skills.food import MAX_INTAKE_DAY_COUNT
+from chainring.coach.skills import measurements, patterns, rides, zone_time
+from chainring.coach.skills.intake import MAX_INTAKE_DAY_COUNT
 from chainring.coach.skills.nights import describe_missing_readiness
 from chainring.coach.skills.rider_type import describe_strengths
 from chainring.coach.skills.sessions import describe_adherence, describe_workout
@@ -21,9 +21,6 @@ from chainring.training.load import list_daily_loads
 from chainring.training.load_model import HOLE_TSB, MAX_SUSTAINABLE_CTL_PER_WEEK
 
 MAX_REVIEW_DAY_COUNT = 31
-PATTERN_DAY_COUNT = 42
-MIN_SAMPLE_COUNT = 3
-MIN_READINESS_DIFFERENCE = 8
 MIN_SLEEP_RATIO = 0.92
 MIN_WEEKLY_RIDE_COUNT = 3
 MAX_HARD_SHARE_OF_EASY_RIDER = 0.05
@@ -117,9 +114,7 @@ def report_insights(rider: Rider, request: Request) -> Reply:
     if rider.last_ride is None:
         return rides.NO_RIDES
     if re.search(r"(?:rest|off) days?|days? off", request.text):
-        return _compare_rest_days(
-            rider, measurements.SLEEP if "sle" in request.text else measurements.READINESS
-        )
+        return patterns.report_night_pattern(rider, request)
     period = create_recent_days(rider.today, 28)
     points = [*_list_limiters(rider, period)][:2] or [
         "Your load, sleep and intensity mix over the last four weeks are sound, so keep it regular."
@@ -134,12 +129,12 @@ def report_insights(rider: Rider, request: Request) -> Reply:
     ]
     return Reply(
         fmt.join_sentences(
-            _compare_sleep_and_rides(rider) if "sleep" in request.text else None,
+            patterns.compare_sleep_and_rides(rider) if "sleep" in request.text else None,
             describe_strengths(rider)
             if re.search(r"weak|strength|good at", request.text)
             else None,
             *points,
-            _find_readiness_pattern(rider),
+            patterns.find_readiness_pattern(rider),
             f"I have no recent {' or '.join(missing)} data to check." if missing else None,
         ),
         reason="I checked your load, intensity mix, sleep and carbohydrate over the last "
@@ -193,7 +188,7 @@ def _list_limiters(rider: Rider, period: Period) -> Iterator[str]:
     nights = rider.list_nights(period)
     sleep_minutes = measurements.calculate_mean(nights, measurements.SLEEP) or 0
     if (
-        len(nights) >= MIN_SAMPLE_COUNT
+        len(nights) >= patterns.MIN_SAMPLE_COUNT
         and sleep_minutes < MIN_SLEEP_RATIO * get_sleep_settings(rider.user.id).need_minutes
     ):
         yield (
@@ -201,7 +196,7 @@ def _list_limiters(rider: Rider, period: Period) -> Iterator[str]:
             f"{fmt.format_duration(sleep_minutes * 60)}. Try bed 30 minutes earlier."
         )
     ratios = _list_carb_ratios(rider, period)
-    if len(ratios) >= MIN_SAMPLE_COUNT and fmean(ratios) < findings.LOW_CARB_RATIO:
+    if len(ratios) >= patterns.MIN_SAMPLE_COUNT and fmean(ratios) < findings.LOW_CARB_RATIO:
         yield (
             f"You logged only {fmean(ratios):.0%} of your carb target, so eat more "
             "around your rides."
@@ -221,64 +216,3 @@ def _list_limiters(rider: Rider, period: Period) -> Iterator[str]:
             f"{easy_share:.0%} of your riding was easy, so one interval session a week would "
             "move you on."
         )
-
-
-def _compare_sleep_and_rides(rider: Rider) -> str:
-    period = create_recent_days(rider.today, PATTERN_DAY_COUNT)
-    short_minutes = findings.SHORT_SLEEP_RATIO * get_sleep_settings(rider.user.id).need_minutes
-    is_short = {
-        night.date: (night.asleep_minutes or 0) < short_minutes
-        for night in rider.list_nights(period)
-    }
-    powers_w: dict[bool, list[float]] = {True: [], False: []}
-    for ride in rider.list_rides(period, limit=2 * PATTERN_DAY_COUNT):
-        if ride.local_date in is_short and ride.np_w:
-            powers_w[is_short[ride.local_date]].append(ride.np_w)
-    if min(map(len, powers_w.values())) < MIN_SAMPLE_COUNT:
-        return (
-            "I have too few rides after both short and full nights to show what sleep does to "
-            "your riding."
-        )
-    return (
-        f"Your rides averaged {fmean(powers_w[True]):.0f} W normalized after short nights and "
-        f"{fmean(powers_w[False]):.0f} W after full ones."
-    )
-
-
-def _compare_rest_days(rider: Rider, measurement: measurements.Measurement) -> Reply:
-    period = create_recent_days(rider.today, PATTERN_DAY_COUNT)
-    loads = list_daily_loads(rider.user, period.first_day - ONE_DAY)
-    ride_days = {load.date for load in loads if load.tss}
-    nights = rider.list_nights(period)
-    groups = [
-        [night for night in nights if (night.date - ONE_DAY in ride_days) == has_ride]
-        for has_ride in (False, True)
-    ]
-    after_rest, after_ride = (measurements.calculate_mean(each, measurement) for each in groups)
-    if after_rest is None or after_ride is None or min(map(len, groups)) < MIN_SAMPLE_COUNT:
-        return Reply("I have too few nights after both rest days and rides to tell.")
-    return Reply(
-        f"Over six weeks, your {measurement.name} averaged "
-        f"{measurement.format(rider.user, after_rest)} after rest days and "
-        f"{measurement.format(rider.user, after_ride)} after rides."
-    )
-
-
-def _find_readiness_pattern(rider: Rider) -> str | None:
-    """Compare readiness after the bigger and the smaller training days."""
-    period = create_recent_days(rider.today, PATTERN_DAY_COUNT)
-    loads = list_daily_loads(rider.user, period.first_day - ONE_DAY)
-    big_days = {load.date for load in loads if load.tss >= findings.BIG_DAY_MIN_TSS}
-    scores: dict[bool, list[int]] = {True: [], False: []}
-    for night in rider.list_nights(period):
-        if night.readiness_score is not None:
-            scores[night.date - ONE_DAY in big_days].append(night.readiness_score)
-    if min(map(len, scores.values())) < MIN_SAMPLE_COUNT:
-        return None
-    after_big, after_other = fmean(scores[True]), fmean(scores[False])
-    if after_other - after_big < MIN_READINESS_DIFFERENCE:
-        return "Your readiness holds up well after big days."
-    return (
-        f"Your readiness averages {after_big:.0f} after big days and {after_other:.0f} "
-        "otherwise, so keep the day after easy."
-    )

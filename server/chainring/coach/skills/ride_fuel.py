@@ -11,7 +11,7 @@ from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, Row, create_row
 from chainring.coach.rider import Rider
 from chainring.coach.skills.events import ask_for_length, estimate_duration_s
-from chainring.coach.skills.fitness import NO_PROFILE
+from chainring.coach.skills.profile import NO_PROFILE
 from chainring.nutrition.formulas import calculate_ride_fuel
 from chainring.plan.models import PlannedSession
 

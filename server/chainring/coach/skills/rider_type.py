@@ -5,7 +5,7 @@ from typing import NamedTuple
 from chainring.coach import formatting as fmt
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
-from chainring.coach.skills.fitness import NO_PROFILE
+from chainring.coach.skills.profile import NO_PROFILE
 from chainring.coach.skills.rides import NO_RIDES
 from chainring.training.best_efforts import Effort, list_top_efforts
 

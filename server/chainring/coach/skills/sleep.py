@@ -12,7 +12,8 @@ from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import Period, create_recent_days
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
-from chainring.coach.skills.measurements import SLEEP, SLEEP_SCORE, list_trend_periods, report_trend
+from chainring.coach.skills.measurement_reports import list_trend_periods, report_trend
+from chainring.coach.skills.measurements import SLEEP, SLEEP_SCORE
 from chainring.coach.skills.nights import (
     format_night,
     get_wake_day,
@@ -20,7 +21,11 @@ from chainring.coach.skills.nights import (
 )
 from chainring.recovery.models import SleepSession
 from chainring.recovery.service import get_recovery
-from chainring.recovery.sleep_sessions import list_sessions, select_night_session
+from chainring.recovery.sleep_sessions import (
+    get_sleep_settings,
+    list_sessions,
+    select_night_session,
+)
 
 FALLING_ASLEEP_MINUTES = 30
 MAX_STAGE_DAY_COUNT = 92
@@ -29,11 +34,25 @@ HABIT_WORDS = re.compile(r"\b(?:usually|normally|average|typical\w*)\b")
 WAKE_TIME = re.compile(
     r"\b(?:up|wak\w+|alarm)\b\D{0,20}\b(?:at|for|by) (0?[3-9]|1[01])(?:[:.]([0-5]\d))?\b(?! pm)"
 )
+STATED_HOURS = re.compile(
+    r"\b(?:(under|less than|below|fewer than) )?(\d{1,2}(?:\.\d)?) (?:h|hrs?|hours?)\b"
+)
+BEDTIME_WORDS = re.compile(r"(?:time|when) did i (?:go to|get to|fall|nod)")
+WAKE_WORDS = re.compile(r"(?:time|when) did i (?:wake|get up)")
+# The usual share of time asleep, in percent.
+USUAL_STAGE_PERCENTS = {"deep": (13, 23), "rem": (20, 25)}
 STAGE_NAMES = {"deep": "Deep", "rem": "REM", "light": "Light", "awake": "Awake"}
 
 
 def report_sleep(rider: Rider, request: Request) -> Reply:
     measurement = SLEEP_SCORE if re.search(r"score|quality", request.text) else SLEEP
+    stated_hours = STATED_HOURS.search(request.text)
+    if (("how many nights" in request.text and stated_hours) or "debt" in request.text) and (
+        reply := _report_short_nights(rider, request, stated_hours)
+    ):
+        return reply
+    if HABIT_WORDS.search(request.text) and re.search("what time|when", request.text):
+        return suggest_bedtime(rider, request)
     if trend := report_trend(rider, request, measurement):
         return replace(trend, text=fmt.join_sentences(_describe_stage(rider, request), trend.text))
     recovery = get_recovery(rider.user.id, get_wake_day(rider, request))
@@ -49,17 +68,34 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
     }
     stage = next((each for each in stage_texts if each == request.slots.stage), None)
     start, end = (each.astimezone(ZoneInfo(sleep.timezone)) for each in (sleep.start, sleep.end))
+    night = format_night(rider, sleep.date, "on ")
+    verdict = (
+        f"{'It’s on the short side' if is_short else 'It’s a decent night'}, against your "
+        f"need of {fmt.format_duration(recovery.settings.need_minutes * 60)}."
+    )
+    lead = None
+    if stage:
+        lead = f"{STAGE_NAMES[stage]}: {stage_texts[stage]}."
+        if stage in USUAL_STAGE_PERCENTS and sleep.asleep_minutes:
+            verdict = _judge_stage(stage, dict(sleep.stages.items())[stage] / sleep.asleep_minutes)
+    elif BEDTIME_WORDS.search(request.text):
+        lead = f"Your night began at {start:%H:%M}."
+    elif WAKE_WORDS.search(request.text):
+        lead = f"You woke at {end:%H:%M}."
+    elif stated_hours and re.match("did i (?:get|sleep|manage|hit)", request.text):
+        is_reached = sleep.asleep_minutes >= 60 * float(stated_hours[2])
+        lead = "Yes." if is_reached != bool(stated_hours[1]) else "No."
     return Reply(
         fmt.join_sentences(
-            f"{STAGE_NAMES[stage]}: {stage_texts[stage]}." if stage else None,
+            lead,
             f"Your efficiency was {sleep.efficiency:.0%}, and 85% or more is good."
             if "efficien" in request.text
             else None,
-            ("It was a short night." if is_short else "It was a decent night.")
+            (verdict if stage else f"It was a {'short' if is_short else 'decent'} night.")
             if QUALITY_WORDS.search(request.text)
             else None,
             f"You slept {fmt.format_duration(sleep.asleep_minutes * 60)} "
-            f"{format_night(rider, sleep.date, 'on ')}, from {start:%H:%M} to {end:%H:%M}, for a "
+            f"{night}, from {start:%H:%M} to {end:%H:%M}, for a "
             f"sleep score of {sleep.score}.",
             f"That is {fmt.format_duration(shortfall_minutes * 60)} short of your need."
             if is_short
@@ -68,8 +104,7 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
         reason=f"You were asleep for {sleep.efficiency:.0%} of your time in bed. Half of "
         "the score is "
         "time asleep, and the rest is efficiency, deep sleep and REM.",
-        verdict=f"{'It’s on the short side' if is_short else 'It’s a decent night'}, against your "
-        f"need of {fmt.format_duration(recovery.settings.need_minutes * 60)}.",
+        verdict=verdict,
         rows=[create_row(STAGE_NAMES[name], text) for name, text in stage_texts.items()],
         link=create_link("recovery"),
         quick_replies=("When should I go to bed?", "How can I sleep better?"),
@@ -103,6 +138,44 @@ def suggest_bedtime(rider: Rider, request: Request) -> Reply:
         ),
         reason=f"That allows {FALLING_ASLEEP_MINUTES} minutes for falling asleep and waking in the "
         "night. You can change your wake time in Recovery.",
+    )
+
+
+def _judge_stage(stage: str, share: float) -> str:
+    low, high = USUAL_STAGE_PERCENTS[stage]
+    percent = round(100 * share)
+    position = "below" if percent < low else "above" if percent > high else "within"
+    return f"That is {percent}% of your sleep, {position} the usual {low} to {high}%."
+
+
+def _report_short_nights(
+    rider: Rider, request: Request, stated_hours: re.Match[str] | None
+) -> Reply | None:
+    """Count the nights past `stated_hours`, or else sum the debt. Return None without nights."""
+    period = next(iter(list_trend_periods(rider, request)), create_recent_days(rider.today, 30))
+    period = rider.limit_to_past(period, MAX_STAGE_DAY_COUNT)
+    when = fmt.format_period(period, rider.today)
+    minutes = [night.asleep_minutes or 0 for night in rider.list_nights(period)]
+    if not minutes:
+        return None
+    if stated_hours:
+        limit, is_maximum = 60 * float(stated_hours[2]), bool(stated_hours[1])
+        count = sum((each < limit) == is_maximum for each in minutes)
+        return Reply(
+            f"You slept {'under' if is_maximum else 'at least'} {fmt.format_duration(60 * limit)} "
+            f"on {count} of {fmt.format_count(len(minutes), 'night')} {when}."
+        )
+    need_minutes = get_sleep_settings(rider.user.id).need_minutes
+    debt_minutes = need_minutes * len(minutes) - sum(minutes)
+    debt = (
+        f"a sleep debt of {fmt.format_duration(60 * debt_minutes)}"
+        if debt_minutes > 0
+        else "no sleep debt"
+    )
+    return Reply(
+        f"You have {debt} {when}. You averaged {fmt.format_duration(60 * fmean(minutes))} a night, "
+        f"against your need of {fmt.format_duration(60 * need_minutes)}.",
+        link=create_link("recovery"),
     )
 
 

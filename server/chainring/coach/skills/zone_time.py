@@ -1,5 +1,7 @@
 """Questions about the time that the rider spent in each power zone."""
 
+import re
+
 from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import Period, create_recent_days
 from chainring.coach.replies import Reply, Request, create_row
@@ -10,6 +12,8 @@ MAX_ZONE_DAY_COUNT = 366
 MIN_EASY_SHARE = 0.7
 ZONE_LABELS = ("Zone 1", "Zone 2", "Zone 3", "Zone 4", "Zones 5–7")
 ZONE_INDEX_BY_PURPOSE = {"recovery": 0, "endurance": 1, "tempo": 2, "threshold": 3, "vo2max": 4}
+
+ABOVE_THRESHOLD_WORDS = re.compile(r"(?:above|over) (?:my )?(?:threshold|ftp)|zone [67]")
 
 
 def sum_intensity_seconds(rider: Rider, period: Period) -> list[int]:
@@ -33,11 +37,20 @@ def report_zone_time(rider: Rider, request: Request) -> Reply:
         return report_no_rides(rider, period)
     easy_share = sum(seconds[:2]) / sum(seconds)
     verdict = "a good balance" if easy_share >= MIN_EASY_SHARE else "less than the usual 75 to 80%"
-    index = ZONE_INDEX_BY_PURPOSE.get(request.slots.purpose or "", 1)
+    when = fmt.format_period(period, rider.today)
+    index = ZONE_INDEX_BY_PURPOSE.get(request.slots.purpose or "")
+    if ABOVE_THRESHOLD_WORDS.search(request.text):
+        index = len(ZONE_LABELS) - 1
+    balance = f"Zones 1 and 2 were {easy_share:.0%} of your riding"
+    judgement = f", {verdict}" if period.day_count >= 7 else ""
+    text = f"{balance} {when}{judgement}."
+    if index is not None:
+        text = (
+            f"You spent {fmt.format_duration(seconds[index])} in {ZONE_LABELS[index].lower()} "
+            f"{when}, {seconds[index] / sum(seconds):.0%} of the time. {balance}{judgement}."
+        )
     return Reply(
-        f"You spent {fmt.format_duration(seconds[index])} in {ZONE_LABELS[index].lower()} "
-        f"{fmt.format_period(period, rider.today)}. Zones 1 and 2 were {easy_share:.0%} of your "
-        f"riding{f', {verdict}' if period.day_count >= 7 else ''}.",
+        text,
         verdict=f"An easy share of {easy_share:.0%} is {verdict}.",
         reason="Keeping about three quarters of your time easy leaves you fresh for the hard days.",
         rows=[
