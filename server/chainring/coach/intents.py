@@ -8,6 +8,7 @@ from chainring.coach.language.periods import Tense
 from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
 from chainring.coach.skills import (
+    bedtime,
     blocks,
     changes,
     comparisons,
@@ -19,6 +20,7 @@ from chainring.coach.skills import (
     habits,
     intake,
     loops,
+    meals,
     measurement_reports,
     measurements,
     patterns,
@@ -78,7 +80,9 @@ STARTER_REPLIES = ("Should I train today?", "Am I getting fitter?", "Did I eat e
 
 TASK_SKILLS: dict[str, Skill] = {
     "ride_totals": _create_report_skill(ride_totals.report_totals, "periods", "metric", *LENGTH),
-    "compare_periods": _create_report_skill(comparisons.compare_periods, "periods", "metric"),
+    "compare_periods": _create_report_skill(
+        comparisons.compare_periods, "periods", "metric", "duration_s"
+    ),
     "ride_detail": _create_report_skill(ride_details.report_ride, "periods", "metric", *LENGTH),
     "best_ride": _create_report_skill(records.report_best_ride, "periods", "metric", *LENGTH),
     "best_period": _create_report_skill(habits.report_best_period, "periods", "metric"),
@@ -96,7 +100,7 @@ TASK_SKILLS: dict[str, Skill] = {
     "readiness": _create_report_skill(readiness.report_readiness, "periods"),
     "sleep": _create_report_skill(sleep.report_sleep, "periods", "stage"),
     "night_pattern": _create_report_skill(patterns.report_night_pattern),
-    "bedtime": _create_report_skill(sleep.suggest_bedtime),
+    "bedtime": _create_report_skill(bedtime.suggest_bedtime),
     "hrv": _create_measurement_skill(measurements.HRV),
     "resting_hr": _create_measurement_skill(measurements.RESTING_HR),
     "temperature": _create_measurement_skill(measurements.TEMPERATURE),
@@ -105,7 +109,7 @@ TASK_SKILLS: dict[str, Skill] = {
     "fuel_target": _create_report_skill(
         food.report_fuel_target, "periods", "nutrient", tense="future"
     ),
-    "meals": _create_report_skill(intake.list_meals, "periods", "nutrient"),
+    "meals": _create_report_skill(meals.list_meals, "periods", "nutrient"),
     "meal_idea": _create_report_skill(food.suggest_meal, "nutrient"),
     "food_facts": Skill(food.report_food),
     "log_meal": Skill(food.refer_to_meal_log),

@@ -4,7 +4,7 @@ import datetime as dt
 from collections.abc import Sequence
 from functools import cached_property
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, select
 
 from chainring.coach.language.periods import Period
 from chainring.database import db
@@ -19,7 +19,7 @@ from chainring.training.best_efforts import RANKING_ORDER, Effort
 from chainring.training.load import get_load_status
 from chainring.training.load_model import LoadStatus
 from chainring.training.models import BestEffort
-from chainring.training.totals import Totals, match_analyzed_rides, sum_rides
+from chainring.training.totals import TOTAL_COLUMNS, Totals, match_analyzed_rides, sum_rides
 from chainring.users.models import User
 
 UPCOMING_DAY_COUNT = 14
@@ -62,6 +62,11 @@ class Rider:
     def sum_rides(self, period: Period) -> Totals:
         return sum_rides(self.user.id, period.first_day, period.last_day)
 
+    def sum_matching_rides(self, period: Period, condition: ColumnElement[bool]) -> Totals:
+        is_in_period = match_analyzed_rides(self.user.id, period.first_day, period.last_day)
+        statement = select(*TOTAL_COLUMNS).where(is_in_period, condition)
+        return Totals(*db.session.execute(statement).one())
+
     def list_rides(self, period: Period | None = None, *, limit: int) -> list[Ride]:
         """Return the analysed rides among the newest `limit`, newest first."""
         first_day, last_day = (period.first_day, period.last_day) if period else (None, None)
@@ -96,11 +101,6 @@ class Rider:
             .limit(1)
         ).first()
         return Effort(duration_s, *row) if row else None
-
-    def count_rides(self, period: Period, attribute: str, minimum: float) -> int:
-        is_in_period = match_analyzed_rides(self.user.id, period.first_day, period.last_day)
-        statement = select(func.count()).where(is_in_period, getattr(Ride, attribute) >= minimum)
-        return db.session.execute(statement).scalar_one()
 
     def list_nights(self, period: Period) -> list[TrendDay]:
         """Return the nights with data, oldest first."""

@@ -231,6 +231,10 @@ PARSERS: tuple[tuple[str, Parser], ...] = (
         lambda match, ref: _create_day_range(match[3], match[1], match[2], ref),
     ),
     (
+        rf"between (?:the )?{ORDINAL} and (?:the )?{ORDINAL} (?:of )?{MONTH}",
+        lambda match, ref: _create_day_range(match[3], match[1], match[2], ref),
+    ),
+    (
         rf"{MONTH} {ORDINAL} to (?:the )?{ORDINAL}(?! (?:of )?{MONTH})",
         lambda match, ref: _create_day_range(match[1], match[2], match[3], ref),
     ),

@@ -9,6 +9,7 @@ from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import (
     EARLIEST_DAY,
     Period,
+    create_day,
     create_recent_days,
     create_week,
 )
@@ -23,10 +24,16 @@ from chainring.coach.skills.rides import (
     describe_totals,
 )
 from chainring.dates import ONE_DAY
+from chainring.training.efforts import CURVE_DURATIONS_S
 
 SIMILAR_RATIO = 0.03
 TREND_WORDS = re.compile(
-    r"improv|getting|trend|going (?:up|down)|gone (?:up|down)|chang|used to|increas"
+    r"improv|getting|trend|going (?:up|down)|gone (?:up|down)|chang|used to|increas|same power"
+)
+EFFICIENCY_WORDS = re.compile(r"same (?:power|watts|effort|heart)|efficien")
+LAST_RIDES = re.compile(r"last 2 rides|(?:last|latest) ride .*(?:before|previous)")
+USUAL_WEEK = re.compile(
+    r"(?:than|with|to|against|vs) (?:an? |my )?(?:usual|normal|average|typical)\b"
 )
 METRIC_NAMES_BY_WORD = {
     "harder": "tss",
@@ -44,7 +51,13 @@ def compare_periods(rider: Rider, request: Request) -> Reply:
     if rider.last_ride is None:
         return NO_RIDES
     periods = choose_compared_periods(rider, request)
+    if EFFICIENCY_WORDS.search(request.text):
+        return _compare_efficiency(rider, periods)
+    if request.slots.duration_s and request.slots.metric in ("power", "max_power"):
+        return _compare_best_powers(rider, periods, request.slots.duration_s)
     metric = _choose_metric(request)
+    if USUAL_WEEK.search(request.text) and periods[0].day_count == 7:
+        return _compare_with_usual_week(rider, periods[0])
     totals = [rider.sum_rides(period) for period in periods]
     names = [fmt.format_period(period, rider.today) for period in periods]
     values = [calculate_metric(rider, period, metric) for period in periods]
@@ -81,6 +94,12 @@ def compare_periods(rider: Rider, request: Request) -> Reply:
 def choose_compared_periods(rider: Rider, request: Request) -> tuple[Period, Period]:
     """Return the later period, then the earlier one."""
     periods = sorted(request.slots.periods or [], key=lambda period: period.first_day)
+    last_rides = rider.list_rides(limit=2) if LAST_RIDES.search(request.text) else []
+    if len(last_rides) == 2:
+        return create_day(last_rides[0].local_date), create_day(last_rides[1].local_date)
+    # In "Saturday against the previous Saturday", both mentions are the same day.
+    if len(periods) > 1 and periods[0] == periods[-1] and periods[0].day_count == 1:
+        return periods[0], create_day(periods[0].first_day - 7 * ONE_DAY)
     # On a Monday, this week has nothing to compare yet.
     labels = {each.label for each in periods}
     if rider.today.weekday() == 0 and labels and labels <= {"this week", "last week"}:
@@ -110,6 +129,42 @@ def choose_compared_periods(rider: Rider, request: Request) -> tuple[Period, Per
     is_whole = later.last_day < rider.today
     last_day = period.first_day - ONE_DAY if is_whole else later.last_day - step
     return later, Period(period.first_day - step, last_day, "in the same period before")
+
+
+def _compare_efficiency(rider: Rider, periods: tuple[Period, Period]) -> Reply:
+    phrases = []
+    for period in periods:
+        power_w, hr = (calculate_metric(rider, period, METRICS[name]) for name in ("power", "hr"))
+        when = fmt.format_period(period, rider.today)
+        if not (power_w and hr):
+            return Reply(f"I can’t tell, as I have no rides with heart rate {when}.")
+        phrases.append(f"{power_w:.0f} W at {hr:.0f} bpm {when}")
+    return Reply(
+        f"You averaged {', against '.join(phrases)}.",
+        reason="More power at the same heart rate is a sign of better aerobic fitness.",
+    )
+
+
+def _compare_best_powers(rider: Rider, periods: tuple[Period, Period], requested_s: int) -> Reply:
+    duration_s = min(CURVE_DURATIONS_S, key=lambda each: abs(each - requested_s))
+    efforts = {period: rider.find_best_effort(period, duration_s) for period in periods}
+    phrases = [
+        f"{f'{effort.power_w:,.0f} W' if effort else 'none'} "
+        f"{fmt.format_period(period, rider.today)}"
+        for period, effort in efforts.items()
+    ]
+    return Reply(
+        f"Your best for {fmt.format_duration(duration_s)} was {', against '.join(phrases)}."
+    )
+
+
+def _compare_with_usual_week(rider: Rider, week: Period) -> Reply:
+    duration_s = rider.sum_rides(week).duration_s
+    return Reply(
+        f"Your riding time was {_describe_change(duration_s, rider.usual_week_s)} "
+        f"{fmt.format_period(week, rider.today)}: {fmt.format_duration(duration_s)}, against "
+        f"your four-week average of {fmt.format_duration(rider.usual_week_s)}."
+    )
 
 
 def _align_periods(rider: Rider, later: Period, earlier: Period) -> tuple[Period, Period]:

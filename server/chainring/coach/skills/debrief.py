@@ -36,6 +36,7 @@ MIN_FADE_RATIO = 0.1
 TARGET_WORDS = re.compile(
     r"target|too (?:hard|easy)|over ?(?:do|did|cook)|as planned|to (?:the )?plan|nail"
 )
+DRIFT_WORDS = re.compile(r"drift|decoupl|creep")
 PACING_WORDS = re.compile(
     r"fade|pac(?:e|ed|ing)\b|(?:last|final) (?:rep|interval|effort)\b(?! session)"
 )
@@ -80,7 +81,9 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
     target_tss = report.session.target_tss if report.session and not report.items else None
     plan = _compare_with_plan(ride, target_tss) if target_tss else None
     lead = None
-    if PACING_WORDS.search(request.text):
+    if DRIFT_WORDS.search(request.text):
+        lead = _describe_drift(rider, ride)
+    elif PACING_WORDS.search(request.text):
         lead = _check_last_rep(report) or fade
     elif TARGET_WORDS.search(request.text):
         lead = plan or execution
@@ -226,6 +229,20 @@ def _calculate_fade_ratio(rider: Rider, ride: Ride) -> float | None:
     if not (first_w.size and last_w.size):
         return None
     return float(1 - np.median(last_w) / np.median(first_w))
+
+
+def _describe_drift(rider: Rider, ride: Ride) -> str:
+    """State the mean heart rate and power of each half of `ride`."""
+    streams = load_streams(rider.user, ride)
+    has_hr = ~np.isnan(streams.hr)
+    if has_hr.sum() < 2:
+        return "That ride has no heart rate, so I can’t check for drift."
+    halves = (np.array_split(values[has_hr], 2) for values in (streams.hr, streams.power_w))
+    first, second = (
+        f"{hr.mean():.0f} bpm at {power_w.mean():.0f} W"
+        for hr, power_w in zip(*halves, strict=True)
+    )
+    return f"You averaged {first} in the first half, and {second} in the second."
 
 
 def _describe_fade(fade_ratio: float | None) -> str | None:

@@ -26,7 +26,7 @@ from chainring.training.load_model import (
 MIN_CTL_CHANGE = 3
 PRODUCTIVE_TSB = -10
 MAX_FITNESS_DAY_COUNT = 740
-EXCESS_WORDS = re.compile(r"over ?(?:do|train|reach|cook)|too (?:much|hard)|burn|hole")
+EXCESS_WORDS = re.compile(r"over ?(?:do|train|reach|cook)|too (?:much|hard|high)|burn|hole")
 PAST_VALUE = re.compile(r"^(?:what|how \w+) was\b|^(?:and |what about |how about )(?!since)")
 EXTREME_WORDS = re.compile(r"\b(?:(highest|peak\w*|best|fittest|freshest)|lowest|worst)\b")
 FIGURE_WORDS = re.compile(r"\b(?:atl|tsb|form)\b")
@@ -41,8 +41,8 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
         return reply
     if "ramp rate" in request.text:
         return Reply(
-            f"Your ramp rate is {fmt.format_signed(rider.load.ctl_change_per_week, 1)} a week, at a "
-            f"fitness (CTL) of {rider.load.today.ctl:.0f}. From 3 to 5 is a sustainable build.",
+            f"Your ramp rate is {fmt.format_signed(rider.load.ctl_change_per_week, 1)} a week, at "
+            f"a fitness (CTL) of {rider.load.today.ctl:.0f}. From 3 to 5 is a sustainable build.",
             link=create_link("fitness"),
         )
     period = request.period or create_recent_days(rider.today, CTL_DAY_COUNT)
@@ -56,7 +56,8 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     since = f"since {fmt.format_day(start.date, rider.today)}"
     course = f"has gone from {ctl - change} to {ctl}" if change else f"has held at {ctl}"
     ftp_gain_w = calculate_change(rider, "ftp_w", start.date)
-    is_about_ctl = "ctl" in request.text
+    is_about_ctl = bool(re.search("ctl|score|number", request.text))
+    states_ftp = bool(ftp_gain_w) and not is_about_ctl
     ftp_change = f"{'up' if ftp_gain_w > 0 else 'down'} {abs(ftp_gain_w):.0f} W"
     if change >= MIN_CTL_CHANGE:
         verdict = "You’re getting fitter."
@@ -70,10 +71,8 @@ def report_fitness(rider: Rider, request: Request) -> Reply:
     return Reply(
         fmt.join_sentences(
             None if is_about_ctl else verdict,
-            f"Your FTP is {ftp_change} {since}, to {rider.user.ftp_w} W."
-            if ftp_gain_w and not is_about_ctl
-            else None,
-            f"Your fitness (CTL) {course} {'in that time' if ftp_gain_w and not is_about_ctl else since}.",
+            f"Your FTP is {ftp_change} {since}, to {rider.user.ftp_w} W." if states_ftp else None,
+            f"Your fitness (CTL) {course} {'in that time' if states_ftp else since}.",
         ),
         verdict="Many recreational riders have a fitness of 30 to 50, and keen amateurs 60 to 90. "
         f"Yours is {ctl}.",

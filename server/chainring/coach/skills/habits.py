@@ -90,6 +90,9 @@ def report_habits(rider: Rider, request: Request) -> Reply:
     when = fmt.format_period(period, rider.today)
     if STREAK_WORDS.search(request.text):
         return Reply(_describe_streaks(rider, has_ride, when))
+    if re.search(r"\b(?:gap|break)\b", request.text):
+        runs = (len(list(run)) for is_ridden, run in groupby(has_ride.values()) if not is_ridden)
+        return Reply(f"Your longest gap {when} is {fmt.format_count(max(runs, default=0), 'day')}.")
     if REST_WORDS.search(request.text):
         return Reply(_describe_rest_days(rider, has_ride, when))
     if TIME_OF_DAY_WORDS.search(request.text):
@@ -104,8 +107,8 @@ def report_habits(rider: Rider, request: Request) -> Reply:
     ]
     return Reply(
         fmt.join_sentences(
-            f"{when} you rode on {counts.total()} of {fmt.format_count(len(has_ride), 'day')}, "
-            f"most often on {fmt.join_phrases(names)}.",
+            f"{when} you rode on {counts.total()} of {fmt.format_count(len(has_ride), 'day')}"
+            + (f", most often on {fmt.join_phrases(names)}." if len(has_ride) > 7 else "."),
             f"That is {7 * counts.total() / len(has_ride):.1f} days a week."
             if len(has_ride) > 7
             else None,

@@ -2,7 +2,8 @@
 
 import datetime as dt
 import re
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from typing import Any
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
@@ -53,6 +54,8 @@ def report_measurement(measurement: Measurement, rider: Rider, request: Request)
             reason=measurement.explanation,
             link=create_link("recovery"),
         )
+    if normal and re.match("how (?:many (?:days|nights)|often)", request.text):
+        return _count_unusual_nights(rider, request, measurement, normal)
     if trend := report_trend(rider, request, measurement):
         return trend
     night = get_readiness(rider.user.id, get_wake_day(rider, request))
@@ -72,7 +75,7 @@ def report_measurement(measurement: Measurement, rider: Rider, request: Request)
         if measurement is not TEMPERATURE:
             text += f" of {format_normal_range(rider, measurement, normal)}"
         verdict = (
-            "Yes, it’s normal for you."
+            "It’s normal for you."
             if position == "within"
             else f"It’s {position} your normal. {measurement.explanation}"
         )
@@ -136,26 +139,15 @@ def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Re
     text = f"Your {measurement.name} averaged {measurement.format(rider.user, mean)} {when}"
     if len(nights) < period.day_count:
         text += f" ({fmt.format_count(len(nights), 'night')})"
+    earlier_name = fmt.format_period(earlier, rider.today)
     if earlier_mean is not None:
         direction = _describe_direction(mean, earlier_mean)
-        text += (
-            ", against "
-            if direction == "steady" or measurement is TEMPERATURE
-            else f", {direction} from "
-        )
-        text += f"{measurement.format(rider.user, earlier_mean)} {fmt.format_period(earlier, rider.today)}"
+        is_level = direction == "steady" or measurement is TEMPERATURE
+        text += ", against " if is_level else f", {direction} from "
+        text += f"{measurement.format(rider.user, earlier_mean)} {earlier_name}"
     elif len(periods) > 1:
-        text += f", and I have none {fmt.format_period(earlier, rider.today)}"
-    need = None
-    if measurement in (HRV, RESTING_HR) and (
-        normal := rider.readiness.normal_ranges.get(measurement.attribute)
-    ):
-        need = f"Your normal range is {format_normal_range(rider, measurement, normal)}."
-    if measurement is SLEEP:
-        need_minutes = get_sleep_settings(rider.user.id).need_minutes
-        shortfall = f"{fmt.format_duration((need_minutes - mean) * 60)} a night short of"
-        need = f"That {f'is {shortfall}' if need_minutes - mean > 10 else 'meets'} your need of "
-        need += f"{fmt.format_duration(need_minutes * 60)}."
+        text += f", and I have none {earlier_name}"
+    need = _describe_norm(rider, measurement, mean)
     if extreme := _describe_extreme(rider, request, measurement, nights):
         text, need = f"{extreme} The average was {measurement.format(rider.user, mean)}", None
     return Reply(
@@ -165,6 +157,35 @@ def report_trend(rider: Rider, request: Request, measurement: Measurement) -> Re
         reason=measurement.explanation,
         link=create_link("recovery"),
     )
+
+
+def _count_unusual_nights(
+    rider: Rider, request: Request, measurement: Measurement, normal: Mapping[str, Any]
+) -> Reply:
+    period = rider.limit_to_past(
+        request.period or create_recent_days(rider.today, 14), MAX_TREND_DAY_COUNT
+    )
+    readings = (getattr(night, measurement.attribute) for night in rider.list_nights(period))
+    values = [value for value in readings if value is not None]
+    is_low = measurement is HRV
+    count = sum(value < normal["low"] if is_low else value > normal["high"] for value in values)
+    return Reply(
+        f"Your {measurement.name} was {'below' if is_low else 'above'} today’s normal range on "
+        f"{count} of {fmt.format_count(len(values), 'night')} "
+        f"{fmt.format_period(period, rider.today)}."
+    )
+
+
+def _describe_norm(rider: Rider, measurement: Measurement, mean: float) -> str | None:
+    if measurement is SLEEP:
+        need_minutes = get_sleep_settings(rider.user.id).need_minutes
+        shortfall = f"is {fmt.format_duration((need_minutes - mean) * 60)} a night short of"
+        relation = shortfall if need_minutes - mean > 10 else "meets"
+        return f"That {relation} your need of {fmt.format_duration(need_minutes * 60)}."
+    normal = rider.readiness.normal_ranges.get(measurement.attribute)
+    if normal and measurement in (HRV, RESTING_HR):
+        return f"Your normal range is {format_normal_range(rider, measurement, normal)}."
+    return None
 
 
 def _report_change(rider: Rider, measurement: Measurement, nights: Sequence[TrendDay]) -> Reply:
@@ -195,7 +216,8 @@ def _compare_nights(rider: Rider, request: Request, measurement: Measurement) ->
     """Return None unless the question compares two nights that both have a value."""
     days = {period.first_day for period in request.slots.periods or []}
     if COMPARISON.search(request.text) and len(days) == 1:
-        days.add(rider.today)
+        is_before = days == {rider.today} and "before" in request.text
+        days.add(rider.today - dt.timedelta(days=is_before))
     if len(days) != 2:
         return None
     values = {

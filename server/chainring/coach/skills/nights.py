@@ -2,16 +2,20 @@
 
 import datetime as dt
 import re
+from itertools import groupby
 
 from chainring.coach import formatting as fmt
 from chainring.coach.language.periods import (
     WEEKDAY,
+    Period,
     create_day,
 )
 from chainring.coach.replies import Reply, Request, create_link
 from chainring.coach.rider import Rider
 from chainring.dates import ONE_DAY
+from chainring.recovery.models import SleepSession
 from chainring.recovery.service import Readiness
+from chainring.recovery.sleep_sessions import list_sessions, select_night_session
 
 
 def describe_missing_readiness(rider: Rider, night: Readiness) -> str:
@@ -60,3 +64,9 @@ def report_missing_night(rider: Rider, night: Readiness, text: str | None = None
         link=create_link("recovery"),
         quick_replies=("How’s my form?",),
     )
+
+
+def list_night_sessions(rider: Rider, period: Period) -> list[SleepSession]:
+    sessions = list_sessions(rider.user.id, period.first_day, period.last_day)
+    nights = (select_night_session(each) for _, each in groupby(sessions, lambda each: each.date))
+    return [night for night in nights if night]

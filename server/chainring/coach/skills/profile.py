@@ -137,8 +137,11 @@ def _describe_history(
         return "I have no other value on record."
     value = entries[index].value
     when = f"before {fmt.format_day(entries[index - 1].date, rider.today)}"
-    if request.period and request.period.first_day < rider.today:
-        day = max(request.period.first_day, entries[-1].date)
+    first_day = request.period.first_day if request.period else rider.today
+    if request.period is None and re.match("how much ha", request.text):
+        first_day = EARLIEST_DAY
+    if first_day < rider.today:
+        day = max(first_day, entries[-1].date)
         value, when = (
             entries[0].value - calculate_change(rider, kind, day),
             fmt.format_on_day(day, rider.today),

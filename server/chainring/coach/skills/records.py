@@ -3,9 +3,11 @@
 import re
 
 from chainring.coach import formatting as fmt
+from chainring.coach.language.period_extraction import extract_periods
 from chainring.coach.language.periods import (
     EARLIEST_DAY,
     Period,
+    Reference,
     create_day,
     create_recent_days,
 )
@@ -18,6 +20,7 @@ from chainring.coach.skills.rides import (
     NO_RIDES,
     SMALLEST_WORDS,
     YES_NO_QUESTION,
+    choose_metric,
     compare_with_usual_ride,
     get_stated_length,
     list_detail_rows,
@@ -40,7 +43,7 @@ RIDE_NAMES = {
 METRIC_NAMES_BY_WORD = {"slowest": "speed", "easiest": "tss", "flattest": "climbing"}
 PROGRESS_WORDS = re.compile(r"improv|getting|better|gone up|going up|progress|worse")
 PROGRESS_DAY_COUNT = 42
-SPRINT_DURATION_S = 5
+DURATIONS_S_BY_WORDS = {"hour": 3600, "minute": 60, "sprint|peak|max": 5}
 
 
 def report_best_ride(rider: Rider, request: Request) -> Reply:
@@ -60,7 +63,7 @@ def report_best_ride(rider: Rider, request: Request) -> Reply:
     name = request.slots.metric if request.slots.metric in METRICS else None
     name = name or METRIC_NAMES_BY_WORD.get(smallest[0] if smallest else "")
     name = name or ("duration" if request.slots.duration_s else "distance")
-    metric = METRICS[name]
+    metric = choose_metric(request) or METRICS[name]
     ride = rider.find_top_ride(period, metric.attribute, is_ascending=bool(smallest))
     if ride is None and rider.sum_rides(period).ride_count:
         return Reply(
@@ -75,11 +78,14 @@ def report_best_ride(rider: Rider, request: Request) -> Reply:
         verdict = "Yes." if ride.local_date == candidate else "No."
     when = "" if period.first_day == EARLIEST_DAY else f" {fmt.format_period(period, rider.today)}"
     bare_name = metric.name.removeprefix("highest ").removeprefix("top ")
-    subject = RIDE_NAMES.get(name, (f"highest {bare_name}", f"lowest {bare_name}"))[bool(smallest)]
+    names = (f"highest {bare_name}", f"lowest {bare_name}")
+    names = RIDE_NAMES.get(name, names) if metric is METRICS[name] else names
+    subject = names[bool(smallest)]
     return Reply(
         fmt.join_sentences(
             verdict,
-            f"Your {subject}{when} was {metric.format(rider.user, value)}: {name_ride(rider, ride)}.",
+            f"Your {subject}{when} was {metric.format(rider.user, value)}: "
+            f"{name_ride(rider, ride)}.",
         ),
         reason=compare_with_usual_ride(rider, ride),
         rows=list_detail_rows(rider.user, ride, ("distance", "duration", "climbing"), metric),
@@ -93,8 +99,10 @@ def report_records(rider: Rider, request: Request) -> Reply:
     records = list_records(rider.user.id)
     if not records:
         return NO_RIDES
-    is_sprint = re.search("sprint|peak|max", request.text)
-    if requested_s := request.slots.duration_s or (SPRINT_DURATION_S if is_sprint else None):
+    named_s = (
+        each for words, each in DURATIONS_S_BY_WORDS.items() if re.search(words, request.text)
+    )
+    if requested_s := request.slots.duration_s or next(named_s, None):
         duration_s = min(CURVE_DURATIONS_S, key=lambda each: abs(each - requested_s))
         if PROGRESS_WORDS.search(request.text):
             return _report_progress(rider, duration_s)
@@ -122,7 +130,15 @@ def _report_best_power(rider: Rider, request: Request, duration_s: int) -> Reply
     if best is None:
         return Reply(f"You have no effort of {length} on record yet.")
     effort, subject, comparison = best, f"all-time best for {length} is", None
-    if (period := request.period) and period.first_day > EARLIEST_DAY:
+    period = request.period
+    # A day that the text does not name is that of the effort in the last reply.
+    if (
+        period
+        and period.day_count == 1
+        and not extract_periods(request.text, Reference(rider.today, "past"))[0]
+    ):
+        period = None
+    if period and period.first_day > EARLIEST_DAY:
         when = fmt.format_period(period, rider.today)
         period_best = rider.find_best_effort(period, duration_s)
         if period_best is None:
@@ -145,6 +161,7 @@ def _report_best_power(rider: Rider, request: Request, duration_s: int) -> Reply
         if user.ftp_w
         else None,
         link=create_link("ride", effort.ride_id),
+        chosen_slots=Slots(periods=[period or create_day(effort.date)]),
         quick_replies=("What are my records?", "What’s my FTP?"),
     )
 

@@ -11,7 +11,7 @@ from chainring.coach.language.slots import Slots
 from chainring.coach.replies import Reply, Request, Row, create_link, create_row
 from chainring.coach.rider import Rider
 from chainring.coach.skills import measurements, patterns, rides, zone_time
-from chainring.coach.skills.intake import MAX_INTAKE_DAY_COUNT
+from chainring.coach.skills.meals import MAX_INTAKE_DAY_COUNT
 from chainring.coach.skills.nights import describe_missing_readiness
 from chainring.coach.skills.rider_type import describe_strengths
 from chainring.coach.skills.sessions import describe_adherence, describe_workout
@@ -74,7 +74,8 @@ def give_briefing(rider: Rider, request: Request | None = None) -> Reply:
 
 def review_period(rider: Rider, request: Request) -> Reply:
     period = rider.limit_to_past(
-        request.period or create_recent_days(rider.today, 7), MAX_REVIEW_DAY_COUNT
+        request.period or create_recent_days(rider.today, 30 if "month" in request.text else 7),
+        MAX_REVIEW_DAY_COUNT,
     )
     return create_review(rider, period) or Reply(
         "I have no rides, sleep or meals from you "
@@ -113,8 +114,10 @@ def create_review(rider: Rider, period: Period) -> Reply | None:
 def report_insights(rider: Rider, request: Request) -> Reply:
     if rider.last_ride is None:
         return rides.NO_RIDES
-    if re.search(r"(?:rest|off) days?|days? off", request.text):
-        return patterns.report_night_pattern(rider, request)
+    if re.search(
+        r"sleep.* (?:affect|hurt|chang|cost)|(?:after|when) .*(?:sleep|night)", request.text
+    ):
+        return Reply(patterns.compare_sleep_and_rides(rider), link=create_link("recovery"))
     period = create_recent_days(rider.today, 28)
     points = [*_list_limiters(rider, period)][:2] or [
         "Your load, sleep and intensity mix over the last four weeks are sound, so keep it regular."

@@ -11,14 +11,14 @@ from chainring.coach.language.periods import (
     create_recent_days,
 )
 from chainring.coach.language.slots import Slots
-from chainring.coach.replies import Reply, Request, create_link, create_row
+from chainring.coach.replies import Reply, Request, Row, create_link, create_row
 from chainring.coach.ride_lookup import find_named_ride
 from chainring.coach.rider import Rider
 from chainring.coach.skills.rides import (
     MAX_READ_RIDE_COUNT,
-    METRICS,
     NO_RIDES,
     Metric,
+    choose_metric,
     compare_with_usual_ride,
     describe_ride,
     describe_totals,
@@ -29,15 +29,18 @@ from chainring.coach.skills.rides import (
     report_no_rides,
 )
 from chainring.rides.models import Ride
+from chainring.training.totals import find_first_ride_date
 
 MAX_LISTED_RIDE_COUNT = 7
 USUAL_DAY_COUNT = 28
 USUAL_RATIO = 0.05
 RIDE_CHECK = re.compile(
-    r"^(?:did|have) i (?:ride|ridden|train|cycle|go out|get out|been out)\b(?! (?:more|hard|fast|far|with))"
+    r"^(?:did|have) i (?:ride|ridden|train|cycle|go out|get out|been out)\b"
+    r"(?! (?:more|hard|fast|far|with))"
 )
 USUAL_WORDS = re.compile(r"\b(?:usual|normal|compar\w+|typical)\b")
 MINIMUM_WORDS = re.compile(r"\b(?:over|more than|longer than|at least|plus|when|last time)\b")
+RIDE_COUNT = re.compile(r"\blast ([1-9]\d?) (?:rides|sessions|workouts)")
 START_WORDS = re.compile(r"what time|when did i (?:start|set off|leave)")
 
 
@@ -47,12 +50,16 @@ def report_ride(rider: Rider, request: Request) -> Reply:
     period, length = request.period, get_stated_length(request.slots)
     if length and MINIMUM_WORDS.search(request.text):
         return _report_last_long_ride(rider, *length)
+    if count := RIDE_COUNT.search(request.text):
+        return _list_last_rides(rider, min(int(count[1]), MAX_LISTED_RIDE_COUNT), request)
+    if period is None and "first ride" in request.text:
+        period = create_day(find_first_ride_date(rider.user.id) or rider.today)
     if period is None and re.search(r"\brides\b", request.text):
         period = create_recent_days(rider.today, 14)
     rides = rider.list_rides(period, limit=MAX_LISTED_RIDE_COUNT) if period else []
     if period and not rides:
         return report_no_rides(rider, period)
-    metric = METRICS.get(request.slots.metric or "")
+    metric = choose_metric(request)
     if period and period.day_count > 1 and len(rides) > 1:
         return _list_rides(rider, period, rides, metric)
 
@@ -125,8 +132,15 @@ def _report_last_long_ride(rider: Rider, metric: Metric, minimum: float) -> Repl
     )
 
 
-def _list_rides(rider: Rider, period: Period, rides: list[Ride], metric: Metric | None) -> Reply:
-    totals = describe_totals(rider.user, rider.sum_rides(period))
+def _list_last_rides(rider: Rider, count: int, request: Request) -> Reply:
+    rides = rider.list_rides(limit=count)
+    return Reply(
+        f"Your last {fmt.format_count(len(rides), 'ride')}:",
+        rows=_create_ride_rows(rider, rides, choose_metric(request)),
+    )
+
+
+def _create_ride_rows(rider: Rider, rides: list[Ride], metric: Metric | None) -> list[Row]:
     rows = []
     for ride in rides:
         value = getattr(ride, metric.attribute) if metric else None
@@ -136,6 +150,11 @@ def _list_rides(rider: Rider, period: Period, rides: list[Ride], metric: Metric 
             else describe_ride(rider.user, ride)
         )
         rows.append(create_row(fmt.format_short_day(ride.local_date), f"{ride.title}: {detail}"))
+    return rows
+
+
+def _list_rides(rider: Rider, period: Period, rides: list[Ride], metric: Metric | None) -> Reply:
+    totals = describe_totals(rider.user, rider.sum_rides(period))
     overall = metric and get_total(rider.sum_rides(period), metric)
     text = fmt.join_sentences(
         f"Your {metric.name} was {metric.format(rider.user, overall)}."
@@ -143,4 +162,4 @@ def _list_rides(rider: Rider, period: Period, rides: list[Ride], metric: Metric 
         else None,
         f"You rode {totals} {fmt.format_period(period, rider.today)}.",
     )
-    return Reply(text, rows=rows)
+    return Reply(text, rows=_create_ride_rows(rider, rides, metric))

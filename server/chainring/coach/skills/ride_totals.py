@@ -12,6 +12,7 @@ from chainring.coach.language.periods import (
 from chainring.coach.language.slots import METERS_PER_MILE, Slots
 from chainring.coach.replies import Reply, Request
 from chainring.coach.rider import Rider
+from chainring.coach.skills.habits import report_habits
 from chainring.coach.skills.rides import (
     METRICS,
     NO_RIDES,
@@ -24,6 +25,7 @@ from chainring.coach.skills.rides import (
     get_stated_length,
     report_no_rides,
 )
+from chainring.rides.models import Ride
 from chainring.training.totals import Totals, find_first_ride_date
 from chainring.users.models import User
 
@@ -31,9 +33,15 @@ AVERAGE_WORDS = re.compile(
     r"average|usual|typical|normal(?!i[sz])|\bmean\b|how often|(?:a|per|each) week|weekly"
 )
 ALL_TIME_WORDS = re.compile(
-    r"\b(?:in total|grand total|in all|odometer|yet|since i (?:started|joined))"
+    r"\b(?:in total|grand total|in all|odometer|yet|far off|rides have i|have i logged"
+    r"|since i (?:started|joined))"
 )
 SINGLE_RIDE_WORDS = re.compile(r"(?:typical|average|mean|usual|normal) ride\b|per ride|ride length")
+RIDE_FILTER = re.compile(
+    r"\b(?:(indoors?|virtual|zwift|turbo|trainer)"
+    r"|(club|gravel|commute|(?<=ridden )with \w+|(?<=rides )with \w+))"
+)
+SIZE_WORDS = re.compile(r"\b(?:big|lot|enough|light|good|heavy)\b")
 SUMMED_METRIC_NAMES = ("climbing", "tss", "work")
 
 
@@ -43,6 +51,10 @@ def report_totals(rider: Rider, request: Request) -> Reply:
     length = get_stated_length(request.slots)
     if length and request.slots.metric == "count":
         return _count_long_rides(rider, request, *length)
+    if "how many days" in request.text:
+        return report_habits(rider, request)
+    if ride_filter := RIDE_FILTER.search(request.text):
+        return _report_filtered_totals(rider, request, ride_filter)
     asks_for_average = bool(AVERAGE_WORDS.search(request.text))
     default_period = create_recent_days(rider.today, 28 if asks_for_average else 7)
     if ALL_TIME_WORDS.search(request.text):
@@ -58,21 +70,23 @@ def report_totals(rider: Rider, request: Request) -> Reply:
     average = (
         _describe_average(rider.user, request, totals, week_count) if asks_for_average else None
     )
+    verdict = (
+        f"It comes to {fmt.format_duration(totals.duration_s / max(week_count, 1))} "
+        f"a week, against your recent average of {fmt.format_duration(rider.usual_week_s)}."
+    )
     if average:
         text = f"{fmt.format_period(period, rider.today)} you averaged {average}."
     return Reply(
         fmt.join_sentences(
-            _judge_goal(rider.user, totals, *length)
-            if length and not average and YES_NO_QUESTION.match(request.text)
-            else None,
+            _judge_goal(rider, request, totals, *length) if length and not average else None,
             text,
             _convert_distance(rider.user, request, totals) if not average else None,
+            verdict if SIZE_WORDS.search(request.text) else None,
             describe_first_ride(rider, period),
         ),
         reason=f"I added up your saved rides from {first_day:%-d %B %Y} to "
         f"{period.last_day:%-d %B %Y}.",
-        verdict=f"It comes to {fmt.format_duration(totals.duration_s / max(week_count, 1))} "
-        f"a week, against your recent average of {fmt.format_duration(rider.usual_week_s)}.",
+        verdict=verdict,
         quick_replies=("How does that compare?", "Am I getting fitter?"),
         chosen_slots=Slots(periods=[period]),
     )
@@ -123,9 +137,36 @@ def _describe_average(
     return f"{fmt.join_phrases([amounts.pop(asked_name), *amounts.values()])} {unit}"
 
 
-def _judge_goal(user: User, totals: Totals, metric: Metric, goal: float) -> str:
-    shortfall = goal - getattr(totals, metric.attribute)
-    return "Yes." if shortfall <= 0 else f"No, you’re {metric.format(user, shortfall)} short."
+def _judge_goal(rider: Rider, request: Request, totals: Totals, metric: Metric, goal: float) -> str:
+    user, period, value = rider.user, request.period, getattr(totals, metric.attribute)
+    is_question = bool(YES_NO_QUESTION.match(request.text))
+    if value >= goal:
+        return "Yes." if is_question else f"You’re past {metric.format(user, goal)}."
+    if (
+        period
+        and period.last_day > rider.today
+        and re.search("on (?:track|course|pace)|will i", request.text)
+    ):
+        projection = value * period.day_count / rider.limit_to_past(period).day_count
+        answer = "Yes" if projection >= goal else "No"
+        return f"{answer}: at this rate you reach {metric.format(user, projection)}."
+    return f"{'No, you’re' if is_question else 'You’re'} {metric.format(user, goal - value)} short."
+
+
+def _report_filtered_totals(rider: Rider, request: Request, ride_filter: re.Match[str]) -> Reply:
+    """Sum the simulator rides, or those whose title has the words of `ride_filter`."""
+    period = request.period or Period(EARLIEST_DAY, rider.today, "in all")
+    words, when = ride_filter[2], fmt.format_period(period, rider.today)
+    totals = rider.sum_matching_rides(
+        period, Ride.title.icontains(words) if words else Ride.is_virtual.is_(True)
+    )
+    kind = (
+        f"Going by titles with “{words}”"
+        if words
+        else "In a simulator, the only indoor riding that I can tell apart"
+    )
+    riding = f"rode {describe_totals(rider.user, totals)}" if totals.ride_count else "have no rides"
+    return Reply(f"{kind}, you {riding} {when}.", chosen_slots=Slots(periods=[period]))
 
 
 def _convert_distance(user: User, request: Request, totals: Totals) -> str | None:
@@ -140,7 +181,7 @@ def _convert_distance(user: User, request: Request, totals: Totals) -> str | Non
 def _count_long_rides(rider: Rider, request: Request, metric: Metric, minimum: float) -> Reply:
     """Answer "how many rides over 100 km"."""
     period = request.period or Period(EARLIEST_DAY, rider.today, "in all")
-    count = rider.count_rides(period, metric.attribute, minimum)
+    count = rider.sum_matching_rides(period, getattr(Ride, metric.attribute) >= minimum).ride_count
     return Reply(
         f"You have {fmt.format_count(count, 'ride') if count else 'no rides'} of "
         f"{metric.format(rider.user, minimum)} or more {fmt.format_period(period, rider.today)}.",

@@ -13,7 +13,7 @@ from chainring.coach.language.periods import (
     create_week,
 )
 from chainring.coach.language.slots import Slots
-from chainring.coach.replies import Reply, Row, create_row
+from chainring.coach.replies import Reply, Request, Row, create_row
 from chainring.coach.rider import Rider
 from chainring.rides.models import Ride
 from chainring.training.totals import Totals, find_first_ride_date
@@ -21,8 +21,11 @@ from chainring.users.models import User
 
 MAX_READ_RIDE_COUNT = 500
 YES_NO_QUESTION = re.compile(r"^(?:so |and )?(?:am|are|is|was|were|did|do|does|have|has) ")
+PEAK_WORDS = re.compile(
+    r"how high|max out|\bpeak\b|fastest i (?:have )?(?:ever )?(?:gone|went|hit)"
+)
 SMALLEST_WORDS = re.compile(
-    r"(?:shortest|slowest|easiest|flattest|lightest|smallest|least|lowest|quietest|worst)"
+    r"\b(?:shortest|slowest|easiest|flattest|lightest|smallest|least|lowest|quietest|worst)\b"
 )
 DETAIL_LABELS = {
     "distance": "Distance",
@@ -91,6 +94,13 @@ def describe_ride(user: User, ride: Ride) -> str:
         f"{fmt.format_distance(user, ride.distance_m or 0)} in "
         f"{fmt.format_duration(ride.duration_s or 0)}, {ride.tss or 0:.0f} TSS"
     )
+
+
+def choose_metric(request: Request) -> Metric | None:
+    """A word such as "how high" asks for the peak, and not the mean."""
+    name = request.slots.metric or ""
+    is_peak = PEAK_WORDS.search(request.text) and f"max_{name}" in METRICS
+    return METRICS.get(f"max_{name}" if is_peak else name)
 
 
 def get_total(totals: Totals, metric: Metric) -> float | None:

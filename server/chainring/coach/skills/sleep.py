@@ -1,39 +1,32 @@
-"""Questions about sleep and bedtime."""
+"""Questions about sleep."""
 
-import datetime as dt
 import re
 from dataclasses import replace
-from itertools import groupby
 from statistics import fmean
 from zoneinfo import ZoneInfo
 
 from chainring.coach import findings
 from chainring.coach import formatting as fmt
-from chainring.coach.language.periods import Period, create_recent_days
+from chainring.coach.language.periods import create_recent_days
 from chainring.coach.replies import Reply, Request, create_link, create_row
 from chainring.coach.rider import Rider
+from chainring.coach.skills.bedtime import HABIT_WORDS, suggest_bedtime
 from chainring.coach.skills.measurement_reports import list_trend_periods, report_trend
-from chainring.coach.skills.measurements import SLEEP, SLEEP_SCORE
+from chainring.coach.skills.measurements import SLEEP, SLEEP_SCORE, calculate_mean
 from chainring.coach.skills.nights import (
     format_night,
     get_wake_day,
+    list_night_sessions,
     report_missing_night,
 )
-from chainring.recovery.models import SleepSession
 from chainring.recovery.service import get_recovery
 from chainring.recovery.sleep_sessions import (
     get_sleep_settings,
     list_sessions,
-    select_night_session,
 )
 
-FALLING_ASLEEP_MINUTES = 30
 MAX_STAGE_DAY_COUNT = 92
 QUALITY_WORDS = re.compile(r"\b(?:well|good|ok|okay|bad\w*|enough|decent|terribl\w+)\b")
-HABIT_WORDS = re.compile(r"\b(?:usually|normally|average|typical\w*)\b")
-WAKE_TIME = re.compile(
-    r"\b(?:up|wak\w+|alarm)\b\D{0,20}\b(?:at|for|by) (0?[3-9]|1[01])(?:[:.]([0-5]\d))?\b(?! pm)"
-)
 STATED_HOURS = re.compile(
     r"\b(?:(under|less than|below|fewer than) )?(\d{1,2}(?:\.\d)?) (?:h|hrs?|hours?)\b"
 )
@@ -51,10 +44,16 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
         reply := _report_short_nights(rider, request, stated_hours)
     ):
         return reply
+    if re.search(r"\bnap(?:s|ped)?\b", request.text):
+        return _report_naps(rider, request)
     if HABIT_WORDS.search(request.text) and re.search("what time|when", request.text):
         return suggest_bedtime(rider, request)
     if trend := report_trend(rider, request, measurement):
         return replace(trend, text=fmt.join_sentences(_describe_stage(rider, request), trend.text))
+    return _report_night(rider, request, stated_hours)
+
+
+def _report_night(rider: Rider, request: Request, stated_hours: re.Match[str] | None) -> Reply:
     recovery = get_recovery(rider.user.id, get_wake_day(rider, request))
     sleep = recovery.sleep
     if sleep is None:
@@ -78,6 +77,8 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
         lead = f"{STAGE_NAMES[stage]}: {stage_texts[stage]}."
         if stage in USUAL_STAGE_PERCENTS and sleep.asleep_minutes:
             verdict = _judge_stage(stage, dict(sleep.stages.items())[stage] / sleep.asleep_minutes)
+    elif "score" in request.text and "why" in request.text:
+        lead = SLEEP_SCORE.explanation
     elif BEDTIME_WORDS.search(request.text):
         lead = f"Your night began at {start:%H:%M}."
     elif WAKE_WORDS.search(request.text):
@@ -108,36 +109,6 @@ def report_sleep(rider: Rider, request: Request) -> Reply:
         rows=[create_row(STAGE_NAMES[name], text) for name, text in stage_texts.items()],
         link=create_link("recovery"),
         quick_replies=("When should I go to bed?", "How can I sleep better?"),
-    )
-
-
-def suggest_bedtime(rider: Rider, request: Request) -> Reply:
-    if HABIT_WORDS.search(request.text) and (text := _describe_usual_times(rider)):
-        return Reply(text, quick_replies=("When should I go to bed?",))
-    recovery = get_recovery(rider.user.id, rider.today)
-    settings, sleep = recovery.settings, recovery.sleep
-    stated_time = WAKE_TIME.search(request.text)
-    wake_minute = settings.target_wake_minute
-    if stated_time:
-        wake_minute = 60 * int(stated_time[1]) + int(stated_time[2] or 0)
-    wake = dt.datetime.combine(rider.today, dt.time()) + dt.timedelta(minutes=wake_minute)
-    bedtime = wake - dt.timedelta(minutes=settings.need_minutes + FALLING_ASLEEP_MINUTES)
-    window = None
-    if not stated_time and sleep and sleep.wake_window_start and sleep.wake_window_end:
-        zone = ZoneInfo(sleep.timezone)
-        window = (
-            f"This morning’s wake window was {sleep.wake_window_start.astimezone(zone):%H:%M} to "
-            f"{sleep.wake_window_end.astimezone(zone):%H:%M}."
-        )
-    return Reply(
-        fmt.join_sentences(
-            f"Be in bed by {bedtime:%H:%M} to get "
-            f"{fmt.format_duration(settings.need_minutes * 60)} "
-            f"before your {wake:%H:%M} wake time.",
-            window,
-        ),
-        reason=f"That allows {FALLING_ASLEEP_MINUTES} minutes for falling asleep and waking in the "
-        "night. You can change your wake time in Recovery.",
     )
 
 
@@ -179,25 +150,17 @@ def _report_short_nights(
     )
 
 
-def _list_night_sessions(rider: Rider, period: Period) -> list[SleepSession]:
-    sessions = list_sessions(rider.user.id, period.first_day, period.last_day)
-    nights = (select_night_session(each) for _, each in groupby(sessions, lambda each: each.date))
-    return [night for night in nights if night]
-
-
-def _describe_usual_times(rider: Rider) -> str | None:
-    nights = _list_night_sessions(rider, create_recent_days(rider.today, 14))
-    if not nights:
-        return None
-    start, end = (
-        # Ordered from noon, so that 23:30 comes before 00:30.
-        sorted(
-            (getattr(night, name).astimezone(ZoneInfo(night.timezone)) for night in nights),
-            key=lambda time: ((time.hour + 12) % 24, time.minute),
-        )[len(nights) // 2]
-        for name in ("start", "end")
+def _report_naps(rider: Rider, request: Request) -> Reply:
+    period = rider.limit_to_past(
+        request.period or create_recent_days(rider.today, 7), MAX_STAGE_DAY_COUNT
     )
-    return f"In the last two weeks you typically slept from {start:%H:%M} to {end:%H:%M}."
+    nights = list_night_sessions(rider, period)
+    sessions = list_sessions(rider.user.id, period.first_day, period.last_day)
+    naps_s = [(each.end - each.start).total_seconds() for each in sessions if each not in nights]
+    naps = f"{fmt.format_count(len(naps_s), 'nap')}, {fmt.format_duration(sum(naps_s))} in all,"
+    return Reply(
+        f"I have {naps if naps_s else 'no nap'} recorded {fmt.format_period(period, rider.today)}."
+    )
 
 
 def _describe_stage(rider: Rider, request: Request) -> str | None:
@@ -209,8 +172,14 @@ def _describe_stage(rider: Rider, request: Request) -> str | None:
     period = rider.limit_to_past(periods[0], MAX_STAGE_DAY_COUNT)
     stage_minutes = [
         sum(segment["minutes"] for segment in night.segments if segment["stage"] == stage)
-        for night in _list_night_sessions(rider, period)
+        for night in list_night_sessions(rider, period)
     ]
     if not stage_minutes:
         return None
-    return f"{STAGE_NAMES[stage]}: {fmt.format_duration(fmean(stage_minutes) * 60)} a night."
+    asleep_minutes = calculate_mean(rider.list_nights(period), SLEEP)
+    return fmt.join_sentences(
+        f"{STAGE_NAMES[stage]}: {fmt.format_duration(fmean(stage_minutes) * 60)} a night.",
+        _judge_stage(stage, fmean(stage_minutes) / asleep_minutes)
+        if stage in USUAL_STAGE_PERCENTS and asleep_minutes
+        else None,
+    )

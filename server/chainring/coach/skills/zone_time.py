@@ -1,4 +1,4 @@
-"""Questions about the time that the rider spent in each power zone."""
+"""Questions about the time that the rider spent in each zone."""
 
 import re
 
@@ -32,6 +32,8 @@ def report_zone_time(rider: Rider, request: Request) -> Reply:
     if "last ride" in request.text:
         period = Period(rider.last_ride.local_date, rider.last_ride.local_date)
     period = rider.limit_to_past(period, MAX_ZONE_DAY_COUNT)
+    if re.search(r"heart rate|\bhr\b", request.text):
+        return _report_hr_zone_time(rider, request, period)
     seconds = sum_intensity_seconds(rider, period)
     if not any(seconds):
         return report_no_rides(rider, period)
@@ -41,6 +43,8 @@ def report_zone_time(rider: Rider, request: Request) -> Reply:
     index = ZONE_INDEX_BY_PURPOSE.get(request.slots.purpose or "")
     if ABOVE_THRESHOLD_WORDS.search(request.text):
         index = len(ZONE_LABELS) - 1
+    elif index is None and re.search("wh(?:at|ich) zone", request.text):
+        index = seconds.index(max(seconds))
     balance = f"Zones 1 and 2 were {easy_share:.0%} of your riding"
     judgement = f", {verdict}" if period.day_count >= 7 else ""
     text = f"{balance} {when}{judgement}."
@@ -58,4 +62,22 @@ def report_zone_time(rider: Rider, request: Request) -> Reply:
             for label, value in zip(ZONE_LABELS, seconds, strict=True)
         ],
         quick_replies=("What are my zones?", "What is zone 2 training?"),
+    )
+
+
+def _report_hr_zone_time(rider: Rider, request: Request, period: Period) -> Reply:
+    rides = rider.list_rides(period, limit=MAX_READ_RIDE_COUNT)
+    zones = zip(*(ride.zone_seconds_hr for ride in rides if ride.zone_seconds_hr), strict=True)
+    seconds: list[int] = [sum(each) for each in zones]
+    when = fmt.format_period(period, rider.today)
+    if not any(seconds):
+        return Reply(f"I have no heart rate from your rides {when}.")
+    index = ZONE_INDEX_BY_PURPOSE.get(request.slots.purpose or "", seconds.index(max(seconds)))
+    return Reply(
+        f"You spent {fmt.format_duration(seconds[index])} in heart-rate zone {index + 1} {when}, "
+        f"{seconds[index] / sum(seconds):.0%} of the time.",
+        rows=[
+            create_row(f"Zone {number}", fmt.format_duration(value))
+            for number, value in enumerate(seconds, 1)
+        ],
     )

@@ -40,9 +40,10 @@ def report_zones(rider: Rider, request: Request) -> Reply:
         return Reply(f"Your sweet spot is {low_w}–{high_w} W.", reason=reason)
     if purpose in ZONE_INDEX_BY_PURPOSE:
         index = ZONE_INDEX_BY_PURPOSE[purpose]
+        power = f"Your zone {index + 1} ({POWER_ZONE_NAMES[index]}) is {power_ranges[index]}."
+        hr = f"Heart-rate zone {index + 1} is {hr_ranges[index]}."
         return Reply(
-            f"Your zone {index + 1} ({POWER_ZONE_NAMES[index]}) is {power_ranges[index]}. "
-            f"Heart-rate zone {index + 1} is {hr_ranges[index]}.",
+            f"{hr} {power}" if request.slots.metric == "hr" else f"{power} {hr}",
             reason=reason,
             quick_replies=("What are my zones?",),
         )
