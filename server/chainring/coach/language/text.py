@@ -25,6 +25,12 @@ ABBREVIATIONS = {
     **{"u": "you", "ur": "your", "r": "are", "y": "why", "pls": "please", "plz": "please"},
     **{"wat": "what", "wot": "what", "hw": "how", "teh": "the", "shud": "should", "b4": "before"},
     **{"hav": "have", "mny": "many", "wht": "what", "wen": "when", "mch": "much", "shd": "should"},
+    **{
+        "rn": "right now",
+        "atm": "at the moment",
+        "cba": "can not be bothered",
+        "idk": "i do not know",
+    },
     **{"doesnt": "does not", "wasnt": "was not", "couldnt": "could not", "arent": "are not"},
     **{"wanna": "want to", "gonna": "going to", "gimme": "give me", "abt": "about"},
     **{"wk": "week", "wks": "weeks", "wknd": "weekend", "yr": "year", "mth": "month"},
