@@ -37,3 +37,7 @@ def test_intake_of_two_days_is_compared(client):
     text = ask(client, "did I eat more yesterday than Monday")["text"]
 
     assert "760 kcal yesterday, against 380 kcal on Monday" in text
+
+
+def test_rest_day_is_the_last_day_without_a_ride(client):
+    assert "760 kcal yesterday" in ask(client, "did I eat enough on my rest day")["text"]

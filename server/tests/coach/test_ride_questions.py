@@ -110,3 +110,32 @@ def test_heart_rate_zone_time_names_missing_heart_rate(client, add_ride):
     add_ride(days_ago=1)
 
     assert "no heart rate" in ask(client, "how much time in heart rate zone 2 this month")["text"]
+
+
+def test_named_month_is_compared_with_this_month(client, add_ride):
+    for days_ago in (1, 65):
+        add_ride(days_ago)
+
+    text = ask(client, "am I riding more than in April")["text"]
+
+    assert "this month: 10 min, against 10 min by this point in April" in text
+
+
+def test_unmatched_kind_of_ride_is_not_replaced_by_the_last_ride(client, add_ride):
+    add_ride(days_ago=1)
+
+    assert "no recent ride with “gravel”" in ask(client, "how far was my last gravel ride")["text"]
+
+
+def test_drift_names_missing_heart_rate(client, add_ride):
+    add_ride(days_ago=1)
+
+    assert "no heart rate" in ask(client, "did my hr drift on that ride")["text"]
+
+
+def test_distance_in_a_preamble_is_not_a_goal(client, add_ride):
+    add_ride(days_ago=1)
+
+    text = ask(client, "I rode 60k on Saturday, how much have I done this month")["text"]
+
+    assert text.startswith("This month you rode")

@@ -21,7 +21,8 @@ WAKE_TIME = re.compile(
 
 
 def suggest_bedtime(rider: Rider, request: Request) -> Reply:
-    if HABIT_WORDS.search(request.text) and (text := _describe_usual_times(rider)):
+    is_habit = HABIT_WORDS.search(request.text) and "should" not in request.text
+    if is_habit and (text := _describe_usual_times(rider)):
         return Reply(text, quick_replies=("When should I go to bed?",))
     recovery = get_recovery(rider.user.id, rider.today)
     settings, sleep = recovery.settings, recovery.sleep

@@ -6,10 +6,12 @@ from dataclasses import replace
 from dateutil.relativedelta import relativedelta
 
 from chainring.coach import formatting as fmt
+from chainring.coach.language.period_extraction import MONTH
 from chainring.coach.language.periods import (
     EARLIEST_DAY,
     Period,
     create_day,
+    create_month,
     create_recent_days,
     create_week,
 )
@@ -23,12 +25,17 @@ from chainring.coach.skills.rides import (
     describe_first_ride,
     describe_totals,
 )
-from chainring.dates import ONE_DAY
+from chainring.dates import ONE_DAY, ONE_WEEK
 from chainring.training.efforts import CURVE_DURATIONS_S
 
+SPRINT_DURATION_S = 5
 SIMILAR_RATIO = 0.03
 TREND_WORDS = re.compile(
     r"improv|getting|trend|going (?:up|down)|gone (?:up|down)|chang|used to|increas|same power"
+)
+# The period after these words is the one to compare the present with.
+BASELINE = re.compile(
+    rf"(?:than|with|to|of|against|vs|as|time) (?:the |in )?(?:last|{MONTH}|20\d\d|\w+ \w+ ago)"
 )
 EFFICIENCY_WORDS = re.compile(r"same (?:power|watts|effort|heart)|efficien")
 LAST_RIDES = re.compile(r"last 2 rides|(?:last|latest) ride .*(?:before|previous)")
@@ -55,6 +62,8 @@ def compare_periods(rider: Rider, request: Request) -> Reply:
         return _compare_efficiency(rider, periods)
     if request.slots.duration_s and request.slots.metric in ("power", "max_power"):
         return _compare_best_powers(rider, periods, request.slots.duration_s)
+    if "sprint" in request.text:
+        return _compare_best_powers(rider, periods, SPRINT_DURATION_S)
     metric = _choose_metric(request)
     if USUAL_WEEK.search(request.text) and periods[0].day_count == 7:
         return _compare_with_usual_week(rider, periods[0])
@@ -98,8 +107,9 @@ def choose_compared_periods(rider: Rider, request: Request) -> tuple[Period, Per
     if len(last_rides) == 2:
         return create_day(last_rides[0].local_date), create_day(last_rides[1].local_date)
     # In "Saturday against the previous Saturday", both mentions are the same day.
-    if len(periods) > 1 and periods[0] == periods[-1] and periods[0].day_count == 1:
-        return periods[0], create_day(periods[0].first_day - 7 * ONE_DAY)
+    if len(periods) > 1 and periods[0] == periods[-1] and periods[0].day_count < 7:
+        first_day, last_day = periods[0].first_day - ONE_WEEK, periods[0].last_day - ONE_WEEK
+        return periods[0], Period(first_day, last_day)
     # On a Monday, this week has nothing to compare yet.
     labels = {each.label for each in periods}
     if rider.today.weekday() == 0 and labels and labels <= {"this week", "last week"}:
@@ -118,17 +128,26 @@ def choose_compared_periods(rider: Rider, request: Request) -> tuple[Period, Per
     step = relativedelta(days=7 if period.label == "this week" else period.day_count)
     if is_calendar_period and "week" not in str(period.label):
         step = relativedelta(years=1) if is_year else relativedelta(months=1)
-    if re.search(
-        r"(?:than|with|to|of|against|vs|as|time) (?:the |in )?(?:last|(?!this)[a-z]+ber|20\d\d)",
-        request.text,
-    ):
-        later = Period(period.first_day + step, period.last_day + step)
-        if later.first_day <= rider.today:
-            return _align_periods(rider, later, period)
+    if BASELINE.search(request.text) and period.last_day < rider.today:
+        return _align_periods(rider, _create_current_period(rider, period), period)
     later = rider.limit_to_past(period)
     is_whole = later.last_day < rider.today
     last_day = period.first_day - ONE_DAY if is_whole else later.last_day - step
     return later, Period(period.first_day - step, last_day, "in the same period before")
+
+
+def _create_current_period(rider: Rider, baseline: Period) -> Period:
+    """Return this year for a year, this month for a month, and else as many recent days."""
+    today = rider.today
+    if baseline.first_day.day == 1 and baseline.day_count >= 365:
+        return Period(today.replace(month=1, day=1), today.replace(month=12, day=31), "this year")
+    if baseline.first_day.day == 1 and 28 <= baseline.day_count <= 31:
+        return create_month(today.replace(day=1), today)
+    if baseline.label == "last week":
+        return create_week(today, 0)
+    if baseline.day_count == 1 and rider.last_ride:
+        return create_day(rider.last_ride.local_date)
+    return create_recent_days(today, baseline.day_count)
 
 
 def _compare_efficiency(rider: Rider, periods: tuple[Period, Period]) -> Reply:

@@ -87,12 +87,13 @@ def debrief_ride(rider: Rider, request: Request) -> Reply:
         lead = _check_last_rep(report) or fade
     elif TARGET_WORDS.search(request.text):
         lead = plan or execution
+    # A specific question gets its answer and the totals, without the rest of the debrief.
+    sentences = (lead, summary) if lead else (summary, execution, plan, fade)
     return Reply(
         fmt.join_sentences(
-            lead,
-            *(each for each in (summary, execution, plan, fade) if each != lead),
+            *sentences,
             f"You set {fmt.format_count(record_count, 'personal record')}."
-            if record_count
+            if record_count and not lead
             else None,
             _explain_causes(causes) if has_struggled else None,
             None if rider.must_rest else _advise_next_step(ride, report),

@@ -28,7 +28,9 @@ PRODUCTIVE_TSB = -10
 MAX_FITNESS_DAY_COUNT = 740
 EXCESS_WORDS = re.compile(r"over ?(?:do|train|reach|cook)|too (?:much|hard|high)|burn|hole")
 PAST_VALUE = re.compile(r"^(?:what|how \w+) was\b|^(?:and |what about |how about )(?!since)")
-EXTREME_WORDS = re.compile(r"\b(?:(highest|peak\w*|best|fittest|freshest)|lowest|worst)\b")
+EXTREME_WORDS = re.compile(
+    r"\b(?:(highest|peak\w*|best(?= (?:ctl|fit|form|shape))|fittest|freshest)|lowest)\b"
+)
 FIGURE_WORDS = re.compile(r"\b(?:atl|tsb|form)\b")
 LOAD_NAMES = {"ctl": "fitness (CTL)", "atl": "fatigue (ATL)", "tsb": "form (TSB)"}
 PAST_WORDS = re.compile(r"\b(?:was|did|after|since|had|last)\b")
@@ -90,7 +92,7 @@ def report_fatigue(rider: Rider, request: Request) -> Reply:
     load = rider.load.today
     # The intent looks ahead, so "what was my form on Saturday" needs a second reading.
     past_periods, _ = extract_periods(request.text, Reference(rider.today, "past"))
-    attribute = "atl" if "atl" in request.text else "tsb"
+    attribute = "atl" if re.search("atl|was my fatigue", request.text) else "tsb"
     if "was" in request.text or EXTREME_WORDS.search(request.text):
         reply = _report_past_load(rider, request, next(iter(past_periods), None), attribute)
         if reply:

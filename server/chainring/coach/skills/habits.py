@@ -90,7 +90,7 @@ def report_habits(rider: Rider, request: Request) -> Reply:
     when = fmt.format_period(period, rider.today)
     if STREAK_WORDS.search(request.text):
         return Reply(_describe_streaks(rider, has_ride, when))
-    if re.search(r"\b(?:gap|break)\b", request.text):
+    if re.search(r"\b(?:gap|break)\b|longest .*(?:without|off)", request.text):
         runs = (len(list(run)) for is_ridden, run in groupby(has_ride.values()) if not is_ridden)
         return Reply(f"Your longest gap {when} is {fmt.format_count(max(runs, default=0), 'day')}.")
     if REST_WORDS.search(request.text):

@@ -31,18 +31,19 @@ BIG_DAY_WORDS = re.compile(r"\b(?:big|hard|long|training|riding) days\b")
 ENOUGH_RATIO = 0.9
 SURPLUS_RATIO = 1.15
 UNTRACKED_NUTRIENT = re.compile(
-    r"\b(?:fib(?:re|er)|salt|sodium|iron|calcium|vitamins?|sugar|saturated fat|caffeine)\b"
+    r"\b(?:much|enough|my|on|of) "
+    r"(fib(?:re|er)|salt|sodium|iron|calcium|vitamins?|sugar|saturated fat|caffeine)\b"
 )
 EXCESS_WORDS = re.compile(
     r"too (?:much|many)|over ?(?:eat|ate|do)|surplus|\bover (?:my|on)\b|go over"
 )
-EXTREME_DAY = re.compile(r"\b(?:which|what) day\b.*\b(?:(most)|least|fewest)")
+EXTREME_DAY = re.compile(r"\b(?:which|what) day\b.*\b(?:most|least|fewest)|biggest .*day\b")
 
 
 def report_intake(rider: Rider, request: Request) -> Reply:
     if untracked := UNTRACKED_NUTRIENT.search(request.text):
         return Reply(
-            f"I don’t track {untracked[0]}. Your log has energy, carbs, protein and fat.",
+            f"I don’t track {untracked[1]}. Your log has energy, carbs, protein and fat.",
             link=create_link("fuel"),
         )
     if ON_RIDE_WORDS.search(request.text) and (reply := report_ride_intake(rider, request)):
@@ -193,7 +194,7 @@ def _report_extreme_day(rider: Rider, request: Request) -> Reply:
     days = _list_logged_days(rider, period)
     if not days:
         return report_no_meals(when)
-    is_most = "most" in request.text
+    is_most = not re.search("least|fewest", request.text)
     day = (max if is_most else min)(days, key=lambda each: getattr(each.eaten, nutrient))
     return Reply(
         fmt.capitalize_first(

@@ -17,9 +17,10 @@ from chainring.coach.skills.food import (
     format_nutrient,
 )
 from chainring.coach.skills.rides import name_ride
-from chainring.dates import ONE_DAY
+from chainring.dates import ONE_DAY, ONE_WEEK
 from chainring.nutrition.formulas import calculate_ride_fuel
 from chainring.nutrition.models import Meal
+from chainring.training.totals import sum_rides_by_day
 
 # A day's target takes several queries, so a longer period is cut to its end.
 MAX_INTAKE_DAY_COUNT = 14
@@ -107,6 +108,12 @@ def report_ride_intake(rider: Rider, request: Request) -> Reply | None:
 def get_period(rider: Rider, request: Request, default: Period | None) -> Period:
     if request.period and request.period.label == "last night":
         return create_day(rider.today - ONE_DAY)
+    if request.period is None and re.search(r"(?:rest day|day off)\b", request.text):
+        totals_by_day = sum_rides_by_day(
+            rider.user.id, rider.today - ONE_WEEK, rider.today - ONE_DAY
+        )
+        if rest_days := [day for day, totals in totals_by_day.items() if not totals.ride_count]:
+            return create_day(rest_days[-1])
     ride = RIDE_WORDS.search(request.text) and find_named_ride(rider, request.text)
     period = request.period or default or create_day(ride.local_date if ride else rider.today)
     if period.label == "this week" and period.first_day == rider.today:

@@ -99,9 +99,11 @@ def list_trend_periods(rider: Rider, request: Request) -> list[Period]:
     """Return the periods asked about, newest first; none for a question about a single night."""
     periods = sorted(request.slots.periods or [], key=lambda each: each.first_day, reverse=True)
     is_single_night = "than" in request.text and "been" not in request.text
-    if [each.label for each in periods] == [
-        "this week"
-    ] and rider.today.weekday() < MIN_WEEK_NIGHT_COUNT:
+    is_new_week = rider.today.weekday() < MIN_WEEK_NIGHT_COUNT
+    if is_new_week and [each.label for each in periods] in (
+        ["this week"],
+        ["this week", "last week"],
+    ):
         periods = [create_recent_days(rider.today, 7)]
     if not periods and EXTREME_WORDS.search(request.text):
         periods = [create_recent_days(rider.today, 30)]

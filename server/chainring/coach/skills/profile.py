@@ -27,7 +27,7 @@ WATTS_PER_KG_LEVELS = (
 )
 FTP_PERCENT = re.compile(r"\b(\d{2,3}) ?(?:%|percent) of")
 NO_PROFILE = Reply("I don’t have your FTP and weight yet. Add them in Settings and ask me again.")
-PAST_VALUE = re.compile(r"\b(?:what was|did i weigh)\b")
+PAST_VALUE = re.compile(r"\b(?:what was|did i weigh)\b|^(?:and|what about|how about) (?!since)")
 
 
 def report_ftp(rider: Rider, request: Request) -> Reply:

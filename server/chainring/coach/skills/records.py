@@ -56,7 +56,7 @@ def report_best_ride(rider: Rider, request: Request) -> Reply:
     period = next(
         (each for each in periods if each.day_count > 1), Period(EARLIEST_DAY, rider.today)
     )
-    if candidate and not is_question and rider.sum_rides(create_day(candidate)).ride_count:
+    if candidate and not is_question:
         return report_ride(rider, request)
     smallest = SMALLEST_WORDS.search(request.text)
     length = get_stated_length(request.slots)

@@ -27,6 +27,7 @@ from chainring.coach.skills.rides import (
     list_detail_rows,
     name_ride,
     report_no_rides,
+    report_unmatched_title,
 )
 from chainring.rides.models import Ride
 from chainring.training.totals import find_first_ride_date
@@ -64,6 +65,8 @@ def report_ride(rider: Rider, request: Request) -> Reply:
         return _list_rides(rider, period, rides, metric)
 
     ride = rides[0] if rides else find_named_ride(rider, request.text) or rider.last_ride
+    if not rides and (reply := report_unmatched_title(ride, request.text)):
+        return reply
     verdict = _compare_metric(rider, ride, metric) if metric else None
     verdict = verdict or compare_with_usual_ride(rider, ride)
     return Reply(

@@ -41,6 +41,9 @@ RIDE_FILTER = re.compile(
     r"\b(?:(indoors?|virtual|zwift|turbo|trainer)"
     r"|(club|gravel|commute|(?<=ridden )with \w+|(?<=rides )with \w+))"
 )
+PER_MONTH_WORDS = re.compile(r"(?:a|per|each) month\b(?! ago)|monthly")
+DAYS_PER_MONTH = 30
+GOAL_WORDS = re.compile(r"^(?:did|have|am|will) i |far (?:am i )?off|goal|target")
 SIZE_WORDS = re.compile(r"\b(?:big|lot|enough|light|good|heavy)\b")
 SUMMED_METRIC_NAMES = ("climbing", "tss", "work")
 
@@ -57,6 +60,8 @@ def report_totals(rider: Rider, request: Request) -> Reply:
         return _report_filtered_totals(rider, request, ride_filter)
     asks_for_average = bool(AVERAGE_WORDS.search(request.text))
     default_period = create_recent_days(rider.today, 28 if asks_for_average else 7)
+    if PER_MONTH_WORDS.search(request.text):
+        default_period = create_recent_days(rider.today, 3 * DAYS_PER_MONTH)
     if ALL_TIME_WORDS.search(request.text):
         default_period = Period(EARLIEST_DAY, rider.today, "in all")
     period = rider.limit_to_past(_join_adjacent(request.slots.periods or [default_period]))
@@ -78,7 +83,9 @@ def report_totals(rider: Rider, request: Request) -> Reply:
         text = f"{fmt.format_period(period, rider.today)} you averaged {average}."
     return Reply(
         fmt.join_sentences(
-            _judge_goal(rider, request, totals, *length) if length and not average else None,
+            _judge_goal(rider, request, totals, *length)
+            if length and GOAL_WORDS.search(request.text)
+            else None,
             text,
             _convert_distance(rider.user, request, totals) if not average else None,
             verdict if SIZE_WORDS.search(request.text) else None,
@@ -121,6 +128,8 @@ def _describe_average(
     if not is_per_ride and week_count < 2:
         return None
     divisor, unit = (totals.ride_count, "a ride") if is_per_ride else (week_count, "a week")
+    if not is_per_ride and PER_MONTH_WORDS.search(request.text):
+        divisor, unit = 7 * week_count / DAYS_PER_MONTH, "a month"
     asked_name = request.slots.metric or "distance"
     if asked_name in SUMMED_METRIC_NAMES:
         metric = METRICS[asked_name]

@@ -13,7 +13,9 @@ from chainring.coach.language.periods import (
     create_week,
 )
 from chainring.coach.language.slots import Slots
+from chainring.coach.language.text import normalize_text
 from chainring.coach.replies import Reply, Request, Row, create_row
+from chainring.coach.ride_lookup import TITLE_WORDS
 from chainring.coach.rider import Rider
 from chainring.rides.models import Ride
 from chainring.training.totals import Totals, find_first_ride_date
@@ -22,7 +24,7 @@ from chainring.users.models import User
 MAX_READ_RIDE_COUNT = 500
 YES_NO_QUESTION = re.compile(r"^(?:so |and )?(?:am|are|is|was|were|did|do|does|have|has) ")
 PEAK_WORDS = re.compile(
-    r"how high|max out|\bpeak\b|fastest i (?:have )?(?:ever )?(?:gone|went|hit)"
+    r"how high|max out|\bpeak\b|fastest (?:speed|i (?:have )?(?:ever )?(?:gone|went|hit))"
 )
 SMALLEST_WORDS = re.compile(
     r"\b(?:shortest|slowest|easiest|flattest|lightest|smallest|least|lowest|quietest|worst)\b"
@@ -141,6 +143,17 @@ def describe_first_ride(rider: Rider, period: Period) -> str | None:
     ):
         return None
     return f"Your rides start {fmt.format_on_day(first_day, rider.today)}."
+
+
+def report_unmatched_title(ride: Ride, text: str) -> Reply | None:
+    """Return None unless `text` names a kind of ride that the title of `ride` lacks."""
+    match = TITLE_WORDS.search(text)
+    if match is None or (words := match[1] or match[2]) in normalize_text(ride.title):
+        return None
+    return Reply(
+        f"I found no recent ride with “{words}” in its title. Tell me its day and I’ll look again.",
+        quick_replies=("Show my recent rides",),
+    )
 
 
 def name_ride(rider: Rider, ride: Ride) -> str:

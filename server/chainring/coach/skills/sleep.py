@@ -33,7 +33,7 @@ STATED_HOURS = re.compile(
 BEDTIME_WORDS = re.compile(r"(?:time|when) did i (?:go to|get to|fall|nod)")
 WAKE_WORDS = re.compile(r"(?:time|when) did i (?:wake|get up)")
 # The usual share of time asleep, in percent.
-USUAL_STAGE_PERCENTS = {"deep": (13, 23), "rem": (20, 25)}
+USUAL_STAGE_PERCENTS = {"deep": (15, 20), "rem": (20, 25)}
 STAGE_NAMES = {"deep": "Deep", "rem": "REM", "light": "Light", "awake": "Awake"}
 
 
