@@ -16,14 +16,28 @@ Advice = Literal["workout", "calorie_cut"]
 
 
 @dataclass(frozen=True)
+class Subtopic:
+    """`answer` replaces the article's answer if the question has one of `keywords`."""
+
+    keywords: list[str]
+    answer: str
+    questions: list[str]
+    includes_personal: bool
+
+
+@dataclass(frozen=True)
 class Article:
-    """`detail` answers "why?". `personal` is a template for `articles.fill_template`."""
+    """`detail` answers "why?". `personal` is a template for `articles.fill_template`.
+
+    `questions` includes the questions of `subtopics`.
+    """
 
     category: str
     title: str
     answer: str
     detail: str
     questions: list[str]
+    subtopics: list[Subtopic]
     personal: str | None = None
     advises: Advice | None = None
 
@@ -32,9 +46,7 @@ class Article:
 def load_articles() -> dict[str, Article]:
     """Return the articles by label."""
     return {
-        ARTICLE_PREFIX + name: Article(
-            path.stem, **{**values, "questions": values["questions"].splitlines()}
-        )
+        ARTICLE_PREFIX + name: _parse_article(path.stem, values)
         for path in sorted((DATA_DIRECTORY / "articles").glob("*.toml"))
         for name, values in _read_toml(path).items()
     }
@@ -91,6 +103,21 @@ def load_concepts(kind: Literal["health", "ordinary"]) -> dict[str, list[str]]:
         name: [phrase.replace("_", " ") for phrase in phrases.split()]
         for name, phrases in groups.items()
     }
+
+
+def _parse_article(category: str, values: dict[str, Any]) -> Article:
+    subtopics = [
+        Subtopic(
+            each["keywords"].split(", "),
+            each["answer"],
+            each["questions"].splitlines(),
+            each.get("includes_personal", False),
+        )
+        for each in values.get("subtopics", ())
+    ]
+    questions = values["questions"].splitlines()
+    questions += [question for each in subtopics for question in each.questions]
+    return Article(category, **{**values, "questions": questions, "subtopics": subtopics})
 
 
 def _read_toml(path: Path) -> dict[str, Any]:

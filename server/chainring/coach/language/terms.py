@@ -49,7 +49,7 @@ def list_character_grams(text: str) -> list[str]:
 @lru_cache(CACHED_TEXT_COUNT)
 def list_groups(text: str) -> list[str]:
     """Return the word groups, date tags and quantity tags in `text`, sorted."""
-    index, stems = _index_word_groups(), _list_stems(text)
+    index, stems = _index_word_groups(), list_stems(text)
     groups = {
         group
         for length in range(1, MAX_GROUP_PHRASE_WORD_COUNT + 1)
@@ -79,7 +79,7 @@ def _list_terms(text: str) -> list[str]:
     return [_stem_word(word) for word in words if word not in STOP_WORDS]
 
 
-def _list_stems(text: str) -> tuple[str, ...]:
+def list_stems(text: str) -> tuple[str, ...]:
     return tuple(map(_stem_word, text.replace("zone 2", "zone2").split()))
 
 
@@ -104,7 +104,7 @@ def _index_word_groups() -> dict[tuple[str, ...], set[str]]:
     index = defaultdict(set)
     for group, phrases in load_word_groups().items():
         for phrase in phrases:
-            index[_list_stems(normalize_text(phrase))].add(group)
+            index[list_stems(normalize_text(phrase))].add(group)
     return index
 
 

@@ -4,9 +4,9 @@ import re
 from collections.abc import Callable
 
 from chainring.coach import formatting as fmt
-from chainring.coach.language.corpus import Article
+from chainring.coach.language.corpus import Article, Subtopic
 from chainring.coach.language.periods import create_recent_days
-from chainring.coach.language.terms import list_content_terms
+from chainring.coach.language.terms import list_content_terms, list_stems
 from chainring.coach.language.text import SENTENCE_END, normalize_text
 from chainring.coach.replies import Reply
 from chainring.coach.rider import USUAL_WEEK_COUNT, Rider
@@ -16,7 +16,6 @@ from chainring.coach.skills.zones import list_power_ranges
 from chainring.training.load_model import CTL_DAY_COUNT
 
 PLACEHOLDER = re.compile(r"\{(\w+)(?::([\d.-]+))?\}")
-POLAR_ANSWER = re.compile(r"(?:Yes|No|Not|As little|Nearly|After riding)\b")
 METHOD_WORDS = re.compile(r"calculat|worked out|formula")
 TIME_UNIT = r"(?:second|minute|hour|day|week|month)s?\b"
 # What a sentence contains if it answers each kind of question.
@@ -48,21 +47,51 @@ def answer_from_article(
 ) -> Reply:
     """`is_repeated` is true if the last reply came from the same article."""
     personal = fill_template(rider, article.personal) if article.personal else None
-    if rider.must_rest and article.category == "training":
+    is_withheld = rider.must_rest and article.category == "training"
+    if is_withheld:
         personal = "Keep that for when you’re well again."
-    if (
-        is_repeated
-        and not rider.must_rest
-        and normalize_text(question) != normalize_text(article.title)
-    ):
+    is_title = normalize_text(question) == normalize_text(article.title)
+    if not is_title and (subtopic := find_subtopic(article, question)):
+        includes_personal = subtopic.includes_personal or is_withheld
+        return Reply(
+            fmt.join_sentences(subtopic.answer, personal if includes_personal else None),
+            reason=article.answer,
+            quick_replies=("Tell me more",),
+        )
+    if is_repeated and not rider.must_rest and not is_title:
         return Reply(_answer_follow_up(article, personal, question), reason=article.detail)
     includes_detail = bool(METHOD_WORDS.search(question)) or _asks_for_detail(question, article)
-    text = fmt.join_sentences(article.answer, personal, article.detail if includes_detail else None)
     return Reply(
-        f"{article.title}\n{text}" if _needs_title(question, article) else text,
+        fmt.join_sentences(article.answer, personal, article.detail if includes_detail else None),
         reason=article.detail,
         quick_replies=() if includes_detail else ("Tell me more",),
     )
+
+
+def find_subtopic(article: Article, question: str) -> Subtopic | None:
+    """Of the subtopics with a keyword in `question`, return the one with the closest example."""
+    text, terms = _join_stems(question), _collect_terms(question)
+    candidates = [
+        each
+        for each in article.subtopics
+        if any(_join_stems(keyword) in text for keyword in each.keywords)
+    ]
+    return max(
+        candidates,
+        key=lambda each: max(_calculate_overlap(terms, example) for example in each.questions),
+        default=None,
+    )
+
+
+def _join_stems(text: str) -> str:
+    """The outer spaces make a substring test match whole words only."""
+    return f" {' '.join(list_stems(normalize_text(text)))} "
+
+
+def _calculate_overlap(terms: set[str], text: str) -> float:
+    """Return the Jaccard index of `terms` and the terms of `text`."""
+    other_terms = _collect_terms(text)
+    return len(terms & other_terms) / max(len(terms | other_terms), 1)
 
 
 def _answer_follow_up(article: Article, personal: str | None, question: str) -> str:
@@ -78,20 +107,6 @@ def _answer_follow_up(article: Article, personal: str | None, question: str) -> 
     advice = [each for each in matches if ADVICE_WORDS.search(each)]
     fallback = article.answer if _collect_terms(question) - terms else article.detail
     return " ".join((advice or matches)[:MAX_FOLLOW_UP_SENTENCE_COUNT]) or fallback
-
-
-def _needs_title(question: str, article: Article) -> bool:
-    """The title is left out if `question` repeats it, or the answer opens with its topic."""
-    if (
-        _collect_terms(article.title) == _collect_terms(question)
-        and question.split()[0] == article.title.split()[0].lower()
-    ):
-        return False
-    opening = SENTENCE_END.split(article.answer)[0]
-    shared_terms = (
-        _collect_terms(article.title) & _collect_terms(opening) & _collect_terms(question)
-    )
-    return not shared_terms or bool(POLAR_ANSWER.match(opening))
 
 
 def _asks_for_detail(question: str, article: Article) -> bool:
