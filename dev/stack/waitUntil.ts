@@ -6,7 +6,7 @@ const POLL_INTERVAL_MS = 100;
 export async function waitUntil<Value>(
   description: string,
   getValue: () => Promise<Value | undefined | false>,
-  timeoutMs = 60_000,
+  timeoutMs = 120_000,
 ): Promise<Value> {
   const deadlineMs = Date.now() + timeoutMs;
   while (Date.now() < deadlineMs) {

@@ -7,7 +7,7 @@ from chainring.foods.catalog import get_everyday_lexicon
 from chainring.foods.spelling import get_vocabulary
 
 app = create_app()
-# Each takes about a second, which the first request should not wait for.
+# These take seconds, which the first request should not wait for.
 load_classifier()
 load_screener()
 get_everyday_lexicon()
