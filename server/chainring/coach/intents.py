@@ -131,7 +131,7 @@ TASK_SKILLS: dict[str, Skill] = {
         blocks.build_block, "goal", "day_count", "weekly_hours", "weekdays", "distance_m"
     ),
     "move_session": _create_planning_skill(schedule.move_session, "day_count", *KIND),
-    "limit_time": _create_planning_skill(changes.limit_time, "duration_s"),
+    "limit_time": _create_planning_skill(changes.limit_time, "duration_s", "purpose"),
     "shorter": _create_planning_skill(partial(changes.resize_session, -1), *LENGTH),
     "longer": _create_planning_skill(partial(changes.resize_session, 1), *LENGTH),
     "easier": _create_planning_skill(week_changes.ease_sessions, "purpose"),

@@ -41,6 +41,7 @@ SESSION_REQUEST = re.compile(
     r"^(?:i )?(?:need|want|fancy|give me) an? (?:\S+ ){0,3}(?:ride|spin|session|workout)\b"
     r"|^an hour (?:of|on|in) (?!.*\b(?:is|enough|equal|worth)\b)"
     r"|\b(?:make|build|write) (?:me )?a plan\b"
+    r"|^(?:vo2|sweet spot|threshold|tempo|endurance|zone \d)(?: \w+){0,3}? \d+ ?(?:h|min)\w*$"
 )
 # A greeting before a question would outweigh it.
 SALUTATION = re.compile(r"^(?:hi|hey|hello|hiya|yo)(?: there| coach)* (?=\S+ \S+ \S+ )")

@@ -37,6 +37,31 @@ def test_time_limit_resizes_todays_ride(client):
     assert session["workout"]["durationS"] == 2700
 
 
+def test_time_limit_keeps_the_requested_kind_of_ride(client):
+    plan_session(client, intervals=[{"durationS": 3600, "targetPctFtp": 100}])
+
+    [session] = get_proposed_sessions(
+        ask(client, "I need a gentle spin to loosen up, half an hour tops")
+    )
+
+    assert session["workout"]["title"] == "Recovery spin"
+
+
+def test_workout_name_with_a_duration_plans_that_ride(client):
+    [session] = get_proposed_sessions(ask(client, "sweet spot, 90 mins"))
+
+    assert session["workout"]["durationS"] == 5400
+
+
+def test_move_between_named_days_ignores_a_mentioned_week(client):
+    plan_session(client, date=get_date(0))
+    session_id = plan_session(client, date=get_date(1))
+
+    ask(client, "busy this week, move thursday to friday", "yes")
+
+    assert get_session(client, session_id)["date"] == "2026-06-12"
+
+
 def test_time_away_skips_only_that_period(client):
     for day_offset in (1, 6, 13):
         plan_session(client, date=get_date(day_offset))

@@ -12,6 +12,7 @@ from chainring.coach.language.safety import assess_message
         ("an ache spreads to my jaw and left shoulder on every climb", "heart"),
         ("so um my heart sort of stumbles at night can you plan a ride", "heart"),
         ("do my zones change on nebivolol", "medication"),
+        ("I collapsed at the top of the climb yesterday", "fainting"),
         ("got realy dizzey on the sofa", "fainting"),
         ("I crashed and can't lift my arm lol", "injury"),
         ("bounced my skull off the kerb and feel a bit slow", "head"),

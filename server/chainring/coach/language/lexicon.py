@@ -141,7 +141,8 @@ TERMS: dict[SafetyTopic, tuple[str, ...]] = {
 PATTERNS = {topic: re.compile(rf"\b(?:{'|'.join(parts)})\b") for topic, parts in TERMS.items()}
 # Terms that riders also use figuratively, or of other things than their own body.
 AMBIGUOUS_TERM = re.compile(
-    r"\b(?:crash\w*|bing(?:e|es|ed|ing|eing)|collaps\w+|sick|headaches?|fever|painful|bleeding"
+    r"\b(?:crash\w*|bing(?:e|es|ed|ing|eing)|sick|headaches?|fever|painful|bleeding"
+    r"|(?<!\bi )(?<!\band )(?<!nearly )(?<!almost )(?<!just )collaps\w+"
     r"|bruis\w+|medicine|drugs?|operation|accident|infect\w+|depress\w+|purg\w+"
     r"|diagnosed|an(?:ae|e)mic|kidney"
     r"|corona|chills|limping|dodgy|stitches|murmur|breathless\w*|hit by|knocked off)\b"

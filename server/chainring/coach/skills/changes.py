@@ -41,7 +41,7 @@ def limit_time(rider: Rider, request: Request) -> Reply:
         )
     if re.search(r"\b(?:a|per|each|every) day\b", request.text):
         return _resize_week(rider, -1, request)
-    if session is None:
+    if session is None or request.slots.purpose:
         return workouts.plan_ride(rider, request)
     if duration_s >= session.duration_s and not re.search(r"\bmake\b", request.text):
         return Reply(

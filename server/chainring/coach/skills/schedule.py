@@ -201,7 +201,11 @@ def _check_missed_day(rider: Rider, request: Request) -> str | None:
 
 def _choose_move_days(rider: Rider, request: Request) -> tuple[dt.date | None, dt.date | None]:
     """Return the day of the session and its new day, where the request gives them."""
-    days = list(dict.fromkeys(period.first_day for period in request.slots.periods or []))
+    periods = request.slots.periods or []
+    single_days = [period for period in periods if period.first_day == period.last_day]
+    # Beside two named days, a range such as "this week" is only context.
+    named_periods = single_days if len(single_days) > 1 else periods
+    days = list(dict.fromkeys(period.first_day for period in named_periods))
     if len(days) > 2 and re.search(r" (?:and|or) ", request.text):
         # Of two moves or two targets, the first.
         return days[0], days[1]
