@@ -21,7 +21,8 @@ test('a card shared offline is uploaded after its ride', async ({
   const {token} = await signInNewRider();
   await zoneResponse;
   await phone.setOnline(false);
-  await recordRide(page, phone, 240);
+  // The loop climbs after 20 minutes, and a flat ride has no profile.
+  await recordRide(page, phone, 1500);
 
   await pressButton(page, 'Share ride');
   await selectOption(page, 'Story');
