@@ -48,7 +48,13 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
     });
     return () => {
       setMap(null);
-      glMap.remove();
+      if (container.isConnected) {
+        glMap.remove();
+      } else {
+        // Releasing WebGL blocks the page, whereas a phone releases its map off the JS thread.
+        glMap.stop();
+        requestAnimationFrame(() => setTimeout(() => glMap.remove()));
+      }
     };
   }, [mapStyle, isInteractive]);
 
