@@ -55,7 +55,7 @@ function RouteCards({route}: {route: Route}): ReactElement {
         camera={camera}
         overlays={[...overlays, ...cursorOverlays]}
         isInteractive={false}
-        bottomInset={CARD_OVERLAP}
+        bottomInset={HEADER_MAP_INSETS.bottom}
         style={styles.map}
       />
       <Card style={styles.stats}>
